@@ -1,0 +1,22 @@
+import { businessChanges } from "./business/businessChanges.js";
+import { serviceChanges } from "./business/serviceChanges.js";
+import { staffChanges } from "./business/staffChanges.js";
+import { clientChanges } from "./clients/clientChanges.js";
+
+/*
+ * Every change, by type. A definition has:
+ *
+ *   who           "owner", or "member" for anyone in the business
+ *   refusal       what a staff member is told when `who` is "owner"
+ *   input         the zod schema of `data`
+ *   describe      a short phrase for Needs attention, from the raw data
+ *   apply         the rule: a generator over a ChangeContext that writes records or throws a Refusal
+ *   carriesMoney  optional: whether this data records money already taken
+ *   supersedes    optional: whether this data makes an earlier unsent change pointless
+ */
+export const changeDefinitions = {
+  ...businessChanges,
+  ...staffChanges,
+  ...serviceChanges,
+  ...clientChanges,
+};

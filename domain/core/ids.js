@@ -1,0 +1,6 @@
+import { v5 } from "uuid";
+
+const NAMESPACE = "5b0c6f0e-7d0a-4c59-9a55-3f1f4c2b8e71";
+
+/** The id of a record that a rule makes. Phone and server derive the same one. */
+export const deriveId = (...parts) => v5(parts.join(":"), NAMESPACE);

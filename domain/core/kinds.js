@@ -1,0 +1,144 @@
+import { DAY } from "../time/units.js";
+
+/*
+ * Every kind of record, and how it is found and shared.
+ *
+ *   label      what a person calls one
+ *   keys       up to four look-ups for `find`; their order is part of the database format
+ *   span       [from, to) in milliseconds, for `during`; `longest` bounds its length
+ *   viewers    the staff who see it besides the owners; without it, everyone does
+ *   parent     takes its viewers and age from this record; `key` is one of its own keys
+ *   redact     the record as a staff member gets it
+ *   agesAt     when it became history; phones skip what is older than 90 days
+ *   large      sharded in the phone's cache
+ *   serverOnly never leaves the server
+ */
+
+const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (record) => record[field]]));
+const ownersOnly = () => [];
+const itsStaff = (record) => [record.staffId];
+const startToEnd = ({ start, end }) => [Date.parse(start), Date.parse(end)];
+const timeOf = (field) => (record) => (record[field] ? Date.parse(record[field]) : null);
+const momentOf = (field) => (record) => {
+  const time = timeOf(field)(record);
+  return time === null ? null : [time, time + 1];
+};
+const without = (record, ...fields) =>
+  Object.fromEntries(Object.entries(record).filter(([field]) => !fields.includes(field)));
+const ofSale = { kind: "sales", key: "saleId" };
+
+export const kinds = {
+  businesses: { label: "business" },
+  staff: {
+    label: "staff member",
+    keys: by("email"),
+    redact: (member, actor) => (member.id === actor.staffId ? member : without(member, "commissionPct", "email")),
+  },
+  services: { label: "service" },
+
+  clients: { label: "client", keys: by("email", "phone"), large: true },
+  clientPrices: { label: "custom price", keys: by("clientId"), large: true },
+
+  appointments: {
+    label: "appointment",
+    keys: {
+      ...by("clientId", "seriesId", "visitId"),
+      pending: ({ status }) => (status === "requested" ? "yes" : null),
+    },
+    span: ({ start, end, bufferMin }) => [Date.parse(start), Date.parse(end) + (bufferMin ?? 0) * 60_000],
+    longest: 2 * DAY,
+    viewers: itsStaff,
+    agesAt: timeOf("end"),
+    large: true,
+  },
+  calendarBlocks: {
+    label: "calendar block",
+    span: startToEnd,
+    viewers: itsStaff,
+    agesAt: timeOf("end"),
+    large: true,
+  },
+  timeOff: { label: "time off", span: startToEnd, viewers: itsStaff, agesAt: timeOf("end") },
+
+  products: {
+    label: "product",
+    keys: by("barcodeKey"),
+    redact: (product) => without(product, "costCents"),
+    large: true,
+  },
+
+  sales: {
+    label: "sale",
+    keys: {
+      ...by("clientId"),
+      attention: ({ status, needsReview }) => (needsReview ? "review" : status === "open" ? "open" : null),
+    },
+    span: momentOf("closedAt"),
+    longest: 1,
+    viewers: itsStaff,
+    agesAt: (sale) => (sale.status === "open" || sale.needsReview ? null : timeOf("updatedAt")(sale)),
+    large: true,
+  },
+  saleLines: { label: "sale line", keys: by("saleId", "appointmentId"), parent: ofSale, large: true },
+  payments: {
+    label: "payment",
+    keys: by("saleId"),
+    span: momentOf("createdAt"),
+    longest: 1,
+    parent: ofSale,
+    large: true,
+  },
+  refunds: {
+    label: "refund",
+    keys: by("saleId"),
+    span: momentOf("createdAt"),
+    longest: 1,
+    parent: ofSale,
+    large: true,
+  },
+  commissions: {
+    label: "commission",
+    keys: by("saleId"),
+    span: momentOf("createdAt"),
+    longest: 1,
+    viewers: itsStaff,
+    agesAt: timeOf("createdAt"),
+    large: true,
+  },
+  giftCards: { label: "gift card", keys: by("code", "purchasedSaleId"), viewers: ownersOnly, large: true },
+  packages: { label: "package" },
+  clientPackages: { label: "client's package", keys: by("clientId", "purchasedSaleId"), large: true },
+  coupons: { label: "coupon", keys: by("code") },
+
+  messageThreads: {
+    label: "conversation",
+    keys: by("clientId"),
+    viewers: (thread) => thread.staffIds,
+    large: true,
+  },
+  messages: {
+    label: "message",
+    keys: by("threadId"),
+    parent: { kind: "messageThreads", key: "threadId" },
+    large: true,
+  },
+  notifications: {
+    label: "notification",
+    viewers: (notification) => notification.staffIds ?? [],
+    agesAt: timeOf("createdAt"),
+    large: true,
+  },
+
+  campaigns: { label: "campaign", viewers: ownersOnly },
+  reviews: { label: "review", keys: by("clientId"), viewers: ownersOnly, large: true },
+};
+
+/** Whether a phone may lack a record of this kind that the server has. */
+export const isPartialOnPhone = (kind) => {
+  const { agesAt, viewers, parent, serverOnly } = kinds[kind];
+  return Boolean(agesAt || viewers || parent || serverOnly);
+};
+
+/** The record as `actor` may read it, once it is known that they see it at all. */
+export const redactFor = (actor, kind, record) =>
+  actor.role === "owner" ? record : (kinds[kind].redact?.(record, actor) ?? record);

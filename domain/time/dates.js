@@ -1,0 +1,35 @@
+import { DAY } from "./units.js";
+
+// Dates here are plain "YYYY-MM-DD" strings, with no zone.
+
+export const WEEKDAY_NAMES = {
+  mon: "Monday",
+  tue: "Tuesday",
+  wed: "Wednesday",
+  thu: "Thursday",
+  fri: "Friday",
+  sat: "Saturday",
+  sun: "Sunday",
+};
+
+export const WEEKDAYS = Object.keys(WEEKDAY_NAMES);
+
+export const dateFromUtc = (ms) => new Date(ms).toISOString().slice(0, 10);
+
+export const addDays = (date, days) => dateFromUtc(Date.parse(date) + days * DAY);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+const daysSinceMonday = (date) => (new Date(date).getUTCDay() + 6) % 7;
+
+export const weekdayOf = (date) => WEEKDAYS[daysSinceMonday(date)];
+
+export const startOfWeek = (date) => addDays(date, -daysSinceMonday(date));
+
+export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
+
+/** Minutes after midnight from "HH:MM". */
+export const minutesOfClock = (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+
+export const clockOfMinutes = (minutes) =>
+  [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, "0")).join(":");

@@ -1,0 +1,65 @@
+import js from "@eslint/js";
+import react from "eslint-plugin-react";
+import reactHooks from "eslint-plugin-react-hooks";
+import reactNative from "eslint-plugin-react-native";
+import globals from "globals";
+
+const TESTS = ["**/*.test.js", "**/testing/**"];
+const APP = ["App.js", "{screens,navigation,components,hooks,theme,reader,utils,store}/**"];
+const UI = ["screens", "navigation", "components", "hooks"];
+
+/** Imports run one way: screens → components, hooks → store, reader → utils → domain, and server → domain. */
+const mayNotImport = (folder, folders, packages = []) => ({
+  files: [`${folder}/**`],
+  ignores: TESTS,
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        paths: packages,
+        patterns: [
+          { regex: `^(\\.\\./)+(${folders.join("|")})/`, message: `${folder}/ may not depend on that layer.` },
+        ],
+      },
+    ],
+  },
+});
+
+export default [
+  { ignores: ["dist", "data", "data-phone", ".expo", "android", "ios"] },
+  js.configs.recommended,
+  {
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: {
+      eqeqeq: "error",
+      "prefer-const": "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      // A rule that reads nothing is still a generator.
+      "require-yield": "off",
+    },
+  },
+  { ignores: [...APP, "domain/**"], languageOptions: { globals: globals.node } },
+  { files: [...APP, "e2e/**", "bench/**"], languageOptions: { globals: { ...globals.browser, __DEV__: "readonly" } } },
+  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: [...APP, "testing/**"],
+    plugins: { react, "react-hooks": reactHooks, "react-native": reactNative },
+    settings: { react: { version: "19" } },
+    rules: {
+      "react/jsx-key": "error",
+      "react/jsx-no-undef": "error",
+      "react/jsx-uses-vars": "error",
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+      "react-native/no-unused-styles": "error",
+    },
+  },
+  mayNotImport("domain", [...UI, "store", "reader", "utils", "server", "theme"], ["react", "react-native", "axios"]),
+  mayNotImport("server", [...UI, "store", "reader", "utils"]),
+  mayNotImport("utils", [...UI, "store", "reader", "server"]),
+  mayNotImport("store", [...UI, "server"], ["axios"]),
+  mayNotImport("reader", [...UI, "server"], ["axios"]),
+  mayNotImport("hooks", ["screens", "navigation", "server"], ["axios"]),
+  mayNotImport("components", ["screens", "navigation", "server"], ["axios"]),
+  mayNotImport("screens", ["navigation", "server"], ["axios"]),
+];

@@ -1,0 +1,52 @@
+import Fastify from "fastify";
+
+import { limits } from "../domain/core/limits.js";
+import { loadSigner } from "./auth/signingKey.js";
+import { openDatabase } from "./database/openDatabase.js";
+import { createTransport } from "./delivery/createTransport.js";
+import { createDeliveryWorker } from "./delivery/deliveryQueue.js";
+import { guardRoutes } from "./http/access.js";
+import { answerErrors } from "./http/errors.js";
+import { finishRequestsOnClose } from "./http/finishRequests.js";
+import { protect } from "./http/protections.js";
+import { createRealtime } from "./realtime/createRealtime.js";
+import { createRecordStore } from "./records/createRecordStore.js";
+import { routeGroups } from "./routes.js";
+
+/** Builds the server without listening. `now` lets a test hold the clock. */
+export async function createServer(settings, { now = Date.now } = {}) {
+  const app = Fastify({
+    bodyLimit: limits.bodyBytes,
+    // HTTPS ends at the operator's proxy; only one on this machine or its private network is believed.
+    trustProxy: settings.publicUrl ? "loopback,uniquelocal" : false,
+    forceCloseConnections: true,
+    routerOptions: { maxParamLength: 300 },
+  });
+
+  const services = { settings, now, ...(await openDatabase(settings)) };
+  services.origin = () =>
+    settings.publicUrl ?? `http://${settings.networkHost ?? "localhost"}:${app.server.address().port}`;
+  services.sign = await loadSigner(services.db);
+  services.transport = createTransport(settings);
+  services.records = createRecordStore(services);
+  services.realtime = createRealtime(app.server, services);
+  services.delivery = createDeliveryWorker(services);
+
+  // The first close hook runs last, after every route group has stopped its own work.
+  app.addHook("onClose", async () => {
+    await services.delivery.stop();
+    await services.db.destroy();
+  });
+  finishRequestsOnClose(app);
+  app.addHook("preClose", () => services.realtime.close());
+
+  answerErrors(app);
+  const routes = guardRoutes(app, services);
+  app.get("/health", { config: { access: "public" } }, () => ({ ok: true }));
+  await app.register(async (protectedApp) => {
+    await protect(protectedApp, settings);
+    for (const group of routeGroups) await protectedApp.register(async (scope) => group(scope, services));
+  });
+
+  return { app, services, routes };
+}

@@ -1,0 +1,14 @@
+import { createAccounts } from "./accounts.js";
+import { createDeliveries } from "./deliveries.js";
+import { createRecords, createSocketAttachments } from "./records.js";
+
+/** Applied in name order. A released migration never changes; add another. */
+export function migrations(engine) {
+  const steps = {
+    "001-accounts": createAccounts,
+    "002-records": createRecords,
+    "003-deliveries": createDeliveries,
+    "004-socket-attachments": createSocketAttachments,
+  };
+  return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
+}

@@ -1,0 +1,39 @@
+import { forbidden } from "../../domain/core/refusal.js";
+import { findActor, signedOut } from "../auth/sessions.js";
+
+/*
+ * Every route names its `config.access`, so none is open by accident:
+ *   public   anyone
+ *   link     anyone; the route itself checks a client's signed link
+ *   changes  any session, a former member's included; each change checks its own actor
+ *   user     anyone signed in, with or without a business
+ *   member   an active owner or staff member
+ *   owner    an active owner
+ */
+const OPEN = ["public", "link"];
+const LEVELS = [...OPEN, "changes", "user", "member", "owner"];
+
+/** Guards every route, and gives the list of them. */
+export function guardRoutes(app, services) {
+  const routes = [];
+  app.decorateRequest("actor", null);
+
+  app.addHook("onRoute", (route) => {
+    const access = route.config?.access;
+    if (!LEVELS.includes(access)) throw new Error(`${route.method} ${route.url} does not say who may call it.`);
+    routes.push({ method: route.method, url: route.url, access });
+    if (!OPEN.includes(access)) route.onRequest = [authenticate, ...[route.onRequest ?? []].flat()];
+  });
+
+  async function authenticate(request) {
+    const { access } = request.routeOptions.config;
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const actor = token && (await findActor(services, token));
+    if (!actor || (!actor.active && access !== "changes")) throw signedOut();
+    if (access === "member" && !actor.businessId) throw forbidden("Set up your business first.");
+    if (access === "owner" && actor.role !== "owner") throw forbidden();
+    request.actor = actor;
+  }
+
+  return routes;
+}

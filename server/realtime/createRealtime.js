@@ -1,0 +1,71 @@
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { Server } from "socket.io";
+
+import { findActor, signedOut } from "../auth/sessions.js";
+import { eventsByKind } from "./events.js";
+
+const MESSAGE_BYTES = 64 * 1024;
+
+const rooms = {
+  business: (businessId) => `business:${businessId}`,
+  owners: (businessId) => `owners:${businessId}`,
+  member: (businessId, staffId) => `member:${businessId}:${staffId}`,
+  session: (tokenHash) => `session:${tokenHash}`,
+};
+
+/** The rooms of everyone who may see a record, from its row's `viewers`. */
+function audienceOf(businessId, viewers) {
+  if (viewers === null) return [rooms.business(businessId)];
+  const members = viewers.split(" ").filter(Boolean);
+  return [rooms.owners(businessId), ...members.map((staffId) => rooms.member(businessId, staffId))];
+}
+
+const changesAccess = ({ kind, before, after }) =>
+  kind === "staff" && before && (before.role !== after.role || before.active !== after.active);
+
+export function createRealtime(httpServer, services) {
+  const io = new Server(httpServer, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: MESSAGE_BYTES,
+  });
+  if (services.pool) io.adapter(createAdapter(services.pool, { tableName: "socket_io_attachments" }));
+
+  io.use((socket, next) => {
+    findActor(services, String(socket.handshake.auth.token)).then((actor) => {
+      if (!actor?.active) return next(Object.assign(signedOut(), { data: { code: "signed_out" } }));
+      socket.data.actor = actor;
+      return next();
+    }, next);
+  });
+
+  io.on("connection", (socket) => {
+    const { businessId, staffId, role, tokenHash } = socket.data.actor;
+    socket.join(rooms.session(tokenHash));
+    if (!businessId) return;
+    socket.join([rooms.business(businessId), rooms.member(businessId, staffId)]);
+    if (role === "owner") socket.join(rooms.owners(businessId));
+  });
+
+  return {
+    io,
+    audienceOf,
+    disconnectSession: (tokenHash) => io.in(rooms.session(tokenHash)).disconnectSockets(true),
+
+    /** Tells a business's phones about committed writes. */
+    publish(businessId, clock, writes) {
+      // Their rooms are out of date; a phone that still has access connects again.
+      for (const { id } of writes.filter(changesAccess)) io.in(rooms.member(businessId, id)).disconnectSockets(true);
+      for (const write of writes) {
+        const event = write.after && eventsByKind[write.kind]?.(write);
+        if (event) io.to(audienceOf(businessId, write.viewers)).emit(...event);
+      }
+      io.to(rooms.business(businessId)).emit("sync", { until: clock });
+    },
+
+    async close() {
+      io.engine.close();
+      await io.of("/").adapter.close();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { sql } from "kysely";
+
+import { kinds } from "../../domain/core/kinds.js";
+import { keyColumn } from "./lookups.js";
+
+const ROWS_PER_STATEMENT = 200;
+const REPLACED = ["clock", "viewers", "agesAt", "startsAt", "endsAt", "key0", "key1", "key2", "key3", "body"];
+
+const childrenOf = (parentKind) => Object.entries(kinds).filter(([, { parent }]) => parent?.kind === parentKind);
+
+/** Who sees a record, as a list of staff ids in one string (null for everyone), and when it ages. */
+function reachOf(kind, record) {
+  const { viewers, agesAt } = kinds[kind];
+  return { viewers: viewers ? viewers(record).join(" ") : null, agesAt: agesAt?.(record) ?? null };
+}
+
+/** Adds to each write the `viewers` and `agesAt` that its row gets, a child's from its parent. */
+export function* withReach(ctx, writes) {
+  const placed = [];
+  for (const write of writes) {
+    const record = write.after ?? write.before;
+    const { parent } = kinds[write.kind];
+    const source = record && parent ? yield* ctx.get(parent.kind, record[parent.key]) : record;
+    const reach = source ? reachOf(parent?.kind ?? write.kind, source) : { viewers: "", agesAt: null };
+    placed.push({ ...write, ...reach });
+  }
+  return placed;
+}
+
+function rowOf({ kind, id, after, viewers, agesAt }) {
+  const { keys = {}, span } = kinds[kind];
+  const [key0, key1, key2, key3] = Object.values(keys).map((keyOf) => after && keyOf(after));
+  const [startsAt, endsAt] = (after && span?.(after)) ?? [null, null];
+  return {
+    ...{ kind, id, viewers, pastViewers: viewers, startsAt, endsAt },
+    ...{ key0: key0 || null, key1: key1 || null, key2: key2 || null, key3: key3 || null },
+    // A removal is history from the start: a phone's first sync has no use for it.
+    agesAt: after ? agesAt : 0,
+    body: after && JSON.stringify(after),
+  };
+}
+
+// Whoever once saw a record must be told when they no longer may.
+const rememberViewers = (viewers) => sql`case
+  when ${viewers} is null or "records"."pastViewers" like '%' || ${viewers} || '%' then "records"."pastViewers"
+  else "records"."pastViewers" || ' ' || ${viewers} end`;
+
+const replacements = {
+  ...Object.fromEntries(REPLACED.map((column) => [column, sql.ref(`excluded.${column}`)])),
+  pastViewers: rememberViewers(sql.ref("excluded.viewers")),
+};
+
+/** Writes one change's records at `clock`. A removed record keeps a row with no body. */
+export async function storeWrites(trx, businessId, clock, writes) {
+  for (const write of writes) await passReachToChildren(trx, businessId, clock, write);
+  for (let start = 0; start < writes.length; start += ROWS_PER_STATEMENT) {
+    const rows = writes
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((write) => ({ businessId, clock, ...rowOf(write) }));
+    await trx
+      .insertInto("records")
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(["businessId", "kind", "id"]).doUpdateSet(replacements))
+      .execute();
+  }
+}
+
+async function passReachToChildren(trx, businessId, clock, { kind, id, before, after, viewers, agesAt }) {
+  const children = childrenOf(kind);
+  if (!children.length || !before || !after) return;
+  const previous = reachOf(kind, before);
+  if (previous.viewers === viewers && previous.agesAt === agesAt) return;
+  for (const [childKind, { parent }] of children) {
+    await trx
+      .updateTable("records")
+      .set({ clock, viewers, agesAt, pastViewers: rememberViewers(sql`cast(${viewers} as text)`) })
+      .where(keyColumn(childKind, parent.key), "=", id)
+      .where("kind", "=", childKind)
+      .where("businessId", "=", businessId)
+      .execute();
+  }
+}

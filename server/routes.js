@@ -1,0 +1,7 @@
+import { authRoutes } from "./auth/authRoutes.js";
+import { webAppRoutes } from "./http/webApp.js";
+import { sampleRoutes } from "./sample/sampleRoutes.js";
+import { syncRoutes } from "./sync/syncRoutes.js";
+
+/** Each is `(app, services)`, and is registered in a scope of its own. */
+export const routeGroups = [authRoutes, syncRoutes, sampleRoutes, webAppRoutes];

@@ -1,0 +1,18 @@
+import { createServer } from "./createServer.js";
+
+/** Starts the server, prints its address, and finishes requests in flight on a signal. */
+export async function runServer(settings) {
+  const { app, services } = await createServer({ ...settings, print: console.log });
+  try {
+    await app.listen({ port: settings.port, host: settings.host });
+  } catch (error) {
+    await app.close();
+    if (error.code !== "EADDRINUSE") throw error;
+    throw new Error(`Port ${settings.port} is in use. Stop the other program, or set PORT.`, { cause: error });
+  }
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => app.close());
+
+  console.log(`Listening at ${services.origin()}`);
+  if (settings.localMode) console.log("Local mode: sign-in codes are printed here.");
+  return app;
+}

@@ -1,0 +1,75 @@
+import { kinds, redactFor } from "../../domain/core/kinds.js";
+import { limits } from "../../domain/core/limits.js";
+import { DAY } from "../../domain/time/units.js";
+
+const PAGE_ROWS = 2000;
+
+/**
+ * What changed for `actor` after `since`, as one snapshot. With `trimTo`, history written up to
+ * that clock value is left out, which keeps a phone's first sync to the last 90 days.
+ */
+export function readSyncPage({ db, now }, actor, { since, trimTo }) {
+  return db
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (trx) => {
+      const { clock } = await trx
+        .selectFrom("businessClocks")
+        .select("clock")
+        .where("businessId", "=", actor.businessId)
+        .executeTakeFirstOrThrow();
+      const trim = trimTo && { upTo: trimTo, before: now() - limits.historyDaysOnPhone * DAY };
+      const changed = changedRows(trx, actor, trim);
+
+      let rows = await changed.where("clock", ">", since).orderBy("clock").limit(PAGE_ROWS).execute();
+      let until = clock;
+      if (rows.length === PAGE_ROWS) {
+        // A page never splits a clock value, so its last one is read again, whole.
+        until = rows.at(-1).clock;
+        rows = rows.filter((row) => row.clock < until).concat(await changed.where("clock", "=", until).execute());
+      }
+
+      const applied = await trx
+        .selectFrom("appliedChanges")
+        .select("id")
+        .where("userId", "=", actor.userId)
+        .where("clock", ">", Math.max(since, Math.min(trimTo ?? 0, clock)))
+        .where("clock", "<=", until)
+        .where("businessId", "=", actor.businessId)
+        .execute();
+      return {
+        ...sortRows(rows, actor),
+        appliedChanges: applied.map(({ id }) => id),
+        until,
+        more: until < clock,
+        clock,
+      };
+    });
+}
+
+function changedRows(trx, actor, trim) {
+  return trx
+    .selectFrom("records")
+    .select(["kind", "id", "clock", "viewers", "body"])
+    .where("businessId", "=", actor.businessId)
+    .$if(Boolean(trim), (rows) =>
+      rows.where((eb) =>
+        eb.or([eb("agesAt", "is", null), eb("agesAt", ">=", trim.before), eb("clock", ">", trim.upTo)]),
+      ),
+    )
+    .$if(actor.role !== "owner", (rows) =>
+      rows.where((eb) => eb.or([eb("pastViewers", "is", null), eb("pastViewers", "like", `%${actor.staffId}%`)])),
+    );
+}
+
+function sortRows(rows, actor) {
+  const records = {};
+  const removed = {};
+  for (const { kind, id, viewers, body } of rows) {
+    if (kinds[kind].serverOnly) continue;
+    const visible = actor.role === "owner" || viewers === null || viewers.includes(actor.staffId);
+    if (body && visible) (records[kind] ??= []).push(redactFor(actor, kind, JSON.parse(body)));
+    else (removed[kind] ??= []).push(id);
+  }
+  return { records, removed };
+}
