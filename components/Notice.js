@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import { layout, radii, space, tones } from "../theme/index.js";
+import Icon from "./Icon.js";
+import Text from "./Text.js";
+import Touchable from "./Touchable.js";
+
+const ICONS = { danger: "alert-circle-outline", warning: "warning-outline", success: "checkmark-circle-outline" };
+
+/** A coloured line of explanation. With `onPress` it is a button that ends in `action`. Empty, it draws nothing. */
+export default function Notice({ message, tone = "brand", icon, action, onPress, style }) {
+  if (!message) return null;
+  const { text, fill } = tones[tone];
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box
+      {...(onPress ? { onPress } : { role: tone === "danger" ? "alert" : "status" })}
+      style={[styles.notice, { backgroundColor: fill }, style]}
+    >
+      <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} size={18} color={text} />
+      <Text color={text} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Text variant="label" color={text}>
+          {action}
+        </Text>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: layout.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.chip,
+    paddingHorizontal: 14,
+    paddingVertical: space.chip,
+    borderRadius: radii.field,
+  },
+  message: { flex: 1, fontSize: 13, lineHeight: 19 },
+});

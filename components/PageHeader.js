@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors, layout, space } from "../theme/index.js";
+import IconButton from "./IconButton.js";
+import Text from "./Text.js";
+
+export default function PageHeader({ title, onBack, action }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {onBack && <IconButton icon="arrow-back" label="Back" color={colors.text} onPress={onBack} />}
+      </View>
+      <View style={styles.title}>
+        {title && (
+          <Text variant="title" center numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.chip,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.between,
+  },
+  side: { minWidth: layout.touch, minHeight: layout.touch, flexDirection: "row", gap: space.chip },
+  title: { flex: 1 },
+});

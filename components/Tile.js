@@ -1,0 +1,40 @@
+import { StyleSheet } from "react-native";
+
+import { colors, radii, space } from "../theme/index.js";
+import Icon from "./Icon.js";
+import Text from "./Text.js";
+import Touchable from "./Touchable.js";
+
+/** A one-tap shortcut, for an even Row: an icon or a `detail` line with its title. */
+export default function Tile({ icon, title, detail, filled = false, ...props }) {
+  const ink = filled ? colors.onPrimary : colors.text;
+  return (
+    <Touchable style={[styles.tile, filled && styles.filled]} {...props}>
+      {icon && <Icon name={icon} size={22} color={filled ? ink : colors.pressed} />}
+      <Text variant={icon ? "captionStrong" : "label"} color={ink} center>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color={ink} center>
+          {detail}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 52,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: space.chip,
+    paddingHorizontal: 2,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  filled: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** Anything that can be tapped: it has a role, and shows that it was pressed. */
+export default function Touchable({ role = "button", label, style, disabled = false, onPress, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import CountBadge from "../components/CountBadge.js";
+import Icon from "../components/Icon.js";
+import Text from "../components/Text.js";
+import Touchable from "../components/Touchable.js";
+import { sum } from "../domain/money/arithmetic.js";
+import { useQuery } from "../hooks/useRecords.js";
+import { colors, layout, radii, shadows, space } from "../theme/index.js";
+import AddSheet from "./AddSheet.js";
+
+const ICONS = { Schedule: "calendar", Clients: "people", Messages: "chatbubble", More: "grid" };
+
+function* unreadMessages(db) {
+  return sum(yield* db.all("messageThreads"), (thread) => thread.unreadCount);
+}
+
+function Slot({ name, selected, count, onPress }) {
+  const color = selected ? colors.primary : colors.secondary;
+  return (
+    <Touchable
+      label={count ? `${name}, ${count} unread` : name}
+      aria-current={selected}
+      onPress={onPress}
+      style={styles.slot}
+    >
+      <View>
+        <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} color={color} />
+        <CountBadge count={count} style={styles.badge} />
+      </View>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function BottomBar({ state, navigation }) {
+  const insets = useSafeAreaInsets();
+  const [adding, setAdding] = useState(false);
+  const counts = { Messages: useQuery(unreadMessages) };
+  const slots = state.routes.map(({ name }, index) => (
+    <Slot
+      key={name}
+      name={name}
+      selected={index === state.index}
+      count={counts[name]}
+      onPress={() => navigation.navigate(name)}
+    />
+  ));
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.chip) }]}>
+      <View style={styles.slots}>
+        {slots.slice(0, 2)}
+        <View style={styles.slot}>
+          <Touchable label="Add" onPress={() => setAdding(true)} style={styles.add}>
+            <Icon name="add" size={30} color={colors.onPrimary} />
+          </Touchable>
+        </View>
+        {slots.slice(2)}
+      </View>
+      {adding && <AddSheet navigate={navigation.navigate} onClose={() => setAdding(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: space.tight, backgroundColor: colors.card, ...shadows.raised },
+  slots: { width: "100%", maxWidth: layout.contentWidth, alignSelf: "center", flexDirection: "row" },
+  slot: { flex: 1, minHeight: 52, alignItems: "center", justifyContent: "center" },
+  name: { fontSize: 11 },
+  badge: { top: -6, right: -12 },
+  add: {
+    width: 56,
+    height: 56,
+    marginTop: -20,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    ...shadows.soft,
+  },
+});

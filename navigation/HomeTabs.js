@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import ClientsScreen from "../screens/clients/ClientsScreen.js";
+import MessagesScreen from "../screens/messages/MessagesScreen.js";
+import ScheduleScreen from "../screens/schedule/ScheduleScreen.js";
+import MoreScreen from "../screens/settings/MoreScreen.js";
+import BottomBar from "./BottomBar.js";
+
+const Tabs = createBottomTabNavigator();
+const screenOptions = { headerShown: false, freezeOnBlur: true };
+const renderBar = (props) => <BottomBar {...props} />;
+
+export default function HomeTabs() {
+  return (
+    <Tabs.Navigator screenOptions={screenOptions} tabBar={renderBar}>
+      <Tabs.Screen name="Schedule" component={ScheduleScreen} />
+      <Tabs.Screen name="Clients" component={ClientsScreen} />
+      <Tabs.Screen name="Messages" component={MessagesScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

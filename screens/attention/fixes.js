@@ -1,0 +1,2 @@
+/** By change type, a component that takes `{ entry }` and offers a better way out than trying again. */
+export const fixesByType = {};

@@ -1,0 +1,3 @@
+import NeedsAttentionScreen from "./NeedsAttentionScreen.js";
+
+export const attentionScreens = { NeedsAttention: NeedsAttentionScreen };

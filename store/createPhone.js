@@ -1,0 +1,158 @@
+import { createStore } from "zustand/vanilla";
+
+import { createApi } from "../utils/api.js";
+import { openWorkspace } from "./openWorkspace.js";
+
+const CONFIG_KEY = "config";
+const TOLERATED_SKEW = 5000;
+
+const signedOutState = { user: null, role: null, ready: false, recordsFetched: 0, queue: [], local: {} };
+
+/**
+ * The app without its screens. `device` supplies `{ serverUrl, storage, vault, newId, now }`, and
+ * optionally `openSocket` and an axios `adapter`, so that tests can run many phones in one process.
+ */
+export function createPhone(device) {
+  const state = createStore(() => ({ started: false, online: true, slow: false, config: null, ...signedOutState }));
+  const listeners = new Map();
+  let session = null;
+  let workspace = null;
+  let skew = 0;
+
+  // Changes are stamped by the server's clock, so a phone set wrongly neither wins nor loses every edit.
+  const clock = {
+    now: () => device.now() + skew,
+    adjust(serverTime) {
+      if (Math.abs(serverTime - clock.now()) > TOLERATED_SKEW) skew = serverTime - device.now();
+    },
+  };
+
+  const api = createApi({
+    ...{ baseURL: device.serverUrl, adapter: device.adapter, getToken: () => session?.token },
+    onLink: (link) => state.setState(link),
+    // A sync first hands over any money that a former member still holds, and then signs out.
+    onUnauthorized: (route) => (workspace ? route !== "/sync" && route !== "/changes" && workspace.sync() : leave()),
+  });
+
+  const emit = (name, payload) => listeners.get(name)?.forEach((listener) => listener(payload));
+
+  async function enter(next) {
+    session = next;
+    if (session.user.businessId) {
+      workspace = await openWorkspace({ device, api, state, session, clock, emit, onSignedOut: leave });
+    }
+    state.setState({ user: session.user, role: session.user.role });
+    workspace?.start();
+  }
+
+  /** Back to Sign-in. The queue stays on disk for this user's next sign-in. */
+  async function leave() {
+    const closing = workspace;
+    [session, workspace] = [null, null];
+    const closed = closing?.close();
+    state.setState(signedOutState);
+    await device.vault.clear();
+    await closed;
+    return closing;
+  }
+
+  async function loadConfig() {
+    const config = await api.get("/config");
+    state.setState({ config });
+    await device.storage.setMany([[CONFIG_KEY, JSON.stringify(config)]]);
+  }
+
+  const phone = {
+    state,
+    api,
+    now: clock.now,
+    newId: device.newId,
+
+    async start() {
+      const [saved, [[, config]]] = await Promise.all([device.vault.read(), device.storage.getMany([CONFIG_KEY])]);
+      state.setState({ config: config ? JSON.parse(config) : null });
+      if (saved) await enter(saved);
+      state.setState({ started: true });
+      phone.refresh();
+    },
+
+    /** Asks the server how things stand. Being offline is no error: `online` says so. */
+    refresh: () => Promise.allSettled([loadConfig(), workspace?.sync()]),
+
+    /** Takes the `{ token, user }` of any way of signing in. */
+    async signIn(next) {
+      await workspace?.close();
+      await device.vault.write(next);
+      await enter(next);
+    },
+
+    /** Sends the changes that make a business, the first being `business.setup`, and opens it. */
+    async setUp(changes) {
+      await api.post("/changes", { changes });
+      await phone.signIn({ token: session.token, user: (await api.get("/auth/me")).user });
+    },
+
+    async signOut() {
+      // Offline, the token is simply forgotten; the server's copy runs out by itself.
+      const told = Promise.allSettled([api.post("/auth/sign-out")]);
+      await (await leave())?.replica.cache.clear();
+      await told;
+    },
+
+    /** Runs a query from domain/, `function* (db, ...args)`, on what the phone shows. */
+    read: (query, ...args) => workspace.replica.read(query, args),
+
+    /** A getter for a query's result that runs it again only when a kind that it read has changed. */
+    watch(query, args) {
+      const { replica } = workspace;
+      let tables = null;
+      let versions = new Map();
+      let result;
+      return () => {
+        const stale = tables !== replica.tables || [...versions].some(([table, version]) => table.version !== version);
+        // While the records are fetched afresh, screens keep what they last showed.
+        if (!stale || (tables && !replica.cache.position.complete)) return result;
+        [tables, versions] = [replica.tables, new Map()];
+        result = replica.read(query, args, (lookup) => {
+          versions.set(tables.of(lookup.kind), tables.of(lookup.kind).version);
+          return tables.answer(lookup);
+        });
+        return result;
+      };
+    },
+
+    /** Shows a change at once, and resolves when it is safe on the phone. Throws a Refusal. */
+    dispatch: (type, data) => phone.dispatchAll([{ type, data }]),
+    dispatchAll: (drafts) => workspace.dispatchAll(drafts),
+
+    /**
+     * For what only the server may decide: resolves once the changes are applied and synced. Throws
+     * their Refusal, "connection_needed" with nothing queued, or "unconfirmed" with them still queued.
+     */
+    dispatchOnline: (drafts) => workspace.dispatchOnline(drafts),
+
+    /** Sends a refused change again in its old place, as it was or corrected. */
+    retry(changeId, corrected) {
+      const replacing = workspace.replica.queue.find(changeId);
+      return workspace.dispatchAll([corrected ?? replacing.change], { replacing });
+    },
+    discard: (changeId) => workspace.discard(changeId),
+    waitingOn: (entry) => workspace.replica.queue.waitingOn(entry),
+
+    setLocal: (name, value) => workspace.local.set(name, value),
+    getLocal: (name) => workspace.local.values[name],
+
+    sync: () => workspace.sync(),
+
+    /** Listens for a socket event, and gives the function that stops listening. */
+    on(name, listener) {
+      if (!listeners.has(name)) listeners.set(name, new Set());
+      listeners.get(name).add(listener);
+      return () => listeners.get(name).delete(listener);
+    },
+
+    /** Stops all background work, as closing the app would. */
+    close: async () => workspace?.close(),
+  };
+  return phone;
+}

@@ -1,0 +1,95 @@
+import { limits } from "../domain/core/limits.js";
+import { Refusal } from "../domain/core/refusal.js";
+
+const FIRST_RETRY = 1000;
+const LONGEST_RETRY = 30_000;
+// Keeps a batch of large changes well under the server's body limit.
+const BATCH_CHARACTERS = limits.bodyBytes / 4;
+
+function nextBatch(entries) {
+  let characters = 0;
+  return entries
+    .slice(0, limits.changesPerBatch)
+    .map(({ change }) => change)
+    .filter((change, index) => (characters += JSON.stringify(change).length) < BATCH_CHARACTERS || index === 0);
+}
+
+/** The one sender: pushes the queue in order, then pulls what is new. One round runs at a time. */
+export function createSyncer({ api, replica, onServerTime, onProgress, onSignedOut, autoRetry }) {
+  let running = Promise.resolve();
+  let waiting = null;
+  let retryTimer = null;
+  let failures = 0;
+  let stopped = false;
+
+  async function send(changes) {
+    try {
+      return await api.post("/changes", { changes });
+    } catch (error) {
+      if (error.body?.refused) return error.body;
+      if (error.status !== 413) throw error;
+      return { applied: [], refused: changes[0].id, error: error.toJSON() };
+    }
+  }
+
+  async function push() {
+    while (!stopped && replica.unsent().length) await replica.acknowledge(await send(nextBatch(replica.unsent())));
+  }
+
+  /** Gives false when the server asked for a fresh start. */
+  async function pull() {
+    for (let more = true; more && !stopped;) {
+      const { cursor, epoch, complete, trimTo } = replica.cache.position;
+      const page = await api.get("/sync", {
+        ...{ since: cursor, epoch },
+        trimTo: complete ? undefined : (trimTo ?? Number.MAX_SAFE_INTEGER),
+      });
+      if (stopped) break;
+      onServerTime(page.serverTime);
+      if (page.reset) {
+        await replica.startAfresh();
+        return false;
+      }
+      await replica.accept(page);
+      onProgress(page);
+      more = page.more;
+    }
+    return true;
+  }
+
+  async function round() {
+    waiting = null;
+    clearTimeout(retryTimer);
+    try {
+      do await push();
+      while (!(await pull()));
+      failures = 0;
+      return true;
+    } catch (error) {
+      if (error.status === 401) onSignedOut();
+      else if (!stopped && autoRetry) {
+        retryTimer = setTimeout(
+          sync,
+          Math.min(FIRST_RETRY * 2 ** failures++, LONGEST_RETRY) * (0.5 + Math.random() / 2),
+        );
+      }
+      if (!(error instanceof Refusal)) console.error(error);
+      return false;
+    }
+  }
+
+  /** Resolves after a round that began after the call: true when it reached the server. */
+  function sync() {
+    waiting ??= running = running.then(round);
+    return waiting;
+  }
+
+  return {
+    sync,
+    stop() {
+      stopped = true;
+      clearTimeout(retryTimer);
+      return running;
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { randomUUID } from "expo-crypto";
+
+import { serverUrl } from "../utils/serverUrl";
+import { openSocket } from "../utils/socket.js";
+import { storage } from "../utils/storage";
+import { vault } from "../utils/vault";
+import { createPhone } from "./createPhone.js";
+
+/** The one store of the running app. */
+export const phone = createPhone({
+  serverUrl,
+  storage,
+  vault,
+  newId: randomUUID,
+  now: () => Date.now(),
+  openSocket: (token, handlers) => openSocket(serverUrl, token, handlers),
+});

@@ -1,0 +1,97 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { startTestServer } from "../server/testing/startTestServer.js";
+import { newId } from "../server/testing/testClient.js";
+import { createTestPhone } from "./testing/createTestPhone.js";
+
+const server = await startTestServer();
+after(() => server.close());
+
+async function ownersPhone() {
+  const salon = await server.createSalon();
+  return { ...salon, phone: await createTestPhone(server, { session: salon.owner }) };
+}
+
+test("an offline change shows at once, survives a restart and lands once", async () => {
+  const { owner, phone } = await ownersPhone();
+  phone.link.down = true;
+  const id = newId();
+  await phone.dispatch("client.save", { id, name: "Jo", phone: "(212) 555-0100" });
+  assert.equal(phone.get("clients", id).phone, "+12125550100");
+  await phone.close();
+
+  const restarted = await createTestPhone(server, { disk: phone.disk, link: phone.link });
+  assert.equal(restarted.state.getState().online, false);
+  assert.equal(restarted.get("clients", id).name, "Jo");
+  Object.assign(restarted.link, { down: false, loseReplies: true });
+  await restarted.sync();
+  restarted.link.loseReplies = false;
+  await restarted.sync();
+
+  assert.equal((await owner.records("clients")).length, 1);
+  assert.deepEqual(restarted.state.getState().queue, []);
+  assert.deepEqual(
+    [...phone.disk.rows.keys()].filter((key) => key.includes("/queue/")),
+    [],
+  );
+});
+
+test("a refused change reverts, holds back what names its record, and lets the rest go on", async () => {
+  const { owner, phone } = await ownersPhone();
+  const [ben, jo] = [newId(), newId()];
+  phone.link.down = true;
+  await phone.dispatch("staff.save", { id: ben, name: "Ben", email: "ben@example.com" });
+  await phone.dispatch("staff.save", { id: ben, commissionPct: 30 });
+  await phone.dispatch("client.save", { id: jo, name: "Jo" });
+  await owner.change("staff.save", { id: newId(), name: "Benjamin", email: "ben@example.com" });
+  phone.link.down = false;
+  await phone.sync();
+
+  const [refused, ...others] = phone.refused();
+  assert.deepEqual([refused.error.code, others], ["email_in_use", []]);
+  assert.equal(phone.get("staff", ben), null);
+  assert.equal((await owner.record("clients", jo)).name, "Jo");
+
+  await phone.retry(refused.change.id, { type: "staff.save", data: { id: ben, name: "Ben", email: "b@example.com" } });
+  await phone.sync();
+  assert.equal((await owner.record("staff", ben)).commissionPct, 30);
+  assert.deepEqual(phone.state.getState().queue, []);
+});
+
+test("a change that the disk cannot hold is refused and not shown", async () => {
+  const { phone } = await ownersPhone();
+  phone.disk.full = true;
+  await assert.rejects(phone.dispatch("client.save", { id: newId(), name: "Jo" }), { code: "storage_full" });
+  assert.deepEqual(phone.all("clients"), []);
+});
+
+test("a demoted owner's phone starts afresh, and its tax edit is refused", async () => {
+  const { business, owner, addStaff, phone } = await ownersPhone();
+  const partner = await addStaff({ role: "owner", commissionPct: 55 });
+  await phone.sync();
+  phone.link.down = true;
+  await phone.dispatch("business.save", { taxRatePct: 20 });
+  await partner.change("staff.save", { id: owner.user.staffId, role: "staff" });
+  phone.link.down = false;
+  await phone.sync();
+
+  assert.equal(phone.refused()[0].error.code, "forbidden");
+  assert.equal(phone.get("businesses", business.id).taxRatePct, 8);
+  assert.equal(phone.get("staff", partner.user.staffId).commissionPct, undefined);
+  assert.equal(phone.state.getState().role, "staff");
+});
+
+test("a change that only the server may decide fails at once offline, with nothing queued", async () => {
+  const { phone } = await ownersPhone();
+  const draft = { type: "client.save", data: { id: newId(), name: "Jo" } };
+  phone.link.down = true;
+  await phone.sync();
+  await assert.rejects(phone.dispatchOnline([draft]), { code: "connection_needed" });
+  assert.deepEqual(phone.state.getState().queue, []);
+
+  phone.link.down = false;
+  await phone.sync();
+  await phone.dispatchOnline([draft]);
+  assert.equal(phone.get("clients", draft.data.id).name, "Jo");
+});

@@ -1,0 +1,20 @@
+import { toIso } from "../domain/time/units.js";
+import { phone } from "./phone.js";
+
+export const requestCode = (email) => phone.api.post("/auth/email-code", { email });
+
+export async function signInWithCode(email, code) {
+  await phone.signIn(await phone.api.post("/auth/email-code", { email, code }));
+}
+
+export async function openSampleSalon(timeZone) {
+  await phone.signIn(await phone.api.post("/auth/sample", { timeZone }));
+}
+
+/** Gives up this membership. The next sign-in leads to Setup. */
+export async function leaveBusiness() {
+  await phone.sync();
+  const change = { id: phone.newId(), type: "staff.leave", updatedAt: toIso(phone.now()), data: {} };
+  await phone.api.post("/changes", { changes: [change] });
+  await phone.signOut();
+}

@@ -1,0 +1,4 @@
+// A browser has no personal calendar.
+export const hasCalendar = false;
+
+export const askForCalendar = async () => false;

@@ -1,0 +1,6 @@
+import Constants from "expo-constants";
+
+const { extra, hostUri } = Constants.expoConfig;
+
+/** A built app is given its server's address. In development, the server runs beside Expo's. */
+export const serverUrl = extra.serverUrl ?? `http://${hostUri?.split(":")[0] ?? "localhost"}:${extra.serverPort}`;
