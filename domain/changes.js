@@ -2,6 +2,8 @@ import { businessChanges } from "./business/businessChanges.js";
 import { serviceChanges } from "./business/serviceChanges.js";
 import { staffChanges } from "./business/staffChanges.js";
 import { clientChanges } from "./clients/clientChanges.js";
+import { productChanges } from "./inventory/productChanges.js";
+import { notificationChanges } from "./notifications/notificationChanges.js";
 
 /*
  * Every change, by type. A definition has:
@@ -18,5 +20,7 @@ export const changeDefinitions = {
   ...businessChanges,
   ...staffChanges,
   ...serviceChanges,
+  ...productChanges,
+  ...notificationChanges,
   ...clientChanges,
 };

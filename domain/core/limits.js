@@ -7,6 +7,9 @@ export const limits = {
   amountCents: 1_000_000_000,
   serviceMinutes: 12 * 60,
   rangesPerDay: 6,
+  stockUnits: 1_000_000,
+  barcodeLength: 64,
+  notificationsListed: 200,
   tagsPerClient: 30,
   historyDaysOnPhone: 90,
 };

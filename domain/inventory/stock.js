@@ -1,0 +1,22 @@
+import { deriveId } from "../core/ids.js";
+import { notify } from "../notifications/notify.js";
+
+export const isLow = ({ stock, lowStockAt }) => stock <= lowStockAt;
+
+/** Whether a write took a product's stock down to its threshold or below. */
+export const fellLow = (before, after) => Boolean(before) && before.stock > after.lowStockAt && isLow(after);
+
+/** Adds `by` to a product's stock, which may go below 0. A missing product is skipped, so that a paid sale lands. */
+export function* moveStock(ctx, productId, by) {
+  const before = yield* ctx.get("products", productId);
+  if (!before) return;
+  const product = ctx.put("products", { ...before, stock: before.stock + by });
+  if (!fellLow(before, product)) return;
+  yield* notify(ctx, {
+    id: deriveId("low_stock", ctx.changeId, productId),
+    kind: "low_stock",
+    refId: productId,
+    text: product.stock > 0 ? `${product.name} is down to ${product.stock}` : `${product.name} is out of stock`,
+    staffIds: (yield* ctx.all("staff")).filter((member) => member.active).map((member) => member.id),
+  });
+}

@@ -1,0 +1,9 @@
+/**
+ * Puts a notification behind the bell, once for each `id`. Owners see every one, and staff those
+ * that list them in `staffIds`. `refId` names the record that it opens: an appointment for
+ * new_booking and cancel, a thread for message, a product for low_stock, a sale for review_sale.
+ */
+export function* notify(ctx, { id, kind, refId, text, staffIds = [] }) {
+  if (yield* ctx.get("notifications", id)) return;
+  ctx.put("notifications", { id, kind, refId, text, staffIds, read: false, readBy: [], createdAt: ctx.now });
+}

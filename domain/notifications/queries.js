@@ -1,0 +1,19 @@
+import { limits } from "../core/limits.js";
+
+export const wantsKind = (member, kind) => !member?.mutedKinds?.includes(kind);
+
+const newestFirst = (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
+
+/** A member's latest notifications, newest first. Each member has their own `read`. */
+export function* notificationsOf(db, staffId) {
+  const member = yield* db.get("staff", staffId);
+  return (yield* db.all("notifications"))
+    .filter(({ kind }) => wantsKind(member, kind))
+    .sort(newestFirst)
+    .slice(0, limits.notificationsListed)
+    .map((notification) => ({ ...notification, read: notification.readBy.includes(staffId) }));
+}
+
+export function* unreadNotificationCount(db, staffId) {
+  return (yield* notificationsOf(db, staffId)).filter(({ read }) => !read).length;
+}
