@@ -4,11 +4,16 @@ import { filesUnder, run, runTool } from "./run.js";
 // Neither UTC nor any test business's zone, and off the whole hour, so that a use of the host's zone shows.
 const env = { TZ: "Asia/Kathmandu" };
 
-const nodeTests = () => filesUnder("domain", "server", "store", "scripts").filter((file) => file.endsWith(".test.js"));
+function nodeTests(...folders) {
+  const files = filesUnder(...folders).filter((file) => file.endsWith(".test.js"));
+  run(process.execPath, ["--test", "--test-reporter=spec", ...files], env);
+}
 
+// `npm test -- server` runs one part.
 const parts = {
   lint: () => run("npm", ["run", "lint"]),
-  node: () => run(process.execPath, ["--test", "--test-reporter=spec", ...nodeTests()], env),
+  rules: () => nodeTests("domain", "store", "scripts"),
+  server: () => nodeTests("server"),
   native: () => runTool("jest", [], env),
 };
 

@@ -1,4 +1,5 @@
 import { carriesMoney } from "../domain/core/applyChange.js";
+import { parseOrNull } from "./parseOrNull.js";
 
 export const QUEUE_FORMAT = 1;
 
@@ -21,7 +22,7 @@ export class ChangeQueue {
   async load(keys, settledIds) {
     const rows = await this.storage.getMany(keys.filter((key) => key.startsWith(this.prefix)));
     // Another tab may have removed a row since the keys were listed.
-    this.entries = rows.flatMap(([, value]) => (value ? [JSON.parse(value)] : [])).sort((a, b) => a.order - b.order);
+    this.entries = rows.flatMap(([, value]) => parseOrNull(value) ?? []).sort((a, b) => a.order - b.order);
     const settled = this.entries.filter(({ change }) => settledIds.includes(change.id));
     this.drop(settled);
     await this.erase(settled);

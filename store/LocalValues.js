@@ -1,3 +1,5 @@
+import { parseOrNull } from "./parseOrNull.js";
+
 /** Small things that one member keeps on this phone only, such as a cart or the paired reader. */
 export class LocalValues {
   values = {};
@@ -8,11 +10,7 @@ export class LocalValues {
 
   async load(keys) {
     for (const [key, value] of await this.storage.getMany(keys.filter((name) => name.startsWith(this.prefix)))) {
-      try {
-        this.values[key.slice(this.prefix.length)] = JSON.parse(value);
-      } catch {
-        console.warn(`The stored value ${key} was damaged, and is ignored.`);
-      }
+      this.values[key.slice(this.prefix.length)] = parseOrNull(value) ?? undefined;
     }
   }
 

@@ -1,11 +1,12 @@
 import { kinds } from "../domain/core/kinds.js";
+import { parseOrNull } from "./parseOrNull.js";
+import { shardOf } from "./Tables.js";
 
 export const CACHE_FORMAT = 1;
 
 const emptyPosition = { cursor: 0, epoch: null, complete: false, trimTo: null, settled: [] };
 
-// Android caps a stored row at about 2 MB, and an edit should rewrite little.
-const shardOf = (kind, id) => (kinds[kind].large ? `${kind}/${id.slice(-2).toLowerCase()}` : `${kind}/all`);
+const kindOf = (shard) => shard.split("/")[0];
 
 /**
  * The confirmed records on disk, in shards, with the `position` in the server's history that they
@@ -14,6 +15,7 @@ const shardOf = (kind, id) => (kinds[kind].large ? `${kind}/${id.slice(-2).toLow
 export class RecordCache {
   position = emptyPosition;
   #idsByShard = new Map();
+  #lengths = {};
   #dirty = new Set();
   #writable = false;
 
@@ -22,24 +24,30 @@ export class RecordCache {
     this.prefix = `${prefix}cache/`;
   }
 
-  /** Fills `tables`. Gives false when the cache is damaged, and must be cleared and fetched again. */
-  async load(tables, keys) {
+  /**
+   * Hands `tables` the shards, still packed. Gives false when the cache is damaged, and must be
+   * cleared and fetched again; `onDamage` is for damage that shows only on unpacking.
+   */
+  async load(tables, keys, onDamage) {
     this.#writable = await this.storage.claim(this.prefix);
     const rows = await this.storage.getMany(keys.filter((key) => key.startsWith(this.prefix)));
     if (!rows.length) return true;
-    try {
-      const stored = new Map(rows.map(([key, value]) => [key.slice(this.prefix.length), JSON.parse(value)]));
-      const { format, shards, ...position } = stored.get("position");
-      if (format !== CACHE_FORMAT) return false;
-      for (const shard of shards) {
-        const [kind] = shard.split("/");
-        for (const record of stored.get(shard)) this.#place(tables, kind, record.id, record);
-      }
-      this.position = position;
-      return true;
-    } catch {
-      return false;
+    const stored = new Map(rows.map(([key, value]) => [key.slice(this.prefix.length), value]));
+    const { format, lengths, ...position } = parseOrNull(stored.get("position")) ?? {};
+    if (format !== CACHE_FORMAT) return false;
+    if (Object.entries(lengths).some(([shard, length]) => stored.get(shard)?.length !== length)) return false;
+
+    for (const shard of Object.keys(lengths)) {
+      tables.of(kindOf(shard)).packed.set(shard, () => {
+        const records = parseOrNull(stored.get(shard));
+        stored.delete(shard);
+        if (!records) onDamage();
+        this.#idsByShard.set(shard, new Set(records?.map(({ id }) => id)));
+        return records;
+      });
     }
+    [this.position, this.#lengths] = [position, lengths];
+    return true;
   }
 
   /** Puts a page from the server into `tables`, which must hold no unsent changes. */
@@ -57,17 +65,17 @@ export class RecordCache {
   async save(tables) {
     if (!this.#writable) return;
     const shards = [...this.#dirty];
-    const rows = shards.map((shard) => {
-      const [kind] = shard.split("/");
-      return [shard, [...this.#idsByShard.get(shard)].map((id) => tables.confirmed(kind, id))];
-    });
-    rows.push(["position", { format: CACHE_FORMAT, shards: [...this.#idsByShard.keys()], ...this.position }]);
-    await this.storage.setMany(rows.map(([key, value]) => [this.prefix + key, JSON.stringify(value)]));
+    const recordsIn = (shard) => [...this.#idsByShard.get(shard)].map((id) => tables.confirmed(kindOf(shard), id));
+    const rows = shards.map((shard) => [shard, JSON.stringify(recordsIn(shard))]);
+    for (const [shard, text] of rows) this.#lengths[shard] = text.length;
+    rows.push(["position", JSON.stringify({ format: CACHE_FORMAT, lengths: this.#lengths, ...this.position })]);
+    await this.storage.setMany(rows.map(([key, text]) => [this.prefix + key, text]));
     for (const shard of shards) this.#dirty.delete(shard);
   }
 
   async clear() {
     this.position = emptyPosition;
+    this.#lengths = {};
     this.#idsByShard.clear();
     this.#dirty.clear();
     if (!this.#writable) return;
@@ -75,10 +83,10 @@ export class RecordCache {
   }
 
   #place(tables, kind, id, record) {
+    tables.of(kind).set(id, record);
     const shard = shardOf(kind, id);
     if (!this.#idsByShard.has(shard)) this.#idsByShard.set(shard, new Set());
     this.#idsByShard.get(shard)[record ? "add" : "delete"](id);
-    tables.of(kind).set(id, record);
     return shard;
   }
 }

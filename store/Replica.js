@@ -17,6 +17,8 @@ const needsServerData = (error) =>
 /** One member's copy of their business: the confirmed records, with their queued changes replayed on top. */
 export class Replica {
   tables = new Tables();
+  /** Set when a shard turns out to be unreadable; the next sync starts afresh. */
+  damaged = false;
   #saving = new Set();
 
   constructor({ storage, prefix, user, now, newId, isLocalMode, onChange }) {
@@ -27,7 +29,7 @@ export class Replica {
   }
 
   async load(keys) {
-    if (!(await this.cache.load(this.tables, keys))) await this.startAfresh();
+    if (!(await this.cache.load(this.tables, keys, () => (this.damaged = true)))) await this.startAfresh();
     await this.queue.load(keys, this.cache.position.settled);
     this.#replay();
   }
@@ -134,6 +136,7 @@ export class Replica {
   /** Forgets the confirmed records. The queue stays, and what the server had applied is sent again. */
   async startAfresh() {
     this.tables = new Tables();
+    this.damaged = false;
     await this.cache.clear();
     this.queue.put(this.queue.entries.map((entry) => ({ ...entry, clock: undefined })));
     this.onChange();

@@ -4,21 +4,43 @@ import { DAY } from "../domain/time/units.js";
 
 const BY_DAY = Symbol("by day");
 
-/** One kind's records in memory. An index is built when it is first asked for. */
+/** Android caps a stored row at about 2 MB, and an edit should rewrite little. */
+export const shardOf = (kind, id) => (kinds[kind].large ? `${kind}/${id.slice(-2).toLowerCase()}` : `${kind}/all`);
+
+/** One kind's records in memory. A stored shard is unpacked, and an index built, when first asked for. */
 class Table {
-  records = new Map();
   version = 0;
+  /** By shard name, a function that gives the shard's records. */
+  packed = new Map();
+  #records = new Map();
   #indexes = new Map();
   #list = null;
 
   constructor(kind) {
+    this.name = kind;
     this.kind = kinds[kind];
   }
 
+  unpack(shard) {
+    const read = this.packed.get(shard);
+    this.packed.delete(shard);
+    for (const record of read?.() ?? []) this.#records.set(record.id, record);
+  }
+
+  get(id) {
+    if (this.packed.size) this.unpack(shardOf(this.name, id));
+    return this.#records.get(id);
+  }
+
+  get records() {
+    for (const shard of this.packed.keys()) this.unpack(shard);
+    return this.#records;
+  }
+
   set(id, record) {
-    const previous = this.records.get(id);
-    if (record) this.records.set(id, record);
-    else this.records.delete(id);
+    const previous = this.get(id);
+    if (record) this.#records.set(id, record);
+    else this.#records.delete(id);
     for (const [name, index] of this.#indexes) {
       if (previous) index.get(this.#keyOf(name, previous))?.delete(id);
       if (record) this.#addTo(index, name, record);
@@ -76,7 +98,7 @@ export class Tables {
 
   answer = (lookup) => {
     const table = this.of(lookup.kind);
-    if (lookup.op === "get") return table.records.get(lookup.id) ?? null;
+    if (lookup.op === "get") return table.get(lookup.id) ?? null;
     if (lookup.op === "find") return table.find(lookup.key, lookup.value);
     return lookup.op === "all" ? table.all() : table.during(lookup);
   };
@@ -85,7 +107,7 @@ export class Tables {
   cover(writes) {
     for (const { kind, id, after } of writes) {
       const key = `${kind}/${id}`;
-      if (!this.#covered.has(key)) this.#covered.set(key, { kind, id, record: this.of(kind).records.get(id) });
+      if (!this.#covered.has(key)) this.#covered.set(key, { kind, id, record: this.of(kind).get(id) });
       this.of(kind).set(id, after);
     }
   }
@@ -96,8 +118,15 @@ export class Tables {
     this.#covered.clear();
   }
 
+  /** Unpacks a few shards ahead of need. Gives false when none are left. */
+  unpackSome(count) {
+    const table = [...this.#tables.values()].find(({ packed }) => packed.size);
+    for (const shard of [...(table?.packed.keys() ?? [])].slice(0, count)) table.unpack(shard);
+    return Boolean(table);
+  }
+
   confirmed(kind, id) {
     const covered = this.#covered.get(`${kind}/${id}`);
-    return covered ? covered.record : this.of(kind).records.get(id);
+    return covered ? covered.record : this.of(kind).get(id);
   }
 }

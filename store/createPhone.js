@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { createApi } from "../utils/api.js";
 import { openWorkspace } from "./openWorkspace.js";
+import { parseOrNull } from "./parseOrNull.js";
 
 const CONFIG_KEY = "config";
 const TOLERATED_SKEW = 5000;
@@ -70,7 +71,7 @@ export function createPhone(device) {
 
     async start() {
       const [saved, [[, config]]] = await Promise.all([device.vault.read(), device.storage.getMany([CONFIG_KEY])]);
-      state.setState({ config: config ? JSON.parse(config) : null });
+      state.setState({ config: parseOrNull(config) });
       if (saved) await enter(saved);
       state.setState({ started: true });
       phone.refresh();

@@ -61,6 +61,7 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
     waiting = null;
     clearTimeout(retryTimer);
     try {
+      if (replica.damaged) await replica.startAfresh();
       do await push();
       while (!(await pull()));
       failures = 0;

@@ -5,6 +5,9 @@ import { createSyncer } from "./createSyncer.js";
 import { LocalValues } from "./LocalValues.js";
 import { Replica } from "./Replica.js";
 
+const WARM_UP_AFTER = 1000;
+const SHARDS_PER_SLICE = 8;
+
 const unconfirmed = () =>
   new Refusal(0, "unconfirmed", "The server has not answered yet. This will be sent when the connection is back.");
 
@@ -39,6 +42,13 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     },
   });
   let socket = null;
+  let warmUpTimer = null;
+
+  /** Unpacks the rest of the cache in slices, so that neither opening nor a later tap waits for it. */
+  function warmUp() {
+    if (replica.tables.unpackSome(SHARDS_PER_SLICE)) warmUpTimer = setTimeout(warmUp);
+    else if (replica.damaged) syncer.sync();
+  }
 
   async function dispatchAll(drafts, options) {
     const entries = await replica.add(drafts, options);
@@ -52,6 +62,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     start() {
       open = true;
       publish();
+      warmUpTimer = setTimeout(warmUp, WARM_UP_AFTER);
       socket = openSocket?.(token, {
         // Whether the link came or went, a sync finds out how things stand.
         onLinkChange: syncer.sync,
@@ -85,6 +96,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
 
     async close() {
       open = false;
+      clearTimeout(warmUpTimer);
       socket?.close();
       await syncer.stop();
     },

@@ -95,3 +95,48 @@ test("a change that only the server may decide fails at once offline, with nothi
   await phone.dispatchOnline([draft]);
   assert.equal(phone.get("clients", draft.data.id).name, "Jo");
 });
+
+test("a damaged cache is fetched again, and the queue is kept", async () => {
+  for (const damage of [(text) => text.slice(0, -9), (text) => text.replace("[", "?")]) {
+    const { owner, addClient, phone } = await ownersPhone();
+    await addClient({ name: "Cached" });
+    await phone.sync();
+    phone.link.down = true;
+    await phone.dispatch("client.save", { id: newId(), name: "Queued" });
+    await phone.close();
+    const [key, text] = [...phone.disk.rows].find(([name]) => name.includes("/cache/clients/"));
+    phone.disk.rows.set(key, damage(text));
+
+    const restarted = await createTestPhone(server, { disk: phone.disk });
+    restarted.all("clients");
+    await restarted.sync();
+    assert.deepEqual(
+      restarted
+        .all("clients")
+        .map(({ name }) => name)
+        .sort(),
+      ["Cached", "Queued"],
+    );
+    assert.equal((await owner.records("clients")).length, 2);
+  }
+});
+
+test("an ended session keeps the queue for that user, and nobody else sees or sends it", async () => {
+  const { owner, addStaff, phone } = await ownersPhone();
+  const ben = await addStaff();
+  phone.link.down = true;
+  await phone.dispatch("client.save", { id: newId(), name: "Jo" });
+  await owner.post("/auth/sign-out");
+  phone.link.down = false;
+  await phone.sync();
+  assert.equal(phone.state.getState().user, null);
+
+  await phone.signIn(ben);
+  await phone.sync();
+  assert.deepEqual([phone.all("clients"), await ben.records("clients")], [[], []]);
+
+  await phone.signOut();
+  await phone.signIn(await server.signIn(owner.user.email));
+  await phone.sync();
+  assert.equal((await ben.records("clients"))[0].name, "Jo");
+});

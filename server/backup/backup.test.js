@@ -1,0 +1,43 @@
+import assert from "node:assert/strict";
+import { execFile } from "node:child_process";
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { promisify } from "node:util";
+
+import { createTestPhone } from "../../store/testing/createTestPhone.js";
+import { spawnOnTestDatabase } from "../testing/spawnOnTestDatabase.js";
+
+async function runningServer(t) {
+  const { servers, env } = await spawnOnTestDatabase(t);
+  const [server] = servers;
+  const file = path.join(server.dataDir, "saved.backup");
+  const command = (name) =>
+    promisify(execFile)(process.execPath, ["server/cli.js", name, file], { env: { ...process.env, ...env } });
+  return { server, file, command, ...(await server.createSalon()) };
+}
+
+test("a backup and a restore work while the server runs, and phones sync afresh", async (t) => {
+  const { server, command, owner, addClient } = await runningServer(t);
+  await addClient({ name: "Before" });
+  await command("backup");
+  await addClient({ name: "After" });
+  const phone = await createTestPhone(server, { session: owner });
+
+  await command("restore");
+  await phone.sync();
+  assert.deepEqual(
+    phone.all("clients").map(({ name }) => name),
+    ["Before"],
+  );
+});
+
+test("a file that is no backup restores nothing, and a backup overwrites nothing", async (t) => {
+  const { file, command, owner } = await runningServer(t);
+  for (const contents of ["", "some other file, long enough to have a header"]) {
+    writeFileSync(file, contents);
+    await assert.rejects(command("restore"), /nothing was changed/);
+  }
+  await assert.rejects(command("backup"), /already exists/);
+  assert.equal((await owner.records("services")).length, 1);
+});
