@@ -2,6 +2,7 @@ import { businessChanges } from "./business/businessChanges.js";
 import { serviceChanges } from "./business/serviceChanges.js";
 import { staffChanges } from "./business/staffChanges.js";
 import { clientChanges } from "./clients/clientChanges.js";
+import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
 import { notificationChanges } from "./notifications/notificationChanges.js";
 
@@ -23,4 +24,5 @@ export const changeDefinitions = {
   ...productChanges,
   ...notificationChanges,
   ...clientChanges,
+  ...imageChanges,
 };

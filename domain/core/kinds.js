@@ -38,6 +38,7 @@ export const kinds = {
 
   clients: { label: "client", keys: by("email", "phone"), large: true },
   clientPrices: { label: "custom price", keys: by("clientId"), large: true },
+  images: { label: "photo", viewers: ownersOnly, serverOnly: true },
 
   appointments: {
     label: "appointment",

@@ -11,5 +11,11 @@ export const limits = {
   barcodeLength: 64,
   notificationsListed: 200,
   tagsPerClient: 30,
+  photosPerClient: 100,
+  messageLength: 2000,
+  imageBytes: 1024 * 1024,
+  replyImageBytes: 15 * 1024 * 1024,
+  imagePixels: 120_000_000,
+  imageEdge: 1280,
   historyDaysOnPhone: 90,
 };

@@ -1,8 +1,9 @@
 import { inviteNewStaff } from "../auth/invitations.js";
+import { keepImageBytes } from "../images/imageStore.js";
 
 /*
  * What only the server does about a change, in order and inside its transaction. Each gets
  * `{ ctx, change, trx, run, afterCommit, services }`, looks at `ctx.writes`, and may write more
  * records or queue deliveries. None may refuse, and none may use a connection other than `trx`.
  */
-export const reactions = [inviteNewStaff];
+export const reactions = [inviteNewStaff, keepImageBytes];

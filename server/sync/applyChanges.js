@@ -5,6 +5,7 @@ import { parseInput } from "../../domain/core/fields.js";
 import { clash, forbidden, Refusal } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
 import { claimMembership } from "../auth/membership.js";
+import { imageBytesOf } from "../images/imageStore.js";
 import { readRecords } from "../records/lookups.js";
 
 /**
@@ -35,9 +36,13 @@ export async function applyChanges(services, actor, changes, { sample = false } 
 
   const remaining = changes.slice(outcome.applied.length);
   if (!remaining.length) return outcome;
+  // Re-encoding is slow, so it is done before the lock is taken.
+  const images = await Promise.allSettled(actor.active ? remaining.map(imageBytesOf) : []);
   await services.records.transact(actor.businessId, async (transaction) => {
     try {
-      for (const change of remaining) accept(change?.id, await applyOnce(services, transaction, actor, change));
+      for (const [index, change] of remaining.entries()) {
+        accept(change?.id, await applyOnce(services, transaction, actor, change, images[index]));
+      }
     } catch (error) {
       refuse(error);
     }
@@ -45,7 +50,7 @@ export async function applyChanges(services, actor, changes, { sample = false } 
   return outcome;
 }
 
-async function applyOnce(services, transaction, actor, input) {
+async function applyOnce(services, transaction, actor, input, image) {
   const earlier = await transaction.trx
     .selectFrom("appliedChanges")
     .select("clock")
@@ -53,11 +58,12 @@ async function applyOnce(services, transaction, actor, input) {
     .where("id", "=", String(input?.id).replaceAll("\0", ""))
     .executeTakeFirst();
   if (earlier) return earlier.clock;
+  if (image?.reason) throw image.reason;
 
   // Read under the lock, so that a demotion a moment ago already counts.
   const member = await readRecords(transaction.trx, actor.businessId, (db) => db.need("staff", actor.staffId));
   const current = { ...actor, role: member.role, active: actor.active && member.active };
-  return commitChange(transaction, current, openChange(input, toIso(services.now())));
+  return commitChange(transaction, current, { ...openChange(input, toIso(services.now())), imageBytes: image?.value });
 }
 
 async function commitChange({ trx, commit }, actor, change) {

@@ -1,5 +1,6 @@
 import { createAccounts } from "./accounts.js";
 import { createDeliveries } from "./deliveries.js";
+import { createImages } from "./images.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 
 /** Applied in name order. A released migration never changes; add another. */
@@ -9,6 +10,7 @@ export function migrations(engine) {
     "002-records": createRecords,
     "003-deliveries": createDeliveries,
     "004-socket-attachments": createSocketAttachments,
+    "005-images": createImages,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
