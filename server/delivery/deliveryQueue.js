@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { HOUR, MINUTE } from "../../domain/time/units.js";
+import { markOutcome } from "./markOutcome.js";
 
 const RETRY_DELAYS = [10_000, MINUTE, 5 * MINUTE, 30 * MINUTE, 2 * HOUR];
 const LEASE = 2 * MINUTE;
@@ -9,7 +10,7 @@ const BATCH = 10;
 
 /**
  * Stores an email or text inside a transaction, to leave after the commit. A repeated `id` is
- * queued once. `about` names the record that it concerns.
+ * queued once. `about`, as `{ kind, id }`, names a record to mark with how it ended.
  */
 export async function queueDelivery({ trx, afterCommit, services }, message) {
   const { id = randomUUID(), businessId, channel, to, subject = null, text, about } = message;
@@ -25,7 +26,7 @@ export async function queueDelivery({ trx, afterCommit, services }, message) {
 }
 
 /** Sends what is due. A row is claimed with a lease, so several processes can share the queue. */
-export function createDeliveryWorker({ db, now, transport }) {
+export function createDeliveryWorker({ db, now, transport, records }) {
   let running = Promise.resolve();
   let waiting = null;
   let stopped = false;
@@ -42,7 +43,8 @@ export function createDeliveryWorker({ db, now, transport }) {
       .execute();
   }
 
-  async function attempt({ id, businessId, channel, recipient, subject, text, attempts }) {
+  async function attempt(row) {
+    const { id, businessId, channel, recipient, subject, text, attempts } = row;
     const { sample } = await db
       .selectFrom("businessClocks")
       .select("sample")
@@ -57,7 +59,12 @@ export function createDeliveryWorker({ db, now, transport }) {
           return delay ? { dueAt: now() + delay, error } : { state: "failed", dueAt: null, error };
         },
       );
-    await db.updateTable("deliveries").set(outcome).where("id", "=", id).execute();
+    const store = (connection) => connection.updateTable("deliveries").set(outcome).where("id", "=", id).execute();
+    if (!outcome.state || !row.aboutKind) return store(db);
+    return records.transact(businessId, async (transaction) => {
+      await store(transaction.trx);
+      await markOutcome(transaction, row, { state: outcome.state, error: outcome.error });
+    });
   }
 
   async function drain() {

@@ -1,6 +1,6 @@
 import { Refusal } from "../../domain/core/refusal.js";
 
-function refusalFor(error, request) {
+export function refusalFor(error, request) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) {
     const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
