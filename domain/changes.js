@@ -5,6 +5,8 @@ import { clientChanges } from "./clients/clientChanges.js";
 import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
 import { notificationChanges } from "./notifications/notificationChanges.js";
+import { appointmentChanges } from "./schedule/appointmentChanges.js";
+import { blockChanges } from "./schedule/blockChanges.js";
 
 /*
  * Every change, by type. A definition has:
@@ -21,6 +23,8 @@ export const changeDefinitions = {
   ...businessChanges,
   ...staffChanges,
   ...serviceChanges,
+  ...appointmentChanges,
+  ...blockChanges,
   ...productChanges,
   ...notificationChanges,
   ...clientChanges,

@@ -1,4 +1,5 @@
 import { authRoutes } from "./auth/authRoutes.js";
+import { bookingRoutes } from "./booking/bookingRoutes.js";
 import { barcodeReaderRoutes } from "./http/barcodeReader.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
@@ -10,6 +11,7 @@ import { syncRoutes } from "./sync/syncRoutes.js";
 export const routeGroups = [
   authRoutes,
   syncRoutes,
+  bookingRoutes,
   imageRoutes,
   sampleRoutes,
   pageAssets,

@@ -1,0 +1,10 @@
+import { id } from "../../domain/core/fields.js";
+import { notFound } from "../../domain/core/refusal.js";
+
+/** Refuses a business that the public may not reach: an unknown one, or a sample outside local mode. */
+export async function requirePublicBusiness({ db, settings }, businessId) {
+  const row =
+    id.safeParse(businessId).success &&
+    (await db.selectFrom("businessClocks").select("sample").where("businessId", "=", businessId).executeTakeFirst());
+  if (!row || (row.sample && !settings.localMode)) throw notFound("That business could not be found.");
+}
