@@ -4,13 +4,19 @@ import { barcodeReaderRoutes } from "./http/barcodeReader.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
 import { pageAssets } from "./pages/pageAssets.js";
+import { associationRoutes } from "./passkeys/associationFiles.js";
+import { passkeyRoutes } from "./passkeys/passkeyRoutes.js";
 import { sampleRoutes } from "./sample/sampleRoutes.js";
+import { supportRoutes } from "./support/supportRoutes.js";
 import { syncRoutes } from "./sync/syncRoutes.js";
 
 /** Each is `(app, services)`, and is registered in a scope of its own. */
 export const routeGroups = [
   authRoutes,
   syncRoutes,
+  passkeyRoutes,
+  associationRoutes,
+  supportRoutes,
   bookingRoutes,
   imageRoutes,
   sampleRoutes,

@@ -23,6 +23,9 @@ export function readSettings(env) {
     smsGatewayUrl: env.SMS_GATEWAY_URL || null,
     mailFrom: env.MAIL_FROM || `no-reply@${publicUrl ? new URL(publicUrl).hostname : "localhost"}`,
     supportEmail: env.SUPPORT_EMAIL || null,
+    appId: env.APP_ID || "com.example.chairside",
+    appleTeamId: env.APPLE_TEAM_ID || null,
+    androidFingerprints: readFingerprints(env.ANDROID_CERT_SHA256 ?? ""),
   };
 }
 
@@ -31,4 +34,12 @@ function readPublicUrl(value) {
     throw new Error(`PUBLIC_URL "${value}" is not an address such as https://salon.example.com.`);
   }
   return new URL(value).origin;
+}
+
+function readFingerprints(value) {
+  const fingerprints = value.toUpperCase().match(/[^\s,]+/g) ?? [];
+  if (!fingerprints.every((fingerprint) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(fingerprint))) {
+    throw new Error("ANDROID_CERT_SHA256 must list SHA-256 fingerprints, such as 14:6D:…:E5, with commas between.");
+  }
+  return fingerprints;
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { limits } from "../core/limits.js";
-import { clockOfMinutes, minutesOfClock, WEEKDAYS } from "../time/dates.js";
+import { clockOfMinutes, minutesOfClock, WEEKDAY_NAMES, WEEKDAYS } from "../time/dates.js";
 import { formatClock } from "../time/format.js";
 
 const clock = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, "Times must look like 09:00.");
@@ -26,6 +26,13 @@ export const usualHours = Object.fromEntries(WEEKDAYS.slice(0, 6).map((day) => [
 export function describeDay(ranges = []) {
   const periods = ranges.map((range) => range.map((time) => formatClock(minutesOfClock(time))).join(" – "));
   return periods.join(", ") || "Closed";
+}
+
+/** "Mon, Tue, Fri", "Every day" or "Closed". */
+export function describeWeek(hours) {
+  const open = WEEKDAYS.filter((day) => hours[day]?.length);
+  if (open.length === WEEKDAYS.length) return "Every day";
+  return open.map((day) => WEEKDAY_NAMES[day].slice(0, 3)).join(", ") || "Closed";
 }
 
 /** The day with an hour's break in the middle of its last period, or null when there is no room. */

@@ -35,6 +35,7 @@ export const kinds = {
     redact: (member, actor) => (member.id === actor.staffId ? member : without(member, "commissionPct", "email")),
   },
   services: { label: "service" },
+  supportRequests: { label: "support request", serverOnly: true },
 
   clients: { label: "client", keys: by("email", "phone"), large: true },
   clientPrices: { label: "custom price", keys: by("clientId"), large: true },

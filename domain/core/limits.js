@@ -16,6 +16,8 @@ export const limits = {
   rangesPerDay: 6,
   stockUnits: 1_000_000,
   barcodeLength: 64,
+  passkeysPerUser: 50,
+  analyticsDays: 5 * 366,
   notificationsListed: 200,
   tagsPerClient: 30,
   photosPerClient: 100,

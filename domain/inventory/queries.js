@@ -23,3 +23,7 @@ export function* productShelves(db) {
   const offSale = (yield* db.all("products")).filter((product) => !product.active).sort(byName);
   return { onSale, low: onSale.filter(isLow), offSale };
 }
+
+export function* lowStockCount(db) {
+  return (yield* db.all("products")).filter((product) => product.active && isLow(product)).length;
+}

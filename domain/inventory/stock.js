@@ -1,4 +1,5 @@
 import { deriveId } from "../core/ids.js";
+import { invalid } from "../core/refusal.js";
 import { notify } from "../notifications/notify.js";
 
 export const isLow = ({ stock, lowStockAt }) => stock <= lowStockAt;
@@ -19,4 +20,10 @@ export function* moveStock(ctx, productId, by) {
     text: product.stock > 0 ? `${product.name} is down to ${product.stock}` : `${product.name} is out of stock`,
     staffIds: (yield* ctx.all("staff")).filter((member) => member.active).map((member) => member.id),
   });
+}
+
+/** What to move stock by when a person adds, removes or recounts `count` units. */
+export function stockChangeFor({ stock }, way, count) {
+  if (count < 0) throw invalid("Enter a count of 0 or more.", "by");
+  return { add: count, remove: -count, recount: count - stock }[way];
 }

@@ -8,12 +8,14 @@ import { email as emailField, parseInput } from "../../domain/core/fields.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useForm } from "../../hooks/useForm.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
+import { signInWithPasskey } from "../../store/passkeys.js";
 import { openSampleSalon, requestCode } from "../../store/signIn.js";
 import { suggestedRegion } from "../../utils/locale.js";
 
 export default function EmailStep({ email, onSent }) {
   const localMode = usePhoneState((state) => state.config?.localMode);
   const [lookAround, opening] = useAction(() => openSampleSalon(suggestedRegion().timeZone));
+  const [presentPasskey, presenting] = useAction(signInWithPasskey);
   const form = useForm(
     { email },
     {
@@ -44,6 +46,7 @@ export default function EmailStep({ email, onSent }) {
         <Notice tone="danger" message={form.error} />
         <Button title="Email me a code" busy={form.busy} onPress={form.submit} />
       </Card>
+      <Button variant="secondary" icon="key-outline" title="Use a passkey" busy={presenting} onPress={presentPasskey} />
       {localMode && (
         <Button
           variant="plain"

@@ -1,11 +1,70 @@
+import Avatar from "../../components/Avatar.js";
 import Button from "../../components/Button.js";
+import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
-import { phone } from "../../store/phone.js";
+import { countOf } from "../../domain/core/words.js";
+import { lowStockCount } from "../../domain/inventory/queries.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { usePhoneState } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { askToSignOut } from "./exits.js";
+import LinkGroup from "./LinkGroup.js";
+import { ROLE_NAMES } from "./roles.js";
 
-export default function MoreScreen() {
+const TAKINGS = [
+  { screen: "Sales", icon: "receipt-outline", title: "Sales" },
+  { screen: "Till", icon: "cash-outline", title: "Till", staff: "hidden" },
+  { screen: "Earnings", icon: "wallet-outline", title: "Earnings" },
+  { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", staff: "hidden" },
+];
+const INVENTORY = { screen: "Inventory", icon: "cube-outline", title: "Inventory" };
+const OFFERS = [
+  { screen: "Services", icon: "cut-outline", title: "Services" },
+  { screen: "Packages", icon: "albums-outline", title: "Packages", staff: "hidden" },
+  { screen: "Coupons", icon: "pricetag-outline", title: "Coupons", staff: "hidden" },
+];
+const GROWTH = [
+  { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", staff: "hidden" },
+  { screen: "Presence", icon: "globe-outline", title: "Web presence", staff: "hidden" },
+];
+const THIS_PHONE = [
+  { screen: "CalendarSync", icon: "calendar-outline", title: "Calendar sync" },
+  { screen: "ReaderPairing", icon: "bluetooth-outline", title: "Card reader" },
+];
+const ATTENTION = { screen: "NeedsAttention", icon: "alert-circle-outline", title: "Needs attention" };
+const HELP = [
+  { screen: "DemoRequest", icon: "school-outline", title: "Request a demo" },
+  { screen: "Feedback", icon: "chatbox-ellipses-outline", title: "Questions and feedback" },
+];
+
+const flagged = (link, count, subtitle) => (count ? { ...link, tone: "warning", subtitle } : link);
+
+export default function MoreScreen({ navigation }) {
+  const business = useBusiness();
+  const me = useMe();
+  const low = useQuery(lowStockCount);
+  const refused = usePhoneState((state) => state.queue.filter(({ error }) => error).length);
+  const [signOut, signingOut] = useAction(askToSignOut);
+
   return (
     <Page root title="More">
-      <Button variant="secondary" title="Sign out" onPress={phone.signOut} />
+      <ListRow
+        card
+        leading={<Avatar name={me.name} size={56} />}
+        title="Settings"
+        subtitle={`${business.name}\n${me.name} · ${ROLE_NAMES[me.role]}`}
+        onPress={() => navigation.navigate("Settings")}
+      />
+      <LinkGroup title="Takings" links={TAKINGS} />
+      <LinkGroup title="What you sell" links={[flagged(INVENTORY, low, `${low} low in stock`), ...OFFERS]} />
+      <LinkGroup title="Finding clients" links={GROWTH} />
+      <LinkGroup
+        title="This phone"
+        links={[...THIS_PHONE, flagged(ATTENTION, refused, `${countOf(refused, "change")} not saved`)]}
+      />
+      <LinkGroup title="Help" links={HELP} />
+      <Button variant="secondary" icon="log-out-outline" title="Sign out" busy={signingOut} onPress={signOut} />
     </Page>
   );
 }

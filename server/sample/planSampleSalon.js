@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { WEEKDAYS } from "../../domain/time/dates.js";
 import { DAY } from "../../domain/time/units.js";
+import { planProducts } from "./planProducts.js";
 
 const SERVICES = [
   { name: "Cut and style", durationMin: 60, priceCents: 5000 },
@@ -22,6 +23,7 @@ const withId = (fields) => ({ id: randomUUID(), ...fields });
 export function planSampleSalon({ now, timeZone }) {
   const [owner, ...team] = ["Ana", "Ben", "Chloe"].map((name) => withId({ name, commissionPct: 40 }));
   const services = SERVICES.map(withId);
+  const products = planProducts();
   const clients = CLIENTS.map((name, index) =>
     withId({
       name,
@@ -43,6 +45,7 @@ export function planSampleSalon({ now, timeZone }) {
     { type: "business.setup", data: business, at: opened },
     ...saveEach("staff.save", team),
     ...saveEach("service.save", services),
+    ...saveEach("product.save", products),
     ...saveEach("client.save", clients),
   ];
 }

@@ -1,6 +1,7 @@
 import { createAccounts } from "./accounts.js";
 import { createDeliveries } from "./deliveries.js";
 import { createImages } from "./images.js";
+import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 
 /** Applied in name order. A released migration never changes; add another. */
@@ -11,6 +12,7 @@ export function migrations(engine) {
     "003-deliveries": createDeliveries,
     "004-socket-attachments": createSocketAttachments,
     "005-images": createImages,
+    "006-passkeys": createPasskeys,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

@@ -1,0 +1,23 @@
+import { phone } from "../../store/phone.js";
+
+const byId = (screen) => (id) => [screen, { id }];
+
+function threadOf(threadId) {
+  const thread = phone.read((db) => db.get("messageThreads", threadId));
+  return thread ? ["Thread", { clientId: thread.clientId }] : ["Home", { screen: "Messages" }];
+}
+
+/** By kind: how a notification is shown, its name among the choices, and the route that its `refId` opens. */
+export const notificationLooks = {
+  new_booking: { title: "New booking", choice: "New bookings", icon: "calendar-outline", route: byId("Appointment") },
+  cancel: {
+    ...{ title: "Cancelled", choice: "Cancellations", icon: "close-circle-outline", tone: "danger" },
+    route: byId("Appointment"),
+  },
+  message: { title: "Message", choice: "Messages", icon: "chatbubble-outline", route: threadOf },
+  low_stock: {
+    ...{ title: "Low stock", choice: "Low stock", icon: "cube-outline", tone: "warning" },
+    route: byId("ProductForm"),
+  },
+  review_sale: { title: "Sale to review", icon: "receipt-outline", tone: "warning", route: byId("Sale") },
+};

@@ -1,0 +1,45 @@
+import Button from "../../components/Button.js";
+import EmptyState from "../../components/EmptyState.js";
+import ListRow from "../../components/ListRow.js";
+import Page from "../../components/Page.js";
+import RowGroup from "../../components/RowGroup.js";
+import { byName } from "../../domain/business/queries.js";
+import { formatDuration } from "../../domain/time/format.js";
+import { useMoney } from "../../hooks/useBusiness.js";
+import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useRecords } from "../../hooks/useRecords.js";
+
+const timingOf = ({ durationMin, gapMin, bufferMin }) =>
+  [formatDuration(durationMin), gapMin && `${gapMin} min gap`, bufferMin && `${bufferMin} min clean-up`]
+    .filter(Boolean)
+    .join(" · ");
+
+export default function ServiceListScreen({ navigation }) {
+  const money = useMoney();
+  const isOwner = useIsOwner();
+  const services = [...useRecords("services")].sort(byName);
+
+  const rowOf = (service) => (
+    <ListRow
+      key={service.id}
+      icon="cut-outline"
+      title={service.name}
+      subtitle={timingOf(service)}
+      value={money(service.priceCents)}
+      onPress={isOwner ? () => navigation.navigate("ServiceForm", { id: service.id }) : null}
+    />
+  );
+
+  return (
+    <Page
+      title="Services"
+      footer={isOwner && <Button icon="add" title="Add a service" onPress={() => navigation.navigate("ServiceForm")} />}
+    >
+      <RowGroup>{services.filter(({ active }) => active).map(rowOf)}</RowGroup>
+      <RowGroup title="No longer offered">{services.filter(({ active }) => !active).map(rowOf)}</RowGroup>
+      {services.length === 0 && (
+        <EmptyState icon="cut-outline" title="No services yet" message="An appointment needs a service." />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,44 @@
+import Button from "../../components/Button.js";
+import Page from "../../components/Page.js";
+import Text from "../../components/Text.js";
+import { describeWeek } from "../../domain/business/hours.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { askToLeave } from "./exits.js";
+import LinkGroup from "./LinkGroup.js";
+
+const YOURS = [
+  { screen: "NotificationChoices", icon: "notifications-outline", title: "Notification choices" },
+  { screen: "Passkeys", icon: "key-outline", title: "Passkeys", subtitle: "Sign in without an emailed code" },
+];
+
+const linksOf = ({ name, hours, taxRatePct }) => [
+  { screen: "BusinessDetails", icon: "storefront-outline", title: "Business details", subtitle: name },
+  { screen: "OpeningHours", icon: "time-outline", title: "Opening hours", subtitle: describeWeek(hours) },
+  { screen: "Tax", icon: "calculator-outline", title: "Sales tax", subtitle: `${taxRatePct}%` },
+];
+
+const SHARED = [
+  { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation and working hours" },
+  { screen: "Services", icon: "cut-outline", title: "Services", subtitle: "Prices and durations" },
+];
+
+export default function SettingsScreen() {
+  const business = useBusiness();
+  const me = useMe();
+  const [leave, leaving] = useAction(() => askToLeave(business));
+
+  return (
+    <Page title="Settings">
+      <LinkGroup
+        title="Business"
+        links={[...linksOf(business).map((link) => ({ ...link, staff: "readOnly" })), ...SHARED]}
+      />
+      <LinkGroup title="You" links={YOURS} />
+      <Text variant="caption" center>
+        Signed in as {me.email}
+      </Text>
+      <Button variant="dangerPlain" title="Leave this business" busy={leaving} onPress={leave} />
+    </Page>
+  );
+}

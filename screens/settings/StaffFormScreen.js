@@ -1,0 +1,118 @@
+import Card from "../../components/Card.js";
+import ChipChoice from "../../components/ChipChoice.js";
+import Field from "../../components/Field.js";
+import FormPage from "../../components/FormPage.js";
+import HoursEditor from "../../components/HoursEditor.js";
+import Notice from "../../components/Notice.js";
+import RowGroup from "../../components/RowGroup.js";
+import SwitchRow from "../../components/SwitchRow.js";
+import Text from "../../components/Text.js";
+import { activeServices } from "../../domain/business/queries.js";
+import { parsePercent } from "../../domain/money/typedNumbers.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { orWhenEmpty } from "../../hooks/useForm.js";
+import { useRecordForm } from "../../hooks/useRecordForm.js";
+import { useQuery, useRecord } from "../../hooks/useRecords.js";
+import { ROLE_NAMES } from "./roles.js";
+
+const ROLES = Object.entries(ROLE_NAMES).map(([value, title]) => ({ value, title }));
+const ROLE_HINTS = {
+  staff: "Sees their own schedule, sales and earnings, and runs checkout.",
+  owner: "Sees and changes everything, prices and compensation included.",
+};
+
+function valuesOf(member) {
+  const {
+    name = "",
+    email,
+    role = "staff",
+    commissionPct,
+    hours = null,
+    serviceIds = null,
+    active = true,
+  } = member ?? {};
+  return { name, email: email ?? "", role, commissionPct: String(commissionPct ?? ""), hours, serviceIds, active };
+}
+
+function OwnHours({ value, onChange, error }) {
+  const { hours } = useBusiness();
+  return (
+    <>
+      <RowGroup title="Working hours and breaks">
+        <SwitchRow title="Works the opening hours" value={!value} onChange={(same) => onChange(same ? null : hours)} />
+      </RowGroup>
+      {value && <HoursEditor value={value} onChange={onChange} error={error} />}
+    </>
+  );
+}
+
+function OwnServices({ value, onChange, error }) {
+  const services = useQuery(activeServices);
+  return (
+    <RowGroup title="Services">
+      <SwitchRow
+        title="Performs every service"
+        value={!value}
+        error={error}
+        onChange={(every) => onChange(every ? null : services.map(({ id }) => id))}
+      />
+      {value &&
+        services.map(({ id, name }) => (
+          <SwitchRow
+            key={id}
+            title={name}
+            value={value.includes(id)}
+            onChange={(performs) => onChange(performs ? [...value, id] : value.filter((other) => other !== id))}
+          />
+        ))}
+    </RowGroup>
+  );
+}
+
+export default function StaffFormScreen({ route }) {
+  const member = useRecord("staff", route.params?.id);
+  const form = useRecordForm("staff.save", member, valuesOf(member), { commissionPct: orWhenEmpty(0, parsePercent) });
+  const { email, role, active } = form.values;
+  const hasJoined = Boolean(member?.userId);
+  const invites = !hasJoined && email.trim() !== "" && email !== member?.email;
+
+  return (
+    <FormPage
+      title={member ? "Staff member" : "New staff member"}
+      submitLabel={invites ? "Save and invite" : "Save"}
+      form={form}
+    >
+      <Card>
+        <Field label="Name" kind="name" {...form.field("name")} />
+        <Field
+          label="Email"
+          kind="email"
+          readOnly={hasJoined}
+          hint={hasJoined ? "They sign in with this, so it cannot change" : "Leave empty if they will not use the app"}
+          {...form.field("email")}
+        />
+        <Field
+          label="Commission"
+          kind="decimal"
+          placeholder="0"
+          suffix="%"
+          hint="Of their services, after discounts"
+          {...form.field("commissionPct")}
+        />
+        <Text variant="label">Role</Text>
+        <ChipChoice label="Role" options={ROLES} {...form.field("role")} />
+        <Text variant="caption">{ROLE_HINTS[role]}</Text>
+      </Card>
+      <OwnHours {...form.field("hours")} />
+      <OwnServices {...form.field("serviceIds")} />
+      {member && (
+        <RowGroup title="Access">
+          <SwitchRow title="On the team" {...form.field("active")} />
+        </RowGroup>
+      )}
+      {member?.active && !active && (
+        <Notice tone="warning" message="Saving signs them out at once. Move their future appointments first." />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,45 @@
+import Avatar from "../../components/Avatar.js";
+import Button from "../../components/Button.js";
+import ListRow from "../../components/ListRow.js";
+import Page from "../../components/Page.js";
+import Pill from "../../components/Pill.js";
+import RowGroup from "../../components/RowGroup.js";
+import { describeWeek } from "../../domain/business/hours.js";
+import { byName } from "../../domain/business/queries.js";
+import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useRecords } from "../../hooks/useRecords.js";
+import { ROLE_NAMES } from "./roles.js";
+
+// Staff are sent no colleague's rate.
+const summaryOf = ({ role, commissionPct, hours }) =>
+  [ROLE_NAMES[role], commissionPct !== undefined && `${commissionPct}% commission`, hours && describeWeek(hours)]
+    .filter(Boolean)
+    .join(" · ");
+
+const isInvited = ({ active, email, userId }) => active && email && !userId;
+
+export default function TeamScreen({ navigation }) {
+  const isOwner = useIsOwner();
+  const team = [...useRecords("staff")].sort(byName);
+
+  const rowOf = (member) => (
+    <ListRow
+      key={member.id}
+      leading={<Avatar name={member.name} />}
+      title={member.name}
+      subtitle={summaryOf(member)}
+      trailing={isInvited(member) ? <Pill tone="warning" title="Invited" /> : undefined}
+      onPress={isOwner ? () => navigation.navigate("StaffForm", { id: member.id }) : null}
+    />
+  );
+
+  return (
+    <Page
+      title="Staff"
+      footer={isOwner && <Button icon="add" title="Add staff" onPress={() => navigation.navigate("StaffForm")} />}
+    >
+      <RowGroup>{team.filter(({ active }) => active).map(rowOf)}</RowGroup>
+      {isOwner && <RowGroup title="Former staff">{team.filter(({ active }) => !active).map(rowOf)}</RowGroup>}
+    </Page>
+  );
+}

@@ -1,0 +1,1 @@
+export const ROLE_NAMES = { staff: "Staff", owner: "Owner" };

@@ -1,0 +1,38 @@
+import { parseInput } from "../../domain/core/fields.js";
+import { deriveId } from "../../domain/core/ids.js";
+import { supportRequest } from "../../domain/support/supportRequest.js";
+import { queueDelivery } from "../delivery/deliveryQueue.js";
+
+const SUBJECTS = { demo: "Demo request", feedback: "Feedback" };
+
+function* storeRequest(ctx, request, { staffId, email }) {
+  const business = yield* ctx.business();
+  const { name } = yield* ctx.need("staff", staffId);
+  const stored =
+    (yield* ctx.get("supportRequests", request.id)) ??
+    ctx.put("supportRequests", { ...request, staffId, name, email, createdAt: ctx.now });
+  return { ...stored, businessName: business.name };
+}
+
+function emailOf({ id, businessId, businessName, kind, name, email, phone, preferredTime, text }) {
+  const lines = [`From: ${name} <${email}>`, phone && `Phone: ${phone}`, preferredTime && `When: ${preferredTime}`];
+  return {
+    ...{ id: deriveId("support", businessId, id), businessId, channel: "email" },
+    subject: `${SUBJECTS[kind]} from ${businessName}`,
+    text: `${lines.filter(Boolean).join("\n")}\n\n${text}`.trim(),
+  };
+}
+
+/** Stores a demo request or feedback once, and emails it when the operator has a support address. */
+export function supportRoutes(app, services) {
+  const { supportEmail, smtpUrl } = services.settings;
+
+  app.post("/support", { config: { access: "member", perMinute: 5 } }, async ({ actor, body }) => {
+    const request = parseInput(supportRequest, body);
+    await services.records.transact(actor.businessId, async (transaction) => {
+      const { result } = await transaction.commit((ctx) => storeRequest(ctx, request, actor));
+      if (supportEmail) await queueDelivery({ ...transaction, services }, { ...emailOf(result), to: supportEmail });
+    });
+    return { emailed: Boolean(supportEmail && smtpUrl && !actor.sample) };
+  });
+}
