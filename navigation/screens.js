@@ -1,4 +1,5 @@
 import { attentionScreens } from "../screens/attention/index.js";
+import { bookingScreens } from "../screens/booking/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
 import { notificationScreens } from "../screens/notifications/index.js";
 import { settingsScreens } from "../screens/settings/index.js";
@@ -6,6 +7,7 @@ import { settingsScreens } from "../screens/settings/index.js";
 /** Every screen above the bottom bar, by route name. Params are strings, since they live in the web address. */
 export const stackScreens = {
   ...attentionScreens,
+  ...bookingScreens,
   ...settingsScreens,
   ...notificationScreens,
   ...inventoryScreens,

@@ -58,15 +58,11 @@ export function* checkPlacements(db, placements, now) {
     const member = yield* db.need("staff", placement.staffId);
     const [from, to] = rangeOf(placement);
     const holds = yield* holdsDuring(db, from, to + (placement.bufferMin ?? 0) * MINUTE, ids);
-    // Within one visit, the next service takes the place of clean-up.
-    const siblings = earlier.map((other) =>
-      holdOf(other.visitId && other.visitId === placement.visitId ? { ...other, bufferMin: 0 } : other),
-    );
-    const conflicts = conflictsAmong([...holds, ...siblings], placement);
+    const conflicts = conflictsAmong([...holds, ...earlier], placement);
     const headline = conflicts.length ? HEADLINES[conflicts[0].kind](member.name) : null;
     const cautions = cautionsFor(placement, { business, member, holds, now });
     checked.push({ placement, member, conflicts, cautions, headline });
-    earlier.push(placement);
+    earlier.push(holdOf(placement));
   }
   return checked;
 }

@@ -1,0 +1,57 @@
+import { useState } from "react";
+
+import Button from "../../../components/Button.js";
+import ListRow from "../../../components/ListRow.js";
+import Sheet from "../../../components/Sheet.js";
+import Stepper from "../../../components/Stepper.js";
+import { limits } from "../../../domain/core/limits.js";
+import { priceFor } from "../../../domain/schedule/placements.js";
+import { formatDuration } from "../../../domain/time/format.js";
+import { useMoney } from "../../../hooks/useBusiness.js";
+import { useQuery, useRecord } from "../../../hooks/useRecords.js";
+import MemberChoice from "../MemberChoice.js";
+
+const STEP = 5;
+
+/** One service of the visit. Tapping it changes its member or length, or takes it out. */
+export default function PartRow({ part: { service, staffId, minutes }, clientId, onChange, onRemove }) {
+  const money = useMoney();
+  const member = useRecord("staff", staffId);
+  const priceCents = useQuery(priceFor, clientId, service);
+  const [open, setOpen] = useState(false);
+  const notes = [
+    minutes > 0 && formatDuration(minutes),
+    member.name,
+    priceCents !== service.priceCents && "custom price",
+  ];
+
+  return (
+    <>
+      <ListRow
+        icon="cut-outline"
+        label={`Change ${service.name}, ${money(priceCents)}`}
+        title={service.name}
+        subtitle={notes.filter(Boolean).join(" · ")}
+        value={money(priceCents)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={service.name} onClose={() => setOpen(false)}>
+          <MemberChoice serviceId={service.id} value={staffId} onChange={(chosen) => onChange({ staffId: chosen })} />
+          <ListRow
+            title="Length"
+            trailing={
+              <Stepper
+                {...{ label: "length", min: STEP, max: limits.serviceMinutes, step: STEP, format: formatDuration }}
+                value={Math.max(0, minutes)}
+                onChange={(chosen) => onChange({ minutes: chosen })}
+              />
+            }
+          />
+          <Button title="Done" onPress={() => setOpen(false)} />
+          <Button title="Remove this service" variant="dangerPlain" onPress={onRemove} />
+        </Sheet>
+      )}
+    </>
+  );
+}

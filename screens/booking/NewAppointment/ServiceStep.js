@@ -1,0 +1,43 @@
+import Button from "../../../components/Button.js";
+import EmptyState from "../../../components/EmptyState.js";
+import OptionList from "../../../components/OptionList.js";
+import Text from "../../../components/Text.js";
+import { serviceMenu } from "../../../domain/schedule/drafts.js";
+import { formatDuration } from "../../../domain/time/format.js";
+import { useMoney } from "../../../hooks/useBusiness.js";
+import { useQuery } from "../../../hooks/useRecords.js";
+import { colors } from "../../../theme/index.js";
+import { useBookableStaffIds } from "../useProposal.js";
+
+/** `onPick` gets an entry of `serviceMenu`. */
+export default function ServiceStep({ clientId, staffId, onPick, onCancel }) {
+  const money = useMoney();
+  const menu = useQuery(serviceMenu, { clientId, staffId, staffIds: useBookableStaffIds() });
+  if (!menu.length) {
+    return <EmptyState icon="cut-outline" title="No service to book" message="The owner adds services under More." />;
+  }
+
+  const options = menu.map((offer) => {
+    const { service, member, priceCents } = offer;
+    const notes = [
+      formatDuration(service.durationMin),
+      member.id !== staffId && `with ${member.name}`,
+      priceCents !== service.priceCents && "custom price",
+    ];
+    return {
+      ...{ value: service.id, icon: "cut-outline", title: service.name, subtitle: notes.filter(Boolean).join(" · ") },
+      label: `${service.name}, ${money(priceCents)}`,
+      trailing: <Text variant="rowTitle">{money(priceCents)}</Text>,
+    };
+  });
+
+  return (
+    <>
+      <Text variant="label" role="heading" color={colors.secondary}>
+        Choose a service
+      </Text>
+      <OptionList options={options} onChange={(id) => onPick(menu.find(({ service }) => service.id === id))} />
+      {onCancel && <Button title="No more services" variant="plain" onPress={onCancel} />}
+    </>
+  );
+}

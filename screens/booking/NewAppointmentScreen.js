@@ -1,0 +1,48 @@
+import { useState } from "react";
+
+import Page from "../../components/Page.js";
+import { dateOf } from "../../domain/time/zone.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
+import ClientStep from "./NewAppointment/ClientStep.js";
+import ServiceStep from "./NewAppointment/ServiceStep.js";
+import { useBookingDraft } from "./NewAppointment/useBookingDraft.js";
+import VisitForm from "./NewAppointment/VisitForm.js";
+import VisitSummary from "./NewAppointment/VisitSummary.js";
+
+export default function NewAppointmentScreen({ route: { params = {} }, navigation }) {
+  const { timeZone } = useBusiness();
+  const booking = useBookingDraft(params);
+  const { clientId, parts } = booking.draft;
+  const [addingService, setAddingService] = useState(false);
+  const leave = useLeaveGuard(parts.length > 1 || Boolean(booking.draft.repeat));
+
+  function showSaved({ start }) {
+    const showDay = () => navigation.popTo("Home", { screen: "Schedule", params: { date: dateOf(start, timeZone) } });
+    leave(params.clientId ? undefined : showDay);
+  }
+
+  function addService(offer) {
+    setAddingService(false);
+    booking.addPart(offer);
+  }
+
+  if (clientId !== undefined && parts.length && !addingService) {
+    return <VisitForm booking={booking} onAddService={() => setAddingService(true)} onSaved={showSaved} />;
+  }
+  return (
+    <Page key={clientId === undefined ? "client" : "service"} title="New appointment">
+      <VisitSummary booking={booking} />
+      {clientId === undefined ? (
+        <ClientStep onPick={(picked) => booking.change({ clientId: picked })} />
+      ) : (
+        <ServiceStep
+          clientId={clientId}
+          staffId={booking.staffId}
+          onPick={addService}
+          onCancel={parts.length ? () => setAddingService(false) : null}
+        />
+      )}
+    </Page>
+  );
+}

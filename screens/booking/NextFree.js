@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import Card from "../../components/Card.js";
+import Chip from "../../components/Chip.js";
+import ChipChoice from "../../components/ChipChoice.js";
+import Row from "../../components/Row.js";
+import Text from "../../components/Text.js";
+import { membersFor } from "../../domain/schedule/drafts.js";
+import { nextFree } from "../../domain/schedule/proposals.js";
+import { timeSeenFrom } from "../../domain/schedule/wording.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useQuery, useRecord } from "../../hooks/useRecords.js";
+import { space } from "../../theme/index.js";
+import { useBookableStaffIds } from "./useProposal.js";
+
+const COUNT = 12;
+
+/** The first openings from `date`, with the lead's member or with anyone. `onPick` gets `{ start, staffId }`. */
+export default function NextFree({ proposal, lead, date, onPick }) {
+  const { timeZone } = useBusiness();
+  const member = useRecord("staff", lead.staffId);
+  const bookable = useBookableStaffIds();
+  const hasColleagues = useQuery(membersFor, lead.serviceId, bookable).some(({ id }) => id !== member.id);
+  const [anyone, setAnyone] = useState(false);
+  const search = { staffIds: anyone ? bookable : [member.id], from: date, count: COUNT, now: useNow() };
+  const openings = useQuery(nextFree, proposal, search);
+  const whose = [
+    { value: false, title: `${member.name} only` },
+    { value: true, title: "Anyone" },
+  ];
+
+  return (
+    <Card>
+      <Row wrap style={styles.heading}>
+        <Text variant="heading">Next free</Text>
+        {hasColleagues && <ChipChoice label="Next free with" options={whose} value={anyone} onChange={setAnyone} />}
+      </Row>
+      {openings.length === 0 ? (
+        <Text variant="caption">Nothing is free in the two months from this date. Try a shorter visit.</Text>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.bleed}
+          contentContainerStyle={styles.times}
+        >
+          {openings.map((opening) => (
+            <Chip
+              key={opening.start}
+              tone="brand"
+              title={`${timeSeenFrom(date, opening.start, timeZone)}${anyone ? ` · ${opening.memberName}` : ""}`}
+              selected={opening.start === lead.start && opening.staffId === lead.staffId}
+              onPress={() => onPick(opening)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: "space-between" },
+  bleed: { marginHorizontal: -space.card },
+  times: { gap: space.chip, paddingHorizontal: space.card },
+});

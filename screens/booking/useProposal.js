@@ -1,0 +1,35 @@
+import { toast } from "sonner-native";
+
+import { countOf } from "../../domain/core/words.js";
+import { isMove, reviewProposal } from "../../domain/schedule/proposals.js";
+import { formatDayAndTime } from "../../domain/time/format.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { phone } from "../../store/phone.js";
+
+const dispatch = ({ type, data }) => phone.dispatch(type, data);
+
+/** Whose time this member may book: null, meaning anyone's, for an owner. */
+export function useBookableStaffIds() {
+  const me = useMe();
+  return useIsOwner() ? null : [me.id];
+}
+
+/** The live `reviewProposal` of a booking or move that is being chosen. */
+export const useReview = (proposal) => useQuery(reviewProposal, proposal, useNow());
+
+/** Gives `[save(proposal), busy]`. `onSaved` gets the lead appointment as it was saved. */
+export function useSaveProposal(onSaved, send = dispatch) {
+  const { timeZone } = useBusiness();
+  return useAction(async (proposal) => {
+    const { lead, dates } = phone.read(reviewProposal, proposal, phone.now());
+    await send(proposal);
+    const verb = isMove(proposal) ? "Moved" : "Booked";
+    const what = dates.length > 1 ? `${countOf(dates.length, "date")}, from` : isMove(proposal) ? "to" : "for";
+    toast.success(`${verb} ${what} ${formatDayAndTime(lead.start, timeZone)}`);
+    onSaved?.(lead);
+  });
+}
