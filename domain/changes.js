@@ -4,7 +4,9 @@ import { staffChanges } from "./business/staffChanges.js";
 import { clientChanges } from "./clients/clientChanges.js";
 import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
+import { marketingChanges } from "./marketing/marketingChanges.js";
 import { notificationChanges } from "./notifications/notificationChanges.js";
+import { presenceChanges } from "./presence/presenceChanges.js";
 import { appointmentChanges } from "./schedule/appointmentChanges.js";
 import { blockChanges } from "./schedule/blockChanges.js";
 
@@ -29,4 +31,6 @@ export const changeDefinitions = {
   ...notificationChanges,
   ...clientChanges,
   ...imageChanges,
+  ...marketingChanges,
+  ...presenceChanges,
 };

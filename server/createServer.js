@@ -3,12 +3,13 @@ import Fastify from "fastify";
 import { limits } from "../domain/core/limits.js";
 import { loadSigner } from "./auth/signingKey.js";
 import { openDatabase } from "./database/openDatabase.js";
+import { createDeliveryWorker } from "./delivery/createDeliveryWorker.js";
 import { createTransport } from "./delivery/createTransport.js";
-import { createDeliveryWorker } from "./delivery/deliveryQueue.js";
 import { guardRoutes } from "./http/access.js";
 import { answerErrors } from "./http/errors.js";
 import { finishRequestsOnClose } from "./http/finishRequests.js";
 import { protect } from "./http/protections.js";
+import { createJobRunner } from "./jobs/createJobRunner.js";
 import { createRealtime } from "./realtime/createRealtime.js";
 import { createRecordStore } from "./records/createRecordStore.js";
 import { routeGroups } from "./routes.js";
@@ -31,6 +32,7 @@ export async function createServer(settings, { now = Date.now } = {}) {
   services.records = createRecordStore(services);
   services.realtime = createRealtime(app.server, services);
   services.delivery = createDeliveryWorker(services);
+  services.jobs = createJobRunner(services);
 
   // The first close hook runs last, after every route group has stopped its own work.
   app.addHook("onClose", async () => {
@@ -38,6 +40,8 @@ export async function createServer(settings, { now = Date.now } = {}) {
     await services.db.destroy();
   });
   finishRequestsOnClose(app);
+  // Jobs write links and look for sockets, so they stop while the server still listens.
+  app.addHook("preClose", () => services.jobs.stop());
   app.addHook("preClose", () => services.realtime.close());
 
   answerErrors(app);

@@ -1,8 +1,11 @@
 import { authRoutes } from "./auth/authRoutes.js";
 import { bookingRoutes } from "./booking/bookingRoutes.js";
+import { campaignRoutes } from "./campaigns/campaignRoutes.js";
+import { deliveryRoutes } from "./delivery/deliveryRoutes.js";
 import { barcodeReaderRoutes } from "./http/barcodeReader.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
+import { notifyRoutes } from "./notices/notifyRoutes.js";
 import { pageAssets } from "./pages/pageAssets.js";
 import { associationRoutes } from "./passkeys/associationFiles.js";
 import { passkeyRoutes } from "./passkeys/passkeyRoutes.js";
@@ -20,6 +23,9 @@ export const routeGroups = [
   bookingRoutes,
   imageRoutes,
   sampleRoutes,
+  campaignRoutes,
+  notifyRoutes,
+  deliveryRoutes,
   pageAssets,
   barcodeReaderRoutes,
   webAppRoutes,

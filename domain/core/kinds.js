@@ -1,4 +1,5 @@
 import { DAY } from "../time/units.js";
+import { fold } from "./search.js";
 
 /*
  * Every kind of record, and how it is found and shared.
@@ -25,16 +26,24 @@ const momentOf = (field) => (record) => {
 };
 const without = (record, ...fields) =>
   Object.fromEntries(Object.entries(record).filter(([field]) => !fields.includes(field)));
+// Kept short enough for a database index.
+const searchable = (...texts) => fold(texts.join(" ")).slice(0, 600);
 const ofSale = { kind: "sales", key: "saleId" };
 
 export const kinds = {
-  businesses: { label: "business" },
+  businesses: {
+    label: "business",
+    keys: { search: ({ name, address, description }) => searchable(name, address, description) },
+  },
   staff: {
     label: "staff member",
     keys: by("email"),
     redact: (member, actor) => (member.id === actor.staffId ? member : without(member, "commissionPct", "email")),
   },
-  services: { label: "service" },
+  services: {
+    label: "service",
+    keys: { search: ({ name, active, listed }) => (active && listed !== false ? searchable(name) : null) },
+  },
   supportRequests: { label: "support request", serverOnly: true },
 
   clients: { label: "client", keys: by("email", "phone"), large: true },
@@ -131,6 +140,7 @@ export const kinds = {
     large: true,
   },
 
+  channels: { label: "booking channel", viewers: ownersOnly },
   campaigns: { label: "campaign", viewers: ownersOnly },
   reviews: { label: "review", keys: by("clientId"), viewers: ownersOnly, large: true },
 };

@@ -26,5 +26,9 @@ export const limits = {
   replyImageBytes: 15 * 1024 * 1024,
   imagePixels: 120_000_000,
   imageEdge: 1280,
+  smsLength: 320,
+  reviewLength: 2000,
+  profileLength: 2000,
+  profilePhotos: 12,
   historyDaysOnPhone: 90,
 };

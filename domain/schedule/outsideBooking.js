@@ -8,6 +8,7 @@ import { limits } from "../core/limits.js";
 import { clash, Refusal } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { fold } from "../core/search.js";
+import { channelOf } from "../presence/channels.js";
 import { dateOf } from "../time/zone.js";
 import { newAppointmentDefaults } from "./appointmentChanges.js";
 import { freeSlots } from "./availability.js";
@@ -63,6 +64,7 @@ export function* requestBooking(ctx, request, { clientId } = {}) {
   const earlier = yield* ctx.get("appointments", id);
   if (earlier?.source === "manual") throw clash("id_in_use", "That booking id is already in use.");
   if (earlier) return earlier;
+  if (!(yield* channelOf(ctx, source)).enabled) throw clash("channel_off", "This booking link has been turned off.");
 
   const business = yield* ctx.business();
   const date = dateOf(start, business.timeZone);

@@ -7,7 +7,9 @@ import nodemailer from "nodemailer";
 
 const SEND_TIMEOUT = 20_000;
 
-/** Hands one message to SMTP, the text gateway or the local outbox. `send` gives "sent" or "saved". */
+const beyondRetrying = (error) => Object.assign(error, { permanent: true });
+
+/** Hands one message to SMTP, the text gateway or the local outbox. `send` gives "sent" or "saved", or throws. */
 export function createTransport({ smtpUrl, smsGatewayUrl, mailFrom, dataDir, localMode }) {
   const timeouts = { connectionTimeout: SEND_TIMEOUT, greetingTimeout: SEND_TIMEOUT, socketTimeout: SEND_TIMEOUT };
   const mailer = smtpUrl && nodemailer.createTransport({ url: smtpUrl, ...timeouts });
@@ -32,7 +34,7 @@ export function createTransport({ smtpUrl, smsGatewayUrl, mailFrom, dataDir, loc
         await carrier(message);
         return "sent";
       }
-      if (!localMode && !outboxOnly) throw new Error("This server has no text message gateway.");
+      if (!localMode && !outboxOnly) throw beyondRetrying(new Error("This server has no text message gateway."));
       await saveToOutbox(message);
       return "saved";
     },

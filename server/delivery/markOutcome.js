@@ -1,14 +1,19 @@
+import { settleCampaign } from "../campaigns/settleCampaign.js";
+
 /** Gives the record `delivery: { state, error }`, its state being "sent", "saved" or "failed". */
 const mark =
-  (fieldsFor) =>
+  ({ fieldsFor, when = () => true } = {}) =>
   ({ commit }, { aboutKind, aboutId }, delivery) =>
     commit(function* (ctx) {
       const record = yield* ctx.get(aboutKind, aboutId);
-      if (record) ctx.put(aboutKind, { ...record, delivery, ...fieldsFor?.(delivery) });
+      if (record && when(record, delivery)) ctx.put(aboutKind, { ...record, delivery, ...fieldsFor?.(delivery) });
     });
 
 const markers = {
-  messages: mark(({ state }) => ({ state: state === "failed" ? "failed" : "sent" })),
+  messages: mark({ fieldsFor: ({ state }) => ({ state: state === "failed" ? "failed" : "sent" }) }),
+  // Notices nearly always arrive, so only a failure, and its repair, are worth syncing to every phone.
+  appointments: mark({ when: (appointment, { state }) => state === "failed" || Boolean(appointment.delivery) }),
+  campaigns: settleCampaign,
 };
 
 /** Tells the record that a delivery was `about` how it ended, inside that business's transaction. */

@@ -1,9 +1,20 @@
 import { inviteNewStaff } from "../auth/invitations.js";
+import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepImageBytes } from "../images/imageStore.js";
+import { scheduleAutomations } from "../notices/automations.js";
+import { sendClientNotices } from "../notices/clientNotices.js";
+import { alertMerchant } from "../notices/merchantAlerts.js";
 
 /*
  * What only the server does about a change, in order and inside its transaction. Each gets
  * `{ ctx, change, trx, run, afterCommit, services }`, looks at `ctx.writes`, and may write more
  * records or queue deliveries. None may refuse, and none may use a connection other than `trx`.
  */
-export const reactions = [inviteNewStaff, keepImageBytes];
+export const reactions = [
+  inviteNewStaff,
+  keepImageBytes,
+  sendClientNotices,
+  alertMerchant,
+  scheduleAutomations,
+  scheduleCampaigns,
+];

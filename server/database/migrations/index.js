@@ -1,6 +1,7 @@
 import { createAccounts } from "./accounts.js";
 import { createDeliveries } from "./deliveries.js";
 import { createImages } from "./images.js";
+import { createJobs } from "./jobs.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 
@@ -13,6 +14,7 @@ export function migrations(engine) {
     "004-socket-attachments": createSocketAttachments,
     "005-images": createImages,
     "006-passkeys": createPasskeys,
+    "007-jobs": createJobs,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

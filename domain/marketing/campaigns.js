@@ -1,0 +1,64 @@
+import { z } from "zod";
+
+import { id, instant, text } from "../core/fields.js";
+import { limits } from "../core/limits.js";
+import { clash, invalid } from "../core/refusal.js";
+import { MINUTE, toMs } from "../time/units.js";
+import { campaignAudience, recipientsOf } from "./audience.js";
+
+export const NOBODY_TO_REACH = "Nobody in this audience has agreed to marketing and has the contact for it.";
+
+const campaignFields = z.object({
+  id,
+  name: text("The name"),
+  channel: z.enum(["email", "sms"], "The channel must be email or sms."),
+  audience: campaignAudience,
+  body: text("The message", limits.noteLength),
+});
+
+const withinSmsLimit = (schema) =>
+  schema.refine(({ channel, body }) => channel !== "sms" || body.length <= limits.smsLength, {
+    error: `A text can have at most ${limits.smsLength} characters.`,
+    path: ["body"],
+  });
+
+export const campaignDraft = withinSmsLimit(campaignFields);
+
+/** Without `sendAt`, the campaign goes now. */
+export const campaignOrder = withinSmsLimit(campaignFields.extend({ sendAt: instant("The time to send").nullish() }));
+
+export function* unstartedCampaign(ctx, campaignId) {
+  const campaign = yield* ctx.get("campaigns", campaignId);
+  if (campaign?.startedAt) throw clash("already_sent", "This campaign has already gone out.");
+  return campaign;
+}
+
+export function* saveCampaign(ctx, fields) {
+  const existing = yield* unstartedCampaign(ctx, fields.id);
+  return ctx.put("campaigns", { createdAt: ctx.at, ...existing, ...fields });
+}
+
+/** Schedules a parsed `campaignOrder`. Asking again once it has started changes nothing. */
+export function* orderCampaign(ctx, { sendAt, ...fields }) {
+  const existing = yield* ctx.get("campaigns", fields.id);
+  if (existing?.startedAt) return existing;
+  if (sendAt && toMs(sendAt) < toMs(ctx.now) - MINUTE) throw invalid("That time has already passed.", "sendAt");
+  if (!sendAt && !(yield* recipientsOf(ctx, fields, ctx.now)).length) throw invalid(NOBODY_TO_REACH, "audience");
+  return yield* saveCampaign(ctx, { ...fields, state: "scheduled", sendAt: sendAt ?? ctx.now });
+}
+
+/** The stored state, made exact: "sending" while messages leave, "saved" when they reached only the local outbox. */
+export function progressOf({ state, startedAt, results }) {
+  if (state === "scheduled" && startedAt) return "sending";
+  return state === "sent" && results.saved ? "saved" : state;
+}
+
+export function* campaignsNewestFirst(db) {
+  return [...(yield* db.all("campaigns"))].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+}
+
+/** The message as a client gets it. */
+export const campaignText = ({ channel, body }, business, unsubscribeLink) =>
+  channel === "sms"
+    ? `${business.name}: ${body}\nUnsubscribe: ${unsubscribeLink}`
+    : `${body}\n\n${business.name}\nUnsubscribe: ${unsubscribeLink}`;

@@ -1,0 +1,21 @@
+/** Once its last message has left or failed for good, gives a campaign its state, its counts and any cause. */
+export async function settleCampaign({ trx, commit }, { businessId, aboutId }) {
+  const rows = trx.selectFrom("deliveries").where((eb) => eb.and({ aboutId, aboutKind: "campaigns", businessId }));
+  if (await rows.select("id").where("state", "=", "queued").limit(1).executeTakeFirst()) return;
+
+  const groups = await rows
+    .select(({ fn }) => ["state", fn.countAll().as("count"), fn.max("error").as("error")])
+    .groupBy("state")
+    .execute();
+  const results = {
+    sent: 0,
+    saved: 0,
+    failed: 0,
+    ...Object.fromEntries(groups.map(({ state, count }) => [state, count])),
+  };
+  const error = groups.find(({ state }) => state === "failed")?.error ?? null;
+  await commit(function* (ctx) {
+    const campaign = yield* ctx.need("campaigns", aboutId);
+    ctx.put("campaigns", { ...campaign, state: results.failed ? "failed" : "sent", results, error });
+  });
+}

@@ -1,0 +1,14 @@
+const LISTED = 100;
+
+/** The latest emails and texts, and how each stands. Their text holds clients' links, so it stays here. */
+export function deliveryRoutes(app, { db }) {
+  app.get("/deliveries", { config: { access: "owner" } }, async ({ actor }) => ({
+    deliveries: await db
+      .selectFrom("deliveries")
+      .select(["id", "channel", "recipient", "subject", "state", "error", "queuedAt"])
+      .where("businessId", "=", actor.businessId)
+      .orderBy("queuedAt", "desc")
+      .limit(LISTED)
+      .execute(),
+  }));
+}

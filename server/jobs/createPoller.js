@@ -1,0 +1,29 @@
+const POLL_INTERVAL = 5000;
+
+/** Calls `step` until it gives false, every few seconds and when woken. Two rounds never overlap. */
+export function createPoller(name, step) {
+  let running = Promise.resolve();
+  let waiting = null;
+  let stopped = false;
+
+  async function drain() {
+    waiting = null;
+    for (let more = true; more && !stopped;) more = await step();
+  }
+
+  /** Resolves once everything that is due now has been tried. */
+  function wake() {
+    waiting ??= running = running.then(drain).catch((error) => console.error(`${name} stopped:`, error));
+    return waiting;
+  }
+
+  const timer = setInterval(wake, POLL_INTERVAL).unref();
+  return {
+    wake,
+    async stop() {
+      stopped = true;
+      clearInterval(timer);
+      await running;
+    },
+  };
+}

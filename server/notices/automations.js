@@ -1,0 +1,99 @@
+import { deriveId } from "../../domain/core/ids.js";
+import { hasUnsubscribed } from "../../domain/marketing/consent.js";
+import { isAutomated } from "../../domain/marketing/marketingChanges.js";
+import { reviewBy } from "../../domain/presence/reviews.js";
+import { byStart, holdsTime } from "../../domain/schedule/heldTime.js";
+import { DAY, HOUR, toMs } from "../../domain/time/units.js";
+import { dateOf } from "../../domain/time/zone.js";
+import { withdrawDelivery } from "../delivery/deliveryQueue.js";
+import { scheduleJob } from "../jobs/scheduleJob.js";
+import { upcomingWrites } from "./clientNotices.js";
+import { tellAboutAppointments, tellClient } from "./tellClient.js";
+
+const REVIEW_REQUEST_AFTER = 2 * HOUR;
+const REVIEW_REQUEST_WITHIN = 3 * DAY;
+
+const reminderIdOf = ({ businessId, id, start }) => deriveId(businessId, "reminder", id, start);
+const heldStart = (appointment) => (appointment?.clientId && holdsTime(appointment) ? appointment.start : null);
+const rebookingTime = (client) =>
+  client?.lastVisitAt && client.rebookAfterDays ? toMs(client.lastVisitAt) + client.rebookAfterDays * DAY : null;
+
+/** A reaction: keeps each automation's job in step with the record that it is about. */
+export async function scheduleAutomations(transaction) {
+  const { ctx } = transaction;
+  const now = toMs(ctx.now);
+
+  for (const { id, before, after } of upcomingWrites(ctx)) {
+    const [previous, start] = [heldStart(before), heldStart(after)];
+    if (previous === start) continue;
+    if (previous) await withdrawDelivery(transaction, reminderIdOf(before));
+    await scheduleJob(transaction, "reminder", id, start && toMs(start) - DAY >= now ? toMs(start) - DAY : null);
+  }
+
+  for (const { kind, id, before, after } of ctx.writes) {
+    if (kind !== "clients") continue;
+    if (rebookingTime(before) !== rebookingTime(after))
+      await scheduleJob(transaction, "rebooking", id, rebookingTime(after));
+    const visited = after?.lastVisitAt && after.lastVisitAt !== before?.lastVisitAt;
+    if (visited && now - toMs(after.lastVisitAt) < REVIEW_REQUEST_WITHIN) {
+      await scheduleJob(transaction, "reviewRequest", id, now + REVIEW_REQUEST_AFTER);
+    }
+  }
+}
+
+/** The appointments to remind of. The first of a visit speaks for the rest of that day's. */
+function* toRemindOf(db, appointment, { timeZone }) {
+  if (!appointment.visitId) return [appointment];
+  const date = dateOf(appointment.start, timeZone);
+  const visit = (yield* db.find("appointments", "visitId", appointment.visitId))
+    .filter((part) => holdsTime(part) && dateOf(part.start, timeZone) === date)
+    .sort((a, b) => byStart(a, b) || a.id.localeCompare(b.id));
+  return visit[0]?.id === appointment.id ? visit : [];
+}
+
+export const reminderJob = {
+  async perform(transaction, id) {
+    const { db, run, services } = transaction;
+    const [business, appointment] = [await run(db.business()), await run(db.get("appointments", id))];
+    // After a long outage, the appointment may already have begun.
+    const ahead = heldStart(appointment) && toMs(appointment.start) > services.now();
+    if (!ahead || !isAutomated(business, "sendReminders")) return;
+    const client = await run(db.get("clients", appointment.clientId));
+    const appointments = await run(toRemindOf(db, appointment, business));
+    if (!client || !appointments.length) return;
+    await tellAboutAppointments(transaction, db, {
+      id: reminderIdOf(appointment),
+      event: "reminder",
+      client,
+      appointments,
+    });
+  },
+};
+
+/** A job that writes to a client once for each visit, unless `isPointless(db, client, now)` by then. */
+const afterVisitJob = (automation, isPointless, noticeFor) => ({
+  async perform(transaction, clientId) {
+    const { db, run, services } = transaction;
+    const [business, client] = [await run(db.business()), await run(db.get("clients", clientId))];
+    if (!isAutomated(business, automation) || !client || client.archived || hasUnsubscribed(client)) return;
+    if (await run(isPointless(db, client, services.now()))) return;
+    const id = deriveId(business.id, automation, clientId, dateOf(client.lastVisitAt, business.timeZone));
+    await tellClient(transaction, client, { id, ...noticeFor(business) });
+  },
+});
+
+function* hasBookingAhead(db, client, now) {
+  const appointments = yield* db.find("appointments", "clientId", client.id);
+  return appointments.some((appointment) => holdsTime(appointment) && toMs(appointment.end) > now);
+}
+
+export const rebookingJob = afterVisitJob("sendRebookings", hasBookingAhead, ({ name }) => ({
+  subject: `It is time for your next visit to ${name}`,
+  invitation: "Book, or stop these reminders",
+}));
+
+export const reviewRequestJob = afterVisitJob(
+  "askForReviews",
+  (db, client) => reviewBy(db, client.id),
+  ({ name }) => ({ subject: `Tell ${name} how your visit went`, invitation: "Leave a review", page: "/review" }),
+);

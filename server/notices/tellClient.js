@@ -1,0 +1,21 @@
+import { contactOf } from "../delivery/contact.js";
+import { queueDelivery } from "../delivery/deliveryQueue.js";
+import { clientLink } from "../pages/clientLink.js";
+import { appointmentNotice } from "./noticeText.js";
+
+/** Queues a notice to the client's stored contact, if they have one. `invitation` leads into their link, at `page`. */
+export async function tellClient(transaction, client, { id, about, subject, lines = [], invitation, page = "" }) {
+  const contact = contactOf(client);
+  if (!contact) return;
+  const { businessId } = client;
+  const link = invitation && `${invitation}: ${clientLink(transaction.services, businessId, client.id)}${page}`;
+  const text = [`${subject}.`, lines.join("\n"), link].filter(Boolean).join(contact.channel === "sms" ? "\n" : "\n\n");
+  await queueDelivery(transaction, { id, businessId, about, subject, text, ...contact });
+}
+
+/** Tells a client of an `event` that befell some of their appointments. */
+export async function tellAboutAppointments(transaction, db, { client, event, appointments, ...overrides }) {
+  const notice = await transaction.run(appointmentNotice(db, event, appointments));
+  const about = { kind: "appointments", id: appointments[0].id };
+  await tellClient(transaction, client, { ...notice, about, ...overrides });
+}
