@@ -6,6 +6,9 @@ import { barcodeReaderRoutes } from "./http/barcodeReader.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
 import { notifyRoutes } from "./notices/notifyRoutes.js";
+import { bookingPages } from "./pages/booking/bookingPages.js";
+import { clientPages } from "./pages/client/clientPages.js";
+import { marketplacePage } from "./pages/marketplace.js";
 import { pageAssets } from "./pages/pageAssets.js";
 import { associationRoutes } from "./passkeys/associationFiles.js";
 import { passkeyRoutes } from "./passkeys/passkeyRoutes.js";
@@ -26,6 +29,9 @@ export const routeGroups = [
   campaignRoutes,
   notifyRoutes,
   deliveryRoutes,
+  marketplacePage,
+  bookingPages,
+  clientPages,
   pageAssets,
   barcodeReaderRoutes,
   webAppRoutes,

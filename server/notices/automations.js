@@ -1,6 +1,7 @@
 import { deriveId } from "../../domain/core/ids.js";
 import { hasUnsubscribed } from "../../domain/marketing/consent.js";
 import { isAutomated } from "../../domain/marketing/marketingChanges.js";
+import { appointmentsAhead } from "../../domain/presence/ownAppointments.js";
 import { reviewBy } from "../../domain/presence/reviews.js";
 import { byStart, holdsTime } from "../../domain/schedule/heldTime.js";
 import { DAY, HOUR, toMs } from "../../domain/time/units.js";
@@ -83,8 +84,7 @@ const afterVisitJob = (automation, isPointless, noticeFor) => ({
 });
 
 function* hasBookingAhead(db, client, now) {
-  const appointments = yield* db.find("appointments", "clientId", client.id);
-  return appointments.some((appointment) => holdsTime(appointment) && toMs(appointment.end) > now);
+  return (yield* appointmentsAhead(db, client.id, now)).length > 0;
 }
 
 export const rebookingJob = afterVisitJob("sendRebookings", hasBookingAhead, ({ name }) => ({

@@ -1,6 +1,7 @@
 import { timingSafeEqual } from "node:crypto";
 
 import { notFound } from "../../domain/core/refusal.js";
+import { requirePublicBusiness } from "../booking/publicBusiness.js";
 
 const SIGNATURE_LENGTH = 22;
 const TOKEN = new RegExp(`^([\\w-]{36})_([\\w-]{36})_[\\w-]{${SIGNATURE_LENGTH}}$`);
@@ -19,6 +20,7 @@ export async function openClientLink(services, token) {
   if (!clientId || !timingSafeEqual(Buffer.from(token), Buffer.from(tokenFor(services, businessId, clientId)))) {
     throw broken();
   }
+  await requirePublicBusiness(services, businessId);
   return services.records.read(businessId, function* (db) {
     const client = yield* db.get("clients", clientId);
     if (!client) throw broken();

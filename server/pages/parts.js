@@ -1,3 +1,5 @@
+import { countOf } from "../../domain/core/words.js";
+import { scoreOf } from "../../domain/presence/reviews.js";
 import { html } from "./html.js";
 
 /** `tone` is "brand", "success", "warning" or "danger". */
@@ -17,3 +19,20 @@ export function field({ name, label, value, error, attributes, multiline = false
 
 /** Text as its writer typed it, line breaks included. */
 export const typed = (text) => text && html`<p class="typed">${text}</p>`;
+
+/** The named fields of a posted form, each as text. */
+export const formFields = (body, names) =>
+  Object.fromEntries(
+    names.map((name) => [name, typeof body?.[name] === "string" ? body[name].replaceAll("\r\n", "\n") : ""]),
+  );
+
+export const stars = (rating) =>
+  html`<span class="stars" role="img" aria-label="${rating} out of 5">${"★".repeat(rating).padEnd(5, "☆")}</span>`;
+
+export function scoreLine(business) {
+  const score = scoreOf(business);
+  return (
+    score &&
+    html`<p class="muted"><strong class="stars">★ ${score.average}</strong> · ${countOf(score.count, "review")}</p>`
+  );
+}

@@ -1,0 +1,71 @@
+import { describeDay } from "../../../domain/business/hours.js";
+import { formatMoney } from "../../../domain/money/currency.js";
+import { offersFor } from "../../../domain/presence/offers.js";
+import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
+import { reviewsNewestFirst } from "../../../domain/presence/reviews.js";
+import { WEEKDAY_NAMES } from "../../../domain/time/dates.js";
+import { formatDay, formatDuration } from "../../../domain/time/format.js";
+import { html } from "../html.js";
+import { scoreLine, stars, typed } from "../parts.js";
+import { sharingData } from "./sharingData.js";
+
+const REVIEWS_SHOWN = 20;
+
+export const lengthAndPrice = ({ durationMin, priceCents }, { currency }) =>
+  `${formatDuration(durationMin)} · ${formatMoney(priceCents, currency)}`;
+
+const offerRow = (offer, { business, link }) =>
+  html`<div class="row">
+    <div>
+      <h3>${offer.name}</h3>
+      <p class="muted">${lengthAndPrice(offer, business)}</p>
+    </div>
+    <a class="button secondary small" aria-label="Book ${offer.name}" href="${link("/time", { serviceId: offer.id })}"
+      >Book</a
+    >
+  </div>`;
+
+const reviewArticle = (review, business) =>
+  html`<article class="card">
+    <div class="row">
+      <div>
+        <h3>${review.author}</h3>
+        <p class="muted">${formatDay(review.createdAt, business.timeZone, "D MMMM YYYY")}</p>
+      </div>
+      ${stars(review.rating)}
+    </div>
+    ${typed(review.text)}
+    ${review.reply && html`<div class="notice"><strong>${business.name} replied</strong>${typed(review.reply)}</div>`}
+  </article>`;
+
+const hoursRow = (hours, [day, name]) =>
+  html`<div class="hours"><span>${name}</span><span class="muted">${describeDay(hours[day])}</span></div>`;
+
+export async function businessPage(services, visitor) {
+  const { business, client, source, home } = visitor;
+  const offers = await services.records.read(business.id, offersFor, client?.id);
+  const reviews = (await services.records.read(business.id, reviewsNewestFirst)).slice(0, REVIEWS_SHOWN);
+  const photos = profilePhotosOf(business).map((id) => `/book/${business.id}/photos/${id}`);
+
+  const body = html`<header>
+      <h1>${business.name}</h1>
+      ${scoreLine(business)} ${business.address && html`<p class="muted">${business.address}</p>`}
+    </header>
+    ${
+      photos.length > 0 &&
+      html`<div class="photos" tabindex="0" role="group" aria-label="Photos">
+        ${photos.map((path, index) => html`<img src="${path}" alt="Photo ${index + 1} of ${business.name}" loading="lazy" />`)}
+      </div>`
+    }
+    ${typed(business.description)}
+    <h2>Services</h2>
+    <div class="card">
+      ${offers.length ? offers.map((offer) => offerRow(offer, visitor)) : "Nothing can be booked online just now."}
+    </div>
+    <h2>Opening hours</h2>
+    <div class="card">${Object.entries(WEEKDAY_NAMES).map((day) => hoursRow(business.hours, day))}</div>
+    ${reviews.length > 0 && [html`<h2>Reviews</h2>`, reviews.map((review) => reviewArticle(review, business))]}`;
+
+  const head = !client && sharingData({ origin: services.origin(), business, source, offers, photos });
+  return { title: business.name, body, head, back: home, listed: !client };
+}
