@@ -136,7 +136,8 @@ test("an ended session keeps the queue for that user, and nobody else sees or se
   assert.deepEqual([phone.all("clients"), await ben.records("clients")], [[], []]);
 
   await phone.signOut();
-  await phone.signIn(await server.signIn(owner.user.email));
+  const returned = await server.signIn(owner.user.email);
+  await phone.signIn(returned);
   await phone.sync();
-  assert.equal((await ben.records("clients"))[0].name, "Jo");
+  assert.equal((await returned.records("clients"))[0].name, "Jo");
 });

@@ -2,6 +2,7 @@ import { createHash, randomBytes, randomUUID } from "node:crypto";
 
 import { Refusal } from "../../domain/core/refusal.js";
 import { DAY } from "../../domain/time/units.js";
+import { precompiled } from "../database/precompiled.js";
 import { acceptInvitation } from "./invitations.js";
 
 const SESSION_LIFETIME = 90 * DAY;
@@ -44,13 +45,7 @@ export const userOf = ({ userId, email, businessId, staffId, role }) => ({
   role,
 });
 
-/**
- * Who a token belongs to, or null. A former member is returned with `active: false` for 30 days,
- * so that money they had already taken can still arrive.
- */
-export async function findActor({ db, now, settings }, token) {
-  const tokenHash = hashOf(token);
-  const row = await db
+const sessionRows = precompiled((db, { tokenHash }) => db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .leftJoin("businessClocks", "businessClocks.businessId", "sessions.businessId")
@@ -62,8 +57,15 @@ export async function findActor({ db, now, settings }, token) {
     )
     .select(["userId", "email", "sessions.businessId", "sessions.staffId", "syncEpoch", "expiresAt", "body"])
     .select(["users.businessId as currentBusinessId", "businessClocks.clock", "epoch", "sample"])
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+    .where("tokenHash", "=", tokenHash));
+
+/**
+ * Who a token belongs to, or null. A former member is returned with `active: false` for 30 days,
+ * so that money they had already taken can still arrive.
+ */
+export async function findActor({ db, now, settings }, token) {
+  const tokenHash = hashOf(token);
+  const [row] = await sessionRows(db, { tokenHash });
   if (!row || row.expiresAt <= now() || (row.sample && !settings.localMode)) return null;
 
   const { body, currentBusinessId, expiresAt, ...actor } = row;

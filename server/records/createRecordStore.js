@@ -6,11 +6,20 @@ import { ChangeContext } from "../../domain/core/ChangeContext.js";
 import { runAsync } from "../../domain/core/RecordReader.js";
 import { notFound } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
+import { precompiled } from "../database/precompiled.js";
 import { answerFrom, readRecords } from "./lookups.js";
 import { reactions } from "./reactions.js";
 import { storeWrites, withReach } from "./storeWrites.js";
 
 const SYSTEM = { role: "system", active: true, userId: null, staffId: null };
+
+const advanceClock = precompiled((db, { businessId, time }) =>
+  db
+    .updateTable("businessClocks")
+    .set({ clock: sql`case when "clock" < ${time} then ${time} else "clock" + 1 end` })
+    .where("businessId", "=", businessId)
+    .returning("clock"),
+);
 
 /** The one way that a business's records are read and written. */
 export function createRecordStore(services) {
@@ -18,13 +27,7 @@ export function createRecordStore(services) {
 
   /** Advancing the clock first takes the business's write lock, on SQLite and PostgreSQL alike. */
   async function lock(trx, businessId) {
-    const time = now();
-    const row = await trx
-      .updateTable("businessClocks")
-      .set({ clock: sql`case when "clock" < ${time} then ${time} else "clock" + 1 end` })
-      .where("businessId", "=", businessId)
-      .returning("clock")
-      .executeTakeFirst();
+    const [row] = await advanceClock(trx, { businessId, time: now() });
     if (!row) throw notFound("That business could not be found.");
     return row.clock;
   }

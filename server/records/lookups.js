@@ -1,29 +1,37 @@
 import { kinds } from "../../domain/core/kinds.js";
 import { RecordReader, runAsync } from "../../domain/core/RecordReader.js";
+import { precompiled } from "../database/precompiled.js";
 
-export const keyColumn = (kind, key) => `key${Object.keys(kinds[kind].keys).indexOf(key)}`;
+export const KEY_COLUMNS = ["key0", "key1", "key2", "key3"];
 
-const narrow = {
-  get: (rows, { id }) => rows.where("id", "=", id),
-  all: (rows) => rows,
-  find: (rows, { kind, key, value }) => rows.where(keyColumn(kind, key), "=", value),
-  during: (rows, { kind, from, to }) =>
-    rows
-      .where("startsAt", ">=", from - (kinds[kind].longest ?? from))
-      .where("startsAt", "<", to)
-      .where("endsAt", ">", from),
+export const keyColumn = (kind, key) => KEY_COLUMNS[Object.keys(kinds[kind].keys).indexOf(key)];
+
+const bodies = (narrow) =>
+  precompiled((db, slot) =>
+    narrow(db.selectFrom("records").select("body"), slot)
+      .where("businessId", "=", slot.businessId)
+      .where("kind", "=", slot.kind)
+      .where("body", "is not", null),
+  );
+
+const queries = {
+  get: bodies((rows, { id }) => rows.where("id", "=", id)),
+  all: bodies((rows) => rows),
+  during: bodies((rows, { earliest, from, to }) =>
+    rows.where("startsAt", ">=", earliest).where("startsAt", "<", to).where("endsAt", ">", from),
+  ),
+  ...Object.fromEntries(KEY_COLUMNS.map((column) => [column, bodies((rows, { value }) => rows.where(column, "=", value))])),
 };
 
 /** Answers a RecordReader's look-ups from one business's rows. */
 export const answerFrom = (db, businessId) => async (lookup) => {
-  const live = db
-    .selectFrom("records")
-    .select("body")
-    .where("businessId", "=", businessId)
-    .where("kind", "=", lookup.kind)
-    .where("body", "is not", null);
-  const records = (await narrow[lookup.op](live, lookup).execute()).map((row) => JSON.parse(row.body));
-  return lookup.op === "get" ? (records[0] ?? null) : records;
+  const { op, kind, key, from } = lookup;
+  const earliest = from - (kinds[kind].longest ?? from);
+  // PostgreSQL refuses a NUL in text, and no record has one in its id or keys.
+  const possible = !`${businessId}${lookup.id}${lookup.value}`.includes("\0");
+  const rows = possible ? await queries[op === "find" ? keyColumn(kind, key) : op](db, { ...lookup, businessId, earliest }) : [];
+  const records = rows.map((row) => JSON.parse(row.body));
+  return op === "get" ? (records[0] ?? null) : records;
 };
 
 /** Runs a query from domain/, `function* (db, ...args)`, against one business. */

@@ -1,10 +1,10 @@
 import { sql } from "kysely";
 
 import { kinds } from "../../domain/core/kinds.js";
-import { keyColumn } from "./lookups.js";
+import { precompiled } from "../database/precompiled.js";
+import { KEY_COLUMNS, keyColumn } from "./lookups.js";
 
-const ROWS_PER_STATEMENT = 200;
-const REPLACED = ["clock", "viewers", "agesAt", "startsAt", "endsAt", "key0", "key1", "key2", "key3", "body"];
+const REPLACED = ["clock", "viewers", "agesAt", "startsAt", "endsAt", ...KEY_COLUMNS, "body"];
 
 const childrenOf = (parentKind) => Object.entries(kinds).filter(([, { parent }]) => parent?.kind === parentKind);
 
@@ -50,19 +50,17 @@ const replacements = {
   pastViewers: rememberViewers(sql.ref("excluded.viewers")),
 };
 
+const upsert = precompiled((db, slot) =>
+  db
+    .insertInto("records")
+    .values(Object.fromEntries(["businessId", "kind", "id", "pastViewers", ...REPLACED].map((column) => [column, slot[column]])))
+    .onConflict((conflict) => conflict.columns(["businessId", "kind", "id"]).doUpdateSet(replacements)),
+);
+
 /** Writes one change's records at `clock`. A removed record keeps a row with no body. */
 export async function storeWrites(trx, businessId, clock, writes) {
   for (const write of writes) await passReachToChildren(trx, businessId, clock, write);
-  for (let start = 0; start < writes.length; start += ROWS_PER_STATEMENT) {
-    const rows = writes
-      .slice(start, start + ROWS_PER_STATEMENT)
-      .map((write) => ({ businessId, clock, ...rowOf(write) }));
-    await trx
-      .insertInto("records")
-      .values(rows)
-      .onConflict((conflict) => conflict.columns(["businessId", "kind", "id"]).doUpdateSet(replacements))
-      .execute();
-  }
+  for (const write of writes) await upsert(trx, { businessId, clock, ...rowOf(write) });
 }
 
 async function passReachToChildren(trx, businessId, clock, { kind, id, before, after, viewers, agesAt }) {

@@ -1,12 +1,21 @@
 import { randomUUID } from "node:crypto";
 
 import { applyChange, definitionOf, openChange } from "../../domain/core/applyChange.js";
-import { parseInput } from "../../domain/core/fields.js";
+import { id, parseInput } from "../../domain/core/fields.js";
 import { clash, forbidden, Refusal } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
 import { claimMembership } from "../auth/membership.js";
 import { imageBytesOf } from "../images/imageStore.js";
+import { precompiled } from "../database/precompiled.js";
 import { readRecords } from "../records/lookups.js";
+
+const findApplied = precompiled((db, slot) =>
+  db.selectFrom("appliedChanges").select("clock").where("businessId", "=", slot.businessId).where("id", "=", slot.id),
+);
+
+const markApplied = precompiled((db, { businessId, id, userId, clock }) =>
+  db.insertInto("appliedChanges").values({ businessId, id, userId, clock }),
+);
 
 /**
  * Applies changes in order, each once, and stops at the first refusal.
@@ -51,12 +60,7 @@ export async function applyChanges(services, actor, changes, { sample = false } 
 }
 
 async function applyOnce(services, transaction, actor, input, image) {
-  const earlier = await transaction.trx
-    .selectFrom("appliedChanges")
-    .select("clock")
-    .where("businessId", "=", actor.businessId)
-    .where("id", "=", String(input?.id).replaceAll("\0", ""))
-    .executeTakeFirst();
+  const [earlier] = await findApplied(transaction.trx, { businessId: actor.businessId, id: id.safeParse(input?.id).data ?? "" });
   if (earlier) return earlier.clock;
   if (image?.reason) throw image.reason;
 
@@ -69,7 +73,7 @@ async function applyOnce(services, transaction, actor, input, image) {
 async function commitChange({ trx, commit }, actor, change) {
   const { clock } = await commit((ctx) => applyChange(ctx, change), { actor, change });
   const { businessId, userId } = actor;
-  await trx.insertInto("appliedChanges").values({ businessId, id: change.id, userId, clock }).execute();
+  await markApplied(trx, { businessId, id: change.id, userId, clock });
   return clock;
 }
 

@@ -33,13 +33,15 @@ export function createDisk() {
 /**
  * The real store on a disk in memory, signed in as `session` and synced. It has no socket and never
  * retries by itself: call `sync()`. Set `link.down` to go offline, or `link.loseReplies` to have
- * requests arrive and their answers lost. Pass an earlier phone's `disk` and `link` to restart it.
+ * requests arrive and their answers lost. `link.meddle(send)` may do anything else to a request.
+ * Pass an earlier phone's `disk` and `link` to restart it.
  */
 export async function createTestPhone({ url }, { session, disk = createDisk(), link = {}, now = Date.now } = {}) {
   const overHttp = axios.getAdapter("http");
   async function adapter(config) {
     if (link.down) throw new axios.AxiosError("The link is down.", "ERR_NETWORK", config);
-    const response = await overHttp({ ...config, proxy: false });
+    const send = () => overHttp({ ...config, proxy: false });
+    const response = await (link.meddle ? link.meddle(send) : send());
     if (link.loseReplies) throw new axios.AxiosError("The reply was lost.", "ERR_NETWORK", config);
     return response;
   }
