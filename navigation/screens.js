@@ -1,3 +1,4 @@
+import { analyticsScreens } from "../screens/analytics/index.js";
 import { attentionScreens } from "../screens/attention/index.js";
 import { bookingScreens } from "../screens/booking/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
@@ -11,4 +12,5 @@ export const stackScreens = {
   ...settingsScreens,
   ...notificationScreens,
   ...inventoryScreens,
+  ...analyticsScreens,
 };

@@ -1,3 +1,4 @@
+import { analyticsRoutes } from "./analytics/analyticsRoutes.js";
 import { authRoutes } from "./auth/authRoutes.js";
 import { bookingRoutes } from "./booking/bookingRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
@@ -20,6 +21,7 @@ import { syncRoutes } from "./sync/syncRoutes.js";
 export const routeGroups = [
   authRoutes,
   syncRoutes,
+  analyticsRoutes,
   passkeyRoutes,
   associationRoutes,
   supportRoutes,

@@ -1,0 +1,55 @@
+import assert from "node:assert/strict";
+
+import { journey } from "./support/journey.js";
+
+journey("a scan creates a product, the next adjusts it, and low stock reaches the bell", async ({ server, open }) => {
+  const { owner } = await server.createSalon();
+  const app = await open({ as: owner, path: "/app/Inventory" });
+  async function lookUp(code) {
+    await app.type("Or type the code", code);
+    await app.tap("Look up");
+  }
+
+  await app.see("No products yet");
+  await app.tap("Scan");
+  await lookUp("036000291452");
+  assert.equal(await app.field("Barcode").inputValue(), "036000291452");
+  await app.type("Product name", "Shampoo");
+  await app.type("Price", "20");
+  await app.type("Stock", "5");
+  await app.type("Low stock at", "2");
+  await app.screenshot("product-new");
+  await app.tap("Save");
+
+  await lookUp("0036000291452");
+  await app.tap("Remove");
+  await app.type("How many went?", "6");
+  await app.tap("Update stock");
+  await app.see("Take stock below 0?");
+  await app.tap("Cancel");
+  await app.tap("Recount");
+  await app.type("How many are on the shelf?", "2");
+  await app.screenshot("stock-adjust");
+  await app.tap("Update stock");
+  await app.see("Stock is now 2");
+  await app.seeNo("Stock is now 2");
+  await app.tap("Back");
+  await app.tap("Low stock 1");
+  await app.see("Low · 2 left");
+  await app.screenshot("inventory");
+
+  await app.tap("Back");
+  await app.tap("Notifications, 1 new");
+  await app.screenshot("notifications");
+  await app.tap("Shampoo is down to 2");
+  await app.see("Adjust stock");
+  await app.screenshot("product");
+  await app.tap("Back");
+  await app.seeNo("Mark all read");
+
+  await app.tap("Notification choices");
+  await app.tap("Low stock");
+  await app.screenshot("notification-choices");
+  await app.tap("Back");
+  await app.see("Nothing new");
+});

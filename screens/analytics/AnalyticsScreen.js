@@ -1,0 +1,42 @@
+import { useState } from "react";
+
+import Button from "../../components/Button.js";
+import EmptyState from "../../components/EmptyState.js";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import Spinner from "../../components/Spinner.js";
+import { describePeriod, periodAround } from "../../domain/analytics/periods.js";
+import { formatDayAndTime } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useNow.js";
+import PeriodPicker from "./PeriodPicker.js";
+import ReportCards from "./ReportCards.js";
+import { useReport } from "./useReport.js";
+
+export default function AnalyticsScreen() {
+  const today = useToday();
+  const { timeZone } = useBusiness();
+  const [period, setPeriod] = useState(() => ({ unit: "month", ...periodAround("month", today) }));
+  const { report, isForRange, error, retry } = useReport(period);
+
+  return (
+    <Page title="Analytics">
+      <PeriodPicker period={period} today={today} onChange={setPeriod} />
+      {error && report && (
+        <Notice
+          tone="warning"
+          message={`Could not update. Showing ${describePeriod(report)}, as of ${formatDayAndTime(report.madeAt, timeZone)}.`}
+          action="Retry"
+          onPress={retry}
+        />
+      )}
+      {error && !report && (
+        <EmptyState icon="bar-chart-outline" tone="warning" title="No figures yet" message={error}>
+          <Button compact variant="secondary" title="Try again" onPress={retry} />
+        </EmptyState>
+      )}
+      {!error && !isForRange && <Spinner size="large" />}
+      {report && (isForRange || error) && <ReportCards report={report} />}
+    </Page>
+  );
+}
