@@ -1,6 +1,7 @@
 import { businessChanges } from "./business/businessChanges.js";
 import { serviceChanges } from "./business/serviceChanges.js";
 import { staffChanges } from "./business/staffChanges.js";
+import { checkoutChanges } from "./checkout/checkoutChanges.js";
 import { clientChanges } from "./clients/clientChanges.js";
 import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
@@ -25,6 +26,7 @@ export const changeDefinitions = {
   ...businessChanges,
   ...staffChanges,
   ...serviceChanges,
+  ...checkoutChanges,
   ...appointmentChanges,
   ...blockChanges,
   ...productChanges,

@@ -13,6 +13,7 @@ import { marketplacePage } from "./pages/marketplace.js";
 import { pageAssets } from "./pages/pageAssets.js";
 import { associationRoutes } from "./passkeys/associationFiles.js";
 import { passkeyRoutes } from "./passkeys/passkeyRoutes.js";
+import { salesRoutes } from "./sales/salesRoutes.js";
 import { sampleRoutes } from "./sample/sampleRoutes.js";
 import { supportRoutes } from "./support/supportRoutes.js";
 import { syncRoutes } from "./sync/syncRoutes.js";
@@ -22,6 +23,7 @@ export const routeGroups = [
   authRoutes,
   syncRoutes,
   analyticsRoutes,
+  salesRoutes,
   passkeyRoutes,
   associationRoutes,
   supportRoutes,

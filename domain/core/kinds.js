@@ -1,3 +1,4 @@
+import { codeKey } from "../checkout/codes.js";
 import { DAY } from "../time/units.js";
 import { fold } from "./search.js";
 
@@ -28,6 +29,12 @@ const without = (record, ...fields) =>
   Object.fromEntries(Object.entries(record).filter(([field]) => !fields.includes(field)));
 // Kept short enough for a database index.
 const searchable = (...texts) => fold(texts.join(" ")).slice(0, 600);
+const byCode = { code: ({ code }) => codeKey(code) };
+const attentionOf = ({ status, needsReview, refundDueCents }) => {
+  if (needsReview) return "review";
+  if (refundDueCents) return "refund";
+  return status === "open" ? "open" : null;
+};
 const ofSale = { kind: "sales", key: "saleId" };
 
 export const kinds = {
@@ -82,12 +89,18 @@ export const kinds = {
     label: "sale",
     keys: {
       ...by("clientId"),
-      attention: ({ status, needsReview }) => (needsReview ? "review" : status === "open" ? "open" : null),
+      attention: attentionOf,
+      number: ({ number }) => (number ? String(number) : null),
+      voided: ({ status }) => (status === "voided" ? "yes" : null),
     },
     span: momentOf("closedAt"),
     longest: 1,
-    viewers: itsStaff,
-    agesAt: (sale) => (sale.status === "open" || sale.needsReview ? null : timeOf("updatedAt")(sale)),
+    viewers: ({ staffId, createdBy = staffId }) => [...new Set([staffId, createdBy])],
+    redact: (sale, { staffId }) =>
+      sale.createdBy === staffId
+        ? sale
+        : { ...sale, tipSplit: null, tips: sale.tips.filter((share) => share.staffId === staffId) },
+    agesAt: (sale) => (attentionOf(sale) ? null : timeOf("updatedAt")(sale)),
     large: true,
   },
   saleLines: { label: "sale line", keys: by("saleId", "appointmentId"), parent: ofSale, large: true },
@@ -116,10 +129,11 @@ export const kinds = {
     agesAt: timeOf("createdAt"),
     large: true,
   },
-  giftCards: { label: "gift card", keys: by("code", "purchasedSaleId"), viewers: ownersOnly, large: true },
+  giftCards: { label: "gift card", keys: { ...byCode, ...by("purchasedSaleId") }, viewers: ownersOnly, large: true },
   packages: { label: "package" },
   clientPackages: { label: "client's package", keys: by("clientId", "purchasedSaleId"), large: true },
-  coupons: { label: "coupon", keys: by("code") },
+  coupons: { label: "coupon", keys: byCode },
+  tills: { label: "till", viewers: ownersOnly, agesAt: timeOf("updatedAt") },
 
   messageThreads: {
     label: "conversation",

@@ -27,3 +27,7 @@ export function spread(cents, weights) {
   for (const { index } of byRemainder.slice(0, cents - sum(shares))) shares[index] += 1;
   return shares;
 }
+
+/** An amount times `part` over `whole`. Halves round up. */
+export const fractionOf = (cents, part, whole) =>
+  Number((2n * BigInt(cents) * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));

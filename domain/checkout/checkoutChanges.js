@@ -1,0 +1,15 @@
+import { couponChanges } from "./coupons.js";
+import { packageChanges } from "./packages.js";
+import { paymentChanges } from "./recordPayment.js";
+import { refundChanges } from "./refundChanges.js";
+import { saleChanges } from "./saveSale.js";
+import { tillChanges } from "./till.js";
+
+export const checkoutChanges = {
+  ...saleChanges,
+  ...paymentChanges,
+  ...refundChanges,
+  ...couponChanges,
+  ...packageChanges,
+  ...tillChanges,
+};
