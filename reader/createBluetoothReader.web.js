@@ -1,0 +1,2 @@
+// The Bluetooth library has no browser version.
+export const createBluetoothReader = () => null;
