@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { WEEKDAYS } from "../../domain/time/dates.js";
 import { DAY } from "../../domain/time/units.js";
+import { planAppointments } from "./planAppointments.js";
 import { planProducts } from "./planProducts.js";
 
 const SERVICES = [
@@ -19,7 +20,7 @@ const CLIENTS = `Dana Reyes, Eli Moreau, Farah Khan, Gus Tanaka, Hana Silva, Ivo
 
 const withId = (fields) => ({ id: randomUUID(), ...fields });
 
-/** The changes, as `{ type, data, at? }`, that make an invented salon around today's date. */
+/** An invented salon around today's date: its `changes`, as `{ type, data, at? }`, and outside booking `requests`. */
 export function planSampleSalon({ now, timeZone }) {
   const [owner, ...team] = ["Ana", "Ben", "Chloe"].map((name) => withId({ name, commissionPct: 40 }));
   const services = SERVICES.map(withId);
@@ -41,11 +42,14 @@ export function planSampleSalon({ now, timeZone }) {
 
   const opened = now - 60 * DAY;
   const saveEach = (type, records) => records.map((data, index) => ({ type, data, at: opened + index + 1 }));
-  return [
+  const schedule = planAppointments({ now, timeZone, team: [owner, ...team], services, clients });
+  const changes = [
     { type: "business.setup", data: business, at: opened },
     ...saveEach("staff.save", team),
     ...saveEach("service.save", services),
     ...saveEach("product.save", products),
     ...saveEach("client.save", clients),
+    ...schedule.changes,
   ];
+  return { changes, requests: schedule.requests };
 }

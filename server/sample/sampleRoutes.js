@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { businessBasics } from "../../domain/business/businessChanges.js";
 import { parseInput } from "../../domain/core/fields.js";
+import { requestBooking } from "../../domain/schedule/outsideBooking.js";
 import { toIso } from "../../domain/time/units.js";
 import { findActor, startSession, userOf } from "../auth/sessions.js";
 import { applyChanges } from "../sync/applyChanges.js";
@@ -19,11 +20,15 @@ export function sampleRoutes(app, services) {
     const { timeZone } = parseInput(sampleRequest, body ?? {});
     const { token } = await startSession(services, `sample-${randomUUID().slice(0, 8)}@example.com`);
     const now = services.now();
-    const changes = planSampleSalon({ now, timeZone }).map(({ type, data, at = now }) => ({
+    const plan = planSampleSalon({ now, timeZone });
+    const changes = plan.changes.map(({ type, data, at = now }) => ({
       ...{ id: randomUUID(), type, updatedAt: toIso(at), data },
     }));
     const { refusal } = await applyChanges(services, await findActor(services, token), changes, { sample: true });
     if (refusal) throw new Error(`The sample salon was refused: ${refusal.message}`);
-    return { token, user: userOf(await findActor(services, token)) };
+    const owner = await findActor(services, token);
+    for (const request of plan.requests)
+      await services.records.write(owner.businessId, (ctx) => requestBooking(ctx, request));
+    return { token, user: userOf(owner) };
   });
 }
