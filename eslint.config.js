@@ -4,7 +4,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import reactNative from "eslint-plugin-react-native";
 import globals from "globals";
 
-const TESTS = ["**/*.test.js", "**/testing/**"];
+const TESTS = ["**/*.test.js", "**/testing/**", "store/simulation/**"];
 const APP = ["App.js", "{screens,navigation,components,hooks,theme,reader,utils,store}/**"];
 const UI = ["screens", "navigation", "components", "hooks"];
 

@@ -43,6 +43,21 @@ export class Replica {
     return runSync(query(this.reader, ...args), answer);
   }
 
+  /** Runs a query on what the server has confirmed, without the queue. */
+  readConfirmed(query, args) {
+    this.tables.uncover();
+    const result = this.read(query, args);
+    this.#replay();
+    return result;
+  }
+
+  /** Puts finished changes at the head of the queue, in order. */
+  async queueFirst(changes) {
+    const entries = changes.map((change, order) => ({ change, order, creates: [] }));
+    await this.queue.store(entries);
+    this.queue.put(entries);
+  }
+
   /** The writes that a change would make now. Throws its Refusal, and changes nothing. */
   preview(change) {
     const now = toIso(this.now());

@@ -1,5 +1,6 @@
 import { limits } from "../domain/core/limits.js";
 import { Refusal } from "../domain/core/refusal.js";
+import { rescueSales } from "./rescueSales.js";
 
 const FIRST_RETRY = 1000;
 const LONGEST_RETRY = 30_000;
@@ -47,6 +48,7 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
       if (stopped) break;
       onServerTime(page.serverTime);
       if (page.reset) {
+        await rescueSales(api, replica, page.epoch);
         await replica.startAfresh();
         return false;
       }

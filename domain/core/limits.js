@@ -2,6 +2,7 @@
 export const limits = {
   bodyBytes: 2 * 1024 * 1024,
   changesPerBatch: 200,
+  idsPerCheck: 500,
   nameLength: 120,
   noteLength: 5000,
   amountCents: 1_000_000_000,

@@ -6,6 +6,7 @@ import { test } from "node:test";
 import { promisify } from "node:util";
 
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
+import { newId } from "../testing/testClient.js";
 import { spawnOnTestDatabase } from "../testing/spawnOnTestDatabase.js";
 
 async function runningServer(t) {
@@ -40,4 +41,26 @@ test("a file that is no backup restores nothing, and a backup overwrites nothing
   }
   await assert.rejects(command("backup"), /already exists/);
   assert.equal((await owner.records("services")).length, 1);
+});
+
+test("a phone hands back the cash sale that a restore lost", async (t) => {
+  const { server, command, owner, service } = await runningServer(t);
+  await command("backup");
+  const lines = [{ id: newId(), kind: "service", refId: service.id, qty: 1, unitCents: 5000 }];
+  const sale = await owner.change("sale.save", { id: newId(), staffId: owner.user.staffId, taxRatePct: 8, lines });
+  await owner.change("payment.record", {
+    id: newId(),
+    saleId: sale.id,
+    method: "cash",
+    amountCents: 5400,
+    status: "succeeded",
+  });
+  const phone = await createTestPhone(server, { session: owner });
+
+  await command("restore");
+  assert.deepEqual(await owner.records("sales"), []);
+  await phone.sync();
+  const { status, totalCents, needsReview } = await owner.record("sales", sale.id);
+  assert.deepEqual({ status, totalCents, needsReview }, { status: "paid", totalCents: 5400, needsReview: false });
+  assert.equal(phone.all("payments").length, 1);
 });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { parseInput } from "../../domain/core/fields.js";
+import { id, parseInput } from "../../domain/core/fields.js";
 import { limits } from "../../domain/core/limits.js";
 import { applyChanges } from "./applyChanges.js";
 import { readSyncPage } from "./readSyncPage.js";
@@ -18,6 +18,15 @@ const syncQuery = z.object({
   epoch: z.string().optional(),
 });
 
+const idList = z.object({ ids: z.array(id).max(limits.idsPerCheck) });
+
+function* missingPayments(db, ids) {
+  const missing = [];
+  for (const paymentId of ids)
+    if ((yield* db.get("payments", paymentId))?.status !== "succeeded") missing.push(paymentId);
+  return missing;
+}
+
 const nothingNew = (until) => ({ records: {}, removed: {}, appliedChanges: [], until, more: false });
 
 export function syncRoutes(app, services) {
@@ -25,6 +34,10 @@ export function syncRoutes(app, services) {
     const { refusal, ...outcome } = await applyChanges(services, actor, parseInput(batch, body).changes);
     return refusal ? reply.code(refusal.status).send({ ...outcome, error: refusal.toJSON() }) : outcome;
   });
+
+  app.post("/sync/missing-payments", { config: { access: "member" } }, async ({ actor, body }) => ({
+    missing: await services.records.read(actor.businessId, missingPayments, parseInput(idList, body).ids),
+  }));
 
   app.get("/sync", { config: { access: "user" } }, async ({ actor, query }) => {
     const { since, trimTo, epoch: callerEpoch } = parseInput(syncQuery, query);

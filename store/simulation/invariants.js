@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+
+import { carriesMoney } from "../../domain/core/applyChange.js";
+import { kinds } from "../../domain/core/kinds.js";
+import { sum } from "../../domain/money/arithmetic.js";
+import { heldRanges, holdsTime } from "../../domain/schedule/heldTime.js";
+import { everythingSeenBy } from "../../server/testing/busySalon.js";
+
+const byId = (records = []) => Object.fromEntries(records.map((record) => [record.id, record]));
+
+async function phonesShowTheServer(seats) {
+  for (const { phone, session } of seats) {
+    const held = await everythingSeenBy(session);
+    for (const kind of Object.keys(kinds)) assert.deepEqual(byId(phone.all(kind)), byId(held[kind]), kind);
+  }
+}
+
+function nothingIsLeftUnsent(seats, world) {
+  for (const { phone } of seats) {
+    const { queue } = phone.state.getState();
+    const waiting = phone.refused().flatMap(phone.waitingOn);
+    assert.deepEqual(
+      queue.filter((entry) => !entry.error && !waiting.includes(entry)),
+      [],
+    );
+    assert.deepEqual(
+      queue.filter(({ change }) => carriesMoney(change)),
+      [],
+    );
+  }
+  const listed = new Set(seats.flatMap(({ phone }) => phone.state.getState().queue.map(({ change }) => change.id)));
+  for (const id of world.refused) assert.ok(listed.has(id) || world.applied.has(id), `Refused change ${id} vanished.`);
+}
+
+function balancesAddUp(
+  world,
+  { products, saleLines = [], sales, payments = [], refunds = [], giftCards = [], clientPackages = [] },
+) {
+  const paid = byId(payments);
+  for (const [id, amountCents] of world.taken) assert.equal(paid[id]?.amountCents, amountCents, "A payment was lost.");
+  const untold = payments.filter(
+    ({ id, method, amountCents }) => method !== "gift_card" && amountCents && !world.taken.has(id),
+  );
+  assert.deepEqual(untold, []);
+
+  const sold = saleLines.filter(({ saleId }) => byId(sales)[saleId].closedAt);
+  const kept = (test) => sum(sold.filter(test), ({ qty, refundedQty }) => qty - refundedQty);
+  for (const { id, stock } of products) assert.equal(stock, world.openingStock - kept(({ refId }) => refId === id));
+
+  const returns = refunds.flatMap((refund) => refund.returns);
+  for (const card of giftCards) {
+    const spent = sum(payments, ({ giftCardId, amountCents }) => (giftCardId === card.id ? amountCents : 0));
+    const back = sum(returns, ({ paymentId, amountCents }) =>
+      paid[paymentId].giftCardId === card.id ? amountCents : 0,
+    );
+    assert.ok(card.balanceCents >= 0);
+    if (kept(({ refId }) => refId === card.id)) assert.equal(card.balanceCents, 3000 - spent + back);
+  }
+  for (const held of clientPackages) {
+    assert.ok(held.remaining >= 0);
+    if (!kept(({ saleId }) => saleId === held.purchasedSaleId)) continue;
+    assert.equal(held.remaining, held.sessions - kept(({ clientPackageId }) => clientPackageId === held.id));
+  }
+}
+
+function nobodyIsDoubleBooked({ appointments = [] }) {
+  const held = appointments.filter((appointment) => holdsTime(appointment) && !appointment.override);
+  for (const [index, a] of held.entries()) {
+    for (const b of held.slice(index + 1).filter(({ staffId }) => staffId === a.staffId)) {
+      const overlap = heldRanges(a).some(([from, to]) =>
+        heldRanges(b).some(([start, end]) => from < end && start < to),
+      );
+      assert.ok(!overlap, `${a.id} and ${b.id} overlap.`);
+    }
+  }
+}
+
+export async function checkInvariants(seats, world) {
+  await phonesShowTheServer(seats);
+  nothingIsLeftUnsent(seats, world);
+  const records = await everythingSeenBy(seats[0].session);
+  balancesAddUp(world, records);
+  nobodyIsDoubleBooked(records);
+}
