@@ -1,10 +1,12 @@
 import JoinedSheet from "../screens/auth/JoinedSheet.js";
+import BookingAlert from "../screens/presence/BookingAlert.js";
 
 /** What runs, or may appear, over any screen while a member is signed in. */
 export default function BackgroundWork() {
   return (
     <>
       <JoinedSheet />
+      <BookingAlert />
     </>
   );
 }

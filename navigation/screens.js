@@ -2,7 +2,9 @@ import { analyticsScreens } from "../screens/analytics/index.js";
 import { attentionScreens } from "../screens/attention/index.js";
 import { bookingScreens } from "../screens/booking/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
+import { marketingScreens } from "../screens/marketing/index.js";
 import { notificationScreens } from "../screens/notifications/index.js";
+import { presenceScreens } from "../screens/presence/index.js";
 import { settingsScreens } from "../screens/settings/index.js";
 
 /** Every screen above the bottom bar, by route name. Params are strings, since they live in the web address. */
@@ -13,4 +15,6 @@ export const stackScreens = {
   ...notificationScreens,
   ...inventoryScreens,
   ...analyticsScreens,
+  ...marketingScreens,
+  ...presenceScreens,
 };

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+
+import Button from "../../components/Button.js";
+import ListRow from "../../components/ListRow.js";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import Pill from "../../components/Pill.js";
+import RowGroup from "../../components/RowGroup.js";
+import { countOf } from "../../domain/core/words.js";
+import { describeAudience } from "../../domain/marketing/audience.js";
+import { progressOf } from "../../domain/marketing/campaigns.js";
+import { formatDayAndTime } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import CampaignPreview from "./CampaignPreview.js";
+import { SEND_CHANNELS, SEND_STATES } from "./sendLooks.js";
+
+export default function CampaignReport({ campaign }) {
+  const navigation = useNavigation();
+  const { timeZone } = useBusiness();
+  const { id, name, channel, audience, startedAt, recipients, results = {}, error } = campaign;
+  const footer = (
+    <Button title="Use again" variant="secondary" onPress={() => navigation.push("Campaign", { copyOf: id })} />
+  );
+
+  return (
+    <Page title="Campaign" footer={footer}>
+      <Notice tone="danger" message={error} />
+      <RowGroup>
+        <ListRow
+          icon={SEND_CHANNELS[channel].icon}
+          title={name}
+          subtitle={formatDayAndTime(startedAt, timeZone)}
+          trailing={<Pill {...SEND_STATES[progressOf(campaign)]} />}
+        />
+        <ListRow icon="people-outline" title={describeAudience(audience)} value={countOf(recipients, "client")} />
+        {Object.entries(results).map(
+          ([state, count]) => count > 0 && <ListRow key={state} {...SEND_STATES[state]} value={String(count)} />,
+        )}
+      </RowGroup>
+      <CampaignPreview campaign={campaign} />
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import EmptyState from "../../components/EmptyState.js";
+import List from "../../components/List.js";
+import ListRow from "../../components/ListRow.js";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import Pill from "../../components/Pill.js";
+import Spinner from "../../components/Spinner.js";
+import { formatDayAndTime } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { SEND_STATES } from "./sendLooks.js";
+import { useSendLog } from "./useSendLog.js";
+
+export default function SendLogScreen() {
+  const { timeZone } = useBusiness();
+  const { deliveries, error } = useSendLog();
+  const empty = deliveries ? (
+    <EmptyState
+      icon="paper-plane-outline"
+      title="Nothing sent yet"
+      message="Notices, reminders, receipts and campaigns appear here."
+    />
+  ) : (
+    !error && <Spinner />
+  );
+
+  return (
+    <Page title="Emails and texts" scroll={false}>
+      <List
+        items={deliveries ?? []}
+        header={error ? <Notice tone="danger" message={error} /> : null}
+        empty={empty || null}
+        renderItem={({ recipient, subject, queuedAt, state, error: cause }) => (
+          <ListRow
+            card
+            title={recipient}
+            subtitle={[formatDayAndTime(queuedAt, timeZone), cause ?? subject].filter(Boolean).join("\n")}
+            trailing={<Pill {...SEND_STATES[state]} />}
+          />
+        )}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+/** The pill for each state of a campaign, or of one email or text. */
+export const SEND_STATES = {
+  draft: { title: "Draft", tone: "brand", icon: "create-outline" },
+  scheduled: { title: "Scheduled", tone: "warning", icon: "time-outline" },
+  sending: { title: "Sending", tone: "warning", icon: "paper-plane-outline" },
+  queued: { title: "Waiting", tone: "warning", icon: "time-outline" },
+  sent: { title: "Sent", tone: "success", icon: "checkmark" },
+  saved: { title: "Saved locally", tone: "brand", icon: "save-outline" },
+  failed: { title: "Failed", tone: "danger", icon: "alert-circle-outline" },
+};
+
+export const SEND_CHANNELS = {
+  email: { title: "Email", icon: "mail-outline" },
+  sms: { title: "SMS", icon: "chatbox-outline" },
+};
