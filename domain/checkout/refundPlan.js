@@ -13,7 +13,13 @@ const shareOfUnits = (cents, { qty }, count) => Math.floor(cents / qty) * count 
 /** How many of a line's units can still come back. A used-up gift card or package has none. */
 export const refundableQty = (line) => (line.unused?.left === 0 ? 0 : line.qty - line.refundedQty);
 
-function planLine(line, { qty, damaged = false }) {
+export const canRefundTip = ({ tipCents, tipRefunded }) => tipCents > 0 && !tipRefunded;
+
+export const canRefund = ({ sale, lines }) =>
+  Boolean(sale.closedAt) && (canRefundTip(sale) || lines.some((line) => refundableQty(line) > 0));
+
+/** What the next `qty` units of a line come to. A part-used gift card or package gives only what is left. */
+export function planLine(line, { qty, damaged = false }) {
   const refundable = refundableQty(line);
   if (qty > refundable) {
     const why = line.refundedQty === line.qty ? "has already been refunded" : "has been used up";
@@ -27,8 +33,11 @@ function planLine(line, { qty, damaged = false }) {
     return fractionOf(ofUnits, left, whole);
   };
   const taxCents = shareOf(line.taxCents);
-  const netCents = shareOf(line.netCents + line.taxCents) - taxCents;
-  return { lineId: line.id, name: line.name, qty, damaged, netCents, taxCents, takenBack: line.unused ? left : 0 };
+  const amountCents = shareOf(line.netCents + line.taxCents);
+  return {
+    ...{ lineId: line.id, name: line.name, qty, damaged, takenBack: line.unused ? left : 0 },
+    ...{ amountCents, taxCents, netCents: amountCents - taxCents },
+  };
 }
 
 /**

@@ -74,7 +74,7 @@ function* ringUp(ctx, scrutiny, base, input) {
   yield* scrutiny.store({
     ...{ ...base, ...people, ...totals, taxRatePct, discountType, discountValue, tips, tipSplit },
     ...{ couponId: coupon?.id ?? null, coupon: coupon && { ...coupon, code: offer?.code ?? null } },
-    ...{ status: "open", closedAt: null, itemNames: lines.map(({ name }) => name) },
+    ...{ status: "open", closedAt: null, clientName: client?.name ?? null, itemNames: lines.map(({ name }) => name) },
   });
 }
 

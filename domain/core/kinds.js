@@ -91,7 +91,8 @@ export const kinds = {
       ...by("clientId"),
       attention: attentionOf,
       number: ({ number }) => (number ? String(number) : null),
-      voided: ({ status }) => (status === "voided" ? "yes" : null),
+      search: ({ number, totalCents, clientName, itemNames = [] }) =>
+        searchable(number, totalCents, clientName, ...itemNames),
     },
     span: momentOf("closedAt"),
     longest: 1,

@@ -4,12 +4,12 @@ import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
+import PeriodPicker from "../../components/PeriodPicker.js";
 import Spinner from "../../components/Spinner.js";
 import { describePeriod, periodAround } from "../../domain/analytics/periods.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
-import PeriodPicker from "./PeriodPicker.js";
 import ReportCards from "./ReportCards.js";
 import { useReport } from "./useReport.js";
 

@@ -1,14 +1,53 @@
 import { z } from "zod";
 
+import { reportRange } from "../../domain/analytics/periods.js";
 import { codeText } from "../../domain/checkout/coupons.js";
+import { earningsReport } from "../../domain/checkout/earnings.js";
 import { spendableGiftCard } from "../../domain/checkout/giftCards.js";
-import { parseInput } from "../../domain/core/fields.js";
+import { saleDetails } from "../../domain/checkout/queries.js";
+import { mayHandle } from "../../domain/checkout/Scrutiny.js";
+import { tillReport } from "../../domain/checkout/till.js";
+import { id, instant, localDate, optionalText, parseInput } from "../../domain/core/fields.js";
+import { redactFor } from "../../domain/core/kinds.js";
+import { limits } from "../../domain/core/limits.js";
+import { notFound } from "../../domain/core/refusal.js";
+import { daysBetween } from "../../domain/time/dates.js";
+import { searchSales } from "./searchSales.js";
 
-const giftCardQuery = z.object({ code: codeText("The gift card's code") });
+const giftCardParams = z.object({ code: codeText("The gift card's code") });
+const tillQuery = z.object({ date: localDate("The date") });
+const salesQuery = z.object({
+  q: optionalText("The search", limits.nameLength).default(""),
+  before: instant("before").optional(),
+  afterId: id.optional(),
+});
+const earningsQuery = reportRange.refine(({ from, to }) => daysBetween(from, to) < limits.earningsDays, {
+  path: ["to"],
+  error: `Earnings can cover at most ${limits.earningsDays} days.`,
+});
 
-export function salesRoutes(app, { records }) {
+const forMembers = { config: { access: "member" } };
+
+export function salesRoutes(app, { db, records }) {
   app.get("/gift-cards/:code", { config: { access: "member", perMinute: 60 } }, async ({ actor, params }) => {
-    const card = await records.read(actor.businessId, spendableGiftCard, parseInput(giftCardQuery, params).code);
+    const card = await records.read(actor.businessId, spendableGiftCard, parseInput(giftCardParams, params).code);
     return { id: card.id, code: card.code, balanceCents: card.balanceCents };
   });
+
+  app.get("/sales", forMembers, ({ actor, query }) => searchSales(db, actor, parseInput(salesQuery, query)));
+
+  app.get("/sales/:id", forMembers, async ({ actor, params }) => {
+    const details = id.safeParse(params.id).success && (await records.read(actor.businessId, saleDetails, params.id));
+    if (!details || !mayHandle(actor, details.sale)) throw notFound("That sale could not be found.");
+    return { ...details, sale: redactFor(actor, "sales", details.sale) };
+  });
+
+  app.get("/earnings", forMembers, ({ actor, query }) => {
+    const onlyStaffId = actor.role === "owner" ? null : actor.staffId;
+    return records.read(actor.businessId, earningsReport, parseInput(earningsQuery, query), onlyStaffId);
+  });
+
+  app.get("/till", { config: { access: "owner" } }, ({ actor, query }) =>
+    records.read(actor.businessId, tillReport, parseInput(tillQuery, query).date),
+  );
 }

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import Button from "../../components/Button.js";
-import Chip from "../../components/Chip.js";
-import ChipChoice from "../../components/ChipChoice.js";
-import DateTimeField from "../../components/DateTimeField";
-import IconButton from "../../components/IconButton.js";
-import Row from "../../components/Row.js";
-import Sheet from "../../components/Sheet.js";
-import { describePeriod, periodAround, reportRange } from "../../domain/analytics/periods.js";
-import { parseInput } from "../../domain/core/fields.js";
-import { useForm } from "../../hooks/useForm.js";
+import Button from "./Button.js";
+import Chip from "./Chip.js";
+import ChipChoice from "./ChipChoice.js";
+import DateTimeField from "./DateTimeField";
+import IconButton from "./IconButton.js";
+import Row from "./Row.js";
+import Sheet from "./Sheet.js";
+import { describePeriod, periodAround, reportRange } from "../domain/analytics/periods.js";
+import { parseInput } from "../domain/core/fields.js";
+import { useForm } from "../hooks/useForm.js";
 
 const UNITS = ["Day", "Week", "Month", "Year"].map((title) => ({ title, value: title.toLowerCase() }));
 

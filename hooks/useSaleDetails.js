@@ -1,0 +1,7 @@
+import { saleDetails } from "../domain/checkout/queries.js";
+import { useQuery } from "./useRecords.js";
+import { useServerFallback } from "./useServerFallback.js";
+
+/** Gives `{ data, error, retry }` with a sale's details, from the server when it is older than the phone keeps. */
+export const useSaleDetails = (saleId) =>
+  useServerFallback(useQuery(saleDetails, saleId), `/sales/${encodeURIComponent(saleId)}`);

@@ -1,0 +1,79 @@
+import { useState } from "react";
+
+import AmountRow from "../../components/AmountRow.js";
+import Avatar from "../../components/Avatar.js";
+import Card from "../../components/Card.js";
+import EmptyState from "../../components/EmptyState.js";
+import ListRow from "../../components/ListRow.js";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import PeriodPicker from "../../components/PeriodPicker.js";
+import { periodAround } from "../../domain/analytics/periods.js";
+import { earningsReport } from "../../domain/checkout/earnings.js";
+import { firstDayOnPhone } from "../../domain/checkout/history.js";
+import { useMe, useMoney } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useNow.js";
+import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { useServerFallback } from "../../hooks/useServerFallback.js";
+import Awaited from "./Awaited.js";
+
+function EarningsCard({ figures, ...heading }) {
+  const money = useMoney();
+  return (
+    <Card>
+      <ListRow {...heading} value={money(figures.earnedCents)} />
+      <AmountRow label={`Services (${figures.serviceCount})`} value={money(figures.serviceCents)} />
+      <AmountRow label="Commission" value={money(figures.commissionCents)} />
+      <AmountRow label="Tips" value={money(figures.tipCents)} />
+    </Card>
+  );
+}
+
+function EarningsCards({ report: { members, total, isEmpty } }) {
+  const money = useMoney();
+  if (isEmpty) {
+    const message = "Commission and tips appear once a sale is paid. Try another period.";
+    return <EmptyState icon="wallet-outline" title="No earnings in this period" message={message} />;
+  }
+  return (
+    <>
+      {members.length > 1 && (
+        <EarningsCard icon="people-outline" title="Whole team" subtitle="Commission and tips" figures={total} />
+      )}
+      {members.map((member) => (
+        <EarningsCard
+          key={member.staffId}
+          leading={<Avatar name={member.name} />}
+          title={member.name}
+          subtitle={`Now on ${member.commissionPct}% commission`}
+          figures={member}
+        />
+      ))}
+      {total.practiceCents !== 0 && (
+        <Notice message={`${money(total.practiceCents)} from practice payments is left out. No money moved.`} />
+      )}
+    </>
+  );
+}
+
+export default function EarningsScreen() {
+  const today = useToday();
+  const me = useMe();
+  const isOwner = useIsOwner();
+  const [period, setPeriod] = useState(() => ({ unit: "week", ...periodAround("week", today) }));
+  const range = { from: period.from, to: period.to };
+  const onPhone = useQuery(earningsReport, range, isOwner ? null : me.id);
+  const { data, error, retry } = useServerFallback(
+    range.from >= firstDayOnPhone(today) ? onPhone : null,
+    "/earnings",
+    range,
+  );
+
+  return (
+    <Page title={isOwner ? "Earnings" : "My earnings"}>
+      <PeriodPicker period={period} today={today} onChange={setPeriod} />
+      {data ? <EarningsCards report={data} /> : <Awaited title="No figures yet" error={error} retry={retry} />}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+
+import ListRow from "../../components/ListRow.js";
+import Pill from "../../components/Pill.js";
+import Text from "../../components/Text.js";
+import { datedAt } from "../../domain/checkout/history.js";
+import { saleTitle } from "../../domain/checkout/Scrutiny.js";
+import { formatDay, formatTime } from "../../domain/time/format.js";
+import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
+import { space } from "../../theme/index.js";
+import { dotted, flagOf, stateOf } from "./saleWords.js";
+
+export default function SaleRow({ sale, onPress }) {
+  const money = useMoney();
+  const { timeZone } = useBusiness();
+  const { title, tone } = flagOf(sale) ?? stateOf(sale);
+  const when = `${formatDay(datedAt(sale), timeZone, "D MMM YYYY")}, ${formatTime(datedAt(sale), timeZone)}`;
+  return (
+    <ListRow
+      card
+      title={sale.clientName ?? "Walk-in"}
+      subtitle={`${dotted(saleTitle(sale), when)}\n${dotted(sale.practice && "Practice", sale.itemNames.join(", "))}`}
+      trailing={
+        <View style={styles.figures}>
+          <Text variant="rowTitle">{money(sale.totalCents)}</Text>
+          <Pill title={title} tone={tone} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: "flex-end", gap: space.tight },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from "react-native";
+
+import Card from "../../components/Card.js";
+import Pill from "../../components/Pill.js";
+import Row from "../../components/Row.js";
+import Text from "../../components/Text.js";
+import { datedAt } from "../../domain/checkout/history.js";
+import { formatDay, formatTime } from "../../domain/time/format.js";
+import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { space } from "../../theme/index.js";
+import { dotted, stateOf } from "./saleWords.js";
+
+export default function SaleSummary({ sale }) {
+  const money = useMoney();
+  const { timeZone } = useBusiness();
+  const member = useRecord("staff", sale.staffId);
+  const when = `${formatDay(datedAt(sale), timeZone, "ddd D MMMM YYYY")}, ${formatTime(datedAt(sale), timeZone)}`;
+  return (
+    <Card style={styles.card}>
+      <Row wrap>
+        <Pill {...stateOf(sale)} />
+        {sale.practice && <Pill title="Practice: no money moved" tone="warning" />}
+      </Row>
+      <Text variant="hero" center>
+        {money(sale.totalCents)}
+      </Text>
+      <Text variant="rowTitle" center>
+        {sale.clientName ?? "Walk-in"}
+      </Text>
+      <Text variant="caption" center>
+        {dotted(when, member?.name)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "center", gap: space.tight },
+});

@@ -1,0 +1,81 @@
+import { useDeferredValue, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import Button from "../../components/Button.js";
+import ChipChoice from "../../components/ChipChoice.js";
+import EmptyState from "../../components/EmptyState.js";
+import IconButton from "../../components/IconButton.js";
+import List from "../../components/List.js";
+import Page from "../../components/Page.js";
+import SearchField from "../../components/SearchField.js";
+import { saleHistory } from "../../domain/checkout/history.js";
+import { limits } from "../../domain/core/limits.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { space } from "../../theme/index.js";
+import SaleRow from "./SaleRow.js";
+import { useOlderSales } from "./useOlderSales.js";
+
+const WHEN_EMPTY = {
+  all: { title: "No sales yet", message: "Check out an appointment, or tap + to start a sale." },
+  open: { title: "No open sales", message: "A sale that is not fully paid waits here." },
+  review: {
+    title: "Nothing to review",
+    message: "Overpayments and sales that clashed with another phone appear here.",
+  },
+  search: { title: "No sales match", message: "Try a client's name, an item, a total or a receipt number." },
+};
+
+export default function SalesScreen({ route, navigation }) {
+  const [filter, setFilter] = useState(route.params?.show === "open" ? "open" : "all");
+  const [typed, setTyped] = useState("");
+  const text = useDeferredValue(typed.trim());
+  const { sales: recent, openCount, reviewCount } = useQuery(saleHistory, filter, text);
+  const older = useOlderSales(text);
+
+  const sales = useMemo(() => {
+    if (filter !== "all" || !older.sales.length) return recent;
+    const listed = new Set(recent.map(({ id }) => id));
+    return [...recent, ...older.sales.filter(({ id }) => !listed.has(id))];
+  }, [filter, recent, older.sales]);
+
+  const filters = [
+    { value: "all", title: "All" },
+    { value: "open", title: "Open", count: openCount },
+    { value: "review", title: "To review", count: reviewCount, tone: reviewCount ? "warning" : undefined },
+  ];
+
+  return (
+    <Page
+      title="Sales"
+      scroll={false}
+      action={<IconButton icon="add" label="New sale" onPress={() => navigation.navigate("Checkout")} />}
+    >
+      <List
+        items={sales}
+        header={
+          <>
+            <SearchField label="Search sales" value={typed} onChange={setTyped} maxLength={limits.nameLength} />
+            <ChipChoice label="Show" options={filters} value={filter} onChange={setFilter} />
+          </>
+        }
+        renderItem={(sale) => <SaleRow sale={sale} onPress={() => navigation.navigate("Sale", { id: sale.id })} />}
+        empty={<EmptyState icon="receipt-outline" {...WHEN_EMPTY[text ? "search" : filter]} />}
+        ListFooterComponent={
+          filter === "all" && older.more ? (
+            <Button
+              variant="plain"
+              title={text ? "Search older sales" : "Show older sales"}
+              busy={older.busy}
+              style={styles.older}
+              onPress={older.fetchMore}
+            />
+          ) : null
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  older: { marginTop: space.between },
+});

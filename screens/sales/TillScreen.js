@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import IconButton from "../../components/IconButton.js";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import Row from "../../components/Row.js";
+import Text from "../../components/Text.js";
+import { firstDayOnPhone } from "../../domain/checkout/history.js";
+import { tillReport } from "../../domain/checkout/till.js";
+import { countOf } from "../../domain/core/words.js";
+import { addDays } from "../../domain/time/dates.js";
+import { formatDate } from "../../domain/time/format.js";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
+import { useToday } from "../../hooks/useNow.js";
+import { useQuery, useRecordsBy } from "../../hooks/useRecords.js";
+import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { confirm } from "../../store/confirm.js";
+import Awaited from "./Awaited.js";
+import TillCount from "./TillCount.js";
+import TillTakings from "./TillTakings.js";
+
+export default function TillScreen({ navigation }) {
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const [dirty, setDirty] = useState(false);
+  useLeaveGuard(dirty);
+  const onPhone = useQuery(tillReport, date);
+  const {
+    data: report,
+    error,
+    retry,
+  } = useServerFallback(date >= firstDayOnPhone(today) ? onPhone : null, "/till", { date });
+  const openSales = useRecordsBy("sales", "attention", "open");
+
+  async function step(days) {
+    const question = {
+      title: "Discard this count?",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep counting",
+      danger: true,
+    };
+    if (!dirty || (await confirm(question))) setDate(addDays(date, days));
+  }
+
+  return (
+    <Page title="Close the till">
+      <Row>
+        <IconButton icon="chevron-back" label="Previous day" onPress={() => step(-1)} />
+        <Text variant="rowTitle" center aria-live="polite" style={styles.date}>
+          {date === today ? `Today, ${formatDate(date, "D MMMM")}` : formatDate(date)}
+        </Text>
+        <IconButton icon="chevron-forward" label="Next day" disabled={date >= today} onPress={() => step(1)} />
+      </Row>
+      {date === today && openSales.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`${countOf(openSales.length, "sale is", "sales are")} still open.`}
+          action="View"
+          onPress={() => navigation.navigate("Sales", { show: "open" })}
+        />
+      )}
+      {report ? (
+        <>
+          <TillCount key={date + report.till?.updatedAt} report={report} onDirty={setDirty} />
+          <TillTakings report={report} />
+        </>
+      ) : (
+        <Awaited title="This day can't be shown" error={error} retry={retry} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flex: 1 },
+});

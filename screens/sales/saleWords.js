@@ -1,0 +1,53 @@
+import { METHOD_NAMES } from "../../domain/checkout/paymentInput.js";
+
+export const LINE_ICONS = {
+  service: "cut-outline",
+  product: "cube-outline",
+  giftcard: "gift-outline",
+  package: "albums-outline",
+};
+
+export const METHOD_ICONS = {
+  cash: "cash-outline",
+  check: "document-text-outline",
+  card_reader: "bluetooth-outline",
+  card_manual: "card-outline",
+  gift_card: "gift-outline",
+};
+
+const STATES = {
+  open: { title: "Open", tone: "brand", icon: "time-outline" },
+  paid: { title: "Paid", tone: "success", icon: "checkmark-outline" },
+  refunded: { title: "Refunded", tone: "pink", icon: "return-down-back-outline" },
+  voided: { title: "Voided", tone: "danger", icon: "close-outline" },
+};
+
+/** The `{ title, tone, icon }` of where a sale stands. */
+export const stateOf = ({ status, refundedCents }) =>
+  status === "paid" && refundedCents ? { ...STATES.refunded, title: "Part refunded" } : STATES[status];
+
+/** What a sale still asks of the owner, in the same shape, or null. */
+export function flagOf({ needsReview, refundDueCents }) {
+  if (needsReview) return { title: "Needs review", tone: "warning", icon: "warning-outline" };
+  return refundDueCents ? { title: "Card refund due", tone: "warning", icon: "card-outline" } : null;
+}
+
+/** "Cash", "Check 1042" or "Visa ending 4242" */
+export function paymentTitle({ method, brand, last4, checkNumber }) {
+  if (last4) return `${brand || (method === "gift_card" ? "Gift card" : "Card")} ending ${last4}`;
+  return checkNumber ? `${METHOD_NAMES[method]} ${checkNumber}` : METHOD_NAMES[method];
+}
+
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** What the cashier does about each part of a refund, one sentence each. */
+export const describeReturns = ({ payments }, returns, money) =>
+  returns
+    .map(({ paymentId, method, amountCents }) => {
+      const amount = money(amountCents);
+      if (method === "cash") return `Hand back ${amount} in cash.`;
+      if (method === "check") return `Pay back ${amount} by check.`;
+      const title = paymentTitle(payments.find(({ id }) => id === paymentId));
+      return method === "gift_card" ? `${title} gets ${amount} back.` : `${title}: return ${amount} in the next step.`;
+    })
+    .join("\n");
