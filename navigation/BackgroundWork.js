@@ -1,5 +1,6 @@
 import JoinedSheet from "../screens/auth/JoinedSheet.js";
 import BookingAlert from "../screens/presence/BookingAlert.js";
+import CalendarWatcher from "../screens/schedule/CalendarWatcher.js";
 
 /** What runs, or may appear, over any screen while a member is signed in. */
 export default function BackgroundWork() {
@@ -7,6 +8,7 @@ export default function BackgroundWork() {
     <>
       <JoinedSheet />
       <BookingAlert />
+      <CalendarWatcher />
     </>
   );
 }

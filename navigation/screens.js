@@ -6,11 +6,13 @@ import { marketingScreens } from "../screens/marketing/index.js";
 import { notificationScreens } from "../screens/notifications/index.js";
 import { presenceScreens } from "../screens/presence/index.js";
 import { salesScreens } from "../screens/sales/index.js";
+import { scheduleScreens } from "../screens/schedule/index.js";
 import { settingsScreens } from "../screens/settings/index.js";
 
 /** Every screen above the bottom bar, by route name. Params are strings, since they live in the web address. */
 export const stackScreens = {
   ...attentionScreens,
+  ...scheduleScreens,
   ...bookingScreens,
   ...salesScreens,
   ...settingsScreens,

@@ -18,6 +18,8 @@ export const colors = {
   onPrimary: "#FFFFFF",
   scrim: "#1A1A1A80",
   shadow: "#9D00FF1A",
+  closed: "#5C00990D",
+  glint: "#FFFFFF14",
 };
 
 /** Text on a fill. Grey stands only for time that is blocked off. */

@@ -2,3 +2,7 @@
 export const hasCalendar = false;
 
 export const askForCalendar = async () => false;
+
+export const mayReadCalendar = async () => false;
+
+export const readCalendar = async () => [];

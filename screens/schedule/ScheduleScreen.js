@@ -1,17 +1,127 @@
-import EmptyState from "../../components/EmptyState.js";
-import List from "../../components/List.js";
-import ListRow from "../../components/ListRow.js";
-import Page from "../../components/Page.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-export default function ScheduleScreen() {
+import CalendarDeniedBanner from "../../components/CalendarDeniedBanner.js";
+import ConnectionBanner from "../../components/ConnectionBanner.js";
+import Notice from "../../components/Notice.js";
+import OptionList from "../../components/OptionList.js";
+import Sheet from "../../components/Sheet.js";
+import { visibleTeam } from "../../domain/agenda/entries.js";
+import { describeDate, describeWeek, isDate, weekAround, weeksAfter } from "../../domain/agenda/periods.js";
+import { addDays } from "../../domain/time/dates.js";
+import { useMe } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useNow.js";
+import { useLocal } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { colors, space } from "../../theme/index.js";
+import MoveSheet from "../booking/MoveSheet.js";
+import DayView from "./DayView.js";
+import JumpSheet from "./JumpSheet.js";
+import ListView from "./ListView.js";
+import MemberWeek from "./MemberWeek.js";
+import ScheduleHeader from "./ScheduleHeader.js";
+import TeamWeek from "./TeamWeek.js";
+import ViewBar from "./ViewBar.js";
+import WeekStrip from "./WeekStrip.js";
+
+/** The day on show. It follows today until another is chosen; `jumps` counts the leaps, as against the steps. */
+function useShownDate({ route, navigation }, today) {
+  const [{ chosen, jumps }, setState] = useState({ chosen: null, jumps: 0 });
+  const asked = route.params?.date;
+  useEffect(() => {
+    if (!asked) return;
+    if (isDate(asked)) setState((state) => ({ chosen: asked, jumps: state.jumps + 1 }));
+    navigation.setParams({ date: undefined });
+  }, [asked, navigation]);
+
+  const go = (date, leap) => isDate(date) && setState({ chosen: date === today ? null : date, jumps: jumps + leap });
+  return { date: chosen ?? today, jumps, stepTo: (date) => go(date, 0), jumpTo: (date) => go(date, 1) };
+}
+
+export default function ScheduleScreen(props) {
+  const today = useToday();
+  const { date, jumps, stepTo, jumpTo } = useShownDate(props, today);
+  const [view, setView] = useState("day");
+  const [filter, setFilter] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const calendarDenied = useLocal("calendarSync") === "denied";
+  const [move, setMove] = useState(null);
+
+  const me = useMe();
+  const team = useQuery(visibleTeam, me?.id);
+  const filtered = team.length > 1 ? team.find(({ id }) => id === filter) : null;
+  const staffId = me?.role === "owner" ? (filtered?.id ?? null) : me?.id;
+  const weekOf = staffId ?? (team.length === 1 ? team[0].id : null);
+
+  const dates = weekAround(date);
+  const stepDay = (step) => stepTo(addDays(date, step));
+  const stepWeek = (step) => stepTo(weeksAfter(date, step));
+  const closeSheet = () => setSheet(null);
+  const fromSheet = (choose) => (value) => {
+    closeSheet();
+    choose(value);
+  };
+
+  function openDay(day, memberId = filter) {
+    setView("day");
+    setFilter(memberId);
+    stepTo(day);
+  }
+
   return (
-    <Page root title="Schedule" scroll={false}>
-      <List
-        items={useRecords("appointments")}
-        renderItem={(record) => <ListRow card icon="calendar-outline" title={record.name} />}
-        empty={<EmptyState icon="calendar-outline" title="No appointments — tap + to add one" />}
-      />
-    </Page>
+    <View style={styles.screen}>
+      <ScheduleHeader
+        period={view === "week" ? describeWeek(dates, today) : describeDate(date, today)}
+        onJump={() => setSheet("jump")}
+        onToday={date === today ? null : () => jumpTo(today)}
+        onFilter={team.length > 1 ? () => setSheet("filter") : null}
+      >
+        <WeekStrip
+          dates={dates}
+          selected={view === "week" ? null : date}
+          today={today}
+          onPick={view === "week" ? (day) => openDay(day) : stepTo}
+          onSwipe={stepWeek}
+        />
+      </ScheduleHeader>
+      <ViewBar view={view} onChange={setView} onStepWeek={stepWeek} />
+      <ConnectionBanner />
+      {calendarDenied && <CalendarDeniedBanner style={styles.notice} />}
+      {filtered && (
+        <Notice
+          icon="person-outline"
+          message={`Only ${filtered.name}`}
+          action="Show everyone"
+          onPress={() => setFilter(null)}
+          style={styles.notice}
+        />
+      )}
+
+      {view === "day" && <DayView date={date} staffId={staffId} jumps={jumps} onSwipe={stepDay} onDrop={setMove} />}
+      {view === "week" && weekOf && (
+        <MemberWeek dates={dates} today={today} staffId={weekOf} jumps={jumps} onSwipe={stepWeek} onDrop={setMove} />
+      )}
+      {view === "week" && !weekOf && (
+        <TeamWeek dates={dates} today={today} onSwipe={stepWeek} onOpenMember={setFilter} onOpenDay={openDay} />
+      )}
+      {view === "list" && <ListView date={date} staffId={staffId} onSwipe={stepDay} />}
+
+      {sheet === "jump" && <JumpSheet date={date} today={today} onPick={fromSheet(jumpTo)} onClose={closeSheet} />}
+      {sheet === "filter" && (
+        <Sheet title="Show" onClose={closeSheet}>
+          <OptionList
+            options={[{ value: null, title: "Everyone" }, ...team.map(({ id, name }) => ({ value: id, title: name }))]}
+            value={staffId}
+            onChange={fromSheet(setFilter)}
+          />
+        </Sheet>
+      )}
+      {move && <MoveSheet move={move} onClose={() => setMove(null)} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  notice: { marginHorizontal: space.gutter, marginBottom: space.tight },
+});

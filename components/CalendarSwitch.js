@@ -1,0 +1,34 @@
+import { useAction } from "../hooks/useAction.js";
+import { askForCalendar, hasCalendar } from "../utils/deviceCalendar";
+import CalendarDeniedBanner from "./CalendarDeniedBanner.js";
+import Notice from "./Notice.js";
+import RowGroup from "./RowGroup.js";
+import SwitchRow from "./SwitchRow.js";
+
+/** Turns calendar sync on, asking for permission. The value is "on", "denied" (wanted, but not allowed) or null. */
+export default function CalendarSwitch({ value, onChange }) {
+  const [toggle] = useAction(async (wanted) => onChange(wanted ? ((await askForCalendar()) ? "on" : "denied") : null));
+
+  if (!hasCalendar) {
+    return (
+      <Notice
+        icon="phone-portrait-outline"
+        message="Calendar sync needs the phone app. Turn it on there, under More."
+      />
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="calendar-outline"
+          title="Sync my calendar"
+          subtitle="Only busy times leave this phone, never titles."
+          value={Boolean(value)}
+          onChange={toggle}
+        />
+      </RowGroup>
+      {value === "denied" && <CalendarDeniedBanner />}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import Avatar from "../../components/Avatar.js";
+import Icon from "../../components/Icon.js";
+import Text from "../../components/Text.js";
+import Touchable from "../../components/Touchable.js";
+import { columnsOn } from "../../domain/agenda/columns.js";
+import { pagesOf } from "../../domain/agenda/memberPages.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { colors, layout, radii, space } from "../../theme/index.js";
+import NothingBooked from "./NothingBooked.js";
+import Swipeable from "./Swipeable.js";
+import { GUTTER, MOST_TEXT_SCALE, NARROWEST_COLUMN } from "./timeline/metrics.js";
+import Timeline from "./timeline/Timeline.js";
+
+function MoreMembers({ count, onPress }) {
+  return (
+    <Touchable label={`Next members, ${count} more`} onPress={onPress} style={styles.more}>
+      <View style={styles.morePill}>
+        <Text variant="captionStrong" color={colors.onPrimary} allowFontScaling={false}>
+          +{count}
+        </Text>
+        <Icon name="chevron-forward" size={11} color={colors.onPrimary} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A column for each member. A team too large to read at once is shown a few at a time. */
+export default function DayView({ date, staffId, ...timeline }) {
+  const { width } = useWindowDimensions();
+  const all = useQuery(columnsOn, [date], staffId);
+  const pages = useMemo(() => pagesOf(all, Math.floor((width - GUTTER) / NARROWEST_COLUMN)), [all, width]);
+  const [turns, setTurns] = useState(0);
+  const columns = pages.at(turns % pages.length);
+  const turn = (step) => setTurns((count) => count + step);
+
+  return (
+    <>
+      <Swipeable onSwipe={turn} style={styles.members}>
+        <View style={styles.corner}>
+          {pages.length > 1 && <MoreMembers count={all.length - columns.length} onPress={() => turn(1)} />}
+        </View>
+        {columns.map(({ member }, index) => (
+          <View key={index} style={styles.member}>
+            <Avatar name={member.name} size={26} />
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.name}>
+              {member.name}
+            </Text>
+          </View>
+        ))}
+      </Swipeable>
+      <Timeline columns={columns} width={width} onTurn={turn} {...timeline} />
+      {all.every(({ cards }) => !cards.length) && <NothingBooked />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  members: { minHeight: layout.touch, flexDirection: "row", alignItems: "center" },
+  corner: { width: GUTTER },
+  more: { height: layout.touch, alignItems: "center", justifyContent: "center" },
+  morePill: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 6,
+    paddingRight: 3,
+    paddingVertical: space.tight,
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+  },
+  member: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: 3 },
+  name: { flexShrink: 1 },
+});

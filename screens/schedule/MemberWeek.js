@@ -1,0 +1,20 @@
+import { useWindowDimensions } from "react-native";
+
+import { columnsOn } from "../../domain/agenda/columns.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import NothingBooked from "./NothingBooked.js";
+import Timeline from "./timeline/Timeline.js";
+import WeekdayHeadings from "./WeekdayHeadings.js";
+
+/** One member's week, with a column for each day. */
+export default function MemberWeek({ dates, today, staffId, ...timeline }) {
+  const { width } = useWindowDimensions();
+  const columns = useQuery(columnsOn, dates, staffId);
+  return (
+    <>
+      <WeekdayHeadings dates={dates} today={today} />
+      <Timeline columns={columns} width={width} {...timeline} />
+      {columns.every(({ cards }) => !cards.length) && <NothingBooked />}
+    </>
+  );
+}

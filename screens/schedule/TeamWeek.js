@@ -1,0 +1,141 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { statusLooks } from "../../components/AppointmentStatus.js";
+import Icon from "../../components/Icon.js";
+import Text from "../../components/Text.js";
+import Touchable from "../../components/Touchable.js";
+import { teamWeek } from "../../domain/agenda/teamWeek.js";
+import { countOf } from "../../domain/core/words.js";
+import { formatClock, formatDate } from "../../domain/time/format.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { colors, layout, radii, space, tones } from "../../theme/index.js";
+import NothingBooked from "./NothingBooked.js";
+import Swipeable from "./Swipeable.js";
+import { GUTTER } from "./timeline/metrics.js";
+import SmallText from "./timeline/SmallText.js";
+import WeekdayHeadings from "./WeekdayHeadings.js";
+
+const HEIGHT = 96;
+const INSET = 3;
+
+const PAINTS = [
+  { kind: "open", fill: colors.card, stroke: colors.outline },
+  { kind: "blocked", fill: tones.blocked.text, fillOpacity: 0.22 },
+  ...Object.entries(statusLooks).map(([kind, { tone }]) => ({ kind, fill: tones[tone].text, fillOpacity: 0.55 })),
+];
+
+/** A member's seven days in miniature. One path for each colour keeps a full week quick to draw. */
+function Bars({ days, hours, width }) {
+  const dayWidth = width / days.length;
+  const y = (minute) => ((minute - hours.from) / (hours.to - hours.from)) * HEIGHT + 0.5;
+  const outline = (kind) => {
+    const inset = kind === "open" ? INSET : INSET + 2;
+    const boxes = days.flatMap(({ bars }, index) =>
+      (bars[kind] ?? []).map(
+        ({ from, to }) =>
+          `M${index * dayWidth + inset} ${y(from)}h${dayWidth - 2 * inset}V${y(to) - 1}h${2 * inset - dayWidth}z`,
+      ),
+    );
+    return boxes.join("");
+  };
+  return (
+    <Svg aria-hidden width={width} height={HEIGHT} style={styles.bars}>
+      {PAINTS.map(({ kind, ...paint }) => {
+        const path = outline(kind);
+        return path ? <Path key={kind} d={path} {...paint} /> : null;
+      })}
+    </Svg>
+  );
+}
+
+function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, onOpenDay }) {
+  return (
+    <View style={styles.row}>
+      <Touchable label={`${member.name}'s week`} onPress={() => onOpenMember(member.id)} style={styles.member}>
+        <Text variant="label" numberOfLines={1} style={styles.name}>
+          {member.name}
+        </Text>
+        <Text variant="caption">{countOf(count, "appointment")}</Text>
+        <Icon name="chevron-forward" size={16} color={colors.fieldBorder} />
+      </Touchable>
+      <View style={styles.days}>
+        <View aria-hidden style={styles.hours}>
+          <SmallText>{formatClock(hours.from).replace(":00", "")}</SmallText>
+          <SmallText>{formatClock(hours.to).replace(":00", "")}</SmallText>
+        </View>
+        <Bars days={days} hours={hours} width={width - GUTTER} />
+        {days.map((day, index) => (
+          <Touchable
+            key={index}
+            label={`${member.name}, ${formatDate(day.date)}, ${countOf(day.count, "appointment")}`}
+            onPress={() => onOpenDay(day.date, member.id)}
+            style={styles.day}
+          >
+            <SmallText center>{day.count || (day.bars.open.length ? "Free" : "Off")}</SmallText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Legend({ statuses }) {
+  const swatches = PAINTS.filter(({ kind }) => statuses.includes(kind));
+  return (
+    <View aria-hidden style={styles.legend}>
+      {swatches.map(({ kind, fill, fillOpacity }) => (
+        <View key={kind} style={styles.key}>
+          <View style={[styles.swatch, { backgroundColor: fill, opacity: fillOpacity }]} />
+          <Text variant="caption">{statusLooks[kind]?.title ?? "Blocked"}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The whole team's week at a glance: who is full, and where the gaps are. */
+export default function TeamWeek({ dates, today, onSwipe, ...openers }) {
+  const { width } = useWindowDimensions();
+  const { rows, hours, shown } = useQuery(teamWeek, dates);
+  return (
+    <>
+      <WeekdayHeadings dates={dates} today={today} />
+      <ScrollView showsVerticalScrollIndicator={false}>
+        <Swipeable onSwipe={onSwipe} style={styles.team}>
+          {rows.map((row) => (
+            <MemberRow key={row.member.id} row={row} hours={hours} width={width} {...openers} />
+          ))}
+          <Legend statuses={shown} />
+        </Swipeable>
+      </ScrollView>
+      {rows.every(({ count }) => !count) && <NothingBooked />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  team: { paddingBottom: 40 },
+  row: { borderTopWidth: 1, borderTopColor: colors.outline, paddingBottom: space.tight },
+  member: {
+    minHeight: layout.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.tight,
+    paddingHorizontal: space.between,
+  },
+  name: { flex: 1 },
+  days: { flexDirection: "row" },
+  hours: { width: GUTTER, height: HEIGHT, alignItems: "flex-end", justifyContent: "space-between", paddingRight: 3 },
+  bars: { position: "absolute", left: GUTTER },
+  day: { flex: 1, paddingTop: HEIGHT + 2 },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: space.between,
+    padding: space.between,
+  },
+  key: { flexDirection: "row", alignItems: "center", gap: space.tight },
+  swatch: { width: 10, height: 10, borderRadius: radii.round },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet } from "react-native";
+
+import Text from "../../components/Text.js";
+import Touchable from "../../components/Touchable.js";
+import { formatDate } from "../../domain/time/format.js";
+import { colors, radii } from "../../theme/index.js";
+import Swipeable from "./Swipeable.js";
+import { MOST_TEXT_SCALE } from "./timeline/metrics.js";
+
+/** The seven days of a week. Today is ringed, and the chosen day is filled. */
+export default function WeekStrip({ dates, selected, today, onPick, onSwipe, style }) {
+  return (
+    <Swipeable role="radiogroup" aria-label="Day" onSwipe={onSwipe} style={[styles.strip, style]}>
+      {dates.map((date, index) => {
+        const color = date === selected ? colors.pressed : colors.onPrimary;
+        return (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-checked={date === selected}
+            label={`${formatDate(date)}${date === today ? ", today" : ""}`}
+            onPress={() => onPick(date)}
+            style={[styles.day, date === today && styles.today, date === selected && styles.selected]}
+          >
+            <Text variant="caption" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+              {formatDate(date, "ddd")}
+            </Text>
+            <Text variant="rowTitle" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+              {formatDate(date, "D")}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", justifyContent: "space-around" },
+  day: {
+    flex: 1,
+    maxWidth: 50,
+    alignItems: "center",
+    paddingVertical: 3,
+    borderRadius: radii.well,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  today: { borderColor: colors.onPrimary },
+  selected: { backgroundColor: colors.card },
+});

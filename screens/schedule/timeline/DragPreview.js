@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+
+import Icon from "../../../components/Icon.js";
+import Text from "../../../components/Text.js";
+import { colors, radii, shadows, space, tones } from "../../../theme/index.js";
+import { band, GUTTER, LINE } from "./metrics.js";
+import SmallText from "./SmallText.js";
+
+const VERDICTS = {
+  free: { ...tones.success, icon: "checkmark-circle" },
+  caution: { ...tones.warning, icon: "alert-circle" },
+  conflict: { ...tones.danger, icon: "warning" },
+  impossible: { ...tones.danger, icon: "ban" },
+};
+
+/** Where a dragged appointment would land. */
+export function DragGhost({ drag, columnWidth }) {
+  const { text, fill } = VERDICTS[drag.verdict.level];
+  const place = { ...band(drag.target), left: GUTTER + drag.columnIndex * columnWidth, width: columnWidth };
+  return (
+    <View style={[styles.ghost, place, { backgroundColor: fill, borderColor: text }]}>
+      <SmallText strong color={text}>
+        {drag.entry.shortName}
+      </SmallText>
+      {place.height > 2.5 * LINE && <SmallText color={text}>{drag.verdict.times}</SmallText>}
+    </View>
+  );
+}
+
+/** The same in words, above the grid, where the finger does not hide it. */
+export function DragVerdict({ drag: { verdict } }) {
+  const { text, fill, icon } = VERDICTS[verdict.level];
+  return (
+    <View role="status" style={[styles.verdict, { backgroundColor: fill, borderColor: text }]}>
+      <Icon name={icon} size={18} color={text} />
+      <Text variant="captionStrong" color={text} numberOfLines={2} style={styles.words}>
+        {verdict.times} · {verdict.words}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ghost: {
+    position: "absolute",
+    overflow: "hidden",
+    paddingTop: 2,
+    paddingHorizontal: 6,
+    borderRadius: 12,
+    borderWidth: 2,
+    pointerEvents: "none",
+    boxShadow: `0 6px 16px ${colors.scrim}`,
+  },
+  verdict: {
+    position: "absolute",
+    top: space.chip,
+    maxWidth: "94%",
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.chip,
+    paddingHorizontal: space.between,
+    paddingVertical: space.chip,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    pointerEvents: "none",
+    ...shadows.soft,
+  },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,112 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { toast } from "sonner-native";
+
+import { dropTarget, grabAt, within } from "../../../domain/agenda/gridPositions.js";
+import { judgeDrop } from "../../../domain/agenda/judgeDrop.js";
+import { phone } from "../../../store/phone.js";
+import { useLatest } from "../useLatest.js";
+import { DAY_HEIGHT, GUTTER, SCALE } from "./metrics.js";
+import { useScrollLock } from "./useScrollLock";
+
+const LONG_PRESS = 300;
+const TICK = 30;
+const SCROLL_EDGE = 48;
+const SCROLL_STEP = 10;
+const SIDE_EDGE = 20;
+const TICKS_TO_TURN = 25;
+
+/**
+ * Long-press and drag, as one gesture for the whole grid. Gives the gesture, and the `drag` in
+ * progress. Held near an edge, it scrolls the day or turns to more members.
+ */
+export function useDrag({ scroller, viewport, ...options }) {
+  const latest = useLatest(options);
+  const held = useRef(null);
+  const [drag, setDrag] = useState(null);
+  useScrollLock(scroller, held);
+
+  const { gesture, tick } = useMemo(() => {
+    function locate({ x, y }) {
+      const { columns, columnWidth } = latest.current;
+      const across = (x - GUTTER) / columnWidth;
+      return { across, columnIndex: within(Math.floor(across), 0, columns.length - 1), minute: y / SCALE };
+    }
+
+    function follow(finger) {
+      const hold = held.current;
+      if (!hold) return;
+      hold.finger = finger;
+      const { minute, columnIndex: under } = locate(finger);
+      const columnIndex = hold.grab.resizing ? hold.columnIndex : under;
+      const target = dropTarget(hold.grab, latest.current.columns[columnIndex], minute);
+      if (JSON.stringify(target) === JSON.stringify(hold.target)) return;
+      const verdict = phone.read(judgeDrop, target.move, phone.now());
+      Object.assign(hold, { target, columnIndex, verdict });
+      setDrag({ entry: hold.grab.entry, target, columnIndex, verdict });
+    }
+
+    function start({ x, y }) {
+      const { across, columnIndex, minute } = locate({ x, y });
+      const grab = grabAt(latest.current.columns[columnIndex], across - columnIndex, minute);
+      if (!grab) return;
+      held.current = { grab, columnIndex, startY: y, ticksAtSide: 0 };
+      follow({ x, y });
+    }
+
+    function end(event, completed) {
+      const hold = held.current;
+      if (!hold) return;
+      held.current = null;
+      setDrag(null);
+      latest.current.onRelease();
+      if (!completed || !hold.target.changed) return;
+      if (hold.verdict.level === "impossible") toast.error(hold.verdict.words);
+      else latest.current.onDrop(hold.target.move);
+    }
+
+    function scrollAtEdge({ finger, startY }) {
+      const { offset, height } = viewport.current;
+      const up = finger.y - offset < SCROLL_EDGE && finger.y < startY - SCROLL_STEP;
+      const down = offset + height - finger.y < SCROLL_EDGE && finger.y > startY + SCROLL_STEP;
+      if (!up && !down) return 0;
+      viewport.current.offset = within(offset + (up ? -SCROLL_STEP : SCROLL_STEP), 0, DAY_HEIGHT - height);
+      scroller.current.scrollTo({ y: viewport.current.offset, animated: false });
+      return viewport.current.offset - offset;
+    }
+
+    function turnAtSide(hold) {
+      const { columns, columnWidth, onTurn } = latest.current;
+      const { x } = hold.finger;
+      const side = x < GUTTER ? -1 : Number(x > GUTTER + columns.length * columnWidth - SIDE_EDGE);
+      hold.ticksAtSide = side && !hold.grab.resizing ? hold.ticksAtSide + 1 : 0;
+      if (hold.ticksAtSide < TICKS_TO_TURN) return;
+      hold.ticksAtSide = 0;
+      onTurn?.(side);
+    }
+
+    return {
+      gesture: Gesture.Pan()
+        .runOnJS(true)
+        .activateAfterLongPress(LONG_PRESS)
+        .onStart(start)
+        .onUpdate(follow)
+        .onEnd(end),
+      tick() {
+        const hold = held.current;
+        if (!hold) return;
+        turnAtSide(hold);
+        follow({ x: hold.finger.x, y: hold.finger.y + scrollAtEdge(hold) });
+      },
+    };
+  }, [latest, scroller, viewport]);
+
+  const dragging = drag !== null;
+  useEffect(() => {
+    if (!dragging) return undefined;
+    const timer = setInterval(tick, TICK);
+    return () => clearInterval(timer);
+  }, [dragging, tick]);
+
+  return { gesture, drag };
+}

@@ -1,0 +1,10 @@
+import { useLayoutEffect, useRef } from "react";
+
+/** A ref to the latest `value`, for gestures, which must outlive a render. */
+export function useLatest(value) {
+  const ref = useRef(value);
+  useLayoutEffect(() => {
+    ref.current = value;
+  });
+  return ref;
+}
