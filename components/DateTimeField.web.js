@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import { colors, fonts } from "../theme/index.js";
@@ -9,6 +10,7 @@ const inputStyle = {
   alignSelf: "stretch",
   padding: 0,
   border: 0,
+  outline: "none",
   background: "none",
   fontFamily: fonts.regular,
   fontSize: 15,
@@ -17,15 +19,18 @@ const inputStyle = {
 
 /** The browser's own date or time input. */
 export default function DateTimeField({ mode, label, hideLabel, value, onChange, error, hint }) {
+  const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={hideLabel ? null : label} error={error} hint={hint}>
-      <View style={[fieldBox({ error }), { paddingHorizontal: 10 }]}>
+      <View style={[fieldBox({ focused, error }), { paddingHorizontal: 10 }]}>
         <input
           type={mode}
           aria-label={label}
           value={value}
           max={mode === "date" ? "2199-12-31" : undefined}
           onChange={({ target }) => target.value && onChange(target.value)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={inputStyle}
         />
       </View>

@@ -8,16 +8,16 @@ import { liesWithin, mergeRanges, overlapsAny, rangeOf } from "./ranges.js";
 import { performs, workingRanges } from "./workingHours.js";
 
 const GRID = 15 * MINUTE;
-const DAYS_PER_LOOK = [2, 12, 48];
+const DAYS_PER_LOOK = [2, 4, 8, 48];
 
-/** Each active member's working and busy time between two dates, and a day beyond for what runs over. */
-function* readDiaries(db, first, last, ignoredIds) {
+/** The members' working and busy time between two dates, and a day beyond for what runs over. */
+function* readDiaries(db, members, first, last, ignoredIds) {
   const business = yield* db.business();
   const dates = datesFrom(first, daysBetween(first, last) + 1);
   const [from, to] = rangeOfDates(first, last, business.timeZone);
-  const holds = yield* holdsDuring(db, from, to + DAY, ignoredIds);
+  const holds = yield* holdsDuring(db, from, to + DAY, { ignoredIds, staffIds: members.map(({ id }) => id) });
   const diaries = new Map();
-  for (const member of yield* activeStaff(db)) {
+  for (const member of members) {
     const periods = dates.flatMap((date) => workingRanges(business, member, date));
     const working = mergeRanges([...periods, ...workingRanges(business, member, addDays(last, 1))]);
     const busy = mergeRanges(holds.flatMap(({ record, ranges }) => (record.staffId === member.id ? ranges : [])));
@@ -54,7 +54,8 @@ function fitterFor(diaries, visit, lead, staffId) {
  */
 export function* openingsBetween(db, { visit, lead = visit[0], staffIds, from, to, now, alsoAt }) {
   const ignoredIds = visit.map(({ id }) => id);
-  const diaries = yield* readDiaries(db, from, to, ignoredIds);
+  const takesPart = ({ id }) => !staffIds || staffIds.includes(id) || visit.some(({ staffId }) => staffId === id);
+  const diaries = yield* readDiaries(db, (yield* activeStaff(db)).filter(takesPart), from, to, ignoredIds);
   const earliest = toMs(now);
   const found = [];
   for (const [staffId, { periods }] of diaries) {

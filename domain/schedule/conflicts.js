@@ -51,13 +51,13 @@ function cautionsFor(placement, { business, member, holds, now }) {
  */
 export function* checkPlacements(db, placements, now) {
   const business = yield* db.business();
-  const ids = placements.map(({ id }) => id);
+  const ignoredIds = placements.map(({ id }) => id);
   const checked = [];
   const earlier = [];
   for (const placement of placements) {
     const member = yield* db.need("staff", placement.staffId);
     const [from, to] = rangeOf(placement);
-    const holds = yield* holdsDuring(db, from, to + (placement.bufferMin ?? 0) * MINUTE, ids);
+    const holds = yield* holdsDuring(db, from, to + (placement.bufferMin ?? 0) * MINUTE, { ignoredIds });
     const conflicts = conflictsAmong([...holds, ...earlier], placement);
     const headline = conflicts.length ? HEADLINES[conflicts[0].kind](member.name) : null;
     const cautions = cautionsFor(placement, { business, member, holds, now });

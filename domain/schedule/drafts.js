@@ -67,6 +67,6 @@ export function* suggestWhen(db, draft, { date, now }) {
   const fallback = { ...present, date: date ?? present.date };
   if (draft.clientId === null && fallback.date === present.date) return present;
   const search = { staffIds: [draft.parts[0].staffId], from: fallback.date, count: 1, now };
-  const [opening] = yield* nextFree(db, proposeVisit({ ...draft, when: fallback }, timeZone), search);
+  const opening = (yield* nextFree(db, proposeVisit({ ...draft, when: fallback }, timeZone), search))?.[0];
   return opening ? whenOf(opening.start, timeZone) : fallback;
 }

@@ -27,13 +27,15 @@ export function heldRanges(appointment) {
 
 export const holdOf = (appointment) => ({ kind: "appointments", record: appointment, ranges: heldRanges(appointment) });
 
-/** Everything that keeps anyone busy in [from, to), each as `{ kind, record, ranges }`. */
-export function* holdsDuring(db, from, to, ignoredIds = []) {
+/** Everything that keeps anyone, or one of `staffIds`, busy in [from, to), each as `{ kind, record, ranges }`. */
+export function* holdsDuring(db, from, to, { ignoredIds, staffIds }) {
   const ignored = new Set(ignoredIds);
-  const appointments = yield* db.during("appointments", from, to);
-  const holds = appointments.filter((other) => holdsTime(other) && !ignored.has(other.id)).map(holdOf);
+  const counts = ({ id, staffId }) => !ignored.has(id) && (!staffIds || staffIds.includes(staffId));
+  const holds = (yield* db.during("appointments", from, to)).filter(counts).filter(holdsTime).map(holdOf);
   for (const kind of ["calendarBlocks", "timeOff"]) {
-    for (const record of yield* db.during(kind, from, to)) holds.push({ kind, record, ranges: [rangeOf(record)] });
+    for (const record of (yield* db.during(kind, from, to)).filter(counts)) {
+      holds.push({ kind, record, ranges: [rangeOf(record)] });
+    }
   }
   return holds;
 }

@@ -116,5 +116,5 @@ function* firstOpenings(db, proposal, search) {
   return openings;
 }
 
-/** "Next free": the first `count` openings for the proposal's visit `from` a date. */
-export const nextFree = (db, proposal, search) => unlessRefused(firstOpenings(db, proposal, search), () => []);
+/** "Next free": the first `count` openings for the proposal's visit `from` a date. Null while it has an error. */
+export const nextFree = (db, proposal, search) => unlessRefused(firstOpenings(db, proposal, search), () => null);

@@ -12,10 +12,11 @@ import { timeSeenFrom } from "../../domain/schedule/wording.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
-import { space } from "../../theme/index.js";
+import { layout, space } from "../../theme/index.js";
 import { useBookableStaffIds } from "./useProposal.js";
 
-const COUNT = 12;
+// About a whole working day.
+const COUNT = 36;
 
 /** The first openings from `date`, with the lead's member or with anyone. `onPick` gets `{ start, staffId }`. */
 export default function NextFree({ proposal, lead, date, onPick }) {
@@ -37,8 +38,10 @@ export default function NextFree({ proposal, lead, date, onPick }) {
         <Text variant="heading">Next free</Text>
         {hasColleagues && <ChipChoice label="Next free with" options={whose} value={anyone} onChange={setAnyone} />}
       </Row>
-      {openings.length === 0 ? (
-        <Text variant="caption">Nothing is free in the two months from this date. Try a shorter visit.</Text>
+      {!openings?.length ? (
+        <Text variant="caption" style={styles.none}>
+          {openings ? "Nothing is free in the two months from this date." : "Correct the time to see what is free."}
+        </Text>
       ) : (
         <ScrollView
           horizontal
@@ -63,6 +66,7 @@ export default function NextFree({ proposal, lead, date, onPick }) {
 
 const styles = StyleSheet.create({
   heading: { justifyContent: "space-between" },
+  none: { minHeight: layout.touch },
   bleed: { marginHorizontal: -space.card },
   times: { gap: space.chip, paddingHorizontal: space.card },
 });

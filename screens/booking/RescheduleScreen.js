@@ -58,14 +58,12 @@ function MoveForm({ appointment, onMoved }) {
       >
         <MemberChoice serviceId={serviceId} value={draft.staffId} onChange={(chosen) => change({ staffId: chosen })} />
       </WhenCard>
-      {review.lead && (
-        <NextFree
-          proposal={proposal}
-          lead={review.lead}
-          date={draft.when.date}
-          onPick={(opening) => change({ when: whenOf(opening.start, timeZone), staffId: opening.staffId })}
-        />
-      )}
+      <NextFree
+        proposal={proposal}
+        lead={{ ...proposal.data, serviceId }}
+        date={draft.when.date}
+        onPick={(opening) => change({ when: whenOf(opening.start, timeZone), staffId: opening.staffId })}
+      />
     </Page>
   );
 }

@@ -30,9 +30,7 @@ export default function VisitForm({ booking, onAddService, onSaved }) {
       {draft.parts.length < limits.servicesPerVisit && (
         <Button compact variant="secondary" icon="add" title="Add another service" onPress={onAddService} />
       )}
-      {review.lead && (
-        <NextFree proposal={proposal} lead={review.lead} date={draft.when.date} onPick={booking.takeOpening} />
-      )}
+      <NextFree proposal={proposal} lead={proposal.data.items[0]} date={draft.when.date} onPick={booking.takeOpening} />
       <WhenCard
         when={draft.when}
         onWhen={(when) => change({ when })}

@@ -1,0 +1,157 @@
+import assert from "node:assert/strict";
+
+import { addDays } from "../domain/time/dates.js";
+import { dateOf } from "../domain/time/zone.js";
+import { openSchedule } from "../server/testing/openSchedule.js";
+import { newId } from "../server/testing/testClient.js";
+import { journey } from "./support/journey.js";
+
+const openTomorrow = (server) => openSchedule(server, addDays(dateOf(Date.now(), "America/New_York"), 1));
+const slotPath = (salon, clock) => `/app/NewAppointment?staffId=${salon.ana}&start=${salon.at(clock)}`;
+
+/** Waits for what the phone has queued to reach the server. */
+async function appointmentsOnce(salon, isDone) {
+  for (let tries = 0; tries < 100; tries++) {
+    const appointments = await salon.appointments();
+    if (isDone(appointments)) return appointments;
+    await new Promise((resolve) => setTimeout(resolve, 200));
+  }
+  throw new Error(`The server never got the change: ${JSON.stringify(await salon.appointments())}`);
+}
+
+journey(
+  "acceptance 2, conflict check: an overlap warns, and saves only when the owner overrides",
+  async ({ server, open }) => {
+    const salon = await openTomorrow(server);
+    await salon.addMember("Chloe");
+    await salon.addClient();
+    await salon.book("10:00", { clientId: (await salon.addClient({ name: "Farah Khan", phone: "212 555 0100" })).id });
+
+    const app = await open({ as: salon.owner, path: slotPath(salon, "10:30") });
+    await app.see("Recent clients");
+    await app.screenshot("booking-client");
+    await app.tap("Jo Walker");
+    await app.screenshot("booking-service");
+    await app.tap("Cut");
+    await app.type("End", "10:00");
+    await app.see("The end must be after the start.");
+    await app.type("End", "11:00");
+    await app.see("Ana is already booked: Farah Khan · Cut, overlaps by 30 min.");
+    await app.screenshot("booking-form");
+
+    await app.tap("Save appointment");
+    await app.see("10:00 – 11:00 am · overlaps by 30 min");
+    await app.see("Book 10:30 am with Chloe");
+    await app.screenshot("booking-conflict");
+    await app.tap("Go back");
+    assert.equal((await salon.appointments()).length, 1);
+
+    await app.tap("Save appointment");
+    await app.tap("Override and double-book Ana");
+    const [, saved] = await appointmentsOnce(salon, ({ length }) => length === 2);
+    assert.deepEqual([saved.start, saved.end, saved.override], [salon.at("10:30"), salon.at("11:00"), true]);
+  },
+);
+
+journey("staff add a client in place, cannot override, and take the next free time", async ({ server, open }) => {
+  const salon = await openTomorrow(server);
+  const ben = await salon.addStaff();
+  await salon.book("10:00", { staffId: ben.user.staffId });
+
+  const app = await open({ as: ben, path: `/app/NewAppointment?start=${salon.at("10:15")}`, timezoneId: "Asia/Tokyo" });
+  await app.see("You have joined");
+  await app.tap("Continue");
+  await app.type("Search by name or phone", "Léa Dubois");
+  await app.see("No client matches");
+  await app.tap("New client");
+  await app.type("Phone", "12");
+  await app.tap("Add client");
+  await app.see("Enter a full phone number");
+  await app.type("Phone", "212 555 0100");
+  await app.tap("Add client");
+  await app.tap("Cut");
+  await app.tap("Save appointment");
+  await app.see("Only the owner can double-book.");
+  await app.tap("Book 11:00 am with Ben");
+
+  const [, saved] = await appointmentsOnce(salon, ({ length }) => length === 2);
+  assert.equal(saved.start, salon.at("11:00"));
+  assert.equal((await salon.owner.record("clients", saved.clientId)).name, "Léa Dubois");
+});
+
+journey("a series of visits shows its clash first, and moves from one date onwards", async ({ server, open }) => {
+  const salon = await openTomorrow(server);
+  const chloe = await salon.addMember("Chloe");
+  await salon.addService();
+  const { id: clientId } = await salon.addClient();
+  await salon.owner.change("clientPrice.save", {
+    id: newId(),
+    clientId,
+    serviceId: salon.service.id,
+    priceCents: 4000,
+  });
+  const inWeeks = (weeks, clock) => salon.at(clock, addDays(salon.date, weeks * 7));
+  await salon.book("10:00", { start: inWeeks(4, "10:00") });
+
+  const app = await open({ as: salon.owner, path: slotPath(salon, "09:00"), viewport: { width: 360, height: 740 } });
+  await app.tap("Jo Walker");
+  await app.tap("Cut, $40.00");
+  await app.tap("Add another service");
+  await app.tap("Colour");
+  await app.tap("Change Colour");
+  await app.tap("Chloe");
+  await app.screenshot("booking-part");
+  await app.tap("Done");
+  await app.tap("10:00 am");
+  await app.see("Until 12:30 pm · $135.00 in all");
+  await app.screenshot("booking-visit");
+  await app.tap("Repeat");
+  await app.tap("Decrease times");
+  await app.tap("Decrease times");
+  await app.see("Ana is already booked on 1 of 4 dates.");
+  await app.text("Free").last().scrollIntoViewIfNeeded();
+  await app.screenshot("booking-series");
+  await app.tap("Save series");
+  await app.screenshot("booking-series-conflict");
+  await app.tap("Book only the 3 free dates");
+
+  const series = (await appointmentsOnce(salon, ({ length }) => length === 7)).filter(({ seriesId }) => seriesId);
+  await app.page.goto(`${server.url}/app/Reschedule?id=${series[2].id}`);
+  await app.tap("This and following (4)");
+  await app.type("Start", "13:00");
+  await app.screenshot("booking-reschedule");
+  await app.tap("Move appointment");
+  const moved = await appointmentsOnce(salon, (all) => all.some(({ movedAt }) => movedAt));
+  assert.deepEqual(
+    moved.filter(({ seriesId }) => seriesId).map(({ start, staffId }) => [start, staffId]),
+    [
+      [0, "10:00", "11:00"],
+      [8, "13:00", "14:00"],
+      [12, "13:00", "14:00"],
+    ].flatMap(([weeks, cut, colour]) => [
+      [inWeeks(weeks, cut), salon.ana],
+      [inWeeks(weeks, colour), chloe],
+    ]),
+  );
+});
+
+journey("a booking made offline that loses its slot is settled from Needs attention", async ({ server, open }) => {
+  const salon = await openTomorrow(server);
+  await salon.addClient();
+  const app = await open({ as: salon.owner, path: slotPath(salon, "09:00") });
+  await app.tap("Jo Walker");
+  await app.page.context().setOffline(true);
+  await app.tap("Cut");
+  await app.tap("Save appointment");
+  await app.see("Booked for");
+  await salon.askToBook("09:00");
+  await app.page.context().setOffline(false);
+
+  await app.tap(/attention/i);
+  await app.see("the client has not been told");
+  await app.screenshot("booking-attention");
+  await app.tap("Book 10:00 am with Ana");
+  await app.see("Nothing needs attention");
+  const [, settled] = await appointmentsOnce(salon, ({ length }) => length === 2);
+  assert.equal(settled.start, salon.at("10:00"));
+});
