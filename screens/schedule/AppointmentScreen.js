@@ -8,6 +8,7 @@ import RowGroup from "../../components/RowGroup.js";
 import { entryWithVisit } from "../../domain/agenda/entries.js";
 import { holdsTime } from "../../domain/schedule/heldTime.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
+import FailedNotice from "../marketing/FailedNotice.js";
 import { ActionTiles, NextStep } from "./detail/Actions.js";
 import ClientCard from "./detail/ClientCard.js";
 import Facts from "./detail/Facts.js";
@@ -45,6 +46,7 @@ export default function AppointmentScreen({ route, navigation }) {
         />
       )}
       {entry.override && holdsTime(entry) && <Notice tone="warning" message="The owner chose to double-book this." />}
+      <FailedNotice appointmentId={entry.id} />
       <ClientCard entry={entry} client={client} />
       <Facts entry={entry} />
       <ActionTiles entry={entry} actions={actions} />
