@@ -26,7 +26,7 @@ journey("a scan creates a product, the next adjusts it, and low stock reaches th
   await app.type("How many went?", "6");
   await app.tap("Update stock");
   await app.see("Take stock below 0?");
-  await app.tap("Cancel");
+  await app.tap("Go back");
   await app.tap("Recount");
   await app.type("How many are on the shelf?", "2");
   await app.screenshot("stock-adjust");

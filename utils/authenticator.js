@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { Refusal } from "../domain/core/refusal.js";
+import { loadPasskeyLibrary } from "./passkeyLibrary";
 
 export const deviceName = Platform.select({ ios: "iPhone or iPad", android: "Android phone", default: "Browser" });
 
@@ -11,14 +12,16 @@ const REASONS = [
 ];
 const UNAVAILABLE = "Passkeys do not work on this device or at this address. Use an emailed code.";
 
+const notUsed = (message) => new Refusal(0, "passkey_not_used", message);
+
 async function prompt(method, options) {
+  const library = loadPasskeyLibrary();
+  if (!library?.isSupported()) throw notUsed(UNAVAILABLE);
   try {
-    // Loaded late: the native module is missing from Expo Go, where importing it would stop the app.
-    const library = await import("react-native-passkeys");
     return await library[method](options);
   } catch (error) {
     const reason = REASONS.find(([pattern]) => pattern.test(`${error.name} ${error.code} ${error.message}`));
-    throw new Refusal(0, "passkey_not_used", reason?.[1] ?? UNAVAILABLE);
+    throw notUsed(reason?.[1] ?? UNAVAILABLE);
   }
 }
 

@@ -6,11 +6,6 @@ const add = (totals, key, amount) => totals.set(key, (totals.get(key) ?? 0) + am
 
 const ranked = (totals) => [...totals].filter(([, value]) => value > 0).sort(([, a], [, b]) => b - a);
 
-/** What a line earned after discounts and refunds. Its units come back in order. */
-function keptCents({ netCents, qty, refundedQty }) {
-  return refundedQty ? sum(spread(netCents, Array(qty).fill(1)).slice(refundedQty)) : netCents;
-}
-
 /** Adds up a period's sales and appointments one at a time, so that a year need not fit in memory. */
 export class Tally {
   #byKind = new Map();
@@ -24,7 +19,7 @@ export class Tally {
   /** Revenue leaves out tax, tips and gift card sales. A refund counts against the day of its sale. */
   addLine(sale, line) {
     if (!["paid", "refunded"].includes(sale.status) || line.kind === "giftcard") return;
-    const cents = keptCents(line);
+    const cents = line.netCents - line.refundedNetCents;
     if (sale.practice) {
       this.#practiceCents += cents;
       return;

@@ -25,6 +25,7 @@ const confirmBelowZero = (stock) =>
     title: "Take stock below 0?",
     message: `The count would be ${stock}.`,
     confirmLabel: "Remove anyway",
+    cancelLabel: "Go back",
     danger: true,
   });
 

@@ -19,7 +19,7 @@ const linksOf = ({ name, hours, taxRatePct }) => [
 ];
 
 const SHARED = [
-  { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation and working hours" },
+  { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation, hours" },
   { screen: "Services", icon: "cut-outline", title: "Services", subtitle: "Prices and durations" },
 ];
 

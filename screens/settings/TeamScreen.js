@@ -4,7 +4,6 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import Pill from "../../components/Pill.js";
 import RowGroup from "../../components/RowGroup.js";
-import { describeWeek } from "../../domain/business/hours.js";
 import { byName } from "../../domain/business/queries.js";
 import { useIsOwner } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
@@ -12,7 +11,7 @@ import { ROLE_NAMES } from "./roles.js";
 
 // Staff are sent no colleague's rate.
 const summaryOf = ({ role, commissionPct, hours }) =>
-  [ROLE_NAMES[role], commissionPct !== undefined && `${commissionPct}% commission`, hours && describeWeek(hours)]
+  [ROLE_NAMES[role], commissionPct !== undefined && `${commissionPct}% commission`, hours && "own hours"]
     .filter(Boolean)
     .join(" · ");
 

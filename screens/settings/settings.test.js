@@ -1,0 +1,25 @@
+import { sellForCash } from "../../server/testing/sellForCash.js";
+import { openApp, serverForThisFile } from "../../testing/nativeApp.js";
+import { loadPasskeyLibrary } from "../../utils/passkeyLibrary";
+
+jest.mock("../../utils/passkeyLibrary", () => ({ loadPasskeyLibrary: jest.fn() }));
+
+const server = serverForThisFile();
+
+test("analytics draws on a phone, and a cancelled passkey prompt leaves Sign-in usable", async () => {
+  const { owner, service } = await server.createSalon();
+  await sellForCash(owner, [{ refId: service.id, unitCents: 5000 }]);
+  const app = await openApp({ as: owner });
+  await app.tap("More");
+  await app.tap("Analytics");
+  await app.screen.findByLabelText("Cut, $50.00");
+  await app.tap("Back");
+  await app.tap("Sign out");
+
+  const get = jest.fn().mockRejectedValue(new Error("UserCancelled"));
+  loadPasskeyLibrary.mockReturnValue({ isSupported: () => true, get });
+  await app.tap("Use a passkey");
+  await app.see("No passkey was used.");
+  expect(get).toHaveBeenCalledWith(expect.objectContaining({ rpId: "localhost", userVerification: "required" }));
+  await app.control("Email me a code");
+});

@@ -1,0 +1,3 @@
+import * as passkeys from "react-native-passkeys";
+
+export const loadPasskeyLibrary = () => passkeys;
