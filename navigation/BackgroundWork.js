@@ -1,6 +1,7 @@
 import JoinedSheet from "../screens/auth/JoinedSheet.js";
 import BookingAlert from "../screens/presence/BookingAlert.js";
 import CalendarWatcher from "../screens/schedule/CalendarWatcher.js";
+import CardRecovery from "../screens/reader/CardRecovery.js";
 
 /** What runs, or may appear, over any screen while a member is signed in. */
 export default function BackgroundWork() {
@@ -9,6 +10,7 @@ export default function BackgroundWork() {
       <JoinedSheet />
       <BookingAlert />
       <CalendarWatcher />
+      <CardRecovery />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { notificationScreens } from "../screens/notifications/index.js";
 import { presenceScreens } from "../screens/presence/index.js";
 import { salesScreens } from "../screens/sales/index.js";
 import { scheduleScreens } from "../screens/schedule/index.js";
+import { readerScreens } from "../screens/reader/index.js";
 import { settingsScreens } from "../screens/settings/index.js";
 
 /** Every screen above the bottom bar, by route name. Params are strings, since they live in the web address. */
@@ -15,6 +16,7 @@ export const stackScreens = {
   ...scheduleScreens,
   ...bookingScreens,
   ...salesScreens,
+  ...readerScreens,
   ...settingsScreens,
   ...notificationScreens,
   ...inventoryScreens,

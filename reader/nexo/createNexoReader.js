@@ -1,6 +1,7 @@
 import { toIso } from "../../domain/time/units.js";
 import { disconnected, unknown } from "../outcomes.js";
 import { readerProblem } from "../problems.js";
+import { takeTurns } from "../takeTurns.js";
 import { readerTiming } from "../timing.js";
 import { Conversation } from "./Conversation.js";
 import { readOutcome, readStatus, saysLoggedOut } from "./readOutcome.js";
@@ -10,18 +11,12 @@ import * as requests from "./requests.js";
 export function createNexoReader({ transport, newId, now = Date.now, timing = readerTiming }) {
   let current = null;
   let handlers = {};
-  let turn = Promise.resolve();
+  // Connecting twice at once drops the link on Android.
+  const inTurn = takeTurns();
 
   const freshId = () => requests.serviceIdOf(newId());
   const ask = (talk, request) => talk.ask(request, freshId(), { patience: timing.reply });
   const logIn = (talk) => ask(talk, requests.login(toIso(now())));
-
-  // Connecting twice at once drops the link on Android.
-  function inTurn(work) {
-    const result = turn.then(work);
-    turn = Promise.allSettled([result]);
-    return result;
-  }
 
   async function open(id) {
     if (current?.id === id) return;

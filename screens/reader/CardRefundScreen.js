@@ -1,0 +1,99 @@
+import { useState } from "react";
+
+import Button from "../../components/Button.js";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import EmptyState from "../../components/EmptyState.js";
+import { openCardReturns } from "../../domain/checkout/refundPlan.js";
+import { messageOf, useAction } from "../../hooks/useAction.js";
+import { useMoney } from "../../hooks/useBusiness.js";
+import { useCardReader } from "../../hooks/useCardReader.js";
+import { PRACTICE_READER } from "../../reader/createLocalReader.js";
+import { attemptOfReturn } from "../../store/cardAttempts.js";
+import { cardDesk } from "../../store/cards.js";
+import AttemptActions from "./AttemptActions.js";
+import AttemptStage from "./AttemptStage.js";
+import MissingSale from "./MissingSale.js";
+import PairedReader from "./PairedReader.js";
+import RecordApprovalSheet from "./RecordApprovalSheet.js";
+import { useCardSale } from "./useCardSale.js";
+import { cardName, describeView, ON_ANOTHER_PHONE } from "./wording.js";
+
+const TITLE = "Card refund";
+
+const usesReader = ({ method, practice }) => practice || method === "card_reader";
+
+function StartActions({ part, onPair }) {
+  const { paired } = useCardReader();
+  const [recording, setRecording] = useState(false);
+  const [error, setError] = useState(null);
+  const [refund] = useAction(
+    () => cardDesk.refund(part),
+    (problem) => setError(messageOf(problem)),
+  );
+  const ready = part.practice || (paired && !paired.practice);
+  return (
+    <>
+      <Notice tone="danger" message={error} />
+      {usesReader(part) && (
+        <Button title={ready ? "Refund to the card" : "Pair a reader"} onPress={ready ? refund : onPair} />
+      )}
+      <Button
+        title="Refunded on another terminal"
+        variant={usesReader(part) ? "secondary" : "primary"}
+        onPress={() => setRecording(true)}
+      />
+      {recording && <RecordApprovalSheet attempt={attemptOfReturn(part)} onClose={() => setRecording(false)} />}
+    </>
+  );
+}
+
+/** Sends what a sale's refunds owe back to its cards, one card at a time. */
+export default function CardRefundScreen({ navigation, route: { params = {} } }) {
+  const money = useMoney();
+  const { details, view: ownView } = useCardSale(params.saleId);
+  if (!details) return <MissingSale title={TITLE} />;
+
+  const parts = openCardReturns(details);
+  const part = parts.find(({ status }) => status === "pending") ?? parts[0];
+  const elsewhere = part?.status === "pending" && (!ownView || ownView.phase === "ended");
+  const view = elsewhere ? { phase: "unresolved", attempt: attemptOfReturn(part) } : ownView;
+
+  function actions() {
+    if (view && view.phase !== "ended") return <AttemptActions view={view} />;
+    if (!part) return <Button title="Done" onPress={navigation.goBack} />;
+    if (view?.outcome.status === "succeeded") {
+      return <Button title="Refund the next card" onPress={() => cardDesk.dismiss(params.saleId)} />;
+    }
+    return <StartActions part={part} onPair={() => navigation.navigate("ReaderPairing")} />;
+  }
+
+  function stage() {
+    if (view) {
+      const words = elsewhere ? ON_ANOTHER_PHONE : describeView(view, money);
+      const practice = view.attempt.readerId === PRACTICE_READER.id;
+      return <AttemptStage amount={money(view.attempt.amountCents)} practice={practice} {...words} />;
+    }
+    if (!part) return <EmptyState icon="checkmark-circle-outline" tone="success" title="No card is owed a refund" />;
+    return (
+      <AttemptStage
+        icon="arrow-undo-outline"
+        amount={money(part.amountCents)}
+        practice={part.practice}
+        title={`Back to ${cardName(part.payment)}`}
+        detail={
+          usesReader(part)
+            ? "The reader may ask for the card."
+            : "Refund it on the terminal that took it, then record it here."
+        }
+      />
+    );
+  }
+
+  return (
+    <Page title={TITLE} footer={actions()}>
+      {stage()}
+      {part && usesReader(part) && <PairedReader />}
+    </Page>
+  );
+}

@@ -1,0 +1,44 @@
+import Button from "../../components/Button.js";
+import MoneyField from "../../components/MoneyField.js";
+import Notice from "../../components/Notice.js";
+import Sheet from "../../components/Sheet.js";
+import { amountText } from "../../domain/money/currency.js";
+import { parseAmount } from "../../domain/money/typedNumbers.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useForm } from "../../hooks/useForm.js";
+import { cardDesk } from "../../store/cards.js";
+import ApprovalFields, { approvalParsers, emptyApproval } from "./ApprovalFields.js";
+
+function ApprovalForm({ attempt, onSaved }) {
+  const { currency } = useBusiness();
+  const { refund } = attempt;
+  const initial = refund
+    ? { approvalCode: "" }
+    : { ...emptyApproval, amountCents: amountText(attempt.amountCents, currency) };
+  const form = useForm(initial, {
+    parsers: refund
+      ? { approvalCode: approvalParsers.approvalCode }
+      : { ...approvalParsers, amountCents: (typed) => parseAmount(typed, currency) },
+    async onSubmit(approval) {
+      await cardDesk.recordByHand(attempt, approval);
+      onSaved();
+    },
+  });
+  return (
+    <>
+      {!refund && <MoneyField label="Amount approved" currency={currency} {...form.field("amountCents")} />}
+      <ApprovalFields form={form} />
+      <Notice tone="danger" message={form.error} />
+      <Button title="Record approval" busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}
+
+/** Takes down an approval that the cashier read off a reader or another terminal. */
+export default function RecordApprovalSheet({ attempt, onClose }) {
+  return (
+    <Sheet title="Record the approval" message="Copy it from the terminal's screen or receipt." onClose={onClose}>
+      <ApprovalForm attempt={attempt} onSaved={onClose} />
+    </Sheet>
+  );
+}
