@@ -30,6 +30,7 @@ export default function Field({
   icon,
   prefix,
   suffix,
+  inputStyle,
   ...props
 }) {
   const [focused, setFocused] = useState(false);
@@ -45,7 +46,7 @@ export default function Field({
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.secondary}
           maxFontSizeMultiplier={2}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[styles.input, props.multiline && styles.multiline, inputStyle]}
           {...KEYBOARDS[kind]}
           {...props}
         />

@@ -3,9 +3,12 @@ import { serviceChanges } from "./business/serviceChanges.js";
 import { staffChanges } from "./business/staffChanges.js";
 import { checkoutChanges } from "./checkout/checkoutChanges.js";
 import { clientChanges } from "./clients/clientChanges.js";
+import { clientDeletion } from "./clients/deleteClient.js";
+import { clientPhotoChanges } from "./clients/photoChanges.js";
 import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
 import { marketingChanges } from "./marketing/marketingChanges.js";
+import { messageChanges } from "./messages/messageChanges.js";
 import { notificationChanges } from "./notifications/notificationChanges.js";
 import { presenceChanges } from "./presence/presenceChanges.js";
 import { appointmentChanges } from "./schedule/appointmentChanges.js";
@@ -32,6 +35,9 @@ export const changeDefinitions = {
   ...productChanges,
   ...notificationChanges,
   ...clientChanges,
+  ...clientDeletion,
+  ...clientPhotoChanges,
+  ...messageChanges,
   ...imageChanges,
   ...marketingChanges,
   ...presenceChanges,

@@ -1,8 +1,10 @@
 import { analyticsScreens } from "../screens/analytics/index.js";
 import { attentionScreens } from "../screens/attention/index.js";
 import { bookingScreens } from "../screens/booking/index.js";
+import { clientScreens } from "../screens/clients/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
 import { marketingScreens } from "../screens/marketing/index.js";
+import { messageScreens } from "../screens/messages/index.js";
 import { notificationScreens } from "../screens/notifications/index.js";
 import { presenceScreens } from "../screens/presence/index.js";
 import { salesScreens } from "../screens/sales/index.js";
@@ -13,6 +15,8 @@ import { settingsScreens } from "../screens/settings/index.js";
 /** Every screen above the bottom bar, by route name. Params are strings, since they live in the web address. */
 export const stackScreens = {
   ...attentionScreens,
+  ...clientScreens,
+  ...messageScreens,
   ...scheduleScreens,
   ...bookingScreens,
   ...salesScreens,

@@ -2,10 +2,13 @@ import { analyticsRoutes } from "./analytics/analyticsRoutes.js";
 import { authRoutes } from "./auth/authRoutes.js";
 import { bookingRoutes } from "./booking/bookingRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
+import { clientRoutes } from "./clients/clientRoutes.js";
 import { deliveryRoutes } from "./delivery/deliveryRoutes.js";
 import { barcodeReaderRoutes } from "./http/barcodeReader.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
+import { messagePages } from "./messages/messagePages.js";
+import { messageSocket } from "./messages/messageSocket.js";
 import { notifyRoutes } from "./notices/notifyRoutes.js";
 import { bookingPages } from "./pages/booking/bookingPages.js";
 import { clientPages } from "./pages/client/clientPages.js";
@@ -28,7 +31,10 @@ export const routeGroups = [
   associationRoutes,
   supportRoutes,
   bookingRoutes,
+  clientRoutes,
   imageRoutes,
+  messagePages,
+  messageSocket,
   sampleRoutes,
   campaignRoutes,
   notifyRoutes,

@@ -1,16 +1,44 @@
-import EmptyState from "../../components/EmptyState.js";
-import List from "../../components/List.js";
-import ListRow from "../../components/ListRow.js";
-import Page from "../../components/Page.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useState } from "react";
 
-export default function ClientsScreen() {
+import Button from "../../components/Button.js";
+import ChipChoice from "../../components/ChipChoice.js";
+import EmptyState from "../../components/EmptyState.js";
+import IconButton from "../../components/IconButton.js";
+import Page from "../../components/Page.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import ClientResults from "./ClientResults.js";
+import ClientSearchBar from "./ClientSearchBar.js";
+
+const SHELVES = [
+  { value: false, title: "Active" },
+  { value: true, title: "Archived" },
+];
+
+function* anyArchived(db) {
+  return (yield* db.all("clients")).some((client) => client.archived);
+}
+
+export default function ClientsScreen({ navigation }) {
+  const [search, setSearch] = useState("");
+  const [wantsArchived, setWantsArchived] = useState(false);
+  const hasArchive = useQuery(anyArchived);
+  const archived = hasArchive && wantsArchived;
+  const add = () => navigation.navigate("ClientForm");
+
   return (
-    <Page root title="Clients" scroll={false}>
-      <List
-        items={useRecords("clients")}
-        renderItem={(record) => <ListRow card icon="people-outline" title={record.name} />}
-        empty={<EmptyState icon="people-outline" title="No clients yet" />}
+    <Page root title="Clients" scroll={false} action={<IconButton icon="add" label="New client" onPress={add} />}>
+      <ClientSearchBar value={search} onChange={setSearch}>
+        {hasArchive && <ChipChoice label="Show" options={SHELVES} value={archived} onChange={setWantsArchived} />}
+      </ClientSearchBar>
+      <ClientResults
+        search={search}
+        archived={archived}
+        onPick={(id) => navigation.navigate("Client", { id })}
+        empty={
+          <EmptyState icon="people-outline" title="No clients yet" message="Anyone who books online is added here too.">
+            <Button title="Add a client" onPress={add} />
+          </EmptyState>
+        }
       />
     </Page>
   );

@@ -1,17 +1,77 @@
+import { StyleSheet, View } from "react-native";
+
+import Avatar from "../../components/Avatar.js";
+import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
+import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
-import { useRecords } from "../../hooks/useRecords.js";
+import Pill from "../../components/Pill.js";
+import Text from "../../components/Text.js";
+import { latestThreads } from "../../domain/messages/queries.js";
+import { formatDay, formatTime } from "../../domain/time/format.js";
+import { dateOf } from "../../domain/time/zone.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useNow.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { space } from "../../theme/index.js";
 
-export default function MessagesScreen() {
+function ThreadRow({ thread: { name, preview, lastSender, lastMessageAt, unreadCount }, today, onPress }) {
+  const { timeZone } = useBusiness();
+  const isToday = dateOf(lastMessageAt, timeZone) === today;
   return (
-    <Page root title="Messages" scroll={false}>
+    <ListRow
+      card
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={lastSender === "business" ? `You: ${preview}` : preview}
+      trailing={
+        <View style={styles.side}>
+          <Text variant="caption">
+            {isToday ? formatTime(lastMessageAt, timeZone) : formatDay(lastMessageAt, timeZone, "D MMM")}
+          </Text>
+          {unreadCount > 0 && <Pill title={`${unreadCount} new`} tone="pink" />}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export default function MessagesScreen({ navigation }) {
+  const today = useToday();
+  const compose = () => navigation.navigate("NewMessage");
+  return (
+    <Page
+      root
+      title="Messages"
+      scroll={false}
+      action={<IconButton icon="create-outline" label="New message" onPress={compose} />}
+    >
       <List
-        items={useRecords("messageThreads")}
-        renderItem={(record) => <ListRow card icon="chatbubble-outline" title={record.name} />}
-        empty={<EmptyState icon="chatbubble-outline" title="No messages yet" />}
+        items={useQuery(latestThreads)}
+        renderItem={(thread) => (
+          <ThreadRow
+            thread={thread}
+            today={today}
+            onPress={() => navigation.navigate("Thread", { clientId: thread.clientId })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="chatbubble-outline"
+            title="No messages yet"
+            message="Clients get your messages by email or text, and never see your own number."
+          >
+            <Button title="Write to a client" onPress={compose} />
+          </EmptyState>
+        }
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  side: { alignItems: "flex-end", gap: space.tight },
+});

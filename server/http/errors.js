@@ -1,5 +1,11 @@
 import { Refusal } from "../../domain/core/refusal.js";
 
+/** Logs a bug, and gives what the caller is told of it. */
+export function serverFault(work, error) {
+  console.error(`${work} failed:`, error);
+  return new Refusal(500, "server_error", "Something went wrong on the server. Please try again.");
+}
+
 export function refusalFor(error, request) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) {
@@ -8,8 +14,7 @@ export function refusalFor(error, request) {
   }
   if (error.statusCode >= 400 && error.statusCode < 500)
     return new Refusal(error.statusCode, "bad_request", error.message);
-  console.error(`${request.method} ${request.routeOptions.url} failed:`, error);
-  return new Refusal(500, "server_error", "Something went wrong on the server. Please try again.");
+  return serverFault(`${request.method} ${request.routeOptions.url}`, error);
 }
 
 export function answerErrors(app) {

@@ -3,6 +3,9 @@ import { fellLow } from "../../domain/inventory/stock.js";
 
 /** The socket events that one write causes, by kind, as `[name, payload]`. */
 export const eventsByKind = {
+  messages: ({ before, after: message }) =>
+    message.state === "sent" &&
+    before?.state !== "sent" && [message.sender === "client" ? "message.received" : "message.sent", { message }],
   products: ({ before, after }) => fellLow(before, after) && ["stock.low", { product: kinds.products.redact(after) }],
   appointments: ({ before, after: appointment }) => [
     !before && appointment.status === "requested" ? "booking.requested" : "appointment.updated",

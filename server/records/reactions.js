@@ -1,6 +1,7 @@
 import { inviteNewStaff } from "../auth/invitations.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepImageBytes } from "../images/imageStore.js";
+import { deliverMessages, shareThreads } from "../messages/messageReactions.js";
 import { scheduleAutomations } from "../notices/automations.js";
 import { sendClientNotices } from "../notices/clientNotices.js";
 import { alertMerchant } from "../notices/merchantAlerts.js";
@@ -13,6 +14,8 @@ import { alertMerchant } from "../notices/merchantAlerts.js";
 export const reactions = [
   inviteNewStaff,
   keepImageBytes,
+  deliverMessages,
+  shareThreads,
   sendClientNotices,
   alertMerchant,
   scheduleAutomations,

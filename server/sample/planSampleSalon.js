@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { WEEKDAYS } from "../../domain/time/dates.js";
 import { DAY } from "../../domain/time/units.js";
 import { planAppointments } from "./planAppointments.js";
+import { planMessages } from "./planMessages.js";
 import { planProducts } from "./planProducts.js";
 
 const SERVICES = [
@@ -49,6 +50,7 @@ export function planSampleSalon({ now, timeZone }) {
     ...saveEach("service.save", services),
     ...saveEach("product.save", products),
     ...saveEach("client.save", clients),
+    ...planMessages({ clients, now }),
     ...schedule.changes,
   ];
   return { changes, requests: schedule.requests };

@@ -8,6 +8,7 @@ import { requestBooking } from "../../domain/schedule/outsideBooking.js";
 import { toIso } from "../../domain/time/units.js";
 import { findActor, startSession, userOf } from "../auth/sessions.js";
 import { applyChanges } from "../sync/applyChanges.js";
+import { addSampleReplies } from "./planMessages.js";
 import { planSampleSalon } from "./planSampleSalon.js";
 
 const sampleRequest = z.object({ timeZone: businessBasics.shape.timeZone.default("America/New_York") });
@@ -29,6 +30,7 @@ export function sampleRoutes(app, services) {
     const owner = await findActor(services, token);
     for (const request of plan.requests)
       await services.records.write(owner.businessId, (ctx) => requestBooking(ctx, request));
+    await services.records.write(owner.businessId, addSampleReplies);
     return { token, user: userOf(owner) };
   });
 }

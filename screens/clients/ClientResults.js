@@ -1,0 +1,47 @@
+import { useDeferredValue, useState } from "react";
+
+import Avatar from "../../components/Avatar.js";
+import EmptyState from "../../components/EmptyState.js";
+import List from "../../components/List.js";
+import ListRow from "../../components/ListRow.js";
+import { formatPhoneNumber } from "../../domain/clients/phoneNumber.js";
+import { searchClients } from "../../domain/clients/search.js";
+import { formatDay } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useQuery } from "../../hooks/useRecords.js";
+
+const PAGE_LENGTH = 50;
+
+function summaryOf({ phone, lastVisitAt }, business) {
+  const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business.timeZone, "D MMM YYYY")}` : "No visits yet";
+  return phone ? `${visit} · ${formatPhoneNumber(phone, business)}` : visit;
+}
+
+/** The clients that match `search`, by last visit. More are found as the list is scrolled. */
+export default function ClientResults({ search, archived = false, empty, onPick }) {
+  const business = useBusiness();
+  const searched = useDeferredValue(search);
+  const [grown, setGrown] = useState(null);
+  const limit = grown?.searched === searched ? grown.limit : PAGE_LENGTH;
+  const clients = useQuery(searchClients, searched, { limit, archived });
+  const noMatch = (
+    <EmptyState icon="search-outline" title="No client matches" message="Try part of a name or number." />
+  );
+
+  return (
+    <List
+      items={clients}
+      onEndReached={() => clients.length === limit && setGrown({ searched, limit: limit + PAGE_LENGTH })}
+      renderItem={(client) => (
+        <ListRow
+          card
+          leading={<Avatar name={client.name} />}
+          title={client.name}
+          subtitle={summaryOf(client, business)}
+          onPress={() => onPick(client.id)}
+        />
+      )}
+      empty={searched.trim() ? noMatch : empty}
+    />
+  );
+}
