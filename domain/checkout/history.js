@@ -30,8 +30,10 @@ export function* saleHistory(db, filter, text) {
   };
   const words = searchWordsOf(text);
   const hasThatNumber = (sale) => Number(words.length === 1 && String(sale.number) === words[0]);
-  const sales = (lists[filter] ?? (yield* db.all("sales")))
+  const held = yield* db.all("sales");
+  const sales = (lists[filter] ?? held)
     .filter((sale) => !words.length || matches(sale, words))
     .sort((a, b) => hasThatNumber(b) - hasThatNumber(a) || newestFirst(a, b));
-  return { sales, openCount: lists.open.length, reviewCount: lists.review.length };
+  const numberedCount = held.filter(({ number }) => number).length;
+  return { sales, numberedCount, openCount: lists.open.length, reviewCount: lists.review.length };
 }

@@ -35,6 +35,10 @@ export function* overpaymentOf(db, sale) {
 
 /** Takes a succeeded payment into its sale, which may close or turn out overpaid. */
 function* countPayment(ctx, scrutiny, before, payment) {
+  // A late approval was begun earlier than the payments it follows, so dates cannot give this order.
+  const payments = yield* ctx.find("payments", "saleId", before.id);
+  ctx.put("payments", { ...payment, turn: payments.filter(({ status }) => status === "succeeded").length });
+
   let sale = before;
   if (sale.status === "open") {
     sale = { ...sale, practice: sale.practice || payment.practice };
@@ -59,6 +63,7 @@ function* checkPayable(ctx, scrutiny, sale, { amountCents }) {
 
 function* spendGiftCard(ctx, code, amountCents) {
   const card = yield* spendableGiftCard(ctx, code, amountCents);
+  if (card.practice && !ctx.localMode) throw forbidden("This gift card was bought with a practice payment.");
   yield* moveGiftBalance(ctx, card.id, -amountCents);
   return { giftCardId: card.id, last4: codeKey(card.code).slice(-4), practice: card.practice };
 }

@@ -47,7 +47,7 @@ export function planLine(line, { qty, damaged = false }) {
  */
 export function planReturns({ payments, refunds }, amountCents, { latestFirst = false } = {}) {
   const returned = refunds.flatMap(({ returns }) => returns);
-  const sources = payments.filter(({ status }) => status === "succeeded").reverse();
+  const sources = payments.filter(({ status }) => status === "succeeded").sort((a, b) => b.turn - a.turn);
   if (!latestFirst) sources.sort((a, b) => rankOf(a) - rankOf(b));
 
   let left = amountCents;

@@ -29,8 +29,8 @@ export default function SalesScreen({ route, navigation }) {
   const [filter, setFilter] = useState(route.params?.show === "open" ? "open" : "all");
   const [typed, setTyped] = useState("");
   const text = useDeferredValue(typed.trim());
-  const { sales: recent, openCount, reviewCount } = useQuery(saleHistory, filter, text);
-  const older = useOlderSales(text);
+  const { sales: recent, openCount, reviewCount, numberedCount } = useQuery(saleHistory, filter, text);
+  const older = useOlderSales(text, numberedCount);
 
   const sales = useMemo(() => {
     if (filter !== "all" || !older.sales.length) return recent;

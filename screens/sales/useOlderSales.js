@@ -10,9 +10,9 @@ import { phone } from "../../store/phone.js";
 
 const NONE_YET = { text: null, sales: [], more: true };
 
-/** The sales that match `text` from before the phone's own history, fetched a page at a time. */
-export function useOlderSales(text) {
-  const { timeZone, createdAt } = useBusiness();
+/** The sales that match `text` from before the phone's own history, a page at a time. The phone holds `numberedCount`. */
+export function useOlderSales(text, numberedCount) {
+  const { timeZone, lastSaleNumber = 0 } = useBusiness();
   const edge = toIso(instantAt(firstDayOnPhone(useToday()), 0, timeZone));
   const [fetched, setFetched] = useState(NONE_YET);
   const { sales, more } = fetched.text === text ? fetched : NONE_YET;
@@ -23,5 +23,5 @@ export function useOlderSales(text) {
     setFetched({ text, sales: [...sales, ...page.sales], more: page.more });
   });
 
-  return { sales, more: more && createdAt < edge, fetchMore, busy };
+  return { sales, more: more && lastSaleNumber > numberedCount, fetchMore, busy };
 }

@@ -5,6 +5,7 @@ import { DAY } from "../../domain/time/units.js";
 import { planAppointments } from "./planAppointments.js";
 import { planMessages } from "./planMessages.js";
 import { planProducts } from "./planProducts.js";
+import { planSales } from "./planSales.js";
 
 const SERVICES = [
   { name: "Cut and style", durationMin: 60, priceCents: 5000 },
@@ -52,6 +53,7 @@ export function planSampleSalon({ now, timeZone }) {
     ...saveEach("client.save", clients),
     ...planMessages({ clients, now }),
     ...schedule.changes,
+    ...planSales({ now, taxRatePct: business.taxRatePct, completed: schedule.completed, services, products }),
   ];
   return { changes, requests: schedule.requests };
 }

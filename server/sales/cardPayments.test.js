@@ -1,0 +1,108 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
+import { startTestServer } from "../testing/startTestServer.js";
+import { newId } from "../testing/testClient.js";
+
+const server = await startTestServer();
+after(() => server.close());
+
+async function startCharging(fields) {
+  const shop = await openShop(server);
+  const sale = await shop.open([shop.shampoo()]);
+  const payment = await shop.pay(sale, { method: "card_reader", status: "pending", ...fields });
+  const report = (outcome) => shop.owner.attempt("payment.record", { ...payment, ...outcome });
+  return { shop, sale, payment, report };
+}
+
+const approved = { status: "succeeded", processorRef: "tx-1" };
+
+test("a pending payment locks its sale, and a decline leaves it open", async () => {
+  const { shop, sale, report } = await startCharging({ status: "unknown" });
+  const locked = /in progress/;
+  await assertRefused(shop.owner.attempt("payment.record", shop.payment(sale)), 409, locked);
+  await assertRefused(shop.owner.attempt("sale.save", { ...sale, tipCents: 100 }), 409, locked);
+  await assertRefused(shop.owner.attempt("sale.void", { id: sale.id }), 409, locked);
+
+  await report({ status: "cancelled" });
+  assert.equal((await shop.childrenOf("payments", sale))[0].status, "failed");
+  await shop.pay(await shop.owner.change("sale.save", { ...sale, tipCents: 100 }));
+  assertFields(await shop.stored(sale), { status: "paid", totalCents: 2260, needsReview: false });
+});
+
+test("an approval is recorded once and never changes", async () => {
+  const { shop, sale, payment, report } = await startCharging();
+  await report(approved);
+  const recorded = await shop.owner.record("payments", payment.id);
+  assert.equal((await report(approved)).status, 200);
+  await assertRefused(report({ status: "failed" }), 409, /cannot change/);
+  await assertRefused(report({ ...approved, amountCents: 1 }), 409, /cannot change/);
+  assert.deepEqual(await shop.childrenOf("payments", sale), [recorded]);
+  assert.deepEqual([(await shop.stored(sale)).status, await shop.stock()], ["paid", 4]);
+});
+
+test("a partial approval leaves the rest due", async () => {
+  const { shop, sale, report } = await startCharging();
+  await report({ ...approved, amountCents: 1000 });
+  assertFields((await shop.owner.get(`/sales/${sale.id}`)).body, { dueCents: 1160, pending: null });
+  assertFields(await shop.stored(sale), { status: "open", needsReview: false });
+});
+
+test("an approval above the amount asked is kept and marked for the owner", async () => {
+  const { shop, sale, report } = await startCharging();
+  await report({ ...approved, amountCents: 2500 });
+  assertFields(await shop.stored(sale), { status: "paid", needsReview: true, overpaidCents: 340 });
+  assert.equal(await shop.spend(), 2160);
+});
+
+test("a late approval after cash is an overpayment, which goes back to the card", async () => {
+  const { shop, sale, payment, report } = await startCharging();
+  await report({ status: "failed" });
+  await shop.pay(sale);
+  await assertRefused(report({ status: "succeeded" }), 422, /reference/);
+  await report(approved);
+  assertFields(await shop.stored(sale), { needsReview: true, overpaidCents: 2160 });
+  assert.equal(await shop.stock(), 4);
+
+  await shop.owner.change("sale.review", { id: sale.id, refundExcess: true });
+  assertFields(await shop.stored(sale), { status: "paid", needsReview: false, overpaidCents: 0, refundDueCents: 2160 });
+  assertFields((await shop.childrenOf("refunds", sale))[0].returns[0], { paymentId: payment.id, status: "due" });
+  await assertRefused(shop.owner.attempt("sale.review", { id: sale.id, refundExcess: true }), 409, /no overpayment/);
+});
+
+test("a late approval on a voided sale sells nothing and is all overpayment", async () => {
+  const { shop, sale, report } = await startCharging();
+  await report({ status: "failed" });
+  await shop.owner.change("sale.void", { id: sale.id });
+  await report(approved);
+  assertFields(await shop.stored(sale), { status: "voided", needsReview: true, overpaidCents: 2160 });
+  assert.equal(await shop.stock(), 5);
+});
+
+test("a card refund is pending before it settles, and a failed one can be tried again", async () => {
+  const { shop, sale, payment, report } = await startCharging();
+  await report(approved);
+  const refund = await shop.refund(sale, sale.lines);
+  const settle = (outcome, user = shop.owner) =>
+    user.attempt("refund.settle", { refundId: refund.id, paymentId: payment.id, ...outcome });
+
+  await assertRefused(settle({ status: "pending" }, await shop.addStaff()), 403);
+  await assertRefused(settle({ status: "pending", practice: true }), 403, /practice/);
+  assert.equal((await settle({ status: "pending" })).status, 200);
+  await assertRefused(settle({ status: "pending" }), 409, /in progress/);
+  await settle({ status: "failed" });
+  assert.equal((await shop.stored(sale)).refundDueCents, 2160);
+
+  await settle({ status: "pending" });
+  await settle(approved);
+  await settle(approved);
+  await assertRefused(settle({ status: "pending" }), 409, /already/);
+  assertFields(await shop.stored(sale), { status: "refunded", refundDueCents: 0 });
+  assert.equal(await shop.stock(), 5);
+});
+
+test("a card number sent with a payment is not stored", async () => {
+  const { shop, sale } = await startCharging({ id: newId(), cardNumber: "4242424242424242" });
+  assert.doesNotMatch(JSON.stringify(await shop.childrenOf("payments", sale)), /42424242/);
+});
