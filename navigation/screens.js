@@ -1,6 +1,7 @@
 import { analyticsScreens } from "../screens/analytics/index.js";
 import { attentionScreens } from "../screens/attention/index.js";
 import { bookingScreens } from "../screens/booking/index.js";
+import { checkoutScreens } from "../screens/checkout/index.js";
 import { clientScreens } from "../screens/clients/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
 import { marketingScreens } from "../screens/marketing/index.js";
@@ -19,6 +20,7 @@ export const stackScreens = {
   ...messageScreens,
   ...scheduleScreens,
   ...bookingScreens,
+  ...checkoutScreens,
   ...salesScreens,
   ...readerScreens,
   ...settingsScreens,

@@ -16,6 +16,7 @@ import { marketplacePage } from "./pages/marketplace.js";
 import { pageAssets } from "./pages/pageAssets.js";
 import { associationRoutes } from "./passkeys/associationFiles.js";
 import { passkeyRoutes } from "./passkeys/passkeyRoutes.js";
+import { receiptRoutes } from "./receipts/receiptRoutes.js";
 import { salesRoutes } from "./sales/salesRoutes.js";
 import { sampleRoutes } from "./sample/sampleRoutes.js";
 import { supportRoutes } from "./support/supportRoutes.js";
@@ -27,6 +28,7 @@ export const routeGroups = [
   syncRoutes,
   analyticsRoutes,
   salesRoutes,
+  receiptRoutes,
   passkeyRoutes,
   associationRoutes,
   supportRoutes,

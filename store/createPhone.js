@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { toIso } from "../domain/time/units.js";
 import { createApi } from "../utils/api.js";
 import { openWorkspace } from "./openWorkspace.js";
 import { parseOrNull } from "./parseOrNull.js";
@@ -120,6 +121,11 @@ export function createPhone(device) {
         });
         return result;
       };
+    },
+
+    /** Throws the Refusal that a change would meet now, and changes nothing. */
+    preview(type, data) {
+      workspace.replica.preview({ id: device.newId(), type, updatedAt: toIso(clock.now()), data });
     },
 
     /** Shows a change at once, and resolves when it is safe on the phone. Throws a Refusal. */

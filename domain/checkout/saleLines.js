@@ -4,7 +4,7 @@ import { clash, forbidden, invalid } from "../core/refusal.js";
 import { sum } from "../money/arithmetic.js";
 import { giftCodeOf, isIssued } from "./giftCards.js";
 
-const CATALOGUES = { service: "services", product: "products", package: "packages" };
+export const CATALOGUES = { service: "services", product: "products", package: "packages" };
 
 export function* linesOf(db, saleId) {
   return [...(yield* db.find("saleLines", "saleId", saleId))].sort((a, b) => a.position - b.position);

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import Chip from "../../../components/Chip.js";
+import Sheet from "../../../components/Sheet.js";
+import { shelves, shortcutsOf } from "../../../domain/cart/shelves.js";
+import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
+import { useToday } from "../../../hooks/useNow.js";
+import { useQuery } from "../../../hooks/useRecords.js";
+import { space } from "../../../theme/index.js";
+import KindTiles from "./KindTiles.js";
+import { LINE_KINDS } from "./lineKinds.js";
+import Shelf from "./Shelf.js";
+
+/** On a phone: the most sold items one tap away, and a sheet for the rest of each kind. */
+export default function AddItems({ counter: { cart, add } }) {
+  const [kind, setKind] = useState(null);
+  const { currency } = useBusiness();
+  const money = useMoney();
+  const byKind = useQuery(shelves, cart.clientId, useToday());
+
+  function addFromSheet(item) {
+    setKind(null);
+    add(item);
+  }
+
+  const shortcuts = shortcutsOf(byKind, currency).map((item) => {
+    const title = item.name ?? `${money(item.unitCents)} gift card`;
+    return (
+      <Chip
+        key={item.refId ?? item.kind}
+        tone="brand"
+        icon="add"
+        title={title}
+        label={`Add ${title}`}
+        onPress={() => add(item)}
+      />
+    );
+  });
+
+  return (
+    <>
+      <KindTiles onChoose={setKind} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.shortcuts}
+      >
+        {shortcuts}
+      </ScrollView>
+      {kind && (
+        <Sheet title={`Add a ${LINE_KINDS[kind].title.toLowerCase()}`} onClose={() => setKind(null)}>
+          <Shelf kind={kind} byKind={byKind} onAdd={addFromSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+  shortcuts: { gap: space.chip, paddingHorizontal: space.gutter },
+});

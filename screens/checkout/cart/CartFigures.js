@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+
+import AmountRow from "../../../components/AmountRow.js";
+import Card from "../../../components/Card.js";
+import { paymentRows } from "../../../domain/receipts/figures.js";
+import { useMoney } from "../../../hooks/useBusiness.js";
+import { space, tones } from "../../../theme/index.js";
+
+export default function CartFigures({ bill }) {
+  const money = useMoney();
+  return (
+    <Card style={styles.card}>
+      {bill.figures.map(({ label, cents }, index) => (
+        <AmountRow key={index} label={label} value={money(cents)} />
+      ))}
+      {bill.paidCents > 0 && <AmountRow strong label="Total" value={money(bill.totalCents)} />}
+      {paymentRows(bill.payments).map(({ label, cents }, index) => (
+        <AmountRow key={index} label={`Paid: ${label}`} value={money(-cents)} color={tones.success.text} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.tight, paddingVertical: space.between },
+});

@@ -1,0 +1,81 @@
+import Button from "../../../components/Button.js";
+import ChipChoice from "../../../components/ChipChoice.js";
+import Field from "../../../components/Field.js";
+import FieldFrame from "../../../components/FieldFrame.js";
+import MoneyField from "../../../components/MoneyField.js";
+import Row from "../../../components/Row.js";
+import SwitchRow from "../../../components/SwitchRow.js";
+import { activeStaff } from "../../../domain/business/queries.js";
+import { parseAboveZero } from "../../../domain/cart/amounts.js";
+import { changeLine, parseQuantity, removeLine } from "../../../domain/cart/edits.js";
+import { codeText } from "../../../domain/checkout/coupons.js";
+import { parseInput } from "../../../domain/core/fields.js";
+import { amountText } from "../../../domain/money/currency.js";
+import { parseAmount } from "../../../domain/money/typedNumbers.js";
+import { useBusiness } from "../../../hooks/useBusiness.js";
+import { orWhenEmpty, useForm } from "../../../hooks/useForm.js";
+import { useIsOwner } from "../../../hooks/usePhoneState.js";
+import { useQuery } from "../../../hooks/useRecords.js";
+
+/** One line's quantity, price, staff member and package session. Only the owner sets a price. */
+export default function LineForm({ line, edit, onDone }) {
+  const { currency } = useBusiness();
+  const isOwner = useIsOwner();
+  const staff = useQuery(activeStaff);
+  const isGiftCard = line.kind === "giftcard";
+  const { qty, unitCents, staffId, code, clientPackageId } = line;
+
+  function finish(change, fields) {
+    onDone();
+    edit(change, line.id, fields);
+  }
+
+  const form = useForm(
+    { qty: String(qty), unitCents: amountText(unitCents, currency), code: code ?? "", staffId, clientPackageId },
+    {
+      parsers: {
+        qty: parseQuantity,
+        unitCents: (typed) => (isGiftCard ? parseAboveZero : parseAmount)(typed, currency),
+        code: orWhenEmpty(null, (typed) => parseInput(codeText("The code"), typed)),
+      },
+      onSubmit: (values, changed) => finish(changeLine, changed),
+    },
+  );
+
+  return (
+    <>
+      <Row even>
+        {!isGiftCard && !line.appointmentId && <Field label="Quantity" kind="number" {...form.field("qty")} />}
+        {(isOwner || isGiftCard) && !clientPackageId && (
+          <MoneyField label={isGiftCard ? "Amount" : "Price"} currency={currency} {...form.field("unitCents")} />
+        )}
+      </Row>
+      {isGiftCard && (
+        <Field
+          label="Code on the card"
+          kind="code"
+          hint="Leave it empty, and a code is printed on the receipt."
+          {...form.field("code")}
+        />
+      )}
+      {line.kind === "service" && isOwner && staff.length > 1 && (
+        <FieldFrame label="Done by">
+          <ChipChoice
+            label="Done by"
+            options={staff.map(({ id, name }) => ({ value: id, title: name }))}
+            {...form.field("staffId")}
+          />
+        </FieldFrame>
+      )}
+      {clientPackageId && (
+        <SwitchRow
+          title="Use a package session"
+          value={Boolean(form.values.clientPackageId)}
+          onChange={(on) => form.set("clientPackageId", on ? clientPackageId : null)}
+        />
+      )}
+      <Button title="Done" onPress={form.submit} />
+      <Button title="Remove from the cart" variant="dangerPlain" onPress={() => finish(removeLine)} />
+    </>
+  );
+}

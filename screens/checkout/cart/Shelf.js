@@ -1,0 +1,83 @@
+import { useDeferredValue, useState } from "react";
+
+import Button from "../../../components/Button.js";
+import ListRow from "../../../components/ListRow.js";
+import MoneyField from "../../../components/MoneyField.js";
+import Row from "../../../components/Row.js";
+import RowGroup from "../../../components/RowGroup.js";
+import SearchField from "../../../components/SearchField.js";
+import Text from "../../../components/Text.js";
+import Tile from "../../../components/Tile.js";
+import { giftAmounts, parseAboveZero } from "../../../domain/cart/amounts.js";
+import { countOf } from "../../../domain/core/words.js";
+import { matchProducts } from "../../../domain/inventory/queries.js";
+import { formatDuration } from "../../../domain/time/format.js";
+import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
+import { useForm } from "../../../hooks/useForm.js";
+import { LINE_KINDS } from "./lineKinds.js";
+
+const MOST_SHOWN = 12;
+const SEARCH_FROM = 6;
+
+const DETAILS = {
+  service: ({ durationMin }) => formatDuration(durationMin),
+  product: ({ stock }) => `${stock} in stock`,
+  package: ({ sessions }) => countOf(sessions, "session"),
+};
+
+function GiftAmounts({ onAdd }) {
+  const { currency } = useBusiness();
+  const money = useMoney();
+  const add = (unitCents) => onAdd({ kind: "giftcard", unitCents });
+  const form = useForm(
+    { cents: "" },
+    { parsers: { cents: (typed) => parseAboveZero(typed, currency) }, onSubmit: ({ cents }) => add(cents) },
+  );
+  return (
+    <>
+      <Row even>
+        {giftAmounts(currency).map((cents) => (
+          <Tile key={cents} title={money(cents)} onPress={() => add(cents)} />
+        ))}
+      </Row>
+      <MoneyField label="Another amount" currency={currency} onSubmitEditing={form.submit} {...form.field("cents")} />
+      <Button title="Add gift card" onPress={form.submit} />
+    </>
+  );
+}
+
+function Items({ kind, items, onAdd }) {
+  const money = useMoney();
+  const [search, setSearch] = useState("");
+  const matches = matchProducts(items, useDeferredValue(search));
+  const { icon, none } = LINE_KINDS[kind];
+  return (
+    <>
+      {items.length >= SEARCH_FROM && <SearchField label={`Search ${kind}s`} value={search} onChange={setSearch} />}
+      <RowGroup>
+        {matches.slice(0, MOST_SHOWN).map((item) => (
+          <ListRow
+            key={item.id}
+            icon={icon}
+            title={item.name}
+            subtitle={DETAILS[kind](item)}
+            value={money(item.priceCents)}
+            onPress={() => onAdd({ kind, refId: item.id })}
+          />
+        ))}
+      </RowGroup>
+      {(matches.length === 0 || matches.length > MOST_SHOWN) && (
+        <Text variant="caption" center>
+          {items.length === 0 && none}
+          {items.length > 0 && (matches.length ? "Search to see more." : "Nothing matches.")}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** What can be added of one kind, from `shelves`. */
+export default function Shelf({ kind, byKind, onAdd }) {
+  if (kind === "giftcard") return <GiftAmounts onAdd={onAdd} />;
+  return <Items key={kind} kind={kind} items={byKind[kind]} onAdd={onAdd} />;
+}

@@ -1,0 +1,16 @@
+import { ownerOnly } from "../../components/ownerOnly.js";
+import CheckoutScreen from "./CheckoutScreen.js";
+import CouponFormScreen from "./offers/CouponFormScreen.js";
+import CouponsScreen from "./offers/CouponsScreen.js";
+import PackageFormScreen from "./offers/PackageFormScreen.js";
+import PackagesScreen from "./offers/PackagesScreen.js";
+import ReceiptScreen from "./ReceiptScreen.js";
+
+export const checkoutScreens = {
+  Checkout: CheckoutScreen,
+  Receipt: ReceiptScreen,
+  Coupons: ownerOnly(CouponsScreen),
+  CouponForm: ownerOnly(CouponFormScreen),
+  Packages: ownerOnly(PackagesScreen),
+  PackageForm: ownerOnly(PackageFormScreen),
+};

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+
+import Button from "../../../components/Button.js";
+import MoneyField from "../../../components/MoneyField.js";
+import Notice from "../../../components/Notice.js";
+import Row from "../../../components/Row.js";
+import Text from "../../../components/Text.js";
+import Tile from "../../../components/Tile.js";
+import { cashOutcome, likelyCash, parseAboveZero } from "../../../domain/cart/amounts.js";
+import { takeCash } from "../../../domain/checkout/totals.js";
+import { amountText } from "../../../domain/money/currency.js";
+import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
+import { useForm } from "../../../hooks/useForm.js";
+import { radii, space, tones } from "../../../theme/index.js";
+
+export default function CashForm({ askedCents, onTake }) {
+  const { currency } = useBusiness();
+  const money = useMoney();
+  const form = useForm(
+    { handed: amountText(askedCents, currency) },
+    {
+      parsers: { handed: (typed) => parseAboveZero(typed, currency) },
+      onSubmit({ handed }) {
+        const { amountCents, tenderedCents } = takeCash(askedCents, handed);
+        return onTake({ amountCents, tenderedCents });
+      },
+    },
+  );
+  const { tenderedCents, changeCents, shortCents } = cashOutcome(form.values.handed, currency, askedCents);
+  const tone = shortCents ? tones.warning : tones.success;
+
+  return (
+    <>
+      <Row even>
+        {[askedCents, ...likelyCash(askedCents, currency)].map((cents) => (
+          <Tile
+            key={cents}
+            title={cents === askedCents ? "Exact" : money(cents)}
+            filled={cents === tenderedCents}
+            onPress={() => form.set("handed", amountText(cents, currency))}
+          />
+        ))}
+      </Row>
+      <MoneyField label="Cash handed over" currency={currency} {...form.field("handed")} />
+      <View aria-live="polite" style={[styles.change, { backgroundColor: tone.fill }]}>
+        <Text variant="label" color={tone.text}>
+          {shortCents ? "Left to pay" : "Change"}
+        </Text>
+        <Text variant="hero" color={tone.text}>
+          {money(shortCents || changeCents)}
+        </Text>
+      </View>
+      <Notice tone="danger" message={form.error} />
+      <Button
+        title={tenderedCents ? `Take ${money(tenderedCents)}` : "Take cash"}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { alignItems: "center", paddingVertical: space.between, borderRadius: radii.tile },
+});

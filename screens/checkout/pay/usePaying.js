@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { isCard } from "../../../domain/checkout/paymentInput.js";
+import { useAction } from "../../../hooks/useAction.js";
+import { carts } from "../../../store/carts.js";
+import { confirm } from "../../../store/confirm.js";
+import { phone } from "../../../store/phone.js";
+import { stockWarning } from "../cart/stockWarning.js";
+
+const CARD_SCREENS = { card_reader: "CardPayment", card_manual: "ManualCard" };
+
+async function acceptsStock({ frozen, lines }) {
+  const warnings = frozen ? [] : lines.map(stockWarning).filter(Boolean);
+  const question = { title: "Not enough in stock", message: warnings.join("\n"), confirmLabel: "Sell anyway" };
+  return warnings.length === 0 || confirm(question);
+}
+
+/**
+ * Starts a payment by one method, once the sale has passed its checks. A card has its own screen.
+ * The others get a sheet, whose one payment id makes a repeated tap pay once.
+ */
+export function usePaying({ bill, set }, setPaying) {
+  const navigation = useNavigation();
+  const openCard = ({ method, amountCents }) =>
+    navigation.navigate(CARD_SCREENS[method], { saleId: bill.sale.id, amountCents: String(amountCents) });
+
+  const [start, busy] = useAction(async (method, amountCents = bill.dueCents) => {
+    setPaying(null);
+    carts.check(bill);
+    if (method !== "split" && !(await acceptsStock(bill))) return;
+    // An untouched cart is kept from here on, so that a part-paid sale is found again.
+    set({});
+    if (!isCard({ method })) return setPaying({ method, amountCents, id: phone.newId() });
+    await carts.saveForCard(bill);
+    openCard({ method, amountCents });
+  });
+
+  return { start, busy, resumeCard: () => openCard(bill.pending) };
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import AmountRow from "../../../components/AmountRow.js";
+import Card from "../../../components/Card.js";
+import Text from "../../../components/Text.js";
+import { colors, space } from "../../../theme/index.js";
+
+function Rows({ rows, children }) {
+  return (
+    <View style={styles.rows}>
+      {rows.map(({ label, value, note }, index) => (
+        <View key={index}>
+          <AmountRow label={label} value={value} />
+          {note && (
+            <Text variant="caption" selectable>
+              {note}
+            </Text>
+          )}
+        </View>
+      ))}
+      {children}
+    </View>
+  );
+}
+
+export default function ReceiptPaper({ receipt }) {
+  return (
+    <Card>
+      <View>
+        <Text variant="rowTitle">{receipt.businessName}</Text>
+        <Text variant="caption">{[receipt.when, receipt.clientName].filter(Boolean).join(" · ")}</Text>
+      </View>
+      <Rows rows={receipt.items} />
+      <Rows rows={receipt.figures}>
+        <AmountRow strong label="Total" value={receipt.total} />
+      </Rows>
+      <Rows rows={receipt.payments} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: space.tight, paddingTop: space.between, borderTopWidth: 1, borderTopColor: colors.hairline },
+});

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { toast } from "sonner-native";
+
+import { addLine } from "../../domain/cart/edits.js";
+import { priceCart } from "../../domain/cart/priceCart.js";
+import { messageOf } from "../../hooks/useAction.js";
+import { useNow } from "../../hooks/useNow.js";
+import { usePhoneState } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { carts } from "../../store/carts.js";
+import { KEPT_CARTS } from "../../store/cartStore.js";
+import { phone } from "../../store/phone.js";
+
+/** The live `cart`, its priced `bill`, and the ways to change it. Every change is kept on the phone. */
+export function useCart(opened) {
+  const kept = usePhoneState((state) => state.local[KEPT_CARTS]?.find(({ id }) => id === opened.id));
+  const cart = kept ?? opened;
+  const bill = useQuery(priceCart, cart, useNow());
+
+  const [actions] = useState(() => {
+    async function edit(change, ...args) {
+      try {
+        await carts.edit(opened, (current) => change(current, ...args));
+      } catch (error) {
+        toast.error(messageOf(error));
+      }
+    }
+    return {
+      edit,
+      set: (fields) => edit((current) => ({ ...current, ...fields })),
+      // A gift card's refId is the id of the card that it will become.
+      add: ({ kind, refId = phone.newId(), unitCents }) => edit(addLine, { id: phone.newId(), kind, refId, unitCents }),
+    };
+  });
+
+  return { cart, bill, ...actions };
+}

@@ -1,0 +1,75 @@
+import { findCart, unfinishedCarts } from "../domain/cart/findCart.js";
+import { invalid } from "../domain/core/refusal.js";
+
+export const KEPT_CARTS = "carts";
+const MOST_KEPT = 30;
+
+const usesSessions = ({ lines }) => lines.some((line) => line.clientPackageId);
+const saving = (data) => ({ type: "sale.save", data });
+const paying = (sale, fields) => ({
+  type: "payment.record",
+  data: { saleId: sale.id, status: "succeeded", ...fields },
+});
+
+/** The carts kept on a phone, and the ways that one becomes a sale. A `bill` is a cart from `priceCart`. */
+export function createCartStore(phone) {
+  const kept = () => phone.getLocal(KEPT_CARTS) ?? [];
+  const others = (id) => phone.read(unfinishedCarts, kept()).filter((cart) => cart.id !== id);
+
+  /** Throws what the server would refuse. Once money is marked as taken, nothing is refused any more. */
+  function check({ sale, discountFault }) {
+    if (discountFault) throw invalid(discountFault, "discountValue");
+    phone.preview("sale.save", sale);
+  }
+
+  const forget = (id) => phone.setLocal(KEPT_CARTS, others(id));
+
+  return {
+    ...{ check, forget },
+
+    find(from) {
+      const { user, role } = phone.state.getState();
+      const here = { kept: kept(), newId: phone.newId(), staffId: user.staffId, isOwner: role === "owner" };
+      return phone.read(findCart, from, here);
+    },
+
+    /** Applies `change` to the kept cart, or to `opened` if it has not been kept yet. */
+    edit(opened, change) {
+      const cart = change(kept().find(({ id }) => id === opened.id) ?? opened);
+      return phone.setLocal(KEPT_CARTS, [cart, ...others(cart.id)].slice(0, MOST_KEPT));
+    },
+
+    /** Cash or a check. It needs no connection, unless a package session is being spent. */
+    async takeByHand(bill, payment) {
+      const { sale } = bill;
+      check(bill);
+      if (payment.amountCents === 0) {
+        const send = usesSessions(sale) ? phone.dispatchOnline : phone.dispatchAll;
+        return send([saving(sale), paying(sale, payment)]);
+      }
+      if (usesSessions(sale)) await phone.dispatchOnline([saving(sale)]);
+      const alreadyTaken = true;
+      return phone.dispatchAll([saving({ ...sale, alreadyTaken }), paying(sale, { ...payment, alreadyTaken })]);
+    },
+
+    lookUpGiftCard: (code) => phone.api.get(`/gift-cards/${encodeURIComponent(code)}`),
+
+    spendGiftCard: ({ sale }, payment) =>
+      phone.dispatchOnline([saving(sale), paying(sale, { ...payment, method: "gift_card" })]),
+
+    /** A card is charged only for a sale that the server has accepted. */
+    saveForCard: ({ sale }) => phone.dispatchOnline([saving(sale)]),
+
+    /** Leaves the sale open under Sales, and frees the counter for the next client. */
+    async setAside(bill) {
+      check(bill);
+      await phone.dispatch("sale.save", bill.sale);
+      await forget(bill.sale.id);
+    },
+
+    async abandon({ sale, status }) {
+      if (status === "open") await phone.dispatch("sale.void", { id: sale.id });
+      await forget(sale.id);
+    },
+  };
+}
