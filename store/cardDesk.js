@@ -48,7 +48,6 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
   // The outcome is safe in the queue before the attempt is forgotten, so a crash between them only repeats it.
   async function conclude(attempt, outcome) {
     if (!kept(attempt)) return;
-    show(attempt, { phase: "checking" });
     try {
       await (outcome.status === "unknown" ? keep(attempt, "unresolved") : record(attempt, outcome));
     } catch (error) {
