@@ -36,9 +36,9 @@ journey(
     await visitor.tap("Book Cut");
     await visitor.tap("Later week");
     await visitor.tap("10:00 am");
+    await visitor.screenshot("outside time");
     await visitor.type("Your name", "Gus Tanaka");
     await visitor.type("Email", "gus@example.com");
-    await visitor.screenshot("outside time");
     await visitor.tap("Request this time");
 
     await app.see("Gus Tanaka · Cut with Ana");
@@ -54,6 +54,9 @@ journey(
     await visitor.page.goto(server.url + (await linkSentTo(server, "gus@example.com")));
     await visitor.see("Cut with Ana · $50.00");
     await visitor.screenshot("outside client");
+    await visitor.tap("Messages");
+    await visitor.screenshot("outside messages");
+    await visitor.page.goBack();
     await visitor.tap("Cancel");
     await visitor.tap("Cancel appointment");
     await visitor.see("Your appointment is cancelled.");

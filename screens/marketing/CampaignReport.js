@@ -9,7 +9,7 @@ import RowGroup from "../../components/RowGroup.js";
 import { countOf } from "../../domain/core/words.js";
 import { describeAudience } from "../../domain/marketing/audience.js";
 import { progressOf } from "../../domain/marketing/campaigns.js";
-import { formatDayAndTime } from "../../domain/time/format.js";
+import { formatDay } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import CampaignPreview from "./CampaignPreview.js";
 import { SEND_CHANNELS, SEND_STATES } from "./sendLooks.js";
@@ -29,7 +29,7 @@ export default function CampaignReport({ campaign }) {
         <ListRow
           icon={SEND_CHANNELS[channel].icon}
           title={name}
-          subtitle={formatDayAndTime(startedAt, timeZone)}
+          subtitle={formatDay(startedAt, timeZone)}
           trailing={<Pill {...SEND_STATES[progressOf(campaign)]} />}
         />
         <ListRow icon="people-outline" title={describeAudience(audience)} value={countOf(recipients, "client")} />

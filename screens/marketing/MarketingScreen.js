@@ -8,7 +8,7 @@ import SwitchRow from "../../components/SwitchRow.js";
 import { describeAudience } from "../../domain/marketing/audience.js";
 import { campaignsNewestFirst, progressOf } from "../../domain/marketing/campaigns.js";
 import { isAutomated } from "../../domain/marketing/marketingChanges.js";
-import { formatDayAndTime } from "../../domain/time/format.js";
+import { formatDay } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -55,9 +55,7 @@ export default function MarketingScreen({ navigation }) {
             icon={SEND_CHANNELS[campaign.channel].icon}
             title={campaign.name}
             subtitle={
-              campaign.sendAt
-                ? formatDayAndTime(campaign.sendAt, business.timeZone)
-                : describeAudience(campaign.audience)
+              campaign.sendAt ? formatDay(campaign.sendAt, business.timeZone) : describeAudience(campaign.audience)
             }
             trailing={<Pill {...SEND_STATES[progressOf(campaign)]} />}
             onPress={() => navigation.navigate("Campaign", { id: campaign.id })}

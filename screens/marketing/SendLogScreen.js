@@ -1,4 +1,5 @@
 import EmptyState from "../../components/EmptyState.js";
+import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
@@ -7,13 +8,13 @@ import Pill from "../../components/Pill.js";
 import Spinner from "../../components/Spinner.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { useServerFallback } from "../../hooks/useServerFallback.js";
 import { SEND_STATES } from "./sendLooks.js";
-import { useSendLog } from "./useSendLog.js";
 
 export default function SendLogScreen() {
   const { timeZone } = useBusiness();
-  const { deliveries, error } = useSendLog();
-  const empty = deliveries ? (
+  const { data, error, retry } = useServerFallback(null, "/deliveries");
+  const empty = data ? (
     <EmptyState
       icon="paper-plane-outline"
       title="Nothing sent yet"
@@ -24,10 +25,14 @@ export default function SendLogScreen() {
   );
 
   return (
-    <Page title="Emails and texts" scroll={false}>
+    <Page
+      title="Emails and texts"
+      action={<IconButton icon="refresh" label="Refresh" onPress={retry} />}
+      scroll={false}
+    >
       <List
-        items={deliveries ?? []}
-        header={error ? <Notice tone="danger" message={error} /> : null}
+        items={data?.deliveries ?? []}
+        header={error ? <Notice tone="danger" message={error} action="Try again" onPress={retry} /> : null}
         empty={empty || null}
         renderItem={({ recipient, subject, queuedAt, state, error: cause }) => (
           <ListRow

@@ -149,3 +149,12 @@ test("POST /notify repeats a notice once for each id, and only for a member's ow
   await salon.settle();
   assert.equal(matching(salon, /is confirmed/).length, 2);
 });
+
+test("a client who is deleted hears that their appointment is cancelled, and gets no reminder", async (t) => {
+  const { salon, jo } = await salonWithJo(t);
+  await salon.book(jo, FRIDAY);
+  await salon.owner.change("client.delete", { id: jo.id });
+  await salon.settle("2027-06-03T15:00:00Z");
+  assert.doesNotMatch(matching(salon, /is cancelled/)[0].text, /\/c\//);
+  assert.deepEqual(reminders(salon), []);
+});

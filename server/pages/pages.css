@@ -81,6 +81,10 @@ legend {
   font-size: 15px;
   font-weight: 600;
 }
+h3,
+p:has(> strong) {
+  text-wrap: balance;
+}
 fieldset {
   border: 0;
   min-width: 0;
@@ -195,6 +199,15 @@ a.card:hover {
 .field [aria-invalid="true"] {
   border-color: var(--danger);
 }
+::file-selector-button {
+  margin-right: 12px;
+  padding: 4px 14px;
+  border: 0;
+  border-radius: 999px;
+  background: var(--tint);
+  color: var(--pressed);
+  font: inherit;
+}
 .error {
   color: var(--dangerText);
   font-size: 14px;
@@ -221,7 +234,8 @@ a.card:hover {
 }
 .chips.even {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(88px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(68px, 1fr));
+  gap: 6px;
 }
 .chip {
   position: relative;
@@ -242,6 +256,8 @@ a.card:hover {
   cursor: pointer;
 }
 .even .chip {
+  font-size: 12px;
+  border-radius: 16px;
   padding: 0;
 }
 .chip input {
@@ -264,10 +280,19 @@ a.card:hover {
 }
 .week {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(44px, 1fr));
-  gap: 2px;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  gap: 4px;
+}
+nav .week {
+  gap: 0;
+  margin: 0 -9px;
+}
+nav .week .chip {
+  border-color: transparent;
 }
 .week .chip {
+  min-width: 0;
   flex-direction: column;
   padding: 8px 0;
   border-radius: 16px;

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { WEEKDAYS } from "../../domain/time/dates.js";
 import { DAY } from "../../domain/time/units.js";
 import { planAppointments } from "./planAppointments.js";
+import { planMarketing } from "./planMarketing.js";
 import { planMessages } from "./planMessages.js";
 import { planProducts } from "./planProducts.js";
 import { planSales } from "./planSales.js";
@@ -51,6 +52,7 @@ export function planSampleSalon({ now, timeZone }) {
     ...saveEach("service.save", services),
     ...saveEach("product.save", products),
     ...saveEach("client.save", clients),
+    ...planMarketing(),
     ...planMessages({ clients, now }),
     ...schedule.changes,
     ...planSales({ now, taxRatePct: business.taxRatePct, completed: schedule.completed, services, products }),
