@@ -4,11 +4,13 @@ import { workingMinutes } from "../schedule/workingHours.js";
 import { MINUTE, MINUTES_PER_DAY } from "../time/units.js";
 import { rangeOfDates } from "../time/zone.js";
 import { BLOCK_NAMES, entryOf, timesWithin } from "./entries.js";
+import { USUAL_OPENING } from "./gridPositions.js";
 import { inLanes } from "./lanes.js";
 import { diariesOn, gridOf } from "./onGrid.js";
 
 // Nothing is drawn shorter than this many minutes, so that it can be read and tapped.
 const SHORTEST_CARD = 15;
+const LABEL = 25;
 // The share of a column left clear, to show the block beneath or to book over a cancellation.
 const BESIDE_BLOCK = 0.1;
 const BESIDE_CANCELLED = 0.4;
@@ -70,11 +72,19 @@ function arrange(cards, blocks) {
   });
 }
 
+/** Where a block's name can be read: after opening if it began in the night, and clear of the cards on it. */
+function clearMinuteIn({ from, to }, opens, cards) {
+  const candidates = [Math.max(from, opens), ...cards.map((card) => card.to).sort((a, b) => a - b)];
+  const isClear = (at) =>
+    at >= from && at + LABEL <= to && !cards.some((card) => overlap(card, { from: at, to: at + LABEL }));
+  return candidates.find(isClear) ?? from;
+}
+
 function columnOf(business, { member, entries, blocks: records }, date) {
   const { timeZone } = business;
   const onGrid = gridOf(date, timeZone);
   const working = workingMinutes(business, member, date);
-  const opens = working[0]?.[0];
+  const cards = entries.flatMap((entry) => cardsOf(entry, onGrid));
   const blocks = records.flatMap((block) => {
     const place = onGrid(rangeOf(block));
     if (!place) return [];
@@ -82,17 +92,13 @@ function columnOf(business, { member, entries, blocks: records }, date) {
       ...{ ...place, id: block.id, kind: block.kind, title: BLOCK_NAMES[block.kind] },
       note: block.kind === "timeOff" ? block.note : "Calendar",
       times: timesWithin(block, rangeOfDates(date, date, timeZone), timeZone),
-      // A block that began in the night is named where the day is read from.
-      labelAt: place.from < opens && opens + SHORTEST_CARD < place.to ? opens : place.from,
+      labelAt: clearMinuteIn(place, working[0]?.[0] ?? USUAL_OPENING, cards),
     };
   });
   return {
     ...{ member, date, timeZone, working, blocks, closed: closedAround(working) },
     interludes: entries.flatMap((entry) => interludesOf(entry, onGrid)),
-    cards: arrange(
-      entries.flatMap((entry) => cardsOf(entry, onGrid)),
-      blocks,
-    ),
+    cards: arrange(cards, blocks),
   };
 }
 

@@ -1,9 +1,11 @@
 import { activeStaff } from "../business/queries.js";
 import { storedBlocks } from "../calendar/busyTimes.js";
+import { kinds } from "../core/kinds.js";
 import { appointmentsUnder } from "../schedule/conflicts.js";
 import { byStart, heldRanges, holdsTime } from "../schedule/heldTime.js";
 import { rangeOf, sharedTime } from "../schedule/ranges.js";
 import { formatTimeRange } from "../time/format.js";
+import { toMs } from "../time/units.js";
 import { rangeOfDates } from "../time/zone.js";
 
 // An entry is an appointment with the words that the schedule shows for it.
@@ -45,7 +47,7 @@ function namesOf(appointment, client) {
 }
 
 function remarkOn({ saleId, status, source, override, repeatWeeks }, blocked) {
-  if (blocked) return "Needs moving";
+  if (blocked) return "To be moved";
   if (saleId) return "Paid";
   if (status === "completed") return "Not paid";
   if (status === "requested") return SOURCE_NAMES[source];
@@ -77,13 +79,12 @@ export function* entryOf(db, appointment, timeZone, blocks = []) {
 const wasOverridden = (appointment, block) => appointment.override && block.updatedAt <= appointment.timeSetAt;
 
 function* entriesOf(db, appointments) {
+  if (!appointments.length) return [];
   const { timeZone } = yield* db.business();
+  const sorted = [...appointments].sort(byStart);
+  const blocks = yield* blocksDuring(db, toMs(sorted[0].start), toMs(sorted.at(-1).start) + kinds.appointments.longest);
   const entries = [];
-  for (const appointment of [...appointments].sort(byStart)) {
-    const held = heldRanges(appointment);
-    const blocks = yield* blocksDuring(db, rangeOf(appointment)[0], held.at(-1)?.[1] ?? rangeOf(appointment)[1]);
-    entries.push(yield* entryOf(db, appointment, timeZone, blocks));
-  }
+  for (const appointment of sorted) entries.push(yield* entryOf(db, appointment, timeZone, blocks));
   return entries;
 }
 

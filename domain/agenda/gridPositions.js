@@ -12,7 +12,7 @@ const SLOT = 15;
 const SNAP = 5;
 const EDGE = 12;
 const LEAD_IN = 20;
-const USUAL_OPENING = 9 * 60;
+export const USUAL_OPENING = 9 * 60;
 
 export const within = (value, min, max) => Math.min(Math.max(value, min), max);
 const snapped = (minutes) => Math.round(minutes / SNAP) * SNAP;

@@ -13,7 +13,7 @@ export function* judgeDrop(db, move, now) {
     return { times, level: "impossible", words: `${member.name} does not perform this service` };
   }
   if (headline)
-    return { times, level: "conflict", words: `${headline} (${formatDuration(conflicts[0].overlapMin)} overlap)` };
+    return { times, level: "conflict", words: `${headline}, overlaps by ${formatDuration(conflicts[0].overlapMin)}` };
   if (cautions.length) return { times, level: "caution", words: cautions[0].message };
   return { times, level: "free", words: `${member.name} is free` };
 }

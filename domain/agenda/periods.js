@@ -23,11 +23,9 @@ export function weeksOfMonth(date) {
   return Array.from({ length: 6 }, (_, week) => weekAround(weeksAfter(first, week)).map(inMonth));
 }
 
-const yearUnlessThis = (date, today) => (date.slice(0, 4) === today.slice(0, 4) ? "" : ` ${date.slice(0, 4)}`);
-
 /** "Tue 12 January", with the year when it is not today's. */
-export const describeDate = (date, today) => formatDate(date) + yearUnlessThis(date, today);
+export const describeDate = (date, today) =>
+  formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? undefined : "ddd D MMM YYYY");
 
 /** "11 Jan – 17 Jan" */
-export const describeWeek = (dates, today) =>
-  `${formatDate(dates[0], "D MMM")} – ${formatDate(dates[6], "D MMM")}${yearUnlessThis(dates[6], today)}`;
+export const describeWeek = (dates) => `${formatDate(dates[0], "D MMM")} – ${formatDate(dates[6], "D MMM")}`;

@@ -22,7 +22,7 @@ export default function EntryCard({ entry, dated = false, children }) {
   return (
     <Card style={styles.card}>
       <Touchable
-        label={[entry.clientName, what, when, title, entry.remark].filter(Boolean).join(", ")}
+        label={[entry.clientName, title, when, what, entry.remark, money(entry.priceCents)].filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("Appointment", { id: entry.id })}
         style={styles.summary}
       >

@@ -7,12 +7,12 @@ import Timeline from "./timeline/Timeline.js";
 import WeekdayHeadings from "./WeekdayHeadings.js";
 
 /** One member's week, with a column for each day. */
-export default function MemberWeek({ dates, today, staffId, ...timeline }) {
+export default function MemberWeek({ dates, today, staffId, onOpenDay, ...timeline }) {
   const { width } = useWindowDimensions();
   const columns = useQuery(columnsOn, dates, staffId);
   return (
     <>
-      <WeekdayHeadings dates={dates} today={today} />
+      <WeekdayHeadings dates={dates} today={today} onOpenDay={onOpenDay} />
       <Timeline columns={columns} width={width} {...timeline} />
       {columns.every(({ cards }) => !cards.length) && <NothingBooked />}
     </>

@@ -39,7 +39,7 @@ export default function ScheduleHeader({ period, onJump, onToday, onFilter, chil
       <LightStatusBar />
       <View style={styles.disc} />
       <View style={styles.top}>
-        <Touchable label={`Jump to a date, showing ${period}`} onPress={onJump} style={styles.titles}>
+        <Touchable label={`Jump to a date, ${name}, ${period}`} onPress={onJump} style={styles.titles}>
           <Text variant="title" color={colors.onPrimary} numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {name}
           </Text>

@@ -9,6 +9,7 @@ import Sheet from "../../components/Sheet.js";
 import { visibleTeam } from "../../domain/agenda/entries.js";
 import { describeDate, describeWeek, isDate, weekAround, weeksAfter } from "../../domain/agenda/periods.js";
 import { addDays } from "../../domain/time/dates.js";
+import { formatDate } from "../../domain/time/format.js";
 import { useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useLocal } from "../../hooks/usePhoneState.js";
@@ -22,6 +23,7 @@ import MemberWeek from "./MemberWeek.js";
 import ScheduleHeader from "./ScheduleHeader.js";
 import TeamWeek from "./TeamWeek.js";
 import ViewBar from "./ViewBar.js";
+import WeekStepper from "./WeekStepper.js";
 import WeekStrip from "./WeekStrip.js";
 
 /** The day on show. It follows today until another is chosen; `jumps` counts the leaps, as against the steps. */
@@ -71,20 +73,18 @@ export default function ScheduleScreen(props) {
   return (
     <View style={styles.screen}>
       <ScheduleHeader
-        period={view === "week" ? describeWeek(dates, today) : describeDate(date, today)}
+        period={view === "week" ? formatDate(date, "MMMM YYYY") : describeDate(date, today)}
         onJump={() => setSheet("jump")}
         onToday={date === today ? null : () => jumpTo(today)}
         onFilter={team.length > 1 ? () => setSheet("filter") : null}
       >
-        <WeekStrip
-          dates={dates}
-          selected={view === "week" ? null : date}
-          today={today}
-          onPick={view === "week" ? (day) => openDay(day) : stepTo}
-          onSwipe={stepWeek}
-        />
+        {view === "week" ? (
+          <WeekStepper title={describeWeek(dates)} onStep={stepWeek} />
+        ) : (
+          <WeekStrip dates={dates} selected={date} today={today} onPick={stepTo} onSwipe={stepWeek} />
+        )}
       </ScheduleHeader>
-      <ViewBar view={view} onChange={setView} onStepWeek={stepWeek} />
+      <ViewBar view={view} onChange={setView} onStepWeek={view === "week" ? null : stepWeek} />
       <ConnectionBanner />
       {calendarDenied && <CalendarDeniedBanner style={styles.notice} />}
       {filtered && (
@@ -99,7 +99,15 @@ export default function ScheduleScreen(props) {
 
       {view === "day" && <DayView date={date} staffId={staffId} jumps={jumps} onSwipe={stepDay} onDrop={setMove} />}
       {view === "week" && weekOf && (
-        <MemberWeek dates={dates} today={today} staffId={weekOf} jumps={jumps} onSwipe={stepWeek} onDrop={setMove} />
+        <MemberWeek
+          dates={dates}
+          today={today}
+          staffId={weekOf}
+          onOpenDay={openDay}
+          jumps={jumps}
+          onSwipe={stepWeek}
+          onDrop={setMove}
+        />
       )}
       {view === "week" && !weekOf && (
         <TeamWeek dates={dates} today={today} onSwipe={stepWeek} onOpenMember={setFilter} onOpenDay={openDay} />

@@ -9,7 +9,7 @@ import { teamWeek } from "../../domain/agenda/teamWeek.js";
 import { countOf } from "../../domain/core/words.js";
 import { formatClock, formatDate } from "../../domain/time/format.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { colors, layout, radii, space, tones } from "../../theme/index.js";
+import { colors, layout, space, tones } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
 import Swipeable from "./Swipeable.js";
 import { GUTTER } from "./timeline/metrics.js";
@@ -19,11 +19,23 @@ import WeekdayHeadings from "./WeekdayHeadings.js";
 const HEIGHT = 96;
 const INSET = 3;
 
+const solid = (kind, { text }) => ({ kind, fill: text, fillOpacity: 0.36 });
+// A request is only pencilled in.
+const outlined = (kind, { fill, text }) => ({ kind, fill, stroke: text });
 const PAINTS = [
   { kind: "open", fill: colors.card, stroke: colors.outline },
-  { kind: "blocked", fill: tones.blocked.text, fillOpacity: 0.22 },
-  ...Object.entries(statusLooks).map(([kind, { tone }]) => ({ kind, fill: tones[tone].text, fillOpacity: 0.55 })),
+  solid("blocked", tones.blocked),
+  ...Object.entries(statusLooks).map(([status, { tone }]) =>
+    (status === "requested" ? outlined : solid)(status, tones[tone]),
+  ),
 ];
+
+function roundedBox(x, y, width, height) {
+  const r = Math.min(3, height / 2);
+  const [across, down] = [width - 2 * r, height - 2 * r];
+  const corner = (dx, dy) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
+  return `M${x + r} ${y}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`;
+}
 
 /** A member's seven days in miniature. One path for each colour keeps a full week quick to draw. */
 function Bars({ days, hours, width }) {
@@ -32,9 +44,8 @@ function Bars({ days, hours, width }) {
   const outline = (kind) => {
     const inset = kind === "open" ? INSET : INSET + 2;
     const boxes = days.flatMap(({ bars }, index) =>
-      (bars[kind] ?? []).map(
-        ({ from, to }) =>
-          `M${index * dayWidth + inset} ${y(from)}h${dayWidth - 2 * inset}V${y(to) - 1}h${2 * inset - dayWidth}z`,
+      (bars[kind] ?? []).map(({ from, to }) =>
+        roundedBox(index * dayWidth + inset, y(from), dayWidth - 2 * inset, Math.max(1, y(to) - y(from) - 1.5)),
       ),
     );
     return boxes.join("");
@@ -49,10 +60,16 @@ function Bars({ days, hours, width }) {
   );
 }
 
+const whenEmpty = ({ bars }) => (bars.open.length ? (bars.blocked ? "None" : "Free") : "Off");
+
 function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, onOpenDay }) {
   return (
     <View style={styles.row}>
-      <Touchable label={`${member.name}'s week`} onPress={() => onOpenMember(member.id)} style={styles.member}>
+      <Touchable
+        label={`${member.name}, ${countOf(count, "appointment")}, open their week`}
+        onPress={() => onOpenMember(member.id)}
+        style={styles.member}
+      >
         <Text variant="label" numberOfLines={1} style={styles.name}>
           {member.name}
         </Text>
@@ -68,11 +85,11 @@ function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, o
         {days.map((day, index) => (
           <Touchable
             key={index}
-            label={`${member.name}, ${formatDate(day.date)}, ${countOf(day.count, "appointment")}`}
+            label={`${member.name}, ${formatDate(day.date)}, ${day.count ? countOf(day.count, "appointment") : whenEmpty(day)}`}
             onPress={() => onOpenDay(day.date, member.id)}
             style={styles.day}
           >
-            <SmallText center>{day.count || (day.bars.open.length ? "Free" : "Off")}</SmallText>
+            <SmallText center>{day.count || whenEmpty(day)}</SmallText>
           </Touchable>
         ))}
       </View>
@@ -84,9 +101,9 @@ function Legend({ statuses }) {
   const swatches = PAINTS.filter(({ kind }) => statuses.includes(kind));
   return (
     <View aria-hidden style={styles.legend}>
-      {swatches.map(({ kind, fill, fillOpacity }) => (
+      {swatches.map(({ kind, fill, stroke = fill, fillOpacity = 1 }) => (
         <View key={kind} style={styles.key}>
-          <View style={[styles.swatch, { backgroundColor: fill, opacity: fillOpacity }]} />
+          <View style={[styles.swatch, { backgroundColor: fill, borderColor: stroke, opacity: fillOpacity }]} />
           <Text variant="caption">{statusLooks[kind]?.title ?? "Blocked"}</Text>
         </View>
       ))}
@@ -95,16 +112,16 @@ function Legend({ statuses }) {
 }
 
 /** The whole team's week at a glance: who is full, and where the gaps are. */
-export default function TeamWeek({ dates, today, onSwipe, ...openers }) {
+export default function TeamWeek({ dates, today, onSwipe, onOpenMember, onOpenDay }) {
   const { width } = useWindowDimensions();
   const { rows, hours, shown } = useQuery(teamWeek, dates);
   return (
     <>
-      <WeekdayHeadings dates={dates} today={today} />
+      <WeekdayHeadings dates={dates} today={today} onOpenDay={onOpenDay} />
       <ScrollView showsVerticalScrollIndicator={false}>
         <Swipeable onSwipe={onSwipe} style={styles.team}>
           {rows.map((row) => (
-            <MemberRow key={row.member.id} row={row} hours={hours} width={width} {...openers} />
+            <MemberRow key={row.member.id} row={row} hours={hours} width={width} {...{ onOpenMember, onOpenDay }} />
           ))}
           <Legend statuses={shown} />
         </Swipeable>
@@ -137,5 +154,5 @@ const styles = StyleSheet.create({
     padding: space.between,
   },
   key: { flexDirection: "row", alignItems: "center", gap: space.tight },
-  swatch: { width: 10, height: 10, borderRadius: radii.round },
+  swatch: { width: 14, height: 10, borderRadius: 3, borderWidth: 1 },
 });

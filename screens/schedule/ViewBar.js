@@ -22,7 +22,7 @@ export default function ViewBar({ view, onChange, onStepWeek }) {
   return (
     <Row wrap style={styles.bar}>
       <ChipChoice label="View" options={VIEWS} value={view} onChange={onChange} />
-      {useIsWide() && (
+      {useIsWide() && onStepWeek && (
         <Row>
           <IconButton icon="chevron-back" label="Previous week" onPress={() => onStepWeek(-1)} />
           <IconButton icon="chevron-forward" label="Next week" onPress={() => onStepWeek(1)} />

@@ -8,9 +8,9 @@ import Swipeable from "./Swipeable.js";
 import { MOST_TEXT_SCALE } from "./timeline/metrics.js";
 
 /** The seven days of a week. Today is ringed, and the chosen day is filled. */
-export default function WeekStrip({ dates, selected, today, onPick, onSwipe, style }) {
+export default function WeekStrip({ dates, selected, today, onPick, onSwipe }) {
   return (
-    <Swipeable role="radiogroup" aria-label="Day" onSwipe={onSwipe} style={[styles.strip, style]}>
+    <Swipeable role="radiogroup" aria-label="Day" onSwipe={onSwipe} style={styles.strip}>
       {dates.map((date, index) => {
         const color = date === selected ? colors.pressed : colors.onPrimary;
         return (

@@ -1,23 +1,35 @@
 import { StyleSheet, View } from "react-native";
 
+import Touchable from "../../components/Touchable.js";
 import { formatDate } from "../../domain/time/format.js";
-import { colors, space } from "../../theme/index.js";
+import { colors, layout, radii } from "../../theme/index.js";
 import { GUTTER } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
 
-export default function WeekdayHeadings({ dates, today }) {
+/** The heads of a week's columns. Each opens its day. */
+export default function WeekdayHeadings({ dates, today, onOpenDay }) {
   return (
-    <View aria-hidden style={styles.headings}>
+    <View style={styles.headings}>
       {dates.map((date, index) => (
-        <SmallText key={index} strong center color={date === today ? colors.primary : colors.text} style={styles.day}>
-          {formatDate(date, "dd D")}
-        </SmallText>
+        <Touchable key={index} label={formatDate(date)} onPress={() => onOpenDay(date)} style={styles.day}>
+          <SmallText>{formatDate(date, "ddd")}</SmallText>
+          <SmallText
+            strong
+            center
+            color={date === today ? colors.onPrimary : colors.text}
+            style={[styles.number, date === today && styles.today]}
+          >
+            {formatDate(date, "D")}
+          </SmallText>
+        </Touchable>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headings: { flexDirection: "row", paddingLeft: GUTTER, paddingVertical: space.chip },
-  day: { flex: 1 },
+  headings: { flexDirection: "row", paddingLeft: GUTTER },
+  day: { flex: 1, minHeight: layout.touch, alignItems: "center", justifyContent: "center" },
+  number: { minWidth: 28, overflow: "hidden", fontSize: 14, lineHeight: 21, borderRadius: radii.round },
+  today: { backgroundColor: colors.primary },
 });

@@ -1,25 +1,24 @@
 import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 
+import { swallowClick } from "./gestureGuards";
 import { useLatest } from "./useLatest.js";
 
-const STARTS_AT = 24;
-const COUNTS_FROM = 48;
+const SLOP = 24;
 
-/** A sideways swipe. `onSwipe` gets 1 for forwards and -1 for back; `onEnd` is called even if it fell short. */
-export function useSwipe(onSwipe, onEnd) {
-  const latest = useLatest({ onSwipe, onEnd });
-  return useMemo(() => {
-    let startX = 0;
-    return Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-STARTS_AT, STARTS_AT])
-      .failOffsetY([-STARTS_AT, STARTS_AT])
-      .onBegin(({ absoluteX }) => (startX = absoluteX))
-      .onEnd(({ absoluteX }, completed) => {
-        latest.current.onEnd();
-        if (completed && Math.abs(startX - absoluteX) >= COUNTS_FROM)
-          latest.current.onSwipe(Math.sign(startX - absoluteX));
-      });
-  }, [latest]);
+/** A sideways swipe. `onSwipe` gets 1 for forwards and -1 for back. */
+export function useSwipe(onSwipe) {
+  const latest = useLatest(onSwipe);
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-SLOP, SLOP])
+        .failOffsetY([-SLOP, SLOP])
+        .onEnd(({ translationX }, completed) => {
+          swallowClick();
+          if (completed && Math.abs(translationX) >= SLOP) latest.current(-Math.sign(translationX));
+        }),
+    [latest],
+  );
 }

@@ -20,10 +20,7 @@ export default function ClientCard({ entry, client }) {
         title={entry.clientName}
         subtitle={client?.phone ? formatPhoneNumber(client.phone, business) : client?.email}
         trailing={<AppointmentStatus status={entry.status} />}
-        {...(client && {
-          label: `${client.name}, open client`,
-          onPress: () => navigation.navigate("Client", { id: client.id }),
-        })}
+        onPress={client ? () => navigation.navigate("Client", { id: client.id }) : undefined}
       />
       <Progress entry={entry} />
       {entry.cancelReason ? <Text>Reason: {entry.cancelReason}</Text> : null}

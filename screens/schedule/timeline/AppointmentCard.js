@@ -4,10 +4,9 @@ import { statusLooks } from "../../../components/AppointmentStatus.js";
 import Icon from "../../../components/Icon.js";
 import Touchable from "../../../components/Touchable.js";
 import { colors, radii, tones } from "../../../theme/index.js";
-import { acrossLane, band, LINE } from "./metrics.js";
+import { acrossLane, band, LINE, ROOMY_FROM } from "./metrics.js";
 import SmallText from "./SmallText.js";
 
-const ROOMY_FROM = 80;
 const PADDING = 3;
 
 export default function AppointmentCard({ card, columnWidth, lifted, onPress }) {
@@ -35,9 +34,16 @@ export default function AppointmentCard({ card, columnWidth, lifted, onPress }) 
     <Touchable
       label={spoken.join(", ")}
       onPress={() => onPress(entry.id)}
-      style={[styles.place, place, acrossLane(card), lifted && styles.lifted]}
+      style={[styles.place, place, acrossLane(card)]}
     >
-      <View style={[styles.card, !roomy && styles.tight, { backgroundColor: fill, borderLeftColor: text }]}>
+      <View
+        style={[
+          styles.card,
+          !roomy && styles.tight,
+          lifted && styles.lifted,
+          { backgroundColor: fill, borderLeftColor: text },
+        ]}
+      >
         {roomy ? (
           <View style={styles.title}>
             {icon}

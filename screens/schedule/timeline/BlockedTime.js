@@ -3,7 +3,7 @@ import Svg, { Path } from "react-native-svg";
 
 import Touchable from "../../../components/Touchable.js";
 import { tones } from "../../../theme/index.js";
-import { band, LINE, SCALE } from "./metrics.js";
+import { band, LINE, ROOMY_FROM, SCALE } from "./metrics.js";
 import SmallText from "./SmallText.js";
 
 const STRIPE_EVERY = 16;
@@ -32,7 +32,9 @@ export default function BlockedTime({ block, columnWidth, onOpenTimeOff }) {
       <SmallText strong color={text} style={{ marginTop: (block.labelAt - block.from) * SCALE }}>
         {block.title}
       </SmallText>
-      {place.height > 2.5 * LINE && block.note ? <SmallText color={text}>{block.note}</SmallText> : null}
+      {place.height > 2.5 * LINE && columnWidth >= ROOMY_FROM && block.note ? (
+        <SmallText color={text}>{block.note}</SmallText>
+      ) : null}
     </>
   );
 

@@ -5,7 +5,7 @@ import { colors } from "../../../theme/index.js";
 import AppointmentCard from "./AppointmentCard.js";
 import BlockedTime from "./BlockedTime.js";
 import EmptySlots from "./EmptySlots.js";
-import { band, LINE } from "./metrics.js";
+import { band, LINE, ROOMY_FROM } from "./metrics.js";
 import SmallText from "./SmallText.js";
 
 /** A processing gap or clean-up: the dotted tail of an appointment. */
@@ -35,7 +35,7 @@ export default memo(function Column({ column, width, liftedId, actions }) {
         <BlockedTime key={index} block={block} columnWidth={width} onOpenTimeOff={actions.openTimeOff} />
       ))}
       {column.interludes.map((interlude, index) => (
-        <Interlude key={index} interlude={interlude} worded={width > 80} />
+        <Interlude key={index} interlude={interlude} worded={width >= ROOMY_FROM} />
       ))}
       {column.cards.map((card, index) => (
         <AppointmentCard

@@ -2,6 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import Icon from "../../../components/Icon.js";
 import Text from "../../../components/Text.js";
+import { formatClock, formatDuration } from "../../../domain/time/format.js";
+import { minutesBetween } from "../../../domain/time/units.js";
 import { colors, radii, shadows, space, tones } from "../../../theme/index.js";
 import { band, GUTTER, LINE } from "./metrics.js";
 import SmallText from "./SmallText.js";
@@ -16,13 +18,15 @@ const VERDICTS = {
 /** Where a dragged appointment would land. */
 export function DragGhost({ drag, columnWidth }) {
   const { text, fill } = VERDICTS[drag.verdict.level];
+  const { start, end } = drag.target.move;
   const place = { ...band(drag.target), left: GUTTER + drag.columnIndex * columnWidth, width: columnWidth };
   return (
     <View style={[styles.ghost, place, { backgroundColor: fill, borderColor: text }]}>
       <SmallText strong color={text}>
         {drag.entry.shortName}
       </SmallText>
-      {place.height > 2.5 * LINE && <SmallText color={text}>{drag.verdict.times}</SmallText>}
+      {place.height > 2.5 * LINE && <SmallText color={text}>{formatClock(drag.target.from)}</SmallText>}
+      {place.height > 3.5 * LINE && <SmallText color={text}>{formatDuration(minutesBetween(start, end))}</SmallText>}
     </View>
   );
 }
@@ -33,9 +37,14 @@ export function DragVerdict({ drag: { verdict } }) {
   return (
     <View role="status" style={[styles.verdict, { backgroundColor: fill, borderColor: text }]}>
       <Icon name={icon} size={18} color={text} />
-      <Text variant="captionStrong" color={text} numberOfLines={2} style={styles.words}>
-        {verdict.times} · {verdict.words}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="label" color={text}>
+          {verdict.times}
+        </Text>
+        <Text variant="caption" color={text} numberOfLines={2}>
+          {verdict.words}
+        </Text>
+      </View>
     </View>
   );
 }

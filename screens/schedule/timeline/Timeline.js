@@ -7,7 +7,6 @@ import { firstMinuteToShow, startOfSlot } from "../../../domain/agenda/gridPosit
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { phone } from "../../../store/phone.js";
 import { colors } from "../../../theme/index.js";
-import { useClickEcho } from "../useClickEcho.js";
 import { useLatest } from "../useLatest.js";
 import { useSwipe } from "../useSwipe.js";
 import Column from "./Column.js";
@@ -41,12 +40,8 @@ export default function Timeline({ columns, width, jumps, onSwipe, onTurn, onDro
   const viewport = useRef({ offset: 0, height: 0 });
   const columnWidth = (width - GUTTER) / columns.length;
 
-  const echo = useClickEcho();
-  const swipe = useSwipe(onSwipe, echo.expect);
-  const { gesture, drag } = useDrag({
-    ...{ scroller, viewport, columns, columnWidth, onDrop, onTurn },
-    onRelease: echo.expect,
-  });
+  const swipe = useSwipe(onSwipe);
+  const { gesture, drag } = useDrag({ scroller, viewport, columns, columnWidth, onDrop, onTurn });
   const gestures = useMemo(() => Gesture.Race(gesture, swipe), [gesture, swipe]);
 
   const scrollToWork = useLatest(() => {
@@ -71,7 +66,7 @@ export default function Timeline({ columns, width, jumps, onSwipe, onTurn, onDro
         onScroll={({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y)}
       >
         <GestureDetector gesture={gestures} touchAction="pan-y">
-          <View collapsable={false} onClickCapture={echo.swallow} style={styles.day}>
+          <View collapsable={false} style={styles.day}>
             <HourLines />
             {columns.map((column, index) => (
               <Column key={index} column={column} width={columnWidth} liftedId={drag?.entry.id} actions={actions} />

@@ -5,6 +5,8 @@ export const SCALE = 1.6;
 export const DAY_HEIGHT = MINUTES_PER_DAY * SCALE;
 export const GUTTER = 46;
 export const NARROWEST_COLUMN = 96;
+/** Anything narrower has room for a first name only. */
+export const ROOMY_FROM = 80;
 export const LINE = 16;
 export const MOST_TEXT_SCALE = 1.3;
 

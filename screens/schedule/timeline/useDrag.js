@@ -5,9 +5,9 @@ import { toast } from "sonner-native";
 import { dropTarget, grabAt, within } from "../../../domain/agenda/gridPositions.js";
 import { judgeDrop } from "../../../domain/agenda/judgeDrop.js";
 import { phone } from "../../../store/phone.js";
+import { swallowClick, useScrollLock } from "../gestureGuards";
 import { useLatest } from "../useLatest.js";
 import { DAY_HEIGHT, GUTTER, SCALE } from "./metrics.js";
-import { useScrollLock } from "./useScrollLock";
 
 const LONG_PRESS = 300;
 const TICK = 30;
@@ -55,11 +55,11 @@ export function useDrag({ scroller, viewport, ...options }) {
     }
 
     function end(event, completed) {
+      swallowClick();
       const hold = held.current;
       if (!hold) return;
       held.current = null;
       setDrag(null);
-      latest.current.onRelease();
       if (!completed || !hold.target.changed) return;
       if (hold.verdict.level === "impossible") toast.error(hold.verdict.words);
       else latest.current.onDrop(hold.target.move);

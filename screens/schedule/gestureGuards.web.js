@@ -13,3 +13,10 @@ export function useScrollLock(scroller, held) {
     };
   }, [scroller, held]);
 }
+
+/** A mouse ends a drag or swipe with a click on whatever it began on. */
+export function swallowClick() {
+  const swallow = (event) => event.stopPropagation();
+  window.addEventListener("click", swallow, true);
+  setTimeout(() => window.removeEventListener("click", swallow, true));
+}
