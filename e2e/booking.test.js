@@ -53,6 +53,25 @@ journey(
   },
 );
 
+journey("a recent client is booked in four taps: slot, client, service, save", async ({ server, open }) => {
+  const salon = await openTomorrow(server);
+  const ben = await salon.addMember("Ben");
+  const { id: clientId } = await salon.addClient();
+  await salon.book("11:00");
+  const app = await open({ as: salon.owner, path: `/app/Schedule?date=${salon.date}` });
+  const column = app.control("Book with Ben");
+  const { height } = await column.boundingBox();
+
+  await column.click({ position: { x: 40, y: (height * 10.1) / 24 } });
+  await app.tap("Jo Walker");
+  await app.tap("Cut");
+  await app.tap("Save appointment");
+
+  await app.control(/Jo Walker.*confirmed/i).waitFor();
+  const [saved] = await appointmentsOnce(salon, ({ length }) => length === 2);
+  assert.deepEqual([saved.start, saved.staffId, saved.clientId], [salon.at("10:00"), ben, clientId]);
+});
+
 journey("staff add a client in place, cannot override, and take the next free time", async ({ server, open }) => {
   const salon = await openTomorrow(server);
   const ben = await salon.addStaff();
