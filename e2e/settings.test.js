@@ -199,3 +199,16 @@ journey("a passkey is added, signs in, and is removed", async ({ server, open })
   await app.tap("Use a passkey");
   await app.see("That passkey was not accepted.");
 });
+
+journey("each area in More opens", async ({ server, open }) => {
+  const { owner } = await server.createSalon();
+  const app = await open({ as: owner, path: "/app/More" });
+  const areas =
+    "Sales,Till,Earnings,Services,Packages,Coupons,Marketing,Web presence,Calendar sync,Card reader,Needs attention";
+  for (const area of areas.split(",")) {
+    await app.tap(area);
+    await app.page.waitForURL((url) => url.pathname !== "/app/More");
+    await app.tap("Back");
+    await app.page.waitForURL("**/app/More");
+  }
+});

@@ -3,26 +3,27 @@ import Svg, { Circle } from "react-native-svg";
 
 import AmountRow from "../../components/AmountRow.js";
 import Row from "../../components/Row.js";
+import { SOURCE_NAMES } from "../../domain/agenda/entries.js";
 import { sum } from "../../domain/money/arithmetic.js";
 import { colors, radii, space, tones } from "../../theme/index.js";
 
-const SOURCES = {
-  manual: { name: "In the app", color: colors.primary },
-  marketplace: { name: "Marketplace", color: colors.pink },
-  search: { name: "Search", color: tones.success.text },
-  social: { name: "Social", color: tones.pink.text },
-  web: { name: "Web", color: colors.deep },
+const SOURCE_COLORS = {
+  manual: colors.primary,
+  marketplace: colors.pink,
+  search: tones.success.text,
+  social: tones.pink.text,
+  web: colors.deep,
 };
 
 // A circle of this radius is 100 round, so a percentage is a length of its edge.
 const RADIUS = 50 / Math.PI;
 const TWELVE_OCLOCK = 25;
 
-/** A ring of each source's share of the bookings, beside its figures. */
+/** A ring of each source's share of the bookings, with its figures. */
 export default function SourceShares({ sources }) {
   return (
-    <Row style={styles.shares}>
-      <Svg aria-hidden width={96} height={96} viewBox="0 0 40 40">
+    <Row wrap style={styles.shares}>
+      <Svg aria-hidden width={120} height={120} viewBox="0 0 40 40">
         {sources.map(({ source, percent }, index) => (
           <Circle
             key={source}
@@ -30,19 +31,19 @@ export default function SourceShares({ sources }) {
             cy={20}
             r={RADIUS}
             fill="none"
-            stroke={SOURCES[source].color}
+            stroke={SOURCE_COLORS[source]}
             strokeWidth={7}
             strokeDasharray={[percent, 100 - percent]}
             strokeDashoffset={100 + TWELVE_OCLOCK - sum(sources.slice(0, index), (earlier) => earlier.percent)}
           />
         ))}
       </Svg>
-      <View style={styles.fill}>
+      <View style={styles.legend}>
         {sources.map(({ source, count, percent }) => (
           <Row key={source}>
-            <View style={[styles.dot, { backgroundColor: SOURCES[source].color }]} />
+            <View style={[styles.dot, { backgroundColor: SOURCE_COLORS[source] }]} />
             <View style={styles.fill}>
-              <AmountRow label={SOURCES[source].name} value={`${count} · ${percent}%`} />
+              <AmountRow label={SOURCE_NAMES[source]} value={`${count} · ${percent}%`} />
             </View>
           </Row>
         ))}
@@ -52,7 +53,8 @@ export default function SourceShares({ sources }) {
 }
 
 const styles = StyleSheet.create({
-  shares: { gap: space.card },
-  fill: { flex: 1, gap: space.tight },
+  shares: { justifyContent: "center", gap: space.card },
+  legend: { flexGrow: 1, flexBasis: 240, gap: space.tight },
+  fill: { flex: 1 },
   dot: { width: 10, height: 10, borderRadius: radii.round },
 });

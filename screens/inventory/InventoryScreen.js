@@ -13,7 +13,7 @@ import { useMoney } from "../../hooks/useBusiness.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import StockPill from "./StockPill.js";
 
-const SHELVES = { onSale: "All", low: "Low stock", offSale: "Off sale" };
+const SHELVES = { onSale: "All", low: "Low stock", offSale: "Not for sale" };
 
 export default function InventoryScreen({ navigation }) {
   const money = useMoney();

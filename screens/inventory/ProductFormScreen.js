@@ -78,7 +78,7 @@ export default function ProductFormScreen({ route }) {
       {isOwner && (
         <RowGroup>
           <SwitchRow title="Charge sales tax" {...form.field("taxable")} />
-          {product && <SwitchRow title="On sale" subtitle="Listed at checkout" {...form.field("active")} />}
+          {product && <SwitchRow title="For sale" subtitle="Listed at checkout" {...form.field("active")} />}
         </RowGroup>
       )}
       {adjusting && <AdjustStockSheet productId={id} onClose={() => setAdjusting(false)} />}

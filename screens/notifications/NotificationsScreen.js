@@ -24,7 +24,7 @@ function NotificationRow({ notification: { kind, text, read, createdAt }, onPres
       icon={icon}
       tone={tone}
       title={text}
-      subtitle={`${title} · ${formatDayAndTime(createdAt, timeZone)}`}
+      subtitle={`${title}\n${formatDayAndTime(createdAt, timeZone)}`}
       trailing={read ? undefined : <Pill title="New" />}
       style={!read && styles.unread}
       onPress={onPress}
