@@ -5,8 +5,9 @@ import { openCardReturns } from "../domain/checkout/refundPlan.js";
 import { spawnServer } from "../server/testing/spawnServer.js";
 import { newId } from "../server/testing/testClient.js";
 import { attemptOfPayment } from "../store/cardAttempts.js";
-import { openTill, saleOfOneCut } from "./testing/openTill.js";
+import { openTill } from "./testing/openTill.js";
 import { quickTiming, until } from "./testing/quickTiming.js";
+import { saleOfOneCut } from "./testing/saleOfOneCut.js";
 
 let server;
 let salon;

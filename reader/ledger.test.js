@@ -4,8 +4,9 @@ import { openCardReturns } from "../domain/checkout/refundPlan.js";
 import { saleDetails } from "../domain/checkout/queries.js";
 import { spawnServer } from "../server/testing/spawnServer.js";
 import { newId } from "../server/testing/testClient.js";
-import { openTill, saleOfOneCut } from "./testing/openTill.js";
+import { openTill } from "./testing/openTill.js";
 import { until } from "./testing/quickTiming.js";
+import { saleOfOneCut } from "./testing/saleOfOneCut.js";
 
 // RUNS=1000 is the full set. FIRST_SEED=n with RUNS=1 repeats one run.
 const RUNS = Number(process.env.RUNS ?? 24);

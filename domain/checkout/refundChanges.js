@@ -119,6 +119,9 @@ export const refundChanges = {
         if (outcome.status === "succeeded") return;
         throw clash("refund_settled", "That refund has already gone through.");
       }
+      // An older attempt's failure must not unlock the one that a reader is working on.
+      const fromOtherAttempt = outcome.reader && outcome.reader.serviceId !== part.reader?.serviceId;
+      if (outcome.status === "failed" && part.status === "pending" && fromOtherAttempt) return;
       if (outcome.status === "pending") yield* unlockedDetails(ctx, refund.saleId);
       if (
         part.status === "failed" &&

@@ -87,3 +87,6 @@ export const openCardReturns = ({ refunds, payments }) =>
       .filter(({ status }) => status !== "succeeded")
       .map((part) => ({ ...part, refundId: refund.id, payment: payments.find(({ id }) => id === part.paymentId) })),
   );
+
+/** Whether a reader can send one of `openCardReturns` back. A card from another terminal goes back on that one. */
+export const returnsByReader = ({ method, practice }) => practice || method === "card_reader";

@@ -11,12 +11,6 @@ import { quickTiming } from "./quickTiming.js";
 
 const never = () => new Promise(() => {});
 
-/** A 54.00 sale of the salon's one service. */
-export const saleOfOneCut = ({ owner, service }) => ({
-  ...{ id: newId(), staffId: owner.user.staffId, taxRatePct: 8 },
-  lines: [{ id: newId(), kind: "service", refId: service.id, qty: 1, unitCents: 5000, taxable: true }],
-});
-
 /**
  * One launch of the app without its screens: the real store, card desk and Bluetooth driver. After
  * `kill()` it never touches the disk, the server or the radio again. `onStep` runs before and after

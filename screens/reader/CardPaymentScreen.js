@@ -34,7 +34,7 @@ function Payment({ navigation, params, details, view: ownView }) {
   const returnToSale = useReturnToSale(saleId);
   const [error, setError] = useState(null);
 
-  const amountCents = amountForCard(params.amountCents, details.dueCents);
+  const amountCents = amountForCard(ownView?.attempt.amountCents ?? params.amountCents, details.dueCents);
   const payable = details.sale.status === "open" && amountCents > 0;
   const elsewhere = details.pending && (!ownView || ownView.phase === "ended");
   const view = elsewhere ? { phase: "unresolved", attempt: attemptOfPayment(details.pending) } : ownView;

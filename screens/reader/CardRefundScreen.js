@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import Button from "../../components/Button.js";
+import EmptyState from "../../components/EmptyState.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
-import EmptyState from "../../components/EmptyState.js";
-import { openCardReturns } from "../../domain/checkout/refundPlan.js";
+import { openCardReturns, returnsByReader } from "../../domain/checkout/refundPlan.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useCardReader } from "../../hooks/useCardReader.js";
@@ -15,17 +15,13 @@ import AttemptActions from "./AttemptActions.js";
 import AttemptStage from "./AttemptStage.js";
 import MissingSale from "./MissingSale.js";
 import PairedReader from "./PairedReader.js";
-import RecordApprovalSheet from "./RecordApprovalSheet.js";
 import { useCardSale } from "./useCardSale.js";
 import { cardName, describeView, ON_ANOTHER_PHONE } from "./wording.js";
 
 const TITLE = "Card refund";
 
-const usesReader = ({ method, practice }) => practice || method === "card_reader";
-
 function StartActions({ part, onPair }) {
   const { paired } = useCardReader();
-  const [recording, setRecording] = useState(false);
   const [error, setError] = useState(null);
   const [refund] = useAction(
     () => cardDesk.refund(part),
@@ -35,15 +31,7 @@ function StartActions({ part, onPair }) {
   return (
     <>
       <Notice tone="danger" message={error} />
-      {usesReader(part) && (
-        <Button title={ready ? "Refund to the card" : "Pair a reader"} onPress={ready ? refund : onPair} />
-      )}
-      <Button
-        title="Refunded on another terminal"
-        variant={usesReader(part) ? "secondary" : "primary"}
-        onPress={() => setRecording(true)}
-      />
-      {recording && <RecordApprovalSheet attempt={attemptOfReturn(part)} onClose={() => setRecording(false)} />}
+      <Button title={ready ? "Refund to the card" : "Pair a reader"} onPress={ready ? refund : onPair} />
     </>
   );
 }
@@ -54,7 +42,7 @@ export default function CardRefundScreen({ navigation, route: { params = {} } })
   const { details, view: ownView } = useCardSale(params.saleId);
   if (!details) return <MissingSale title={TITLE} />;
 
-  const parts = openCardReturns(details);
+  const parts = openCardReturns(details).filter(returnsByReader);
   const part = parts.find(({ status }) => status === "pending") ?? parts[0];
   const elsewhere = part?.status === "pending" && (!ownView || ownView.phase === "ended");
   const view = elsewhere ? { phase: "unresolved", attempt: attemptOfReturn(part) } : ownView;
@@ -74,18 +62,15 @@ export default function CardRefundScreen({ navigation, route: { params = {} } })
       const practice = view.attempt.readerId === PRACTICE_READER.id;
       return <AttemptStage amount={money(view.attempt.amountCents)} practice={practice} {...words} />;
     }
-    if (!part) return <EmptyState icon="checkmark-circle-outline" tone="success" title="No card is owed a refund" />;
+    if (!part)
+      return <EmptyState icon="checkmark-circle-outline" tone="success" title="Nothing to refund with the reader" />;
     return (
       <AttemptStage
         icon="arrow-undo-outline"
         amount={money(part.amountCents)}
         practice={part.practice}
         title={`Back to ${cardName(part.payment)}`}
-        detail={
-          usesReader(part)
-            ? "The reader may ask for the card."
-            : "Refund it on the terminal that took it, then record it here."
-        }
+        detail="The reader may ask for the card."
       />
     );
   }
@@ -93,7 +78,7 @@ export default function CardRefundScreen({ navigation, route: { params = {} } })
   return (
     <Page title={TITLE} footer={actions()}>
       {stage()}
-      {part && usesReader(part) && <PairedReader />}
+      {part && <PairedReader />}
     </Page>
   );
 }

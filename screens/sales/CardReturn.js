@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import Button from "../../components/Button.js";
@@ -6,6 +7,7 @@ import Field from "../../components/Field.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Sheet from "../../components/Sheet.js";
+import { returnsByReader } from "../../domain/checkout/refundPlan.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
 import { phone } from "../../store/phone.js";
@@ -39,7 +41,9 @@ function TerminalForm({ part: { refundId, paymentId }, onDone }) {
 
 /** A card's share of a refund, from `openCardReturns`, until the money is back on the card. */
 export default function CardReturn({ part }) {
+  const navigation = useNavigation();
   const money = useMoney();
+  const pending = part.status === "pending";
   const [recording, setRecording] = useState(false);
   const close = () => setRecording(false);
 
@@ -52,7 +56,16 @@ export default function CardReturn({ part }) {
         subtitle={dotted(STATES[part.status], part.declineReason, part.practice && "Practice")}
         value={money(part.amountCents)}
       />
-      <Button compact variant="secondary" title="Refunded on another terminal" onPress={() => setRecording(true)} />
+      {returnsByReader(part) && (
+        <Button
+          compact
+          title={pending ? "Finish the card refund" : "Refund with the reader"}
+          onPress={() => navigation.navigate("CardRefund", { saleId: part.payment.saleId })}
+        />
+      )}
+      {!pending && (
+        <Button compact variant="secondary" title="Refunded on another terminal" onPress={() => setRecording(true)} />
+      )}
       {recording && (
         <Sheet
           icon="card-outline"

@@ -35,5 +35,7 @@ export function usePaying({ bill, set }, setPaying) {
     openCard({ method, amountCents });
   });
 
-  return { start, busy, resumeCard: () => openCard(bill.pending) };
+  const resumeCard = () => navigation.navigate("CardPayment", { saleId: bill.sale.id });
+
+  return { start, busy, resumeCard };
 }
