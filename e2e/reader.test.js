@@ -19,47 +19,54 @@ async function flipSwitches(app, ...names) {
   await app.tap("Back");
 }
 
-journey("the practice reader declines, disconnects, is cancelled, approves and refunds", async ({ server, open }) => {
-  const { app, owner, sale } = await openCheckout(server, open);
-  await app.tap("Card reader");
-  await app.tap("Pair a reader");
-  await app.screenshot("reader 1 pairing");
-  await app.tap("Practice reader");
-  await app.see("80%");
-  await app.tap("Decline cards");
-  await app.screenshot("reader 2 paired");
-  await app.tap("Back");
+journey(
+  "the practice reader declines, disconnects, is cancelled, survives a restart, approves and refunds",
+  async ({ server, open }) => {
+    const { app, owner, sale } = await openCheckout(server, open);
+    await app.tap("Card reader");
+    await app.tap("Pair a reader");
+    await app.screenshot("reader 1 pairing");
+    await app.tap("Practice reader");
+    await app.see("80%");
+    await app.tap("Decline cards");
+    await app.screenshot("reader 2 paired");
+    await app.tap("Back");
 
-  await app.tap("Charge $54.00");
-  await app.see("Tap, insert or swipe");
-  await app.screenshot("reader 3 waiting");
-  await app.see("The bank declined the card. Nothing was charged.");
-  await app.screenshot("reader 4 declined");
+    await app.tap("Charge $54.00");
+    await app.see("Tap, insert or swipe");
+    await app.screenshot("reader 3 waiting");
+    await app.see("The bank declined the card. Nothing was charged.");
+    await app.screenshot("reader 4 declined");
 
-  await flipSwitches(app, "Decline cards", "Disconnect at payment");
-  await app.tap("Try again");
-  await app.see("Reader disconnected");
-  await flipSwitches(app, "Disconnect at payment");
-  await app.tap("Try again");
-  await app.tap("Cancel payment");
-  await app.see("It was cancelled.");
-  await app.tap("Pay another way");
+    await flipSwitches(app, "Decline cards", "Disconnect at payment");
+    await app.tap("Try again");
+    await app.see("Reader disconnected");
+    await flipSwitches(app, "Disconnect at payment");
+    await app.tap("Try again");
+    await app.tap("Cancel payment");
+    await app.see("It was cancelled.");
+    await app.tap("Try again");
+    await app.see("Tap, insert or swipe");
+    await app.page.goto(server.url);
+    await app.see("The request never reached the reader. Nothing was charged.");
+    await app.tap("Pay another way");
 
-  await app.tap("Card reader");
-  await app.see("Paid in full");
-  await app.see("Visa ending 4242 (practice)");
-  const payments = await owner.records("payments");
-  assert.equal(payments.filter(({ status }) => status === "failed").length, 3);
+    await app.tap("Card reader");
+    await app.see("Paid in full");
+    await app.see("Visa ending 4242 (practice)");
+    const payments = await owner.records("payments");
+    assert.equal(payments.filter(({ status }) => status === "failed").length, 4);
 
-  await app.page.goto(`${server.url}/app/Sale?id=${sale.id}`);
-  await app.control("Refund").waitFor();
-  await owner.change("sale.refund", { id: newId(), saleId: sale.id, lines: [{ lineId: sale.lines[0].id, qty: 1 }] });
-  await app.tap("Refund with the reader");
-  await app.screenshot("reader 5 refund");
-  await app.tap("Refund to the card");
-  await app.tap("Done");
-  await app.seeNo("Card refund");
-});
+    await app.page.goto(`${server.url}/app/Sale?id=${sale.id}`);
+    await app.control("Refund").waitFor();
+    await owner.change("sale.refund", { id: newId(), saleId: sale.id, lines: [{ lineId: sale.lines[0].id, qty: 1 }] });
+    await app.tap("Refund with the reader");
+    await app.screenshot("reader 5 refund");
+    await app.tap("Refund to the card");
+    await app.tap("Done");
+    await app.seeNo("Card refund");
+  },
+);
 
 journey(
   "a payment left by another phone is settled by hand, and another terminal takes the rest",
@@ -76,7 +83,7 @@ journey(
     await app.type("Approval code", "A1B2");
     await app.screenshot("reader 7 by hand");
     await app.tap("Record approval");
-    await app.see("$34.00 is still due.");
+    await app.see("$34.00 is still due");
     await app.screenshot("reader 8 partial");
     await app.tap("Take the rest");
 

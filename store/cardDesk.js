@@ -119,7 +119,7 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
       return { status: "disconnected", reason: error.message };
     }
     await keep(attempt, "sent");
-    if (viewOf(attempt.saleId).cancelling) return cancelled();
+    if (viewOf(attempt.saleId)?.cancelling) return cancelled();
 
     show(attempt, { phase: "waiting" });
     const request = { ...requestFor(attempt), card, onProgress: (prompt) => show(attempt, { prompt }) };
@@ -151,7 +151,7 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
       try {
         await lookAgain(readerId);
         // An earlier attempt for this sale turned out to be approved.
-        if (viewOf(saleId).attempt.id !== attempt.id) return;
+        if (viewOf(saleId)?.attempt.id !== attempt.id) return;
         await recordPending(attempt);
       } catch (error) {
         dismiss(saleId);

@@ -7,7 +7,15 @@ import Text from "../../components/Text.js";
 import { radii, space, tones } from "../../theme/index.js";
 
 /** The large card that a cashier reads at arm's length: the amount, and what is happening to it. */
-export default function AttemptStage({ amount, icon = "card-outline", tone = "brand", title, detail, practice }) {
+export default function AttemptStage({
+  amount,
+  icon = "card-outline",
+  tone = "brand",
+  title,
+  detail,
+  stillDue,
+  practice,
+}) {
   const { fill, text } = tones[tone];
   return (
     <Card style={styles.stage}>
@@ -28,6 +36,7 @@ export default function AttemptStage({ amount, icon = "card-outline", tone = "br
           {detail}
         </Text>
       </View>
+      {stillDue ? <Text variant="amount" color={tones.warning.text} center>{`${stillDue} is still due`}</Text> : null}
       {practice ? <Pill title="Practice: no money moves" tone="warning" /> : null}
     </Card>
   );

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import Button from "../../components/Button.js";
-import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import { amountForCard } from "../../domain/checkout/cardAmounts.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
@@ -83,11 +82,11 @@ function Payment({ navigation, params, details, view: ownView }) {
   const words = view ? describeView(view, money) : describeIdle({ payable, paired, error });
   return (
     <Page title={TITLE} footer={actions()}>
-      {approved && payable && <Notice tone="warning" message={`${money(details.dueCents)} is still due.`} />}
       <AttemptStage
         amount={money(view?.outcome?.amountCents ?? view?.attempt.amountCents ?? amountCents)}
         practice={(view ? view.attempt.readerId : paired?.id) === PRACTICE_READER.id}
         {...(elsewhere ? ON_ANOTHER_PHONE : words)}
+        stillDue={approved && payable && money(details.dueCents)}
       />
       <PairedReader onPress={underWay ? undefined : openPairing} />
       <SaleBalance details={details} />

@@ -1,10 +1,9 @@
 import { radio } from "../../reader/testing/fakeBlePlx.js";
 
 import { act } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { until } from "../../reader/testing/quickTiming.js";
-import { saleOfOneCut } from "../../reader/testing/saleOfOneCut.js";
 import { readerTiming } from "../../reader/timing.js";
 import { openApp, serverForThisFile } from "../../testing/nativeApp.js";
 
@@ -13,10 +12,10 @@ Object.assign(readerTiming, { scan: 50, betweenChecks: 50 });
 
 test("from pairing to receipt over Bluetooth, through a denial, a partial approval and a lost link", async () => {
   const salon = await server.createSalon();
-  const sale = await salon.owner.change("sale.save", saleOfOneCut(salon));
-  const checkout = `chairside://app/Checkout?saleId=${sale.id}`;
-  Linking.getInitialURL.mockResolvedValue(checkout);
   const app = await openApp({ as: salon.owner });
+  await app.tap(/^Add$/);
+  await app.tap("New sale");
+  await app.tap("Add Cut");
   await app.tap("Card reader");
   await app.tap("Pair a reader");
 
@@ -28,11 +27,9 @@ test("from pairing to receipt over Bluetooth, through a denial, a partial approv
   await app.control("Manual card");
   expect(app.screen.queryByText("Card reader")).toBeNull();
 
-  // Allowed in Settings, and the app is opened again.
+  // Allowed in Settings, then back to the app.
   Object.assign(radio, { allows: true, granted: radio.asked, state: "PoweredOff" });
-  app.screen.unmount();
-  await app.phone.close();
-  await openApp({ as: salon.owner });
+  for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === "change") listener("active");
   await app.tap("Card reader");
   await app.tap("Pair a reader");
   await app.tap("Search for readers");
@@ -50,7 +47,7 @@ test("from pairing to receipt over Bluetooth, through a denial, a partial approv
 
   device.reader.script.push({ approve: 20 }, { hold: true });
   await app.tap("Charge $54.00");
-  await app.see("$34.00 is still due.");
+  await app.see("$34.00 is still due");
   await app.tap("Take the rest");
   await app.tap("Card reader");
   await app.see("Présentez la carte");

@@ -10,7 +10,7 @@ export const ON_ANOTHER_PHONE = {
   detail: "Finish it there. If that phone can't, look at the reader and record what it shows.",
 };
 
-export const cardName = ({ brand, last4 }) => [brand ?? "Card", last4 && `ending ${last4}`].filter(Boolean).join(" ");
+export const cardName = ({ brand, last4 }) => [brand ?? "card", last4 && `ending ${last4}`].filter(Boolean).join(" ");
 
 function describeApproval({ attempt, outcome }, money) {
   const { isPartial, extraCents } = compareApproval(attempt.amountCents, outcome.amountCents);
@@ -27,7 +27,12 @@ function describeApproval({ attempt, outcome }, money) {
     return { ...caution, title: "Approved for more", detail };
   }
   const title = attempt.refund ? "Refunded" : "Approved";
-  return { icon: "checkmark-circle-outline", tone: "success", title, detail: cardName(outcome) };
+  return {
+    icon: "checkmark-circle-outline",
+    tone: "success",
+    title,
+    detail: `${attempt.refund ? "Back to" : "Paid by"} ${cardName(outcome)}`,
+  };
 }
 
 function describeEnd({ attempt, outcome }) {
