@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { setTimeout } from "node:timers/promises";
 
 import { addDays, minutesOfClock } from "../domain/time/dates.js";
 import { formatDate } from "../domain/time/format.js";
@@ -32,7 +33,7 @@ async function salonWith(server, colleagues) {
       return Object.fromEntries(Object.keys(fields).map((field) => [field, record[field]]));
     };
     const deadline = Date.now() + 15_000;
-    while (Date.now() < deadline && JSON.stringify(await read()) !== JSON.stringify(fields));
+    while (Date.now() < deadline && JSON.stringify(await read()) !== JSON.stringify(fields)) await setTimeout(50);
     assert.deepEqual(await read(), fields);
   }
 
@@ -119,7 +120,7 @@ journey("a sick day: time off lists its appointments, to reassign, move or cance
   await app.tap("Time off");
   await app.tap("Who");
   await app.tap("Ben");
-  await app.type("First day", date);
+  assert.equal(await app.field("First day").inputValue(), date);
   await app.type("Last day", addDays(date, -1));
   await app.type("Note", "Sick");
   await app.tap("Save time off");
@@ -246,4 +247,31 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.tap("No-show");
   await app.tap("Mark no-show");
   await saved(kemi, { status: "no_show" });
+});
+
+journey("staff see only their own day, also offline, and a bad address breaks nothing", async ({ server, open }) => {
+  const { addStaff, staff, book, saved, path } = await salonWith(server, []);
+  const ben = await addStaff();
+  staff.Ben = ben.user.staffId;
+  await book("Dana Reyes", "Ana", "09:00");
+  const eli = await book("Eli Moreau", "Ben", "09:00");
+  const app = await open({ as: ben, path: "/app/Appointment?id=nothing" });
+  await app.tap("Continue");
+  await app.see("This appointment is not on this phone");
+  await app.page.goto(`${server.url}/app/Schedule?date=2027-02-30`);
+  await app.see("No appointments");
+
+  await app.page.goto(server.url + path);
+  await app.see("Eli M.");
+  assert.equal(await app.text("Dana").count(), 0);
+  assert.equal(await app.control("Filter by member").count(), 0);
+  await server.stop();
+  await app.tap("Eli Moreau");
+  await app.tap("Mark complete");
+  await app.tap("Back");
+  await app.see("Offline. 1 change saved on this phone.");
+  await app.see("Not paid");
+  await app.screenshot("schedule-staff-offline");
+  await server.start();
+  await saved(eli, { status: "completed" });
 });

@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import CalendarDeniedBanner from "../../components/CalendarDeniedBanner.js";
@@ -14,6 +15,7 @@ import { useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useLocal } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
+import { shownDate } from "../../store/shownDate.js";
 import { colors, space } from "../../theme/index.js";
 import MoveSheet from "../booking/MoveSheet.js";
 import DayView from "./DayView.js";
@@ -35,6 +37,13 @@ function useShownDate({ route, navigation }, today) {
     if (isDate(asked)) setState((state) => ({ chosen: asked, jumps: state.jumps + 1 }));
     navigation.setParams({ date: undefined });
   }, [asked, navigation]);
+
+  useFocusEffect(
+    useCallback(() => {
+      shownDate.setState({ date: chosen });
+      return () => shownDate.setState({ date: null });
+    }, [chosen]),
+  );
 
   const go = (date, leap) => isDate(date) && setState({ chosen: date === today ? null : date, jumps: jumps + leap });
   return { date: chosen ?? today, jumps, stepTo: (date) => go(date, 0), jumpTo: (date) => go(date, 1) };

@@ -7,6 +7,7 @@ import Row from "../../components/Row.js";
 import SelectField from "../../components/SelectField.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import { entriesUnder, visibleTeam } from "../../domain/agenda/entries.js";
+import { isDate } from "../../domain/agenda/periods.js";
 import { periodOfTimes, timesOfPeriod, wholeDay } from "../../domain/agenda/timeOffTimes.js";
 import { countOf } from "../../domain/core/words.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
@@ -17,7 +18,7 @@ import { useQuery } from "../../hooks/useRecords.js";
 import { phone } from "../../store/phone.js";
 
 /** Adds time off under `id`, or edits `saved`. `onSaved` gets the way back, and whether it lies over appointments. */
-export default function TimeOffForm({ id, saved, onSaved }) {
+export default function TimeOffForm({ id, saved, date, onSaved }) {
   const { timeZone } = useBusiness();
   const me = useMe();
   const today = useToday();
@@ -26,7 +27,7 @@ export default function TimeOffForm({ id, saved, onSaved }) {
   const form = useForm(
     {
       ...{ staffId: saved?.staffId ?? me.id, note: saved?.note ?? "" },
-      ...(saved ? timesOfPeriod(saved, timeZone) : wholeDay(today)),
+      ...(saved ? timesOfPeriod(saved, timeZone) : wholeDay(isDate(date) ? date : today)),
     },
     {
       async onSubmit({ staffId, note }) {

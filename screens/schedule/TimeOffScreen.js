@@ -61,7 +61,7 @@ export default function TimeOffScreen({ route, navigation }) {
     return leave();
   }
 
-  if (editing) return <TimeOffForm id={id} saved={saved} onSaved={afterSaving} />;
+  if (editing) return <TimeOffForm id={id} saved={saved} date={route.params?.date} onSaved={afterSaving} />;
   if (saved) return <SavedTimeOff timeOff={saved} onEdit={() => setEditing(true)} onDone={navigation.goBack} />;
   return (
     <Page title="Time off">

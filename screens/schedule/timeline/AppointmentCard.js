@@ -7,6 +7,7 @@ import { colors, radii, tones } from "../../../theme/index.js";
 import { acrossLane, band, LINE, ROOMY_FROM } from "./metrics.js";
 import SmallText from "./SmallText.js";
 
+const TIMED_FROM = 160;
 const PADDING = 3;
 
 export default function AppointmentCard({ card, columnWidth, lifted, onPress }) {
@@ -18,6 +19,7 @@ export default function AppointmentCard({ card, columnWidth, lifted, onPress }) 
   const roomy = columnWidth * card.width >= ROOMY_FROM;
   const details = isFinish ? ["Finish"] : [entry.serviceName, entry.remark].filter(Boolean);
   const spoken = [entry.clientName, ...details, entry.times, `with ${entry.staffName}`, look.title];
+  const written = columnWidth * card.width >= TIMED_FROM ? [...details, entry.times] : details;
 
   const icon = entry.blocked ? (
     <Icon name="warning" size={12} color={colors.danger} />
@@ -56,7 +58,7 @@ export default function AppointmentCard({ card, columnWidth, lifted, onPress }) 
           </>
         )}
         {roomy &&
-          details.slice(0, Math.max(0, lines - 1)).map((line, index) => (
+          written.slice(0, Math.max(0, lines - 1)).map((line, index) => (
             <SmallText key={index} color={text}>
               {line}
             </SmallText>
