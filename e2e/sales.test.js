@@ -106,6 +106,8 @@ journey("staff see their own earnings, and an old sale comes from the server", a
   await app.tap("Give refund");
   await app.see("Refunds");
   assert.equal((await shop.stored(old)).status, "refunded");
+  await app.tap("Receipt");
+  await app.see("Receipt 3");
 });
 
 journey("the sample salon's sales, till and earnings have figures in them", async ({ server, open }) => {
@@ -115,13 +117,25 @@ journey("the sample salon's sales, till and earnings have figures in them", asyn
   await app.screenshot("sales list");
   await app.page.goto(`${server.url}/app/Till`);
   await app.tap("Previous day");
-  await app.see("Manual card");
+  await app.see(/^Taken, [1-9]\d* sales closed$/);
   await app.screenshot("sales till sample");
   await app.page.goto(`${server.url}/app/Earnings`);
-  await app.tap("Year");
-  await app.tap("Previous year");
-  await app.see(/^(No earnings in this period|Whole team)$/);
-  await app.tap("Week");
-  await app.see(/^(No earnings in this period|Whole team)$/);
+  await app.tap("Choose dates");
+  await app.type("First day", toIso(Date.now() - 200 * DAY).slice(0, 10));
+  await app.tap("Show");
+  await app.see("Whole team");
   await app.screenshot("sales earnings");
+});
+
+journey("an open sale is resumed from the history and paid", async ({ server, open }) => {
+  const shop = await openShop(server);
+  const sale = await shop.open([shop.cut()]);
+  await shop.pay(sale, { method: "check", amountCents: 400 });
+  const app = await open({ as: shop.owner, path: `/app/Sale?id=${sale.id}` });
+  await app.tap("Resume");
+  await app.tap("Cash");
+  await app.tap("Take $50.00");
+  await app.see("Paid in full");
+  await app.tap("Done");
+  await app.see(/^Paid$/);
 });

@@ -1,5 +1,6 @@
 import { findCart, unfinishedCarts } from "../domain/cart/findCart.js";
 import { invalid } from "../domain/core/refusal.js";
+import { voidSale } from "./voidSale.js";
 
 export const KEPT_CARTS = "carts";
 const MOST_KEPT = 30;
@@ -67,8 +68,8 @@ export function createCartStore(phone) {
       await forget(bill.sale.id);
     },
 
-    async abandon({ sale, status }) {
-      if (status === "open") await phone.dispatch("sale.void", { id: sale.id });
+    async abandon({ sale, status, paidCents }) {
+      if (status === "open") await voidSale(phone, { sale, paidCents });
       await forget(sale.id);
     },
   };

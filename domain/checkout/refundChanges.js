@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { id, optionalText } from "../core/fields.js";
+import { cents, id, optionalText } from "../core/fields.js";
 import { deriveId } from "../core/ids.js";
 import { limits } from "../core/limits.js";
 import { clash, forbidden, invalid, notFound } from "../core/refusal.js";
@@ -18,6 +18,15 @@ import { cardInProgress, notOpen } from "./saveSale.js";
 import { mayHandle, notTheirSale } from "./Scrutiny.js";
 
 const reason = optionalText("The reason", 500).optional();
+
+// What the cashier was shown, and so will hand back.
+const expectedCents = cents("The expected amount").optional();
+
+const changedMeanwhile = () => clash("sale_changed", "This sale has changed on another phone. Look at it again.");
+
+function checkExpected(data, amountCents) {
+  if ((data.expectedCents ?? amountCents) !== amountCents) throw changedMeanwhile();
+}
 
 const refundInProgress = () =>
   clash("refund_pending", "A card refund for this sale is in progress. Finish or cancel it first.");
@@ -56,11 +65,12 @@ function* returnUnspent(ctx, details, kind, amountCents) {
 export const refundChanges = {
   "sale.void": {
     who: "member",
-    input: z.object({ id, reason }),
+    input: z.object({ id, reason, expectedCents }),
     describe: () => "Void a sale",
     *apply(ctx, data) {
       const details = yield* unlockedDetails(ctx, data.id);
       if (details.sale.status !== "open") throw notOpen(details.sale);
+      checkExpected(data, details.paidCents);
       const sale = yield* returnUnspent(ctx, details, "void", details.paidCents);
       ctx.put("sales", { ...sale, status: "voided", voidedAt: ctx.at, voidReason: data.reason ?? "" });
     },
@@ -70,7 +80,7 @@ export const refundChanges = {
     who: "owner",
     refusal: "Only the owner can give refunds.",
     input: z.object({
-      ...{ id, saleId: id, reason, refundTip: z.boolean().optional() },
+      ...{ id, saleId: id, reason, expectedCents, refundTip: z.boolean().optional() },
       lines: z
         .array(z.object({ lineId: id, qty: quantity, damaged: z.boolean().optional() }))
         .max(limits.linesPerSale)
@@ -87,6 +97,7 @@ export const refundChanges = {
 
       const details = yield* unlockedDetails(ctx, data.saleId);
       const refund = { id: data.id, kind: "items", reason: data.reason ?? "", ...planRefund(details, data) };
+      checkExpected(data, refund.amountCents);
       const sale = yield* payBack(ctx, details, refund);
       yield* reverseLines(ctx, sale, refund);
       yield* moveSpend(ctx, sale, -refund.amountCents);
@@ -142,13 +153,14 @@ export const refundChanges = {
   "sale.review": {
     who: "owner",
     refusal: "Only the owner can review a sale.",
-    input: z.object({ id, refundExcess: z.boolean().optional() }),
+    input: z.object({ id, expectedCents, refundExcess: z.boolean().optional() }),
     describe: ({ refundExcess }) => (refundExcess ? "Refund an overpayment" : "Mark a sale as reviewed"),
-    *apply(ctx, { id: saleId, refundExcess }) {
-      let sale = yield* ctx.need("sales", saleId);
-      if (refundExcess) {
+    *apply(ctx, data) {
+      let sale = yield* ctx.need("sales", data.id);
+      checkExpected(data, sale.overpaidCents);
+      if (data.refundExcess) {
         if (!sale.overpaidCents) throw clash("not_refundable", "This sale has no overpayment to refund.");
-        const details = yield* unlockedDetails(ctx, saleId);
+        const details = yield* unlockedDetails(ctx, sale.id);
         sale = { ...(yield* returnUnspent(ctx, details, "excess", sale.overpaidCents)), overpaidCents: 0 };
       }
       ctx.put("sales", { ...sale, needsReview: false, reviewedAt: ctx.at });

@@ -6,7 +6,8 @@ import SwitchRow from "../../components/SwitchRow.js";
 import { planLine, refundableQty } from "../../domain/checkout/refundPlan.js";
 import { countOf } from "../../domain/core/words.js";
 import { useMoney } from "../../hooks/useBusiness.js";
-import { dotted, LINE_ICONS } from "./saleWords.js";
+import { LINE_KINDS } from "../checkout/cart/lineKinds.js";
+import { dotted } from "./saleWords.js";
 
 function describe(line, money) {
   const qty = refundableQty(line);
@@ -23,7 +24,7 @@ function describe(line, money) {
 export default function RefundLine({ line, choice, onChange }) {
   const money = useMoney();
   const most = refundableQty(line);
-  const row = { icon: LINE_ICONS[line.kind], title: line.name, subtitle: describe(line, money) };
+  const row = { icon: LINE_KINDS[line.kind].icon, title: line.name, subtitle: describe(line, money) };
   const setQty = (qty) => onChange({ ...choice, qty });
 
   if (most === 0) return <ListRow {...row} />;
@@ -36,6 +37,8 @@ export default function RefundLine({ line, choice, onChange }) {
       )}
       {line.kind === "product" && choice.qty > 0 && (
         <SwitchRow
+          icon="bandage-outline"
+          tone="warning"
           title="Damaged"
           label={`Damaged: ${line.name}`}
           subtitle={choice.damaged ? "Stays out of stock" : "Goes back into stock"}

@@ -49,7 +49,7 @@ function RefundForm({ details, navigation, onSending }) {
     if (!agreed) return;
     onSending(details);
     try {
-      const data = { id: phone.newId(), saleId: sale.id, reason, ...request };
+      const data = { id: phone.newId(), saleId: sale.id, reason, expectedCents: plan.amountCents, ...request };
       await phone.dispatchOnline([{ type: "sale.refund", data }]);
       toast.success("Refund recorded");
     } catch (error) {

@@ -21,8 +21,10 @@ export default function ReviewCard({ details }) {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
 
+  const review = { id: sale.id, expectedCents: sale.overpaidCents };
+
   const [markReviewed, marking] = useAction(async () => {
-    await phone.dispatch("sale.review", { id: sale.id });
+    await phone.dispatch("sale.review", review);
     toast.success("Marked as reviewed");
   });
   const [refundExcess, refunding] = useAction(async () => {
@@ -31,7 +33,7 @@ export default function ReviewCard({ details }) {
       ...{ title: `Refund ${money(sale.overpaidCents)}?`, message: describeReturns(details, returns, money) },
       ...{ confirmLabel: "Give refund", icon: "return-down-back-outline" },
     });
-    if (agreed) await phone.dispatchOnline([{ type: "sale.review", data: { id: sale.id, refundExcess: true } }]);
+    if (agreed) await phone.dispatchOnline([{ type: "sale.review", data: { ...review, refundExcess: true } }]);
   });
 
   if (!sale.needsReview && !sale.overpaidCents) return null;

@@ -9,6 +9,7 @@ import { useMoney } from "../../hooks/useBusiness.js";
 import { useIsOwner } from "../../hooks/usePhoneState.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
+import { voidSale } from "../../store/voidSale.js";
 import { describeReturns } from "./saleWords.js";
 
 export default function SaleActions({ details }) {
@@ -18,23 +19,21 @@ export default function SaleActions({ details }) {
   const isOwner = useIsOwner();
   const open = (route) => () => navigation.navigate(route, { saleId: sale.id });
 
-  const [voidSale, voiding] = useAction(async () => {
+  const [askToVoid, voiding] = useAction(async () => {
     const returns = planReturns(details, paidCents, { latestFirst: true });
     const agreed = await confirm({
       ...{ title: "Void this sale?", confirmLabel: "Void sale", cancelLabel: "Keep it open", danger: true },
       message: describeReturns(details, returns, money) || "Nothing has been paid for it.",
     });
     if (!agreed) return;
-    const change = { type: "sale.void", data: { id: sale.id } };
-    // Money goes back only when the server agrees, so that two phones cannot both return it.
-    await (paidCents ? phone.dispatchOnline([change]) : phone.dispatchAll([change]));
+    await voidSale(phone, details);
     toast.success("Sale voided");
   });
 
   if (sale.status === "open") {
     return (
       <Row even>
-        {!pending && <Button variant="secondary" title="Void" busy={voiding} onPress={voidSale} />}
+        {!pending && <Button variant="secondary" title="Void" busy={voiding} onPress={askToVoid} />}
         <Button title="Resume" onPress={open("Checkout")} />
       </Row>
     );

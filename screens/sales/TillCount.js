@@ -79,7 +79,7 @@ export default function TillCount({ report, onDirty }) {
       {till?.closedAt && <ClosedNotice report={report} />}
       <Row even>
         <MoneyField label="Opening float" currency={currency} {...form.field("floatCents")} />
-        <MoneyField label="Counted cash" currency={currency} {...form.field("countedCents")} />
+        <MoneyField label="Counted cash" currency={currency} placeholder="" {...form.field("countedCents")} />
       </Row>
       <AmountRow label="Cash taken, less refunds" value={money(report.cashCents)} />
       <AmountRow strong label="Expected in the drawer" value={money(expectedCents)} />

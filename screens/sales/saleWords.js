@@ -1,12 +1,5 @@
 import { METHOD_NAMES } from "../../domain/checkout/paymentInput.js";
 
-export const LINE_ICONS = {
-  service: "cut-outline",
-  product: "cube-outline",
-  giftcard: "gift-outline",
-  package: "albums-outline",
-};
-
 export const METHOD_ICONS = {
   cash: "cash-outline",
   check: "document-text-outline",

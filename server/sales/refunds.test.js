@@ -97,3 +97,17 @@ test("a refunded session comes back, and a used package is refunded for what is 
   assertFields(await shop.refund(bought, bought.lines), { amountCents: 12960, taxCents: 960 });
   assert.equal((await held()).remaining, 0);
 });
+
+test("money does not go back when the amount differs from what the cashier was shown", async () => {
+  const shop = await openShop(server);
+  const sale = await shop.open([shop.cut()]);
+  const assertStale = (type, data) =>
+    assertRefused(shop.owner.attempt(type, { ...data, expectedCents: 0 }), 409, /changed on another phone/);
+
+  await shop.pay(sale, { amountCents: 1000 });
+  await assertStale("sale.void", { id: sale.id });
+  await shop.pay(sale, { alreadyTaken: true });
+  await assertStale("sale.review", { id: sale.id });
+  await assertStale("sale.refund", shop.refundOf(sale, sale.lines));
+  assert.deepEqual(await shop.childrenOf("refunds", sale), []);
+});
