@@ -24,7 +24,15 @@ function Picture({ id, label, base64, contentFit }) {
     [id, local],
   );
   // The key makes an image that could not be fetched try again when the connection is back.
-  return <Image key={online} source={source} alt={label} contentFit={contentFit} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      key={online}
+      source={source}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 /** An image by id, from the queue or else the server. Give `base64` for one not yet dispatched, and a size in `style`. */

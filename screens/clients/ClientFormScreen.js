@@ -42,7 +42,12 @@ function ClientEditor({ client, navigation }) {
       <Card>
         <Field label="Name" kind="name" autoFocus={!client} {...form.field("name")} />
         <Field label="Phone" kind="phone" {...form.field("phone")} />
-        <Field label="Email" kind="email" hint="Notices go here, or by text without it." {...form.field("email")} />
+        <Field
+          label="Email"
+          kind="email"
+          hint="Reminders go by email, or by text if there is none."
+          {...form.field("email")}
+        />
       </Card>
       <Card>
         <Field label="Tags" hint="Separate them with commas." {...form.field("tags")} />

@@ -14,7 +14,7 @@ const PAGE_LENGTH = 50;
 
 function summaryOf({ phone, lastVisitAt }, business) {
   const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business.timeZone, "D MMM YYYY")}` : "No visits yet";
-  return phone ? `${visit} · ${formatPhoneNumber(phone, business)}` : visit;
+  return phone ? `${formatPhoneNumber(phone, business)}\n${visit}` : visit;
 }
 
 /** The clients that match `search`, by last visit. More are found as the list is scrolled. */

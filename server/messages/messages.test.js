@@ -177,3 +177,9 @@ test("a refused reply says why, keeps the typed text and stores nothing", async 
   assert.equal((await server.request("POST", `${path}/messages`, "--x\r\ncut short", { headers })).status, 422);
   assert.deepEqual(await owner.records("messages"), []);
 });
+
+test("the sample salon has conversations, two of them waiting to be read", async () => {
+  const owner = server.actAs((await server.request("POST", "/auth/sample", {})).body);
+  const threads = await owner.records("messageThreads");
+  assert.deepEqual(threads.map(({ unreadCount }) => unreadCount).sort(), [0, 1, 1]);
+});

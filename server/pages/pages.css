@@ -362,6 +362,7 @@ nav .week .chip {
   background: var(--tint);
 }
 .bubble img {
+  max-height: 320px;
   display: block;
   max-width: 100%;
   border-radius: 14px;
