@@ -14,7 +14,7 @@ export default function Row({ wrap = false, even = false, style, children, ...pr
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.chip },
-  wrap: { flexWrap: "wrap" },
+  wrap: { flexWrap: "wrap", maxWidth: "100%" },
   even: { alignItems: "stretch" },
   share: { flex: 1 },
 });
