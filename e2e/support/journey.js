@@ -17,6 +17,12 @@ const TIMEOUT = 3 * 60_000;
 const NETWORK_NOISE =
   /^Failed to load resource: (net::|the server responded with a status of 4)|^WebSocket connection to/;
 
+/** A phone-sized browser context, signed in when given a `{ token, user }`. */
+export function contextOptions(server, session) {
+  const localStorage = session ? [{ name: "session", value: JSON.stringify({ token: session.token, user: session.user }) }] : [];
+  return { ...PHONE, storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] } };
+}
+
 /**
  * A test in Chromium against a real server of its own. `open({ as, path, ...contextOptions })` gives
  * a phone-sized page, signed in as a test client's user when `as` is given. The journey fails on
@@ -31,9 +37,7 @@ export function journey(name, steps, { env, browserArgs } = {}) {
     const faults = [];
 
     async function open({ as, path = "/", ...options } = {}) {
-      const session = as && [{ name: "session", value: JSON.stringify({ token: as.token, user: as.user }) }];
-      const storageState = session && { cookies: [], origins: [{ origin: server.url, localStorage: session }] };
-      const context = await browser.newContext({ ...PHONE, storageState, ...options });
+      const context = await browser.newContext({ ...contextOptions(server, as), ...options });
       context.setDefaultTimeout(20_000);
       context.on("weberror", (webError) => faults.push(webError.error().stack));
       context.on("console", (entry) => {

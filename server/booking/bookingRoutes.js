@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { z } from "zod";
 
 import { clearable, id, localDate, parseInput } from "../../domain/core/fields.js";
@@ -5,7 +6,10 @@ import { limits } from "../../domain/core/limits.js";
 import { freeSlots } from "../../domain/schedule/availability.js";
 import { bookingRequest, requestBooking } from "../../domain/schedule/outsideBooking.js";
 import { daysBetween } from "../../domain/time/dates.js";
+import { MINUTE } from "../../domain/time/units.js";
 import { requirePublicBusiness } from "./publicBusiness.js";
+
+const CACHED_BYTES = 16 * 1024 * 1024;
 
 const slotsQuery = z
   .object({ serviceId: id, staffId: clearable(id).optional(), from: localDate('"from"'), to: localDate('"to"') })
@@ -18,10 +22,16 @@ const slotsQuery = z
 export function bookingRoutes(app, services) {
   const { records, now } = services;
 
-  app.get("/public/businesses/:id/slots", { config: { access: "public", perMinute: 120 } }, async (request) => {
-    await requirePublicBusiness(services, request.params.id);
-    const query = parseInput(slotsQuery, request.query);
-    return { slots: await records.read(request.params.id, freeSlots, { ...query, now: now() }) };
+  // Slots start on whole minutes, so an answer holds until the next minute or the business's next write.
+  const answers = new LRUCache({ maxSize: CACHED_BYTES, sizeCalculation: (answer, key) => answer.length + key.length });
+
+  app.get("/public/businesses/:id/slots", { config: { access: "public", perMinute: 120 } }, async (request, reply) => {
+    const version = await requirePublicBusiness(services, request.params.id);
+    const query = { ...parseInput(slotsQuery, request.query), now: Math.floor(now() / MINUTE) * MINUTE };
+    const key = version + JSON.stringify(query);
+    const answer = answers.get(key) ?? Buffer.from(JSON.stringify({ slots: await records.read(request.params.id, freeSlots, query) }));
+    answers.set(key, answer);
+    return reply.type("application/json").send(answer);
   });
 
   app.post(

@@ -1,10 +1,17 @@
 import { id } from "../../domain/core/fields.js";
 import { notFound } from "../../domain/core/refusal.js";
+import { precompiled } from "../database/precompiled.js";
 
-/** Refuses a business that the public may not reach: an unknown one, or a sample outside local mode. */
+const clockRows = precompiled((db, { businessId }) =>
+  db.selectFrom("businessClocks").select(["clock", "epoch", "sample"]).where("businessId", "=", businessId),
+);
+
+/**
+ * Refuses a business that the public may not reach: an unknown one, or a sample outside local mode.
+ * Gives a version that changes with every write to it.
+ */
 export async function requirePublicBusiness({ db, settings }, businessId) {
-  const row =
-    id.safeParse(businessId).success &&
-    (await db.selectFrom("businessClocks").select("sample").where("businessId", "=", businessId).executeTakeFirst());
+  const [row] = id.safeParse(businessId).success ? await clockRows(db, { businessId }) : [];
   if (!row || (row.sample && !settings.localMode)) throw notFound("That business could not be found.");
+  return `${businessId}/${row.epoch}/${row.clock}`;
 }
