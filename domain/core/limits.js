@@ -19,7 +19,7 @@ export const limits = {
   weeksBetweenRepeats: 52,
   calendarBlocks: 5000,
   slotDays: 62,
-  openRequestsPerContact: 20,
+  openRequestsPerContact: 5,
   rangesPerDay: 6,
   stockUnits: 1_000_000,
   barcodeLength: 64,
