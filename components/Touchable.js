@@ -1,14 +1,22 @@
 import { Pressable, StyleSheet } from "react-native";
 
 /** Anything that can be tapped: it has a role, and shows that it was pressed. */
-export default function Touchable({ role = "button", label, style, disabled = false, onPress, ...props }) {
+export default function Touchable({
+  role = "button",
+  label,
+  style,
+  pressedStyle = styles.pressed,
+  disabled = false,
+  onPress,
+  ...props
+}) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...props}
     />
   );

@@ -117,7 +117,7 @@ journey("a series of visits shows its clash first, and moves from one date onwar
   await app.tap("Cut, $40.00");
   await app.tap("Add another service");
   await app.tap("Colour");
-  await app.tap("Change Colour");
+  await app.tap("Colour");
   await app.tap("Chloe");
   await app.screenshot("booking-part");
   await app.tap("Done");

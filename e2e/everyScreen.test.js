@@ -13,40 +13,54 @@ const MOVE_MONEY = ["CardPayment", "CardRefund", "ManualCard"];
 
 // Read from each area's list of routes, so that a new screen cannot be missed.
 const areas = readdirSync("screens", { recursive: true }).filter((file) => /^\w+.index\.js$/.test(file));
-const stacked = areas.flatMap((file) => readFileSync(`screens/${file}`, "utf8").match(/\w+(?=: (\w+\()?\w+Screen)/g) ?? []);
-const SCREENS = ["Schedule", "Clients", "Messages", "More", ...stacked].filter((name) => !MOVE_MONEY.includes(name));
+const stacked = areas.flatMap(
+  (file) => readFileSync(`screens/${file}`, "utf8").match(/\w+(?=: (\w+\()?\w+Screen)/g) ?? [],
+);
+const TABS = ["Schedule", "Clients", "Messages", "More"];
+const SCREENS = [...TABS, ...stacked].filter((name) => !MOVE_MONEY.includes(name));
 
 /** Runs in the page: the text that sticks out past the window's edge, outside any sideways scroller. */
 function textPastTheEdge() {
-  const scrollsSideways = (node) => node && (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
+  const scrollsSideways = (node) =>
+    node && (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
   return [...document.querySelectorAll("[dir=auto]")]
-    .filter((node) => node.getBoundingClientRect().right > innerWidth + 1 && !node.closest("[aria-hidden=true]") && !scrollsSideways(node))
+    .filter(
+      (node) =>
+        node.getBoundingClientRect().right > innerWidth + 1 &&
+        !node.closest("[aria-hidden=true]") &&
+        !scrollsSideways(node),
+    )
     .map((node) => node.textContent);
 }
 
-async function inspect(app, server, label, paramsOf) {
+async function inspect(app, label, paramsOf) {
   const faults = [];
-  await app.page.addInitScript(axe.source);
+  await app.control("Notifications").waitFor();
+  await app.page.evaluate(axe.source);
   for (const name of SCREENS) {
-    await app.page.goto(`${server.url}/app/${name}?${new URLSearchParams(paramsOf[name])}`);
-    await app.page.getByRole("button").first().waitFor();
+    await app.goTo(`${name}?${new URLSearchParams(paramsOf[name])}`);
+    if (!TABS.includes(name)) await app.control("Back").waitFor();
     for (const width of WIDTHS) {
       await app.page.setViewportSize({ width, height: 844 });
       if (process.env.SCREENSHOTS) await app.screenshot(`${label} ${width} ${name}`);
-      await app.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+      await app.page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+      );
       for (const text of await app.page.evaluate(textPastTheEdge)) faults.push(`${name} at ${width} clips "${text}"`);
     }
     const { violations } = await app.page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
     for (const { id, impact, nodes } of violations) {
       if (["serious", "critical"].includes(impact)) faults.push(`${name}: ${id} in ${nodes[0].html.slice(0, 200)}`);
     }
+    if (!TABS.includes(name)) await app.tap("Back");
+    await app.control("Add").waitFor();
   }
   assert.deepEqual(faults, []);
 }
 
 journey("every screen of a new business fits and passes an axe scan", async ({ server, open }) => {
   const { owner } = await server.createSalon();
-  await inspect(await open({ as: owner }), server, "empty", {});
+  await inspect(await open({ as: owner }), "empty", {});
 });
 
 journey("every screen of the sample salon, with long names, fits and passes an axe scan", async ({ server, open }) => {
@@ -61,10 +75,16 @@ journey("every screen of the sample salon, with long names, fits and passes an a
 
   await owner.change("business.save", { name: LONG_NAME });
   const renamed = { client: clientId, service: serviceId, product: products[0].id, staff: staff.at(-1).id };
-  for (const [kind, recordId] of Object.entries(renamed)) await owner.change(`${kind}.save`, { id: recordId, name: LONG_NAME });
+  for (const [kind, recordId] of Object.entries(renamed))
+    await owner.change(`${kind}.save`, { id: recordId, name: LONG_NAME });
 
-  await inspect(app, server, "full", {
-    ...{ Appointment: { id }, Reschedule: { id }, NewAppointment: { clientId, serviceId }, Checkout: { appointmentId: id } },
+  await inspect(app, "full", {
+    ...{
+      Appointment: { id },
+      Reschedule: { id },
+      NewAppointment: { clientId, serviceId },
+      Checkout: { appointmentId: id },
+    },
     ...{ Client: { id: clientId }, ClientForm: { id: clientId }, CustomPrices: { clientId }, Thread: { clientId } },
     ...{ Sale: { id: saleId }, Receipt: { saleId }, Refund: { saleId } },
     ...{ ProductForm: { id: renamed.product }, ServiceForm: { id: serviceId }, StaffForm: { id: renamed.staff } },

@@ -26,13 +26,11 @@ function Slot({ name, selected, count, onPress }) {
       onPress={onPress}
       style={styles.slot}
     >
-      <View>
-        <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} color={color} />
-        <CountBadge count={count} style={styles.badge} />
-      </View>
+      <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} color={color} />
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
+      <CountBadge count={count} style={styles.badge} />
     </Touchable>
   );
 }
@@ -72,7 +70,7 @@ const styles = StyleSheet.create({
   slots: { width: "100%", maxWidth: layout.contentWidth, alignSelf: "center", flexDirection: "row" },
   slot: { flex: 1, minHeight: 52, alignItems: "center", justifyContent: "center" },
   name: { fontSize: 11 },
-  badge: { top: -6, right: -12 },
+  badge: { right: "auto", left: "54%" },
   add: {
     width: 56,
     height: 56,

@@ -24,6 +24,12 @@ export function drive(page) {
     type: (label, value) => field(label).fill(value),
     see: (words) => text(words).first().waitFor(),
     seeNo: (words) => text(words).first().waitFor({ state: "detached" }),
+    /** Opens a screen by its address under /app, without loading the app again. */
+    goTo: (path) =>
+      page.evaluate((address) => {
+        history.pushState(null, "", address);
+        dispatchEvent(new PopStateEvent("popstate"));
+      }, `/app/${path}`),
     /** Saves a picture under e2e/screenshots, for a person to look at. */
     async screenshot(name) {
       await page.waitForTimeout(SETTLE);

@@ -29,7 +29,7 @@ export default function PartRow({ part: { service, staffId, minutes }, clientId,
     <>
       <ListRow
         icon="cut-outline"
-        label={`Change ${service.name}, ${money(priceCents)}`}
+        accessibilityHint="Changes who does it and how long it takes"
         title={service.name}
         subtitle={notes.filter(Boolean).join(" · ")}
         value={money(priceCents)}

@@ -19,7 +19,7 @@ export default function VisitSummary({ booking, timeNote }) {
       {clientId !== undefined && (
         <ListRow
           icon={client ? "person-outline" : "walk-outline"}
-          label={`Change client, ${name}`}
+          accessibilityHint="Changes the client"
           title={name}
           subtitle={client && describeClient(client, business)}
           onPress={() => booking.change({ clientId: undefined })}

@@ -33,12 +33,9 @@ export default function AppointmentCard({ card, columnWidth, lifted, onPress }) 
   );
 
   return (
-    <Touchable
-      label={spoken.join(", ")}
-      onPress={() => onPress(entry.id)}
-      style={[styles.place, place, acrossLane(card)]}
-    >
+    <View style={[styles.place, place, acrossLane(card)]}>
       <View
+        aria-hidden
         style={[
           styles.card,
           !roomy && styles.tight,
@@ -65,12 +62,21 @@ export default function AppointmentCard({ card, columnWidth, lifted, onPress }) 
           ))}
         {resizable && lines > 1 && <View style={[styles.grip, { backgroundColor: text }]} />}
       </View>
-    </Touchable>
+      {/* Over the card rather than round it, since it is read out in full and the card abbreviates. */}
+      <Touchable
+        label={spoken.join(", ")}
+        onPress={() => onPress(entry.id)}
+        style={styles.cover}
+        pressedStyle={styles.pressed}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   place: { position: "absolute", paddingHorizontal: 2, paddingTop: 1 },
+  cover: { position: "absolute", inset: 0 },
+  pressed: { opacity: 0.3, backgroundColor: colors.page },
   lifted: { opacity: 0.35 },
   card: {
     flex: 1,

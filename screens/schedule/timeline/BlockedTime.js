@@ -25,7 +25,7 @@ function Stripes({ width, height }) {
 /** Time off, which opens when tapped, or a personal calendar's busy time, which lets taps through to the slot. */
 export default function BlockedTime({ block, columnWidth, onOpenTimeOff }) {
   const place = band(block);
-  const label = `${block.title}, ${block.times}`;
+  const label = [block.title, block.kind === "timeOff" && block.note, block.times].filter(Boolean).join(", ");
   const face = (
     <>
       <Stripes width={columnWidth} height={place.height} />
