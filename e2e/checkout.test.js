@@ -211,6 +211,9 @@ journey("on a tablet, a package is sold, and its session pays for one of two peo
   await app.tap("Take $70.00");
   await numbered(app);
   await row(app, "Tip for Ben", "$12.00");
-  await app.page.waitForLoadState("networkidle");
+  await app.tap("Text");
+  await app.type("Phone number", "212 555 0100");
+  await app.tap("Send");
+  await app.see("The receipt was saved locally");
   assert.equal((await owner.records("clientPackages"))[0].remaining, 4);
 });

@@ -103,7 +103,9 @@ const styles = StyleSheet.create({
   row: { gap: space.tight },
   label: { flexGrow: 1 },
   input: {
-    width: 64,
+    width: 48,
+    maxWidth: 88,
+    flexGrow: 2,
     minHeight: layout.touch,
     borderRadius: radii.round,
     borderWidth: 1,
@@ -114,5 +116,5 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   invalid: { borderColor: colors.danger },
-  coupon: { paddingHorizontal: space.between },
+  coupon: { paddingHorizontal: space.chip },
 });

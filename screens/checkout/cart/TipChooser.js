@@ -60,7 +60,7 @@ export default function TipChooser({ counter: { cart, bill, set } }) {
   return (
     <View style={styles.tip}>
       <Text variant="label">Tip</Text>
-      <Row even role="radiogroup" aria-label="Tip">
+      <Row even role="radiogroup" aria-label="Tip" style={styles.choices}>
         {bill.tipChoices.map(({ percent, cents }) => {
           const chosen = tip?.percent === percent;
           return (
@@ -114,4 +114,5 @@ export default function TipChooser({ counter: { cart, bill, set } }) {
 
 const styles = StyleSheet.create({
   tip: { gap: space.tight, marginTop: -space.tight },
+  choices: { gap: space.tight },
 });

@@ -1,6 +1,9 @@
+import { StyleSheet } from "react-native";
+
 import Row from "../../../components/Row.js";
 import Tile from "../../../components/Tile.js";
 import { METHOD_NAMES } from "../../../domain/checkout/paymentInput.js";
+import { space } from "../../../theme/index.js";
 
 const ICONS = {
   card_reader: "bluetooth-outline",
@@ -13,7 +16,7 @@ const ICONS = {
 export default function MethodTiles({ withReader, suggested, disabled, onChoose }) {
   const methods = Object.keys(ICONS).filter((method) => withReader || method !== "card_reader");
   return (
-    <Row even>
+    <Row even style={styles.row}>
       {methods.map((method) => (
         <Tile
           key={method}
@@ -27,3 +30,7 @@ export default function MethodTiles({ withReader, suggested, disabled, onChoose 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: space.tight },
+});

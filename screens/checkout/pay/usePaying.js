@@ -21,8 +21,6 @@ async function acceptsStock({ frozen, lines }) {
  */
 export function usePaying({ bill, set }, setPaying) {
   const navigation = useNavigation();
-  const openCard = ({ method, amountCents }) =>
-    navigation.navigate(CARD_SCREENS[method], { saleId: bill.sale.id, amountCents: String(amountCents) });
 
   const [start, busy] = useAction(async (method, amountCents = bill.dueCents) => {
     setPaying(null);
@@ -32,7 +30,7 @@ export function usePaying({ bill, set }, setPaying) {
     set({});
     if (!isCard({ method })) return setPaying({ method, amountCents, id: phone.newId() });
     await carts.saveForCard(bill);
-    openCard({ method, amountCents });
+    navigation.navigate(CARD_SCREENS[method], { saleId: bill.sale.id, amountCents: String(amountCents) });
   });
 
   const resumeCard = () => navigation.navigate("CardPayment", { saleId: bill.sale.id });
