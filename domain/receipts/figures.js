@@ -23,12 +23,16 @@ export function* figureRows(db, sale) {
   return unnamed ? [...rows, { label: "Tip", cents: unnamed }] : rows;
 }
 
-function paymentName({ method, checkNumber, brand, last4, practice }) {
-  const name = [brand || METHOD_NAMES[method], checkNumber, last4 && `ending ${last4}`, practice && "(practice)"];
-  return name.filter(Boolean).join(" ");
+/** "Cash", "Check 1042" or "Visa ending 4242" */
+export function paymentTitle({ method, brand, last4, checkNumber }) {
+  if (last4) return `${brand || (method === "gift_card" ? "Gift card" : "Card")} ending ${last4}`;
+  return checkNumber ? `${METHOD_NAMES[method]} ${checkNumber}` : METHOD_NAMES[method];
 }
 
 export const paymentRows = (payments) =>
   payments
     .filter(({ status }) => status === "succeeded")
-    .map((payment) => ({ label: paymentName(payment), cents: payment.amountCents }));
+    .map((payment) => ({
+      label: paymentTitle(payment) + (payment.practice ? " (practice)" : ""),
+      cents: payment.amountCents,
+    }));

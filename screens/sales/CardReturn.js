@@ -8,10 +8,11 @@ import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Sheet from "../../components/Sheet.js";
 import { returnsByReader } from "../../domain/checkout/refundPlan.js";
+import { paymentTitle } from "../../domain/receipts/figures.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
 import { phone } from "../../store/phone.js";
-import { dotted, paymentTitle } from "./saleWords.js";
+import { dotted } from "./saleWords.js";
 
 const STATES = {
   due: "Not returned yet",

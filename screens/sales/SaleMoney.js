@@ -1,8 +1,9 @@
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
+import { paymentTitle } from "../../domain/receipts/figures.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
-import { dotted, METHOD_ICONS, paymentTitle } from "./saleWords.js";
+import { dotted, METHOD_ICONS } from "./saleWords.js";
 
 const PAYMENT_STATES = {
   pending: { words: "Waiting for the card", tone: "warning" },

@@ -1,4 +1,4 @@
-import { METHOD_NAMES } from "../../domain/checkout/paymentInput.js";
+import { paymentTitle } from "../../domain/receipts/figures.js";
 
 export const METHOD_ICONS = {
   cash: "cash-outline",
@@ -23,12 +23,6 @@ export const stateOf = ({ status, refundedCents }) =>
 export function flagOf({ needsReview, refundDueCents }) {
   if (needsReview) return { title: "Needs review", tone: "warning", icon: "warning-outline" };
   return refundDueCents ? { title: "Card refund due", tone: "warning", icon: "card-outline" } : null;
-}
-
-/** "Cash", "Check 1042" or "Visa ending 4242" */
-export function paymentTitle({ method, brand, last4, checkNumber }) {
-  if (last4) return `${brand || (method === "gift_card" ? "Gift card" : "Card")} ending ${last4}`;
-  return checkNumber ? `${METHOD_NAMES[method]} ${checkNumber}` : METHOD_NAMES[method];
 }
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

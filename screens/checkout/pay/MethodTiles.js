@@ -4,23 +4,19 @@ import Row from "../../../components/Row.js";
 import Tile from "../../../components/Tile.js";
 import { METHOD_NAMES } from "../../../domain/checkout/paymentInput.js";
 import { space } from "../../../theme/index.js";
+import { METHOD_ICONS } from "../../sales/saleWords.js";
 
-const ICONS = {
-  card_reader: "bluetooth-outline",
-  card_manual: "card-outline",
-  cash: "cash-outline",
-  check: "document-text-outline",
-};
+const METHODS = ["card_reader", "card_manual", "cash", "check"];
 
 /** The ways to pay. `suggested` is drawn filled. */
 export default function MethodTiles({ withReader, suggested, disabled, onChoose }) {
-  const methods = Object.keys(ICONS).filter((method) => withReader || method !== "card_reader");
+  const methods = METHODS.filter((method) => withReader || method !== "card_reader");
   return (
     <Row even style={styles.row}>
       {methods.map((method) => (
         <Tile
           key={method}
-          icon={ICONS[method]}
+          icon={METHOD_ICONS[method]}
           title={METHOD_NAMES[method]}
           filled={method === suggested}
           disabled={disabled}
