@@ -24,7 +24,8 @@ const rival = (await server.createSalon()).owner;
 const linkToken = clientLink(server.services, owner.user.businessId, records.clients[0].id).split("/").at(-1);
 const [client, nobody] = [server.actAs({ token: linkToken }), server.actAs({})];
 
-const samplesOf = (type, count) => fc.sample(inputsFor(type, changeDefinitions[type].input, records), { seed: 8, numRuns: count });
+const samplesOf = (type, count) =>
+  fc.sample(inputsFor(type, changeDefinitions[type].input, records), { seed: 8, numRuns: count });
 const clockOf = async (user) => (await user.get(`/sync?since=0&trimTo=1`)).body.clock;
 
 async function changedBy(action) {
@@ -35,12 +36,22 @@ async function changedBy(action) {
 }
 
 test("each route turns away those below its level", async () => {
-  const routes = server.routes.filter(({ method, access }) => method !== "HEAD" && !["public", "link"].includes(access));
+  const routes = server.routes.filter(
+    ({ method, access }) => method !== "HEAD" && !["public", "link"].includes(access),
+  );
   assert.ok(routes.length > 10);
   for (const { method, url, access } of routes) {
-    const statusAs = async ({ token }) => (await server.request(method, url.replace(/:\w+/g, newId()), method === "GET" ? undefined : {}, { token })).status;
-    const turnedAway = [[nobody, 401], [client, 401], access !== "changes" && [former, 401], access === "owner" && [staff, 403]];
-    for (const [user, status] of turnedAway.filter(Boolean)) assert.equal(await statusAs(user), status, `${method} ${url}`);
+    const statusAs = async ({ token }) =>
+      (await server.request(method, url.replace(/:\w+/g, newId()), method === "GET" ? undefined : {}, { token }))
+        .status;
+    const turnedAway = [
+      [nobody, 401],
+      [client, 401],
+      access !== "changes" && [former, 401],
+      access === "owner" && [staff, 403],
+    ];
+    for (const [user, status] of turnedAway.filter(Boolean))
+      assert.equal(await statusAs(user), status, `${method} ${url}`);
   }
 });
 
@@ -49,14 +60,20 @@ test("each client page refuses a link that was not signed for it", async () => {
   const forged = linkToken.slice(0, -4) + (linkToken.endsWith("AAAA") ? "BBBB" : "AAAA");
   assert.ok(routes.length > 0);
   for (const { method, url } of routes) {
-    const { status } = await server.request(method, url.replace(":token", forged).replace(/:\w+/g, newId()), method === "GET" ? undefined : {});
+    const { status } = await server.request(
+      method,
+      url.replace(":token", forged).replace(/:\w+/g, newId()),
+      method === "GET" ? undefined : {},
+    );
     assert.ok(status >= 400 && status < 500, `${method} ${url} answered ${status}`);
   }
 });
 
 test("no route shows another business's owner a record of ours", async () => {
   const ours = Object.values(records).map(([first]) => first.id);
-  for (const { url } of server.routes.filter(({ method, access }) => method === "GET" && ["member", "owner"].includes(access))) {
+  for (const { url } of server.routes.filter(
+    ({ method, access }) => method === "GET" && ["member", "owner"].includes(access),
+  )) {
     for (const id of url.includes(":") ? ours : [""]) {
       const body = JSON.stringify((await rival.get(url.replace(/:\w+/g, id))).body);
       assert.ok(!body.includes(owner.user.businessId) || id === owner.user.businessId, url);
@@ -87,8 +104,14 @@ test("a staff member's sync holds nothing that must not leave", async () => {
   const ownSales = new Set(seen.sales.map(({ id }) => id));
   assert.ok([...seen.saleLines, ...seen.payments].every(({ saleId }) => ownSales.has(saleId)));
   assert.ok(seen.products.every((product) => !("costCents" in product)));
-  assert.deepEqual(seen.staff.filter((member) => "commissionPct" in member).map(({ id }) => id), [staffId]);
-  assert.deepEqual(["giftCards", "campaigns", "reviews"].filter((kind) => seen[kind]), []);
+  assert.deepEqual(
+    seen.staff.filter((member) => "commissionPct" in member).map(({ id }) => id),
+    [staffId],
+  );
+  assert.deepEqual(
+    ["giftCards", "campaigns", "reviews"].filter((kind) => seen[kind]),
+    [],
+  );
   const ownClients = new Set(seen.appointments.map(({ clientId }) => clientId));
   assert.ok((seen.messageThreads ?? []).every(({ clientId }) => ownClients.has(clientId)));
 });
@@ -101,8 +124,14 @@ test("a staff member's socket hears nothing of a colleague's booking, and closes
   await once(socket, "connect");
 
   const booking = { id: newId(), clientId: null, serviceId: records.services[0].id, start: "2031-01-06T15:00:00Z" };
-  await Promise.all([once(socket, "sync"), owner.change("appointment.book", { ...booking, staffId: owner.user.staffId })]);
+  await Promise.all([
+    once(socket, "sync"),
+    owner.change("appointment.book", { ...booking, staffId: owner.user.staffId }),
+  ]);
   assert.deepEqual([...new Set(heard)], ["sync"]);
 
-  await Promise.all([once(socket, "disconnect"), owner.change("staff.save", { id: staff.user.staffId, active: false })]);
+  await Promise.all([
+    once(socket, "disconnect"),
+    owner.change("staff.save", { id: staff.user.staffId, active: false }),
+  ]);
 });

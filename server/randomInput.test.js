@@ -24,22 +24,41 @@ const linkToken = clientLink(server.services, businessId, records.clients[0].id)
 async function lastWrite() {
   const rows = server.services.db.selectFrom("records").select("clock").where("businessId", "=", businessId);
   // The delivery worker marks messages and campaigns in its own time.
-  return (await rows.where("kind", "not in", ["messages", "campaigns"]).orderBy("clock", "desc").limit(1).executeTakeFirst()).clock;
+  return (
+    await rows.where("kind", "not in", ["messages", "campaigns"]).orderBy("clock", "desc").limit(1).executeTakeFirst()
+  ).clock;
 }
 
 test("random input to a route never gives a 500", async () => {
-  const fields = "id email code from to q search since serviceId staffId saleId clientId start name phone channel text source date rating";
+  const fields =
+    "id email code from to q search since serviceId staffId saleId clientId start name phone channel text source date rating";
   const plausible = fc.constantFrom(...Object.values(records).map(([first]) => first.id), "2027-01-12", "email", "sms");
   const values = fc.oneof(junk, plausible);
-  const bodies = fc.oneof(junk, fc.record(Object.fromEntries(fields.split(" ").map((name) => [name, values])), { requiredKeys: [] }));
-  const asText = (value) => encodeURIComponent((typeof value === "string" ? value : JSON.stringify(value)).toWellFormed().slice(0, 200));
+  const bodies = fc.oneof(
+    junk,
+    fc.record(Object.fromEntries(fields.split(" ").map((name) => [name, values])), { requiredKeys: [] }),
+  );
+  const asText = (value) =>
+    encodeURIComponent((typeof value === "string" ? value : JSON.stringify(value)).toWellFormed().slice(0, 200));
 
-  for (const { method, url } of server.routes.filter((route) => route.method !== "HEAD" && !LEAVING.test(route.url) && route.url !== "/auth/sample")) {
-    for (const [body, param] of fc.sample(fc.tuple(bodies, fc.oneof(values, fc.constant(businessId))), { seed: SEED, numRuns: RUNS })) {
-      const query = Object.entries(body ?? {}).slice(0, 20).map(([name, value]) => `${asText(name)}=${asText(value)}`);
+  for (const { method, url } of server.routes.filter(
+    (route) => route.method !== "HEAD" && !LEAVING.test(route.url) && route.url !== "/auth/sample",
+  )) {
+    for (const [body, param] of fc.sample(fc.tuple(bodies, fc.oneof(values, fc.constant(businessId))), {
+      seed: SEED,
+      numRuns: RUNS,
+    })) {
+      const query = Object.entries(body ?? {})
+        .slice(0, 20)
+        .map(([name, value]) => `${asText(name)}=${asText(value)}`);
       const route = `${url.replace(":token", linkToken).replace(/:\w+|\*/g, asText(param))}?${query.join("&")}`;
       const options = { token: owner.token, headers: { "content-type": "application/json" }, maxRedirects: 0 };
-      const { status } = await server.request(method, route, method === "GET" ? undefined : JSON.stringify(body), options);
+      const { status } = await server.request(
+        method,
+        route,
+        method === "GET" ? undefined : JSON.stringify(body),
+        options,
+      );
       assert.ok(status < 500, `${method} ${route} with ${JSON.stringify(body).slice(0, 300)}`);
     }
   }
@@ -48,7 +67,10 @@ test("random input to a route never gives a 500", async () => {
 test("input past a limit gets a clear refusal", async () => {
   const tooMany = await owner.post("/changes", { changes: Array(limits.changesPerBatch + 1).fill({}) });
   assert.deepEqual([tooMany.status, tooMany.body.error.message], [422, "Send at most 200 changes at a time."]);
-  const tooLong = await owner.attempt("client.save", { id: records.clients[0].id, notes: "x".repeat(limits.noteLength + 1) });
+  const tooLong = await owner.attempt("client.save", {
+    id: records.clients[0].id,
+    notes: "x".repeat(limits.noteLength + 1),
+  });
   assert.equal(tooLong.body.error.message, "Notes can have at most 5000 characters.");
   const tooLarge = await server.app.inject({
     ...{ method: "POST", url: "/changes", headers: { authorization: `Bearer ${owner.token}` } },

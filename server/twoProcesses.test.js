@@ -15,10 +15,18 @@ test("two processes on one PostgreSQL act as one server", options, async (t) => 
   const { owner, service, addClient } = await first.createSalon();
   const ownerOnSecond = second.actAs(owner);
   const client = await addClient({ email: "jo@example.com" });
-  const booking = (start) => ({ id: newId(), clientId: client.id, serviceId: service.id, staffId: owner.user.staffId, start });
+  const booking = (start) => ({
+    id: newId(),
+    clientId: client.id,
+    serviceId: service.id,
+    staffId: owner.user.staffId,
+    start,
+  });
 
   await t.test("a race for a slot has one winner", async () => {
-    const race = Array.from({ length: 20 }, (_, index) => (index % 2 ? owner : ownerOnSecond).attempt("appointment.book", booking("2031-01-06T15:00:00Z")));
+    const race = Array.from({ length: 20 }, (_, index) =>
+      (index % 2 ? owner : ownerOnSecond).attempt("appointment.book", booking("2031-01-06T15:00:00Z")),
+    );
     assert.deepEqual((await Promise.all(race)).map(({ status }) => status).sort(), [200, ...Array(19).fill(409)]);
   });
 
@@ -26,7 +34,10 @@ test("two processes on one PostgreSQL act as one server", options, async (t) => 
     const socket = io(second.url, { transports: ["websocket"], auth: { token: owner.token } });
     await once(socket, "connect");
     const data = booking("2031-01-07T15:00:00Z");
-    const [[{ appointment }]] = await Promise.all([once(socket, "appointment.updated"), owner.change("appointment.book", data)]);
+    const [[{ appointment }]] = await Promise.all([
+      once(socket, "appointment.updated"),
+      owner.change("appointment.book", data),
+    ]);
     socket.close();
     assert.equal(appointment.id, data.id);
   });

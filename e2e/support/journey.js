@@ -19,7 +19,9 @@ const NETWORK_NOISE =
 
 /** A phone-sized browser context, signed in when given a `{ token, user }`. */
 export function contextOptions(server, session) {
-  const localStorage = session ? [{ name: "session", value: JSON.stringify({ token: session.token, user: session.user }) }] : [];
+  const localStorage = session
+    ? [{ name: "session", value: JSON.stringify({ token: session.token, user: session.user }) }]
+    : [];
   return { ...PHONE, storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] } };
 }
 

@@ -4,7 +4,9 @@
  */
 export async function controlLink(context) {
   const link = { down: false };
-  await context.route("**/*", (route) => (link.down && route.request().resourceType() === "xhr" ? route.abort() : route.fallback()));
+  await context.route("**/*", (route) =>
+    link.down && route.request().resourceType() === "xhr" ? route.abort() : route.fallback(),
+  );
   await context.routeWebSocket(/socket\.io/, (socket) => (link.down ? socket.close() : socket.connectToServer()));
   return link;
 }

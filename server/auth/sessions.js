@@ -45,7 +45,8 @@ export const userOf = ({ userId, email, businessId, staffId, role }) => ({
   role,
 });
 
-const sessionRows = precompiled((db, { tokenHash }) => db
+const sessionRows = precompiled((db, { tokenHash }) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .leftJoin("businessClocks", "businessClocks.businessId", "sessions.businessId")
@@ -57,7 +58,8 @@ const sessionRows = precompiled((db, { tokenHash }) => db
     )
     .select(["userId", "email", "sessions.businessId", "sessions.staffId", "syncEpoch", "expiresAt", "body"])
     .select(["users.businessId as currentBusinessId", "businessClocks.clock", "epoch", "sample"])
-    .where("tokenHash", "=", tokenHash));
+    .where("tokenHash", "=", tokenHash),
+);
 
 /**
  * Who a token belongs to, or null. A former member is returned with `active: false` for 30 days,

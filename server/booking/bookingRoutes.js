@@ -29,7 +29,9 @@ export function bookingRoutes(app, services) {
     const version = await requirePublicBusiness(services, request.params.id);
     const query = { ...parseInput(slotsQuery, request.query), now: Math.floor(now() / MINUTE) * MINUTE };
     const key = version + JSON.stringify(query);
-    const answer = answers.get(key) ?? Buffer.from(JSON.stringify({ slots: await records.read(request.params.id, freeSlots, query) }));
+    const answer =
+      answers.get(key) ??
+      Buffer.from(JSON.stringify({ slots: await records.read(request.params.id, freeSlots, query) }));
     answers.set(key, answer);
     return reply.type("application/json").send(answer);
   });

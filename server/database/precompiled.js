@@ -12,7 +12,9 @@ export function precompiled(build) {
     const { adapter } = db.getExecutor();
     if (!byDatabase.has(adapter)) byDatabase.set(adapter, build(db, slots).compile());
     const query = byDatabase.get(adapter);
-    const parameters = query.parameters.map((value) => (value?.startsWith?.(MARK) ? values[value.slice(MARK.length)] : value));
+    const parameters = query.parameters.map((value) =>
+      value?.startsWith?.(MARK) ? values[value.slice(MARK.length)] : value,
+    );
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }

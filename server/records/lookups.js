@@ -20,7 +20,9 @@ const queries = {
   during: bodies((rows, { earliest, from, to }) =>
     rows.where("startsAt", ">=", earliest).where("startsAt", "<", to).where("endsAt", ">", from),
   ),
-  ...Object.fromEntries(KEY_COLUMNS.map((column) => [column, bodies((rows, { value }) => rows.where(column, "=", value))])),
+  ...Object.fromEntries(
+    KEY_COLUMNS.map((column) => [column, bodies((rows, { value }) => rows.where(column, "=", value))]),
+  ),
 };
 
 /** Answers a RecordReader's look-ups from one business's rows. */
@@ -29,7 +31,9 @@ export const answerFrom = (db, businessId) => async (lookup) => {
   const earliest = from - (kinds[kind].longest ?? from);
   // PostgreSQL refuses a NUL in text, and no record has one in its id or keys.
   const possible = !`${businessId}${lookup.id}${lookup.value}`.includes("\0");
-  const rows = possible ? await queries[op === "find" ? keyColumn(kind, key) : op](db, { ...lookup, businessId, earliest }) : [];
+  const rows = possible
+    ? await queries[op === "find" ? keyColumn(kind, key) : op](db, { ...lookup, businessId, earliest })
+    : [];
   const records = rows.map((row) => JSON.parse(row.body));
   return op === "get" ? (records[0] ?? null) : records;
 };

@@ -53,7 +53,11 @@ const replacements = {
 const upsert = precompiled((db, slot) =>
   db
     .insertInto("records")
-    .values(Object.fromEntries(["businessId", "kind", "id", "pastViewers", ...REPLACED].map((column) => [column, slot[column]])))
+    .values(
+      Object.fromEntries(
+        ["businessId", "kind", "id", "pastViewers", ...REPLACED].map((column) => [column, slot[column]]),
+      ),
+    )
     .onConflict((conflict) => conflict.columns(["businessId", "kind", "id"]).doUpdateSet(replacements)),
 );
 

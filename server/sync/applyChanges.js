@@ -60,7 +60,10 @@ export async function applyChanges(services, actor, changes, { sample = false } 
 }
 
 async function applyOnce(services, transaction, actor, input, image) {
-  const [earlier] = await findApplied(transaction.trx, { businessId: actor.businessId, id: id.safeParse(input?.id).data ?? "" });
+  const [earlier] = await findApplied(transaction.trx, {
+    businessId: actor.businessId,
+    id: id.safeParse(input?.id).data ?? "",
+  });
   if (earlier) return earlier.clock;
   if (image?.reason) throw image.reason;
 

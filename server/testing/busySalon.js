@@ -3,7 +3,7 @@ import { newId } from "./testClient.js";
 /** Everything that a user may see, by kind. */
 export async function everythingSeenBy(user) {
   const byKind = {};
-  for (let page = { until: 0, more: true }; page.more; ) {
+  for (let page = { until: 0, more: true }; page.more;) {
     page = (await user.get(`/sync?since=${page.until}`)).body;
     for (const [kind, records] of Object.entries(page.records)) (byKind[kind] ??= []).push(...records);
   }
@@ -14,7 +14,11 @@ export async function everythingSeenBy(user) {
 export async function createBusySalon(server) {
   const owner = server.actAs((await server.request("POST", "/auth/sample", {})).body);
   const { businessId } = owner.user;
-  await server.services.db.updateTable("businessClocks").set({ sample: 0 }).where("businessId", "=", businessId).execute();
+  await server.services.db
+    .updateTable("businessClocks")
+    .set({ sample: 0 })
+    .where("businessId", "=", businessId)
+    .execute();
   const team = [];
   for (const { id, role } of await owner.records("staff")) {
     if (role === "owner") continue;

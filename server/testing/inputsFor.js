@@ -3,11 +3,31 @@ import { z } from "zod";
 
 import { DAY, toIso } from "../../domain/time/units.js";
 
-const KIND_BY_PREFIX = { clientPrice: "clientPrices", staff: "staff", timeOff: "timeOff", line: "saleLines", thread: "messageThreads" };
-const AWKWARD_TEXT = ["", "\0", "\ud800", "<b>&\"'", "__proto__", "constructor", "%_\\", "x".repeat(6000), "0", "2027-02-30"];
+const KIND_BY_PREFIX = {
+  clientPrice: "clientPrices",
+  staff: "staff",
+  timeOff: "timeOff",
+  line: "saleLines",
+  thread: "messageThreads",
+};
+const AWKWARD_TEXT = [
+  "",
+  "\0",
+  "\ud800",
+  "<b>&\"'",
+  "__proto__",
+  "constructor",
+  "%_\\",
+  "x".repeat(6000),
+  "0",
+  "2027-02-30",
+];
 
 /** Values that no form would send. */
-export const junk = fc.oneof(fc.constantFrom(...AWKWARD_TEXT, null, -1, 1.5, 1e21, true, [], {}), fc.jsonValue({ maxDepth: 2 }));
+export const junk = fc.oneof(
+  fc.constantFrom(...AWKWARD_TEXT, null, -1, 1.5, 1e21, true, [], {}),
+  fc.jsonValue({ maxDepth: 2 }),
+);
 
 /**
  * Random `data` for a change, shaped by its own schema so that it reaches the rule, and naming the
@@ -32,7 +52,8 @@ export function inputsFor(type, schema, records, { spoiled = false } = {}) {
   }
 
   function wellFormed(node, field) {
-    const choices = node.anyOf ?? node.oneOf ?? (Array.isArray(node.type) && node.type.map((one) => ({ ...node, type: one })));
+    const choices =
+      node.anyOf ?? node.oneOf ?? (Array.isArray(node.type) && node.type.map((one) => ({ ...node, type: one })));
     if (choices) return fc.oneof(...choices.map((choice) => wellFormed(choice, field)));
     if (node.enum || "const" in node) return fc.constantFrom(...(node.enum ?? [node.const]));
     if (node.type === "string") return strings(node, field);
@@ -43,10 +64,13 @@ export function inputsFor(type, schema, records, { spoiled = false } = {}) {
       return fc.record(Object.fromEntries(fields), { requiredKeys: fields.length ? (node.required ?? []) : [] });
     }
     if (node.type !== "integer" && node.type !== "number") return fc.constant(null);
-    return fc.constantFrom(node.minimum ?? 0, 1, 30, 5000, node.maximum ?? 100).map((value) => Math.min(value, node.maximum ?? value));
+    return fc
+      .constantFrom(node.minimum ?? 0, 1, 30, 5000, node.maximum ?? 100)
+      .map((value) => Math.min(value, node.maximum ?? value));
   }
 
-  const valuesFor = (node, field) => (spoiled ? fc.oneof({ weight: 12, arbitrary: wellFormed(node, field) }, junk) : wellFormed(node, field));
+  const valuesFor = (node, field) =>
+    spoiled ? fc.oneof({ weight: 12, arbitrary: wellFormed(node, field) }, junk) : wellFormed(node, field);
 
   return valuesFor(z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }), "data");
 }
