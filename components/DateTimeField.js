@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Platform } from "react-native";
 
 import { minutesOfClock } from "../domain/time/dates.js";
-import { formatClock, formatDate } from "../domain/time/format.js";
+import { formatTimeOfDay, formatDate } from "../domain/time/format.js";
 import { colors } from "../theme/index.js";
 import Button from "./Button.js";
 import PickedField from "./PickedField.js";
@@ -20,7 +20,7 @@ const MODES = {
   time: {
     toDate: (clock) => new Date(`2027-01-01T${clock}:00Z`),
     fromDate: (picked) => picked.toISOString().slice(11, 16),
-    show: (clock) => formatClock(minutesOfClock(clock)),
+    show: (clock) => formatTimeOfDay(minutesOfClock(clock)),
     iosDisplay: "spinner",
   },
 };

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { limits } from "../core/limits.js";
 import { clockOfMinutes, minutesOfClock, WEEKDAY_NAMES, WEEKDAYS } from "../time/dates.js";
-import { formatClock } from "../time/format.js";
+import { formatTimeOfDay } from "../time/format.js";
 
 const clock = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, "Times must look like 09:00.");
 
@@ -24,7 +24,7 @@ export const usualHours = Object.fromEntries(WEEKDAYS.slice(0, 6).map((day) => [
 
 /** "9:00 am – 5:00 pm", or "Closed". */
 export function describeDay(ranges = []) {
-  const periods = ranges.map((range) => range.map((time) => formatClock(minutesOfClock(time))).join(" – "));
+  const periods = ranges.map((range) => range.map((time) => formatTimeOfDay(minutesOfClock(time))).join(" – "));
   return periods.join(", ") || "Closed";
 }
 

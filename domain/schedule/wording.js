@@ -1,5 +1,5 @@
 import { minutesOfClock } from "../time/dates.js";
-import { formatClock, formatDate, formatDay, formatDuration, formatTime, formatTimeRange } from "../time/format.js";
+import { formatTimeOfDay, formatDate, formatDay, formatDuration, formatTime, formatTimeRange } from "../time/format.js";
 import { minutesBetween, MINUTES_PER_DAY, toMs } from "../time/units.js";
 import { dateOf } from "../time/zone.js";
 
@@ -23,4 +23,4 @@ export function describeOverlap({ record, overlapMin }, date, timeZone) {
 }
 
 /** "Tue 12 January, 1:00 pm" from a draft's `when`. */
-export const describeWhen = ({ date, clock }) => `${formatDate(date)}, ${formatClock(minutesOfClock(clock))}`;
+export const describeWhen = ({ date, clock }) => `${formatDate(date)}, ${formatTimeOfDay(minutesOfClock(clock))}`;

@@ -9,12 +9,12 @@ dayjs.extend(utc);
 export const formatDate = (date, pattern = "ddd D MMMM") => dayjs.utc(date).format(pattern);
 
 /** "1:30 pm" from minutes after midnight. */
-export function formatClock(minutes) {
+export function formatTimeOfDay(minutes) {
   const hour = Math.floor(minutes / 60) % 24;
   return `${hour % 12 || 12}:${String(minutes % 60).padStart(2, "0")} ${hour < 12 ? "am" : "pm"}`;
 }
 
-export const formatTime = (instant, timeZone) => formatClock(minutesOf(instant, timeZone));
+export const formatTime = (instant, timeZone) => formatTimeOfDay(minutesOf(instant, timeZone));
 
 export const formatDay = (instant, timeZone, pattern) => formatDate(dateOf(instant, timeZone), pattern);
 

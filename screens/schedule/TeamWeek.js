@@ -7,7 +7,7 @@ import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { teamWeek } from "../../domain/agenda/teamWeek.js";
 import { countOf } from "../../domain/core/words.js";
-import { formatClock, formatDate } from "../../domain/time/format.js";
+import { formatTimeOfDay, formatDate } from "../../domain/time/format.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { colors, layout, space, tones } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
@@ -78,8 +78,8 @@ function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, o
       </Touchable>
       <View style={styles.days}>
         <View aria-hidden style={styles.hours}>
-          <SmallText>{formatClock(hours.from).replace(":00", "")}</SmallText>
-          <SmallText>{formatClock(hours.to).replace(":00", "")}</SmallText>
+          <SmallText>{formatTimeOfDay(hours.from).replace(":00", "")}</SmallText>
+          <SmallText>{formatTimeOfDay(hours.to).replace(":00", "")}</SmallText>
         </View>
         <Bars days={days} hours={hours} width={width - GUTTER} />
         {days.map((day, index) => (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import Icon from "../../../components/Icon.js";
 import Text from "../../../components/Text.js";
-import { formatClock, formatDuration } from "../../../domain/time/format.js";
+import { formatTimeOfDay, formatDuration } from "../../../domain/time/format.js";
 import { minutesBetween } from "../../../domain/time/units.js";
 import { colors, radii, shadows, space, tones } from "../../../theme/index.js";
 import { band, GUTTER, LINE } from "./metrics.js";
@@ -25,7 +25,7 @@ export function DragGhost({ drag, columnWidth }) {
       <SmallText strong color={text}>
         {drag.entry.shortName}
       </SmallText>
-      {place.height > 2.5 * LINE && <SmallText color={text}>{formatClock(drag.target.from)}</SmallText>}
+      {place.height > 2.5 * LINE && <SmallText color={text}>{formatTimeOfDay(drag.target.from)}</SmallText>}
       {place.height > 3.5 * LINE && <SmallText color={text}>{formatDuration(minutesBetween(start, end))}</SmallText>}
     </View>
   );

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { slotAround } from "../../../domain/agenda/gridPositions.js";
-import { formatClock, formatDate } from "../../../domain/time/format.js";
+import { formatTimeOfDay, formatDate } from "../../../domain/time/format.js";
 import { colors } from "../../../theme/index.js";
 import { band, SCALE } from "./metrics.js";
 import SmallText from "./SmallText.js";
@@ -37,7 +37,7 @@ export default function EmptySlots({ column, onPick }) {
       {pressed && (
         <View style={[styles.slot, band(pressed)]}>
           <SmallText strong color={colors.onPrimary}>
-            {formatClock(pressed.from)}
+            {formatTimeOfDay(pressed.from)}
           </SmallText>
         </View>
       )}

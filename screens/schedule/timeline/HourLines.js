@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatClock } from "../../../domain/time/format.js";
+import { formatTimeOfDay } from "../../../domain/time/format.js";
 import { colors } from "../../../theme/index.js";
 import { GUTTER, LINE, SCALE } from "./metrics.js";
 import SmallText from "./SmallText.js";
@@ -14,7 +14,7 @@ export default memo(function HourLines() {
       {HOURS.map((minutes) => (
         <View key={minutes} style={[styles.line, { top: minutes * SCALE }]}>
           <SmallText maxFontSizeMultiplier={1.1} style={styles.hour}>
-            {formatClock(minutes).replace(":00", "")}
+            {formatTimeOfDay(minutes).replace(":00", "")}
           </SmallText>
         </View>
       ))}
