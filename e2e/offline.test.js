@@ -4,6 +4,7 @@ import { addShampoo, bookTomorrow } from "../server/testing/checkoutFixtures.js"
 import { drive } from "./support/drive.js";
 import { journey } from "./support/journey.js";
 import { controlLink } from "./support/link.js";
+import { signInAs } from "./support/steps.js";
 
 async function addClient(app, server, name) {
   await app.page.goto(`${server.url}/app/Clients`);
@@ -76,4 +77,57 @@ journey("two tabs keep each other's queued changes", async ({ server, open }) =>
   await first.page.reload();
   while ((await clientNames(owner)).length < 2) await first.page.waitForTimeout(100);
   assert.deepEqual(await clientNames(owner), ["From the first", "From the second"]);
+});
+
+/** Runs in the page: spoils every stored shard of the cache. */
+async function damageCache() {
+  const opened = await new Promise((resolve) => (indexedDB.open("salon").onsuccess = resolve));
+  const transaction = opened.target.result.transaction("rows", "readwrite");
+  transaction.objectStore("rows").openCursor().onsuccess = ({ target: { result: cursor } }) => {
+    if (cursor?.key.includes("/cache/")) cursor.update("damaged");
+    cursor?.continue();
+  };
+  await new Promise((resolve) => (transaction.oncomplete = resolve));
+}
+
+journey("a queue outlives a damaged cache, an ended session and another user's visit", async ({ server, open }) => {
+  const { owner } = await server.createSalon();
+  const stranger = (await server.createSalon({ name: "Other Salon" })).owner;
+  const app = await open({ as: owner });
+  await app.see("No appointments");
+  const link = await controlLink(app.page.context());
+  link.down = true;
+  await addClient(app, server, "Kim Lee");
+  await app.page.evaluate(damageCache);
+  await owner.post("/auth/sign-out");
+
+  link.down = false;
+  await app.page.goto(server.url);
+  await signInAs(app, server, stranger.user.email);
+  await app.see("Other Salon");
+  await app.tap("Clients");
+  await app.see("No clients yet");
+  await app.tap("More");
+  await app.tap("Sign out");
+
+  await signInAs(app, server, owner.user.email);
+  await app.tap("Clients");
+  await app.see("Kim Lee");
+  assert.deepEqual(await clientNames(await server.signIn(owner.user.email)), ["Kim Lee"]);
+  assert.deepEqual(await clientNames(await server.signIn(stranger.user.email)), []);
+});
+
+journey("a full disk refuses a save, and keeps what was typed", async ({ server, open }) => {
+  const { owner } = await server.createSalon();
+  const app = await open({ as: owner, path: "/app/ClientForm" });
+  await app.type("Name", "Kim Lee");
+  await app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The disk is full.", "QuotaExceededError");
+    };
+  });
+  await app.tap("Save client");
+  await app.see("This could not be saved on the phone");
+  assert.equal(await app.field("Name").inputValue(), "Kim Lee");
+  assert.deepEqual(await clientNames(owner), []);
 });

@@ -5,6 +5,8 @@ import path from "node:path";
 import { test } from "node:test";
 import { promisify } from "node:util";
 
+import sharp from "sharp";
+
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { newId } from "../testing/testClient.js";
 import { spawnOnTestDatabase } from "../testing/spawnOnTestDatabase.js";
@@ -63,4 +65,19 @@ test("a phone hands back the cash sale that a restore lost", async (t) => {
   const { status, totalCents, needsReview } = await owner.record("sales", sale.id);
   assert.deepEqual({ status, totalCents, needsReview }, { status: "paid", totalCents: 5400, needsReview: false });
   assert.equal(phone.all("payments").length, 1);
+});
+
+test("a backup holds the images", async (t) => {
+  const { command, owner } = await runningServer(t);
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } }).jpeg();
+  const { id } = await owner.change("image.add", {
+    id: newId(),
+    base64: (await picture.toBuffer()).toString("base64"),
+  });
+  const download = async () => (await owner.get(`/images/${id}`, { responseType: "arraybuffer" })).body;
+  const before = await download();
+  await command("backup");
+  await command("restore");
+  assert.equal((await sharp(before).metadata()).width, 8);
+  assert.deepEqual(await download(), before);
 });
