@@ -8,6 +8,7 @@ import { promisify } from "node:util";
 import sharp from "sharp";
 
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
+import { uploadPhoto } from "../testing/photos.js";
 import { newId } from "../testing/testClient.js";
 import { spawnOnTestDatabase } from "../testing/spawnOnTestDatabase.js";
 
@@ -69,15 +70,11 @@ test("a phone hands back the cash sale that a restore lost", async (t) => {
 
 test("a backup holds the images", async (t) => {
   const { command, owner } = await runningServer(t);
-  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } }).jpeg();
-  const { id } = await owner.change("image.add", {
-    id: newId(),
-    base64: (await picture.toBuffer()).toString("base64"),
-  });
+  const id = await uploadPhoto(owner);
   const download = async () => (await owner.get(`/images/${id}`, { responseType: "arraybuffer" })).body;
   const before = await download();
   await command("backup");
   await command("restore");
-  assert.equal((await sharp(before).metadata()).width, 8);
+  assert.equal((await sharp(before).metadata()).format, "jpeg");
   assert.deepEqual(await download(), before);
 });
