@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, layout, radii, space } from "../theme/index.js";
+import { colors, cornerDisc, layout, space } from "../theme/index.js";
 import ConnectionBanner from "./ConnectionBanner.js";
 import PageHeader from "./PageHeader.js";
 
@@ -40,12 +40,7 @@ export default function Page({ title, action, footer, onBack, root = false, scro
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
   disc: {
-    position: "absolute",
-    top: -120,
-    right: -90,
-    width: 260,
-    height: 260,
-    borderRadius: radii.round,
+    ...cornerDisc,
     backgroundColor: colors.pink,
     opacity: 0.38,
   },

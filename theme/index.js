@@ -13,3 +13,13 @@ export const shadows = {
   soft: { boxShadow: `0 2px 8px ${colors.shadow}` },
   raised: { boxShadow: `0 -2px 16px ${colors.shadow}` },
 };
+
+/** The disc off a screen's top right corner. */
+export const cornerDisc = {
+  position: "absolute",
+  top: -120,
+  right: -90,
+  width: 260,
+  height: 260,
+  borderRadius: radii.round,
+};

@@ -10,7 +10,7 @@ import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useUnreadNotifications } from "../../hooks/useNotifications.js";
-import { colors, layout, radii, space } from "../../theme/index.js";
+import { colors, cornerDisc, layout, space } from "../../theme/index.js";
 
 const GRADIENT = { colors: [colors.primary, colors.pressed], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
@@ -62,12 +62,7 @@ export default function ScheduleHeader({ period, onJump, onToday, onFilter, chil
 const styles = StyleSheet.create({
   header: { overflow: "hidden", gap: space.chip, paddingHorizontal: space.between, paddingBottom: 10 },
   disc: {
-    position: "absolute",
-    top: -120,
-    right: -90,
-    width: 260,
-    height: 260,
-    borderRadius: radii.round,
+    ...cornerDisc,
     backgroundColor: colors.glint,
   },
   top: { flexDirection: "row", alignItems: "center" },
