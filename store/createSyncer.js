@@ -1,9 +1,11 @@
+import { kinds } from "../domain/core/kinds.js";
 import { limits } from "../domain/core/limits.js";
 import { Refusal } from "../domain/core/refusal.js";
 import { rescueSales } from "./rescueSales.js";
 
 const FIRST_RETRY = 1000;
 const LONGEST_RETRY = 30_000;
+const SAVE_EVERY = 10_000;
 // Keeps a batch of large changes well under the server's body limit.
 const BATCH_CHARACTERS = limits.bodyBytes / 4;
 
@@ -15,6 +17,12 @@ function nextBatch(entries) {
     .filter((change, index) => (characters += JSON.stringify(change).length) < BATCH_CHARACTERS || index === 0);
 }
 
+function* everythingHeld(db) {
+  const records = {};
+  for (const kind of Object.keys(kinds)) records[kind] = yield* db.all(kind);
+  return records;
+}
+
 /** The one sender: pushes the queue in order, then pulls what is new. One round runs at a time. */
 export function createSyncer({ api, replica, onServerTime, onProgress, onSignedOut, autoRetry }) {
   let running = Promise.resolve();
@@ -22,6 +30,9 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
   let retryTimer = null;
   let failures = 0;
   let stopped = false;
+
+  // A first sync that resumes counts on from what it had fetched.
+  if (!replica.cache.position.complete) onProgress({ more: true, records: replica.read(everythingHeld, []) });
 
   async function send(changes) {
     try {
@@ -39,24 +50,39 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
 
   /** Gives false when the server asked for a fresh start. */
   async function pull() {
-    for (let more = true; more && !stopped;) {
-      const { cursor, epoch, complete, trimTo } = replica.cache.position;
-      const page = await api.get("/sync", {
-        ...{ since: cursor, epoch },
-        trimTo: complete ? undefined : (trimTo ?? Number.MAX_SAFE_INTEGER),
-      });
-      if (stopped) break;
-      onServerTime(page.serverTime);
-      if (page.reset) {
-        await rescueSales(api, replica, page.epoch);
-        await replica.startAfresh();
-        return false;
-      }
-      await replica.accept(page);
-      onProgress(page);
-      more = page.more;
+    let unsavedSince = null;
+    // The replica writes a sync at its end. A long one is also written on the way, so that it can resume.
+    async function keepProgress() {
+      unsavedSince = null;
+      await replica.cache.save(replica.tables).catch(console.warn);
     }
-    return true;
+
+    try {
+      for (let more = true; more && !stopped;) {
+        const { cursor, epoch, complete, trimTo } = replica.cache.position;
+        const page = await api.get("/sync", {
+          ...{ since: cursor, epoch },
+          trimTo: complete ? undefined : (trimTo ?? Number.MAX_SAFE_INTEGER),
+        });
+        if (stopped) break;
+        onServerTime(page.serverTime);
+        if (page.reset) {
+          await rescueSales(api, replica, page.epoch);
+          unsavedSince = null;
+          await replica.startAfresh();
+          onProgress({ more: false, records: {} });
+          return false;
+        }
+        await replica.accept(page);
+        onProgress(page);
+        more = page.more;
+        unsavedSince = more ? (unsavedSince ?? replica.now()) : null;
+        if (more && replica.now() - unsavedSince >= SAVE_EVERY) await keepProgress();
+      }
+      return true;
+    } finally {
+      if (unsavedSince !== null) await keepProgress();
+    }
   }
 
   async function round() {

@@ -1,35 +1,108 @@
-import Button from "../../components/Button.js";
-import EmptyState from "../../components/EmptyState.js";
-import Page from "../../components/Page.js";
-import Spinner from "../../components/Spinner.js";
-import { useOnline, usePhoneState } from "../../hooks/usePhoneState.js";
-import { phone } from "../../store/phone.js";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-export default function FirstSyncScreen() {
+import AppointmentStatus from "../../components/AppointmentStatus.js";
+import Button from "../../components/Button.js";
+import Card from "../../components/Card.js";
+import EmptyState from "../../components/EmptyState.js";
+import List from "../../components/List.js";
+import ListRow from "../../components/ListRow.js";
+import Page from "../../components/Page.js";
+import Row from "../../components/Row.js";
+import Text from "../../components/Text.js";
+import { formatDate } from "../../domain/time/format.js";
+import { useOnline, usePhoneState } from "../../hooks/usePhoneState.js";
+import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { phone } from "../../store/phone.js";
+import { colors, radii, space } from "../../theme/index.js";
+
+const TITLE = "Getting your business";
+
+/** The server's latest answer to `route`, which stays on screen when the connection drops. */
+function useLastAnswer(route) {
+  const { data, retry } = useServerFallback(null, route);
+  const [last, setLast] = useState(null);
+  if (data && data !== last) setLast(data);
+  return [last, retry];
+}
+
+function SyncProgress() {
   const online = useOnline();
   const fetched = usePhoneState((state) => state.recordsFetched);
+  const [size] = useLastAnswer("/sync/size");
+  // The size is an estimate, so the bar waits short of its end.
+  const percent = size ? Math.min(99, Math.floor((100 * fetched) / size.records)) : 0;
 
   return (
-    <Page root>
-      {online ? (
-        <EmptyState
-          icon="cloud-download-outline"
-          title="Getting your business"
-          message={fetched ? `${fetched.toLocaleString("en-US")} records so far` : null}
-        >
-          <Spinner size="large" />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="warning"
-          title="Connection needed"
-          message="This phone must fetch your business once. After that it works offline."
-        >
-          <Button title="Try again" onPress={phone.refresh} />
-          <Button variant="plain" title="Sign out" onPress={phone.signOut} />
-        </EmptyState>
+    <Card style={styles.progress}>
+      <Row>
+        <Text variant="heading" style={styles.fill}>
+          {online ? TITLE : "Connection needed"}
+        </Text>
+        {size && <Text variant="label" color={colors.pressed}>{`${percent}%`}</Text>}
+      </Row>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={TITLE}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+      <Text variant="caption">
+        {online
+          ? "Booking and checkout open when it is all here."
+          : "This phone must fetch your business once. After that it works offline."}
+      </Text>
+    </Card>
+  );
+}
+
+const glanceRow = ({ clientName, times, serviceName, staffName, status }) => (
+  <ListRow
+    card
+    title={clientName}
+    subtitle={`${times}\n${serviceName} with ${staffName}`}
+    trailing={<AppointmentStatus status={status} />}
+  />
+);
+
+/** Today is worded by the server and only for reading, so that no rule ever runs on half of the records. */
+export default function FirstSyncScreen() {
+  const online = useOnline();
+  const [today, retry] = useLastAnswer("/sync/today");
+  useEffect(() => {
+    const stops = ["booking.requested", "appointment.updated"].map((event) => phone.on(event, retry));
+    return () => stops.forEach((stop) => stop());
+  }, [retry]);
+
+  const waysOn = !online && (
+    <>
+      <Button title="Try again" onPress={phone.refresh} />
+      <Button variant="plain" title="Sign out" onPress={phone.signOut} />
+    </>
+  );
+  return (
+    <Page root scroll={false} footer={waysOn}>
+      <SyncProgress />
+      {today && (
+        <List
+          items={today.appointments}
+          renderItem={glanceRow}
+          header={<Text variant="heading">{`Today, ${formatDate(today.date)}`}</Text>}
+          empty={<EmptyState icon="calendar-outline" title="Nothing booked today" />}
+        />
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginHorizontal: space.gutter, marginBottom: space.card },
+  fill: { flex: 1 },
+  track: { height: 8, overflow: "hidden", borderRadius: radii.round, backgroundColor: colors.tint },
+  bar: { height: "100%", borderRadius: radii.round, backgroundColor: colors.primary },
+});

@@ -18,8 +18,7 @@ export function readSyncPage({ db, now }, actor, { since, trimTo }) {
         .select("clock")
         .where("businessId", "=", actor.businessId)
         .executeTakeFirstOrThrow();
-      const trim = trimTo && { upTo: trimTo, before: now() - limits.historyDaysOnPhone * DAY };
-      const changed = changedRows(trx, actor, trim);
+      const changed = rowsFor(trx, actor, trimTo, now()).select(["kind", "id", "clock", "viewers", "body"]);
 
       let rows = await changed.where("clock", ">", since).orderBy("clock").limit(PAGE_ROWS).execute();
       let until = clock;
@@ -47,15 +46,22 @@ export function readSyncPage({ db, now }, actor, { since, trimTo }) {
     });
 }
 
-function changedRows(trx, actor, trim) {
-  return trx
+/** About how many records a phone's first sync brings. It counts a few rows that are never sent. */
+export async function firstSyncSize({ db, now }, actor) {
+  const { records } = await rowsFor(db, actor, actor.clock, now())
+    .select(({ fn }) => fn.countAll().as("records"))
+    .where("clock", ">", 0)
+    .executeTakeFirstOrThrow();
+  return { records };
+}
+
+function rowsFor(db, actor, trimTo, now) {
+  const oldest = now - limits.historyDaysOnPhone * DAY;
+  return db
     .selectFrom("records")
-    .select(["kind", "id", "clock", "viewers", "body"])
     .where("businessId", "=", actor.businessId)
-    .$if(Boolean(trim), (rows) =>
-      rows.where((eb) =>
-        eb.or([eb("agesAt", "is", null), eb("agesAt", ">=", trim.before), eb("clock", ">", trim.upTo)]),
-      ),
+    .$if(Boolean(trimTo), (rows) =>
+      rows.where((eb) => eb.or([eb("agesAt", "is", null), eb("agesAt", ">=", oldest), eb("clock", ">", trimTo)])),
     )
     .$if(actor.role !== "owner", (rows) =>
       rows.where((eb) => eb.or([eb("pastViewers", "is", null), eb("pastViewers", "like", `%${actor.staffId}%`)])),

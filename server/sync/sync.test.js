@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { createTestPhone } from "../../store/testing/createTestPhone.js";
+import { addManyClients } from "../testing/busySalon.js";
+import { startSalonOnClock } from "../testing/startSalonOnClock.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";
 
@@ -72,11 +75,41 @@ test("a role change resets the member's sync once, and deactivation ends it", as
   assert.equal((await owner.attempt("staff.save", { id: owner.user.staffId, role: "staff" })).status, 409);
 });
 
-test("a long history arrives whole, in pages", async () => {
+test("a long history arrives whole, in pages, and a phone that is cut off resumes where it was", async () => {
   const { owner } = await server.createSalon();
-  for (let batch = 0; batch < 11; batch += 1) {
-    await owner.post("/changes", { changes: Array.from({ length: 200 }, () => newClient("Jo")) });
-  }
+  await addManyClients(owner, 2200);
   assert.equal((await owner.get("/sync?since=0")).body.more, true);
   assert.equal((await owner.records("clients")).length, 2200);
+  assert.deepEqual((await owner.get("/sync/size")).body, { records: 2203 });
+
+  const link = {
+    async meddle(send) {
+      const response = await send();
+      link.down ||= JSON.parse(response.data).more === true;
+      return response;
+    },
+  };
+  const { disk } = await createTestPhone(server, { session: owner, link });
+  const restarted = await createTestPhone(server, { disk, link });
+  const { ready, recordsFetched } = restarted.state.getState();
+  assert.deepEqual({ ready, recordsFetched }, { ready: false, recordsFetched: 2000 });
+  link.down = false;
+  await restarted.sync();
+  assert.deepEqual([restarted.state.getState().ready, restarted.all("clients").length], [true, 2200]);
+});
+
+test("today at a glance is the business's own day, without cancellations or a colleague's appointments", async (t) => {
+  const salon = await startSalonOnClock(t);
+  const ben = await salon.addStaff();
+  const jo = await salon.addClient();
+  await salon.book(jo, "2027-06-02T02:00:00Z");
+  await salon.book(jo, "2027-06-02T04:00:00Z");
+  await salon.setStatus(await salon.book(jo, "2027-06-01T14:00:00Z"), "cancelled");
+
+  const { date, appointments } = (await salon.owner.get("/sync/today")).body;
+  assert.deepEqual(
+    [date, appointments.map(({ times, clientName, serviceName }) => [times, clientName, serviceName])],
+    ["2027-06-01", [["10:00 – 11:00 pm", "Jo Walker", "Cut"]]],
+  );
+  assert.deepEqual((await ben.get("/sync/today")).body.appointments, []);
 });

@@ -2,8 +2,9 @@ import { z } from "zod";
 
 import { id, parseInput } from "../../domain/core/fields.js";
 import { limits } from "../../domain/core/limits.js";
+import { todayAtAGlance } from "../../domain/schedule/todayAtAGlance.js";
 import { applyChanges } from "./applyChanges.js";
-import { readSyncPage } from "./readSyncPage.js";
+import { firstSyncSize, readSyncPage } from "./readSyncPage.js";
 
 const batch = z.object({
   changes: z
@@ -38,6 +39,12 @@ export function syncRoutes(app, services) {
   app.post("/sync/missing-payments", { config: { access: "member" } }, async ({ actor, body }) => ({
     missing: await services.records.read(actor.businessId, missingPayments, parseInput(idList, body).ids),
   }));
+
+  app.get("/sync/size", { config: { access: "member", perMinute: 60 } }, ({ actor }) => firstSyncSize(services, actor));
+
+  app.get("/sync/today", { config: { access: "member" } }, ({ actor }) =>
+    services.records.read(actor.businessId, todayAtAGlance, actor, services.now()),
+  );
 
   app.get("/sync", { config: { access: "user" } }, async ({ actor, query }) => {
     const { since, trimTo, epoch: callerEpoch } = parseInput(syncQuery, query);

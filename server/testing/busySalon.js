@@ -1,3 +1,4 @@
+import { limits } from "../../domain/core/limits.js";
 import { newId } from "./testClient.js";
 
 /** Everything that a user may see, by kind. */
@@ -26,4 +27,13 @@ export async function createBusySalon(server) {
     team.push(await server.signIn(email));
   }
   return { owner, team, records: await everythingSeenBy(owner) };
+}
+
+/** Enough clients to fill a page of a sync, or a wave of a campaign. `fieldsOf(index)` adds to each. */
+export async function addManyClients(owner, count, fieldsOf = () => ({})) {
+  const changes = Array.from({ length: count }, (_, index) => ({
+    ...{ id: newId(), type: "client.save", updatedAt: "2027-01-01T00:00:00Z" },
+    data: { id: newId(), name: `Client ${index}`, ...fieldsOf(index) },
+  }));
+  while (changes.length) await owner.post("/changes", { changes: changes.splice(0, limits.changesPerBatch) });
 }
