@@ -157,7 +157,14 @@ export const kinds = {
 
   channels: { label: "booking channel", viewers: ownersOnly },
   campaigns: { label: "campaign", viewers: ownersOnly },
-  reviews: { label: "review", keys: by("clientId"), viewers: ownersOnly, large: true },
+  reviews: {
+    label: "review",
+    keys: by("clientId"),
+    span: momentOf("createdAt"),
+    longest: 1,
+    viewers: ownersOnly,
+    large: true,
+  },
 };
 
 /** Whether a phone may lack a record of this kind that the server has. */

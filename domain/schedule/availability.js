@@ -1,50 +1,74 @@
 import { activeStaff } from "../business/queries.js";
+import { isShownOnline } from "../presence/presenceChanges.js";
 import { addDays, datesFrom, daysBetween } from "../time/dates.js";
 import { DAY, MINUTE, toIso, toMs } from "../time/units.js";
 import { dateOf, rangeOfDates } from "../time/zone.js";
 import { heldRanges, holdsDuring } from "./heldTime.js";
 import { placeService } from "./placements.js";
-import { liesWithin, mergeRanges, overlapsAny, rangeOf } from "./ranges.js";
+import { gapsAround, mergeRanges, rangeOf } from "./ranges.js";
 import { performs, workingRanges } from "./workingHours.js";
 
 const GRID = 15 * MINUTE;
 const DAYS_PER_LOOK = [2, 4, 8, 48];
 
+/** A member's working `periods` on some dates, and the time that they are `away` until the day after has ended. */
+function shiftsOf(business, member, dates) {
+  const periods = dates.flatMap((date) => workingRanges(business, member, date));
+  const dayAfter = workingRanges(business, member, addDays(dates.at(-1), 1));
+  return { periods, away: gapsAround(mergeRanges([...periods, ...dayAfter])) };
+}
+
 /** The members' working and busy time between two dates, and a day beyond for what runs over. */
 function* readDiaries(db, members, first, last, ignoredIds) {
   const business = yield* db.business();
   const dates = datesFrom(first, daysBetween(first, last) + 1);
-  const [from, to] = rangeOfDates(first, last, business.timeZone);
-  const holds = yield* holdsDuring(db, from, to + DAY, { ignoredIds, staffIds: members.map(({ id }) => id) });
+  const shiftsByHours = new Map();
   const diaries = new Map();
   for (const member of members) {
-    const periods = dates.flatMap((date) => workingRanges(business, member, date));
-    const working = mergeRanges([...periods, ...workingRanges(business, member, addDays(last, 1))]);
-    const busy = mergeRanges(holds.flatMap(({ record, ranges }) => (record.staffId === member.id ? ranges : [])));
-    diaries.set(member.id, { member, periods, working, busy });
+    if (!shiftsByHours.has(member.hours)) shiftsByHours.set(member.hours, shiftsOf(business, member, dates));
+    diaries.set(member.id, { member, ...shiftsByHours.get(member.hours), busy: [] });
+  }
+  const [from, to] = rangeOfDates(first, last, business.timeZone);
+  for (const hold of yield* holdsDuring(db, from, to + DAY, ignoredIds)) {
+    diaries.get(hold.record.staffId)?.busy.push(...hold.ranges);
   }
   return diaries;
 }
 
 /**
- * Gives `fits(start)`: whether the visit could begin then with `staffId` in place of its lead member.
- * Gives null when someone in it does not perform their part.
+ * The times at which the visit cannot begin with `staffId` in place of its lead member, as merged
+ * ranges. Gives null when someone in it does not perform their part.
  */
-function fitterFor(diaries, visit, lead, staffId) {
-  const parts = visit.map((placement) => ({
-    diary: diaries.get(placement.staffId === lead.staffId ? staffId : placement.staffId),
-    ...{ serviceId: placement.serviceId, range: rangeOf(placement), held: heldRanges(placement) },
-  }));
-  if (!parts.every(({ diary, serviceId }) => diary && performs(diary.member, serviceId))) return null;
+function barredStarts(diaries, visit, lead, staffId) {
   const origin = toMs(lead.start);
-  return (start) => {
-    const by = start - origin;
-    return parts.every(
-      ({ diary, range, held }) =>
-        liesWithin(diary.working, range[0] + by, range[1] + by) &&
-        !held.some(([from, to]) => overlapsAny(diary.busy, from + by, to + by)),
-    );
-  };
+  const barred = [];
+  function bar([from, to], obstacles) {
+    for (const range of obstacles) barred.push([range[0] - (to - origin) + 1, range[1] - (from - origin)]);
+  }
+  for (const placement of visit) {
+    const diary = diaries.get(placement.staffId === lead.staffId ? staffId : placement.staffId);
+    if (!diary || !performs(diary.member, placement.serviceId)) return null;
+    bar(rangeOf(placement), diary.away);
+    for (const held of heldRanges(placement)) bar(held, diary.busy);
+  }
+  return mergeRanges(barred);
+}
+
+/** The starts on each period's grid that are after `earliest` and not barred. The last barred range is endless. */
+function gridStarts(periods, barred, earliest) {
+  const starts = [];
+  let next = 0;
+  for (const [opens, closes] of periods) {
+    for (let start = opens; start < closes;) {
+      while (barred[next][1] <= start) next += 1;
+      if (start >= barred[next][0]) start += Math.ceil((barred[next][1] - start) / GRID) * GRID;
+      else {
+        if (start > earliest) starts.push(start);
+        start += GRID;
+      }
+    }
+  }
+  return starts;
 }
 
 /**
@@ -56,27 +80,32 @@ export function* openingsBetween(db, { visit, lead = visit[0], staffIds, from, t
   const ignoredIds = visit.map(({ id }) => id);
   const takesPart = ({ id }) => !staffIds || staffIds.includes(id) || visit.some(({ staffId }) => staffId === id);
   const diaries = yield* readDiaries(db, (yield* activeStaff(db)).filter(takesPart), from, to, ignoredIds);
-  const earliest = toMs(now);
-  const found = [];
+  const extra = alsoAt && toMs(alsoAt);
+  const staffByStart = new Map();
   for (const [staffId, { periods }] of diaries) {
-    const fits = (!staffIds || staffIds.includes(staffId)) && fitterFor(diaries, visit, lead, staffId);
-    if (!fits) continue;
-    const starts = new Set(alsoAt ? [toMs(alsoAt)] : []);
-    for (const [opens, closes] of periods) {
-      for (let start = opens; start < closes; start += GRID) if (start > earliest) starts.add(start);
+    const barred = (!staffIds || staffIds.includes(staffId)) && barredStarts(diaries, visit, lead, staffId);
+    if (!barred) continue;
+    const starts = gridStarts(periods, barred, toMs(now));
+    if (extra && !starts.includes(extra)) starts.push(...gridStarts([[extra, extra + 1]], barred, -Infinity));
+    for (const start of starts) {
+      if (staffByStart.has(start)) staffByStart.get(start).push(staffId);
+      else staffByStart.set(start, [staffId]);
     }
-    for (const start of starts) if (fits(start)) found.push([start, staffId]);
   }
-  const texts = new Map();
-  const textOf = (start) => texts.get(start) ?? texts.set(start, toIso(start)).get(start);
-  return found.sort((a, b) => a[0] - b[0]).map(([start, staffId]) => ({ start: textOf(start), staffId }));
+
+  const openings = [];
+  for (const time of Float64Array.from(staffByStart.keys()).sort()) {
+    const start = toIso(time);
+    for (const staffId of staffByStart.get(time)) openings.push({ start, staffId });
+  }
+  return openings;
 }
 
 /** What a client may book from outside: `{ start, staffId }` between two inclusive dates. */
 export function* freeSlots(db, { serviceId, staffId, from, to, now }) {
   const service = yield* db.need("services", serviceId);
   if (staffId) yield* db.need("staff", staffId);
-  if (!service.active) return [];
+  if (!isShownOnline(service)) return [];
   const visit = [placeService(service, { start: toIso(now) })];
   return yield* openingsBetween(db, { visit, staffIds: staffId && [staffId], from, to, now });
 }

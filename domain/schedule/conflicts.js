@@ -57,7 +57,7 @@ export function* checkPlacements(db, placements, now) {
   for (const placement of placements) {
     const member = yield* db.need("staff", placement.staffId);
     const [from, to] = rangeOf(placement);
-    const holds = yield* holdsDuring(db, from, to + (placement.bufferMin ?? 0) * MINUTE, { ignoredIds });
+    const holds = yield* holdsDuring(db, from, to + (placement.bufferMin ?? 0) * MINUTE, ignoredIds);
     const conflicts = conflictsAmong([...holds, ...earlier], placement);
     const headline = conflicts.length ? HEADLINES[conflicts[0].kind](member.name) : null;
     const cautions = cautionsFor(placement, { business, member, holds, now });

@@ -8,9 +8,10 @@ export const byStart = (a, b) => Date.parse(a.start) - Date.parse(b.start);
 
 /** The range in the middle of an appointment when its staff member is free, or null. */
 export function gapOf(appointment) {
+  if (!appointment.gapMin) return null;
   const [start, end] = rangeOf(appointment);
   const from = start + appointment.gapStartMin * MINUTE;
-  return appointment.gapMin && from < end ? [from, Math.min(end, from + appointment.gapMin * MINUTE)] : null;
+  return from < end ? [from, Math.min(end, from + appointment.gapMin * MINUTE)] : null;
 }
 
 /** When an appointment keeps its staff member busy: without its gap, and with its clean-up. */
@@ -27,14 +28,26 @@ export function heldRanges(appointment) {
 
 export const holdOf = (appointment) => ({ kind: "appointments", record: appointment, ranges: heldRanges(appointment) });
 
-/** Everything that keeps anyone, or one of `staffIds`, busy in [from, to), each as `{ kind, record, ranges }`. */
-export function* holdsDuring(db, from, to, { ignoredIds, staffIds }) {
+// A stored record never changes, and the same ones are asked about again and again.
+const storedHolds = new WeakMap();
+
+function storedHold(kind, record) {
+  let hold = storedHolds.get(record);
+  if (!hold) {
+    hold = kind === "appointments" ? holdOf(record) : { kind, record, ranges: [rangeOf(record)] };
+    storedHolds.set(record, hold);
+  }
+  return hold;
+}
+
+/** Everything that keeps anyone busy in [from, to), each as `{ kind, record, ranges }`. Do not change them. */
+export function* holdsDuring(db, from, to, ignoredIds) {
   const ignored = new Set(ignoredIds);
-  const counts = ({ id, staffId }) => !ignored.has(id) && (!staffIds || staffIds.includes(staffId));
-  const holds = (yield* db.during("appointments", from, to)).filter(counts).filter(holdsTime).map(holdOf);
-  for (const kind of ["calendarBlocks", "timeOff"]) {
-    for (const record of (yield* db.during(kind, from, to)).filter(counts)) {
-      holds.push({ kind, record, ranges: [rangeOf(record)] });
+  const holds = [];
+  for (const kind of ["appointments", "calendarBlocks", "timeOff"]) {
+    for (const record of yield* db.during(kind, from, to)) {
+      if (!ignored.has(record.id) && (kind !== "appointments" || holdsTime(record)))
+        holds.push(storedHold(kind, record));
     }
   }
   return holds;

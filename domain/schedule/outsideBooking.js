@@ -9,6 +9,7 @@ import { clash, Refusal } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { fold } from "../core/search.js";
 import { channelOf } from "../presence/channels.js";
+import { isShownOnline } from "../presence/presenceChanges.js";
 import { dateOf } from "../time/zone.js";
 import { newAppointmentDefaults } from "./appointmentChanges.js";
 import { freeSlots } from "./availability.js";
@@ -66,6 +67,9 @@ export function* requestBooking(ctx, request, { clientId } = {}) {
   if (earlier) return earlier;
   if (!(yield* channelOf(ctx, source)).enabled) throw clash("channel_off", "This booking link has been turned off.");
 
+  const service = yield* ctx.need("services", serviceId);
+  if (!isShownOnline(service)) throw clash("conflict", "That service cannot be booked online.", { field: "serviceId" });
+
   const business = yield* ctx.business();
   const date = dateOf(start, business.timeZone);
   const slots = yield* freeSlots(ctx, { serviceId, staffId: request.staffId, from: date, to: date, now: ctx.now });
@@ -74,7 +78,6 @@ export function* requestBooking(ctx, request, { clientId } = {}) {
 
   const client = clientId ? yield* ctx.need("clients", clientId) : yield* clientFor(ctx, request, business);
   if (clientId) yield* checkOpenRequests(ctx, [client]);
-  const service = yield* ctx.need("services", serviceId);
   return ctx.put("appointments", {
     ...newAppointmentDefaults,
     ...placeService(service, { id, ...slot, clientId: client.id }),

@@ -14,27 +14,16 @@ export function sharedTime(ranges, others) {
 /** The same time as sorted ranges that neither overlap nor touch. */
 export function mergeRanges(ranges) {
   const merged = [];
-  for (const [from, to] of [...ranges].sort((a, b) => a[0] - b[0])) {
-    const last = merged.at(-1);
-    if (last && from <= last[1]) last[1] = Math.max(last[1], to);
-    else merged.push([from, to]);
+  let last = null;
+  for (const range of [...ranges].sort((a, b) => a[0] - b[0])) {
+    if (last && range[0] <= last[1]) last[1] = Math.max(last[1], range[1]);
+    else merged.push((last = [range[0], range[1]]));
   }
   return merged;
 }
 
-function firstEndingAfter(merged, time) {
-  let [low, high] = [0, merged.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (merged[middle][1] > time) high = middle;
-    else low = middle + 1;
-  }
-  return merged[low];
-}
+/** All the time that merged ranges leave out. */
+export const gapsAround = (merged) =>
+  [...merged, [Infinity]].map((range, index) => [merged[index - 1]?.[1] ?? -Infinity, range[0]]);
 
-export const overlapsAny = (merged, from, to) => firstEndingAfter(merged, from)?.[0] < to;
-
-export function liesWithin(merged, from, to) {
-  const range = firstEndingAfter(merged, from);
-  return range !== undefined && range[0] <= from && to <= range[1];
-}
+export const liesWithin = (merged, from, to) => merged.some((range) => range[0] <= from && to <= range[1]);

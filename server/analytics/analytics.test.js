@@ -70,3 +70,26 @@ test("staff get no analytics, and a bad range gets a reason", async () => {
   assert.match((await reportOf(owner, "2000-01-01")).error.message, /at most/);
   assert.match((await reportOf(owner, "2027-02-30")).error.message, /must be a date/);
 });
+
+test("a report that was asked for before follows later sales, refunds and moves", async () => {
+  const { owner, service } = await server.createSalon();
+  const sell = (at) => sellForCash(owner, [{ refId: service.id, unitCents: 5000 }], { at });
+  async function figures() {
+    const { revenueCents, appointments } = await reportOf(owner);
+    return [revenueCents, appointments];
+  }
+  assert.deepEqual(await figures(), [0, 0]);
+
+  const sale = await sell("2027-03-10T15:00:00Z");
+  const { id } = await owner.change("appointment.book", {
+    ...{ id: newId(), clientId: null, serviceId: service.id, staffId: owner.user.staffId },
+    start: "2027-03-25T15:00:00Z",
+  });
+  assert.deepEqual(await figures(), [5000, 1]);
+  assert.deepEqual(await figures(), [5000, 1]);
+  await sell("2027-03-10T16:00:00Z");
+  assert.deepEqual(await figures(), [10_000, 1]);
+  await owner.change("sale.refund", { id: newId(), saleId: sale.id, lines: [{ lineId: sale.lines[0].id, qty: 1 }] });
+  await owner.change("appointment.move", { id, start: "2027-04-05T15:00:00Z" });
+  assert.deepEqual(await figures(), [5000, 0]);
+});

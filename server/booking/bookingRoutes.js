@@ -1,4 +1,3 @@
-import { LRUCache } from "lru-cache";
 import { z } from "zod";
 
 import { clearable, id, localDate, parseInput } from "../../domain/core/fields.js";
@@ -6,10 +5,7 @@ import { limits } from "../../domain/core/limits.js";
 import { freeSlots } from "../../domain/schedule/availability.js";
 import { bookingRequest, requestBooking } from "../../domain/schedule/outsideBooking.js";
 import { daysBetween } from "../../domain/time/dates.js";
-import { MINUTE } from "../../domain/time/units.js";
 import { requirePublicBusiness } from "./publicBusiness.js";
-
-const CACHED_BYTES = 16 * 1024 * 1024;
 
 const slotsQuery = z
   .object({ serviceId: id, staffId: clearable(id).optional(), from: localDate('"from"'), to: localDate('"to"') })
@@ -22,19 +18,14 @@ const slotsQuery = z
 export function bookingRoutes(app, services) {
   const { records, now } = services;
 
-  // Slots start on whole minutes, so an answer holds until the next minute or the business's next write.
-  const answers = new LRUCache({ maxSize: CACHED_BYTES, sizeCalculation: (answer, key) => answer.length + key.length });
-
-  app.get("/public/businesses/:id/slots", { config: { access: "public", perMinute: 120 } }, async (request, reply) => {
-    const version = await requirePublicBusiness(services, request.params.id);
-    const query = { ...parseInput(slotsQuery, request.query), now: Math.floor(now() / MINUTE) * MINUTE };
-    const key = version + JSON.stringify(query);
-    const answer =
-      answers.get(key) ??
-      Buffer.from(JSON.stringify({ slots: await records.read(request.params.id, freeSlots, query) }));
-    answers.set(key, answer);
-    return reply.type("application/json").send(answer);
-  });
+  app.get(
+    "/public/businesses/:id/slots",
+    { config: { access: "public", perMinute: 120 } },
+    async ({ params, query }) => {
+      await requirePublicBusiness(services, params.id);
+      return { slots: await records.read(params.id, freeSlots, { ...parseInput(slotsQuery, query), now: now() }) };
+    },
+  );
 
   app.post(
     "/public/businesses/:id/bookings",

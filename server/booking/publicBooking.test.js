@@ -112,6 +112,30 @@ test("one contact can have only so many requests waiting, under any names", asyn
   assert.equal((await ask(most)).status, 201);
 });
 
+test("free times follow a booking that moves to another day, or is cancelled", async () => {
+  const salon = await open();
+  const countsByDay = async () => {
+    const starts = await salon.freeStarts({ to: "2027-01-20" });
+    return ["2027-01-12", "2027-01-20"].map((date) => starts.filter((start) => start.startsWith(date)).length);
+  };
+  assert.deepEqual(await countsByDay(), [29, 29]);
+  const { id } = await salon.book("09:00");
+  assert.deepEqual(await countsByDay(), [25, 29]);
+  await salon.owner.change("appointment.move", { id, start: "2027-01-20T14:00:00Z" });
+  assert.deepEqual(await countsByDay(), [29, 25]);
+  await salon.owner.change("appointment.setStatus", { id, status: "cancelled" });
+  assert.deepEqual(await countsByDay(), [29, 29]);
+});
+
+test("a service that is hidden from the listing has no slots and cannot be booked from outside", async () => {
+  const salon = await open();
+  await salon.owner.change("profile.showService", { id: salon.service.id, listed: false });
+  assert.deepEqual(await salon.freeStarts(), []);
+  const { status, body } = await salon.askToBook("10:00");
+  assert.deepEqual([status, body.error.message], [409, "That service cannot be booked online."]);
+  await salon.book("10:00");
+});
+
 test("bad input is refused clearly", async () => {
   const salon = await open();
   const answers = [

@@ -25,6 +25,22 @@ const queries = {
   ),
 };
 
+const starting = bodies((rows, { from, to }) => rows.where("startsAt", ">=", from).where("startsAt", "<", to));
+
+const latest = bodies((rows, { count }) =>
+  rows.where("startsAt", "is not", null).orderBy("startsAt", "desc").limit(count),
+);
+
+const parsed = (rows) => rows.map((row) => JSON.parse(row.body));
+
+/** The records whose span starts in [from, to). */
+export const recordsStarting = async (db, businessId, kind, [from, to]) =>
+  parsed(await starting(db, { businessId, kind, from, to }));
+
+/** The `count` records whose spans start last, latest first. */
+export const latestRecords = async (db, businessId, kind, count) =>
+  parsed(await latest(db, { businessId, kind, count }));
+
 /** Answers a RecordReader's look-ups from one business's rows. */
 export const answerFrom = (db, businessId) => async (lookup) => {
   const { op, kind, key, from } = lookup;
@@ -34,7 +50,7 @@ export const answerFrom = (db, businessId) => async (lookup) => {
   const rows = possible
     ? await queries[op === "find" ? keyColumn(kind, key) : op](db, { ...lookup, businessId, earliest })
     : [];
-  const records = rows.map((row) => JSON.parse(row.body));
+  const records = parsed(rows);
   return op === "get" ? (records[0] ?? null) : records;
 };
 

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import { kinds } from "../../domain/core/kinds.js";
 import { precompiled } from "../database/precompiled.js";
+import { stampDays } from "./days.js";
 import { KEY_COLUMNS, keyColumn } from "./lookups.js";
 
 const REPLACED = ["clock", "viewers", "agesAt", "startsAt", "endsAt", ...KEY_COLUMNS, "body"];
@@ -65,6 +66,7 @@ const upsert = precompiled((db, slot) =>
 export async function storeWrites(trx, businessId, clock, writes) {
   for (const write of writes) await passReachToChildren(trx, businessId, clock, write);
   for (const write of writes) await upsert(trx, { businessId, clock, ...rowOf(write) });
+  await stampDays(trx, businessId, clock, writes);
 }
 
 async function passReachToChildren(trx, businessId, clock, { kind, id, before, after, viewers, agesAt }) {

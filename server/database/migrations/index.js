@@ -1,7 +1,9 @@
 import { createAccounts } from "./accounts.js";
+import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
 import { createImages } from "./images.js";
 import { createJobs } from "./jobs.js";
+import { dateReviews, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 
@@ -15,6 +17,9 @@ export function migrations(engine) {
     "005-images": createImages,
     "006-passkeys": createPasskeys,
     "007-jobs": createJobs,
+    "008-days": createDays,
+    "009-sales-search": indexSalesSearch,
+    "010-review-dates": dateReviews,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

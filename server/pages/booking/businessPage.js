@@ -2,9 +2,9 @@ import { describeDay } from "../../../domain/business/hours.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { offersFor } from "../../../domain/presence/offers.js";
 import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
-import { reviewsNewestFirst } from "../../../domain/presence/reviews.js";
 import { WEEKDAY_NAMES } from "../../../domain/time/dates.js";
 import { formatDay, formatDuration } from "../../../domain/time/format.js";
+import { latestRecords } from "../../records/lookups.js";
 import { html } from "../html.js";
 import { scoreLine, stars, typed } from "../parts.js";
 import { sharingData } from "./sharingData.js";
@@ -44,7 +44,7 @@ const hoursRow = (hours, [day, name]) =>
 export async function businessPage(services, visitor) {
   const { business, client, source, home } = visitor;
   const offers = await services.records.read(business.id, offersFor, client?.id);
-  const reviews = (await services.records.read(business.id, reviewsNewestFirst)).slice(0, REVIEWS_SHOWN);
+  const reviews = await latestRecords(services.db, business.id, "reviews", REVIEWS_SHOWN);
   const photos = profilePhotosOf(business).map((id) => `/book/${business.id}/photos/${id}`);
 
   const body = html`<header>

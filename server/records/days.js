@@ -1,0 +1,31 @@
+import { kinds } from "../../domain/core/kinds.js";
+import { DAY } from "../../domain/time/units.js";
+import { precompiled } from "../database/precompiled.js";
+
+// A row of `days` holds the clock at which a UTC day's appointments or sales last changed, so whatever
+// was worked out from that day can be reused, by any process, until its clock moves. No row means 0.
+
+const DATED_KINDS = ["appointments", "sales"];
+
+export const dayNumberOf = (time) => Math.floor(time / DAY);
+
+const stamp = precompiled((db, { businessId, day, clock }) =>
+  db
+    .insertInto("days")
+    .values({ businessId, day, clock })
+    .onConflict((conflict) => conflict.columns(["businessId", "day"]).doUpdateSet({ clock, tally: null })),
+);
+
+/** Marks the days that writes take a record from or put one on. */
+export async function stampDays(trx, businessId, clock, writes) {
+  const days = writes
+    .filter(({ kind }) => DATED_KINDS.includes(kind))
+    .flatMap(({ kind, before, after }) => [before, after].map((record) => record && kinds[kind].span(record)))
+    .filter(Boolean)
+    .map(([start]) => dayNumberOf(start));
+  for (const day of new Set(days)) await stamp(trx, { businessId, day, clock });
+}
+
+/** The rows of some days, inclusive. Read them before the records, so that a clock is never newer than its data. */
+export const rowsOfDays = (db, businessId, first, last) =>
+  db.selectFrom("days").where("businessId", "=", businessId).where("day", ">=", first).where("day", "<=", last);
