@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 
 import { colors, radii, space } from "../theme/index.js";
+import ControlText from "./ControlText.js";
 import Icon from "./Icon.js";
 import Spinner from "./Spinner.js";
-import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
 const LOOKS = {
@@ -24,9 +24,9 @@ export default function Button({ title, variant = "primary", icon, busy = false,
       {...props}
     >
       {icon && <Icon name={icon} color={ink} size={18} />}
-      <Text variant={compact ? "label" : "rowTitle"} color={ink} center style={styles.title}>
+      <ControlText variant={compact ? "label" : "rowTitle"} color={ink} center style={styles.title}>
         {title}
-      </Text>
+      </ControlText>
       {busy && <Spinner color={ink} />}
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
 import { colors, layout, radii, space, tones } from "../theme/index.js";
+import ControlText from "./ControlText.js";
 import Icon from "./Icon.js";
-import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
 /** A pill. Give `selected` when it is one of several choices, and leave it out when it is an action. */
@@ -17,9 +17,9 @@ export default function Chip({ title, selected, count, icon, tone, style, ...pro
       {...props}
     >
       {icon && <Icon name={icon} size={15} color={text} />}
-      <Text variant="label" color={text} numberOfLines={1} style={styles.title}>
+      <ControlText variant="label" color={text} numberOfLines={1} style={styles.title}>
         {words}
-      </Text>
+      </ControlText>
     </Touchable>
   );
 }

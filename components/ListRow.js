@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { colors, radii, space } from "../theme/index.js";
 import Icon from "./Icon.js";
 import IconWell from "./IconWell.js";
@@ -7,8 +8,9 @@ import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
 /**
- * An icon well or `leading`, a title over a subtitle, then `value` and `trailing`. With `onPress`
- * it is a button, so keep other buttons out of it. `card` makes it stand alone in a List.
+ * An icon well or `leading`, a title over a subtitle, then `value`, `trailing` and a small `mark` such
+ * as a switch. With `onPress` it is a button, so keep other buttons out of it. `card` makes it stand
+ * alone in a List. Under large text the words take the icon's room, and only the mark stays beside them.
  */
 export default function ListRow({
   icon,
@@ -18,30 +20,37 @@ export default function ListRow({
   subtitle,
   value,
   trailing,
+  mark,
   onPress,
   card,
   style,
   ...props
 }) {
+  const isCramped = useIsCramped();
   const Row = onPress ? Touchable : View;
+  const leadsOn = onPress && !value && trailing === undefined && mark === undefined;
+  const figures = (
+    <>
+      {value ? <Text variant="rowTitle">{value}</Text> : null}
+      {trailing}
+    </>
+  );
   return (
     <Row style={[styles.row, card && styles.card, style]} {...(onPress && { onPress })} {...props}>
-      {icon ? <IconWell icon={icon} tone={tone} /> : leading}
+      {!isCramped && (icon ? <IconWell icon={icon} tone={tone} /> : leading)}
       <View style={styles.words}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={isCramped ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption" numberOfLines={isCramped ? 6 : 3}>
             {subtitle}
           </Text>
         ) : null}
+        {isCramped && <View style={styles.below}>{figures}</View>}
       </View>
-      {value ? <Text variant="rowTitle">{value}</Text> : null}
-      {trailing}
-      {onPress && !value && trailing === undefined && (
-        <Icon name="chevron-forward" size={18} color={colors.fieldBorder} />
-      )}
+      {!isCramped && figures}
+      {leadsOn ? <Icon name="chevron-forward" size={18} color={colors.fieldBorder} /> : mark}
     </Row>
   );
 }
@@ -56,4 +65,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   words: { flex: 1 },
+  below: { alignItems: "flex-start", gap: space.tight },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { layout, radii, space, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
 import Text from "./Text.js";
@@ -9,16 +10,17 @@ const ICONS = { danger: "alert-circle-outline", warning: "warning-outline", succ
 
 /** A coloured line of explanation. With `onPress` it is a button that ends in `action`. Empty, it draws nothing. */
 export default function Notice({ message, tone = "brand", icon, action, onPress, style }) {
+  const isCramped = useIsCramped();
   if (!message) return null;
   const { text, fill } = tones[tone];
   const Box = onPress ? Touchable : View;
   return (
     <Box
       {...(onPress ? { onPress } : { role: tone === "danger" ? "alert" : "status" })}
-      style={[styles.notice, { backgroundColor: fill }, style]}
+      style={[styles.notice, isCramped && styles.stacked, { backgroundColor: fill }, style]}
     >
-      <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} size={18} color={text} />
-      <Text color={text} style={styles.message}>
+      {!isCramped && <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} size={18} color={text} />}
+      <Text color={text} style={[styles.message, !isCramped && styles.fill]}>
         {message}
       </Text>
       {action && (
@@ -40,5 +42,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.chip,
     borderRadius: radii.field,
   },
-  message: { flex: 1, fontSize: 13, lineHeight: 19 },
+  stacked: { flexDirection: "column", alignItems: "stretch", gap: 0 },
+  fill: { flex: 1 },
+  message: { fontSize: 13, lineHeight: 19 },
 });

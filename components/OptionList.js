@@ -23,7 +23,7 @@ export default function OptionList({ options, value, onChange }) {
             key={String(option)}
             role="radio"
             aria-checked={option === value}
-            trailing={option === value ? <Icon name="checkmark-circle" /> : null}
+            mark={option === value ? <Icon name="checkmark-circle" /> : null}
             onPress={() => onChange(option)}
             {...row}
           />

@@ -12,7 +12,7 @@ export default function PageHeader({ title, onBack, action }) {
       </View>
       <View style={styles.title}>
         {title && (
-          <Text variant="title" center numberOfLines={2}>
+          <Text variant="title" center numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useAction } from "../hooks/useAction.js";
 import { confirm } from "../store/confirm.js";
-import { colors, radii } from "../theme/index.js";
+import { colors, radii, space } from "../theme/index.js";
 import Button from "./Button.js";
 import Icon from "./Icon.js";
 import Photo from "./Photo.js";
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   add: {
     minWidth: SIDE,
     minHeight: SIDE,
+    paddingHorizontal: space.chip,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.well,

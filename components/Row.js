@@ -1,15 +1,24 @@
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { space } from "../theme/index.js";
 
-/** Children side by side. `wrap` lets chips flow onto more lines; `even` gives each the same width. */
-export default function Row({ wrap = false, even = false, style, children, ...props }) {
+/** Under large text, two shares are stacked and more go two to a line. */
+function EvenRow({ style, children, ...props }) {
+  const isCramped = useIsCramped();
+  const reflowed = Children.toArray(children).filter(Boolean).length > 2 ? styles.half : styles.whole;
   return (
-    <View style={[styles.row, wrap && styles.wrap, even && styles.even, style]} {...props}>
-      {even ? Children.map(children, (child) => child && <View style={styles.share}>{child}</View>) : children}
+    <View style={[styles.row, styles.even, isCramped && styles.wrap, style]} {...props}>
+      {Children.map(children, (child) => child && <View style={isCramped ? reflowed : styles.share}>{child}</View>)}
     </View>
   );
+}
+
+/** Children side by side. `wrap` lets chips flow onto more lines; `even` gives each the same width. */
+export default function Row({ wrap = false, even = false, style, ...props }) {
+  if (even) return <EvenRow style={style} {...props} />;
+  return <View style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -17,4 +26,6 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: "wrap", maxWidth: "100%" },
   even: { alignItems: "stretch" },
   share: { flex: 1 },
+  half: { flexGrow: 1, flexBasis: "40%" },
+  whole: { width: "100%" },
 });

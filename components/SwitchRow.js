@@ -13,7 +13,7 @@ export default function SwitchRow({ title, subtitle, value, onChange, error, ...
       title={title}
       subtitle={error ?? subtitle}
       onPress={() => onChange(!value)}
-      trailing={
+      mark={
         <View style={[styles.track, value && styles.on]}>
           <View style={styles.thumb} />
         </View>

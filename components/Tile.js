@@ -1,23 +1,25 @@
 import { StyleSheet } from "react-native";
 
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { colors, radii, space } from "../theme/index.js";
+import ControlText from "./ControlText.js";
 import Icon from "./Icon.js";
-import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
 /** A one-tap shortcut, for an even Row: an icon or a `detail` line with its title. */
 export default function Tile({ icon, title, detail, filled = false, ...props }) {
   const ink = filled ? colors.onPrimary : colors.text;
+  const isCramped = useIsCramped();
   return (
-    <Touchable style={[styles.tile, filled && styles.filled]} {...props}>
+    <Touchable style={[styles.tile, isCramped && icon && styles.inLine, filled && styles.filled]} {...props}>
       {icon && <Icon name={icon} size={22} color={filled ? ink : colors.pressed} />}
-      <Text variant={icon ? "captionStrong" : "label"} color={ink} center>
+      <ControlText variant={icon ? "captionStrong" : "label"} color={ink} center>
         {title}
-      </Text>
+      </ControlText>
       {detail ? (
-        <Text variant="caption" color={ink} center>
+        <ControlText variant="caption" color={ink} center>
           {detail}
-        </Text>
+        </ControlText>
       ) : null}
     </Touchable>
   );
@@ -36,5 +38,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  inLine: { flexDirection: "row", gap: space.tight },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

@@ -29,7 +29,7 @@ function PasskeyRow({ passkey: { name, createdAt, lastUsedAt }, onRemove }) {
       icon="key-outline"
       title={name}
       subtitle={`Added ${day(createdAt)}\n${lastUsedAt ? `Last used ${day(lastUsedAt)}` : "Not used yet"}`}
-      trailing={<IconButton plain icon="trash-outline" label={`Remove ${name}`} onPress={onRemove} />}
+      mark={<IconButton plain icon="trash-outline" label={`Remove ${name}`} onPress={onRemove} />}
     />
   );
 }
