@@ -163,7 +163,8 @@ journey("a coupon is made and used, and a gift card pays once", async ({ server,
   await app.tap("Take $11.80");
   await row(app, "Still due", "$11.80");
   await app.tap("Void sale");
-  await app.see("$36.80 goes back to the client");
+  await app.see("Hand back $11.80 in cash.");
+  await app.see("gets $25.00 back.");
   await app.tap("Void sale");
   await app.see("The cart is empty");
 });

@@ -239,6 +239,8 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.see("Booked by the team");
   await app.screenshot("appointment");
   await app.tap("Mark complete");
+  await app.see("Marking it complete frees the time");
+  await app.tap("Mark complete");
   await saved(dana, { status: "completed" });
   await app.seeNo("Reschedule");
   await app.control("Check out").waitFor();
@@ -267,6 +269,8 @@ journey("staff see only their own day, also offline, and a bad address breaks no
   assert.equal(await app.control("Filter by member").count(), 0);
   await server.stop();
   await app.tap("Eli Moreau");
+  await app.tap("Mark complete");
+  await app.see("This is not until");
   await app.tap("Mark complete");
   await app.tap("Back");
   await app.see("Offline. 1 change saved on this phone.");

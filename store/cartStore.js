@@ -1,6 +1,6 @@
 import { findCart, unfinishedCarts } from "../domain/cart/findCart.js";
-import { invalid } from "../domain/core/refusal.js";
-import { voidSale } from "./voidSale.js";
+import { clash, invalid } from "../domain/core/refusal.js";
+import { connectionNeeded } from "../utils/api.js";
 
 export const KEPT_CARTS = "carts";
 const MOST_KEPT = 30;
@@ -25,8 +25,17 @@ export function createCartStore(phone) {
 
   const forget = (id) => phone.setLocal(KEPT_CARTS, others(id));
 
+  /** Has the server accept a sale before it is paid. Silence must not read as "the payment will be sent later". */
+  async function saveOnline({ sale }) {
+    try {
+      await phone.dispatchOnline([saving(sale)]);
+    } catch (error) {
+      throw error.code === "unconfirmed" ? connectionNeeded() : error;
+    }
+  }
+
   return {
-    ...{ check, forget },
+    ...{ check, forget, saveOnline },
 
     find(from) {
       const { user, role } = phone.state.getState();
@@ -44,11 +53,14 @@ export function createCartStore(phone) {
     async takeByHand(bill, payment) {
       const { sale } = bill;
       check(bill);
+      if (payment.amountCents > bill.dueCents && !bill.payments.some(({ id }) => id === payment.id)) {
+        throw clash("due_changed", "Less is due now. Go back to the cart and start this payment again.");
+      }
       if (payment.amountCents === 0) {
         const send = usesSessions(sale) ? phone.dispatchOnline : phone.dispatchAll;
         return send([saving(sale), paying(sale, payment)]);
       }
-      if (usesSessions(sale)) await phone.dispatchOnline([saving(sale)]);
+      if (usesSessions(sale)) await saveOnline(bill);
       const alreadyTaken = true;
       return phone.dispatchAll([saving({ ...sale, alreadyTaken }), paying(sale, { ...payment, alreadyTaken })]);
     },
@@ -58,19 +70,11 @@ export function createCartStore(phone) {
     spendGiftCard: ({ sale }, payment) =>
       phone.dispatchOnline([saving(sale), paying(sale, { ...payment, method: "gift_card" })]),
 
-    /** A card is charged only for a sale that the server has accepted. */
-    saveForCard: ({ sale }) => phone.dispatchOnline([saving(sale)]),
-
     /** Leaves the sale open under Sales, and frees the counter for the next client. */
     async setAside(bill) {
       check(bill);
       await phone.dispatch("sale.save", bill.sale);
       await forget(bill.sale.id);
-    },
-
-    async abandon({ sale, status, paidCents }) {
-      if (status === "open") await voidSale(phone, { sale, paidCents });
-      await forget(sale.id);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { takeCash } from "../checkout/totals.js";
-import { invalid, Refusal } from "../core/refusal.js";
+import { invalid } from "../core/refusal.js";
+import { soFar } from "../core/soFar.js";
 import { spread, sum } from "../money/arithmetic.js";
 import { decimalsOf, formatMoney } from "../money/currency.js";
 import { parseAmount } from "../money/typedNumbers.js";
@@ -43,15 +44,6 @@ export function tipFromShares(shares) {
 
 /** The change, or what is short, while cash is being typed. What cannot be read counts as none. */
 export function cashOutcome(typed, currency, dueCents) {
-  const cash = takeCash(dueCents, readOrZero(typed, currency));
+  const cash = takeCash(dueCents, soFar(parseAmount, typed, currency) ?? 0);
   return { ...cash, shortCents: dueCents - cash.amountCents };
-}
-
-function readOrZero(typed, currency) {
-  try {
-    return parseAmount(typed, currency);
-  } catch (error) {
-    if (error instanceof Refusal) return 0;
-    throw error;
-  }
 }

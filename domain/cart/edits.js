@@ -26,6 +26,10 @@ export const changeLine = (cart, lineId, fields) => ({
   lines: cart.lines.map((line) => (line.id === lineId ? { ...line, ...fields } : line)),
 });
 
+/** The client had another service than the one booked. The line still settles its appointment. */
+export const swapService = (cart, lineId, refId) =>
+  changeLine(cart, lineId, { refId, unitCents: undefined, clientPackageId: null });
+
 export const removeLine = (cart, lineId) => ({ ...cart, lines: cart.lines.filter(({ id }) => id !== lineId) });
 
 export const setQuantity = (cart, lineId, qty) =>
@@ -41,8 +45,8 @@ export function addLine(cart, line) {
 }
 
 /** The first appointment also says who is paying, unless a client has been chosen. */
-export function addAppointment(cart, lineId, { id, serviceId, staffId, clientId }) {
-  const line = { id: lineId, kind: "service", refId: serviceId, staffId, appointmentId: id };
+export function addAppointment(cart, lineId, { id, serviceId, clientId }) {
+  const line = { id: lineId, kind: "service", refId: serviceId, appointmentId: id };
   return { ...addLine(cart, line), clientId: cart.clientId ?? clientId };
 }
 

@@ -1,6 +1,7 @@
 import { saleDetails } from "../checkout/queries.js";
 import { deriveId } from "../core/ids.js";
 import { amountText } from "../money/currency.js";
+import { toMs } from "../time/units.js";
 import { dateOf, rangeOfDates } from "../time/zone.js";
 import { addAppointment, emptyCart } from "./edits.js";
 
@@ -72,9 +73,20 @@ export function* findCart(db, { saleId, appointmentId, clientId }, { kept, newId
   return carts.find((cart) => cart.slot === slot) ?? emptyCart({ id: newId, slot, staffId, clientId: client?.id });
 }
 
-/** The other unpaid appointments of today, and of the day of those in the cart, with their names. */
-export function* appointmentsToAdd(db, inCartIds, today) {
+/** How many of a day's appointments have ended by `now` and are still to be paid for. */
+export function* unpaidCount(db, date, now) {
+  const appointments = yield* db.during("appointments", ...rangeOfDates(date, date, (yield* db.business()).timeZone));
+  const isOver = ({ status, end }) => status === "completed" || toMs(end) <= now;
+  return appointments.filter((appointment) => awaitsPayment(appointment) && isOver(appointment)).length;
+}
+
+/**
+ * The other unpaid appointments of today, and of the day of those in the cart, with their names.
+ * Those that end nearest to `now` come first, since their clients are the ones at the counter.
+ */
+export function* appointmentsToAdd(db, inCartIds, now) {
   const { timeZone } = yield* db.business();
+  const today = dateOf(now, timeZone);
   const first = yield* db.get("appointments", inCartIds[0]);
   const found = new Map();
   for (const date of new Set([today, first ? dateOf(first.start, timeZone) : today])) {
@@ -88,5 +100,6 @@ export function* appointmentsToAdd(db, inCartIds, today) {
       });
     }
   }
-  return [...found.values()].sort(earliestFirst);
+  const distance = ({ end }) => Math.abs(toMs(end) - now);
+  return [...found.values()].sort((a, b) => distance(a) - distance(b));
 }

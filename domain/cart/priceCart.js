@@ -17,11 +17,13 @@ function* priceLine(db, cart, line) {
   const item = yield* db.get(CATALOGUES[line.kind], line.refId);
   const appointment = yield* db.get("appointments", line.appointmentId);
   const held = yield* db.get("clientPackages", line.clientPackageId);
+  const booked = appointment?.serviceId === line.refId ? appointment : null;
   const listed =
-    item && line.kind === "service" ? yield* servicePrice(db, item, cart.clientId, appointment) : item?.priceCents;
+    item && line.kind === "service" ? yield* servicePrice(db, item, cart.clientId, booked) : item?.priceCents;
   return {
     ...{ ...line, name: item?.name ?? `Unknown ${line.kind}`, taxable: item?.taxable ?? true },
     ...{ unitCents: line.unitCents ?? listed ?? 0, sessionCents: held?.sessionCents },
+    staffId: line.staffId ?? appointment?.staffId,
   };
 }
 

@@ -1,12 +1,10 @@
 import { html } from "../core/html.js";
 
-const PRACTICE = "Practice sale. No money was taken.";
-
 const textRow = ({ label, value, note }) => `${label}${note ? ` (${note})` : ""}: ${value}`;
 const block = (lines) => lines.filter(Boolean).join("\n");
-const heading = ({ businessName, address, title, when, clientName, practice }) => [
+const heading = ({ businessName, address, title, when, clientName, practiceNote }) => [
   ...[businessName, address, title, when],
-  ...[clientName && `For ${clientName}`, practice && PRACTICE],
+  ...[clientName && `For ${clientName}`, practiceNote],
 ];
 const totalRow = ({ total }) => ({ label: "Total", value: total });
 
@@ -27,7 +25,7 @@ export const receiptEmail = (receipt) => ({
 export const receiptText = (receipt) => ({
   text: block([
     `${receipt.businessName}: ${receipt.title}, ${receipt.when}`,
-    receipt.practice && PRACTICE,
+    receipt.practiceNote,
     ...[...receipt.items.filter((item) => item.isGiftCard), totalRow(receipt), ...receipt.payments].map(textRow),
   ]),
 });

@@ -13,6 +13,12 @@ function noteOn(line, money) {
 
 const changeOf = ({ tenderedCents, amountCents }) => (tenderedCents ?? amountCents) - amountCents;
 
+function practiceNoteOf(payments) {
+  const taken = payments.filter(({ status }) => status === "succeeded");
+  if (taken.every(({ practice }) => practice)) return "Practice sale. No money was taken.";
+  return "Part of this sale was practice, and no money was taken for that part.";
+}
+
 /** A paid sale in words, the same on screen, on paper and in a message. Null for a sale that was never paid. */
 export function* receiptOf(db, saleId) {
   const details = yield* saleDetails(db, saleId);
@@ -27,6 +33,7 @@ export function* receiptOf(db, saleId) {
   return {
     ...{ saleId, businessName: name, address: address || null, practice: sale.practice, delivery: sale.delivery },
     title: sale.number ? `Receipt ${sale.number}` : "Receipt",
+    practiceNote: sale.practice ? practiceNoteOf(payments) : null,
     numbered: Boolean(sale.number),
     refunded: sale.status === "refunded",
     when: `${formatDay(sale.closedAt, timeZone, "D MMMM YYYY")}, ${formatTime(sale.closedAt, timeZone)}`,

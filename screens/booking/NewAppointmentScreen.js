@@ -15,7 +15,8 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
   const booking = useBookingDraft(params);
   const { clientId, parts } = booking.draft;
   const [addingService, setAddingService] = useState(false);
-  const leave = useLeaveGuard(parts.length > 1 || Boolean(booking.draft.repeat));
+  const [typingClient, setTypingClient] = useState(false);
+  const leave = useLeaveGuard(typingClient || parts.length > 1 || Boolean(booking.draft.repeat));
 
   function showSaved({ start }) {
     const showDay = () => navigation.popTo("Home", { screen: "Schedule", params: { date: dateOf(start, timeZone) } });
@@ -34,7 +35,7 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
     <Page key={clientId === undefined ? "client" : "service"} title="New appointment">
       <VisitSummary booking={booking} />
       {clientId === undefined ? (
-        <ClientStep onPick={(picked) => booking.change({ clientId: picked })} />
+        <ClientStep onPick={(picked) => booking.change({ clientId: picked })} onDirty={setTypingClient} />
       ) : (
         <ServiceStep
           clientId={clientId}

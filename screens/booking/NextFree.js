@@ -19,12 +19,13 @@ import { useBookableStaffIds } from "./useProposal.js";
 const COUNT = 36;
 
 /** The first openings from `date`, with the lead's member or with anyone. `onPick` gets `{ start, staffId }`. */
-export default function NextFree({ proposal, lead, date, onPick }) {
+export default function NextFree({ proposal, lead, date, anyoneFirst = false, onPick, children }) {
   const { timeZone } = useBusiness();
   const member = useRecord("staff", lead.staffId);
   const bookable = useBookableStaffIds();
   const hasColleagues = useQuery(membersFor, lead.serviceId, bookable).some(({ id }) => id !== member.id);
-  const [anyone, setAnyone] = useState(false);
+  const [wantsAnyone, setAnyone] = useState(anyoneFirst);
+  const anyone = wantsAnyone && hasColleagues;
   const search = { staffIds: anyone ? bookable : [member.id], from: date, count: COUNT, now: useNow() };
   const openings = useQuery(nextFree, proposal, search);
   const whose = [
@@ -38,6 +39,7 @@ export default function NextFree({ proposal, lead, date, onPick }) {
         <Text variant="heading">Next free</Text>
         {hasColleagues && <ChipChoice label="Next free with" options={whose} value={anyone} onChange={setAnyone} />}
       </Row>
+      {children}
       {!openings?.length ? (
         <Text variant="caption" style={styles.none}>
           {openings ? "Nothing is free in the two months from this date." : "Correct the time to see what is free."}

@@ -50,6 +50,12 @@ function MoveForm({ appointment, onMoved }) {
         />
       </RowGroup>
       <ScopeChoice appointmentId={id} value={draft.scope} onChange={(scope) => change({ scope })} />
+      <NextFree
+        proposal={proposal}
+        lead={{ ...proposal.data, serviceId }}
+        date={draft.when.date}
+        onPick={(opening) => change({ when: whenOf(opening.start, timeZone), staffId: opening.staffId })}
+      />
       <WhenCard
         when={draft.when}
         onWhen={(when) => change({ when })}
@@ -58,12 +64,6 @@ function MoveForm({ appointment, onMoved }) {
       >
         <MemberChoice serviceId={serviceId} value={draft.staffId} onChange={(chosen) => change({ staffId: chosen })} />
       </WhenCard>
-      <NextFree
-        proposal={proposal}
-        lead={{ ...proposal.data, serviceId }}
-        date={draft.when.date}
-        onPick={(opening) => change({ when: whenOf(opening.start, timeZone), staffId: opening.staffId })}
-      />
     </Page>
   );
 }

@@ -2,17 +2,18 @@ import { StyleSheet, View } from "react-native";
 
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
-import EmptyState from "../../components/EmptyState.js";
 import Icon from "../../components/Icon.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
-import Spinner from "../../components/Spinner.js";
 import Text from "../../components/Text.js";
+import { receiptOf } from "../../domain/receipts/receipt.js";
 import { useOnline } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
+import { useServerFallback } from "../../hooks/useServerFallback.js";
 import { colors, radii, space, tones } from "../../theme/index.js";
+import Awaited from "../sales/Awaited.js";
 import ReceiptPaper from "./receipt/ReceiptPaper.js";
 import SendReceipt from "./receipt/SendReceipt.js";
-import { useReceipt } from "./receipt/useReceipt.js";
 
 function Outcome({ receipt: { refunded, total, lastChange } }) {
   const tone = refunded ? tones.warning : tones.success;
@@ -37,17 +38,21 @@ function Outcome({ receipt: { refunded, total, lastChange } }) {
 }
 
 export default function ReceiptScreen({ route, navigation }) {
-  const { receipt, error } = useReceipt(route.params?.saleId);
+  const saleId = route.params?.saleId;
+  const held = useQuery(receiptOf, saleId);
+  const { data: receipt, error, retry } = useServerFallback(held, `/receipts/${encodeURIComponent(saleId)}`);
   const online = useOnline();
   if (!receipt) {
     return (
       <Page title="Receipt">
-        {error ? <EmptyState icon="receipt-outline" title="No receipt to show" message={error} /> : <Spinner />}
+        <Awaited title="No receipt to show" error={error} retry={retry} />
       </Page>
     );
   }
 
   const { clientId, nextVisit } = receipt;
+  // A paid appointment has nothing more to do, so Done passes it by.
+  const finish = () => navigation.pop(navigation.getState().routes.at(-2)?.name === "Appointment" ? 2 : 1);
   const footer = (
     <>
       {clientId && (
@@ -55,17 +60,17 @@ export default function ReceiptScreen({ route, navigation }) {
           variant="secondary"
           icon="calendar-outline"
           title="Book the next visit"
-          onPress={() => navigation.navigate("NewAppointment", { clientId, ...nextVisit })}
+          onPress={() => navigation.navigate("NewAppointment", { clientId, ...nextVisit, nextVisit: "yes" })}
         />
       )}
-      <Button title="Done" onPress={navigation.goBack} />
+      <Button title="Done" onPress={finish} />
     </>
   );
 
   return (
     <Page title={receipt.title} footer={footer}>
       <Outcome receipt={receipt} />
-      {receipt.practice && <Notice tone="warning" message="Practice sale. No money was taken." />}
+      <Notice tone="warning" message={receipt.practiceNote} />
       {!receipt.numbered && !online && <Notice message="This receipt gets its number when the phone is back online." />}
       <SendReceipt receipt={receipt} />
       <ReceiptPaper receipt={receipt} />

@@ -63,7 +63,7 @@ function Payment({ navigation, params, details, view: ownView }) {
     if (approvedAsAsked) leave();
   }, [approvedAsAsked]);
 
-  const openPairing = () => navigation.navigate("ReaderPairing");
+  const openPairing = () => navigation.navigate("ReaderPairing", { paying: "yes" });
   function actions() {
     if (underWay) return <AttemptActions view={view} />;
     if (approved || !payable) return <Button title={payable ? "Take the rest" : "Continue"} onPress={returnToSale} />;

@@ -53,7 +53,7 @@ export default function CardRefundScreen({ navigation, route: { params = {} } })
     if (view?.outcome.status === "succeeded") {
       return <Button title="Refund the next card" onPress={() => cardDesk.dismiss(params.saleId)} />;
     }
-    return <StartActions part={part} onPair={() => navigation.navigate("ReaderPairing")} />;
+    return <StartActions part={part} onPair={() => navigation.navigate("ReaderPairing", { paying: "yes" })} />;
   }
 
   function stage() {

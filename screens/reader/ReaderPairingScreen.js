@@ -59,7 +59,7 @@ function SearchState({ scanning, searched, denied }) {
   return <EmptyState icon={icon} title="Pair a card reader" message={message} />;
 }
 
-export default function ReaderPairingScreen() {
+export default function ReaderPairingScreen({ navigation, route }) {
   const { paired, connected, connectingId, denied } = useCardReader();
   const canPractise = useCanPractise();
   const [found, setFound] = useState(null);
@@ -91,10 +91,20 @@ export default function ReaderPairingScreen() {
       {...props}
     />
   );
-  const footer = (error || readerLink.hasBluetooth) && (
+  const canReturn = connected && Boolean(route.params?.paying);
+  const footer = (error || canReturn || readerLink.hasBluetooth) && (
     <>
       <Notice tone="danger" message={error} />
-      {readerLink.hasBluetooth && <Button title="Search for readers" icon="search" busy={scanning} onPress={search} />}
+      {canReturn && <Button title="Continue" onPress={navigation.goBack} />}
+      {readerLink.hasBluetooth && (
+        <Button
+          variant={connected ? "secondary" : "primary"}
+          title="Search for readers"
+          icon="search"
+          busy={scanning}
+          onPress={search}
+        />
+      )}
     </>
   );
 

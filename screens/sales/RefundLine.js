@@ -39,9 +39,9 @@ export default function RefundLine({ line, choice, onChange }) {
         <SwitchRow
           icon="bandage-outline"
           tone="warning"
-          title="Damaged"
+          title="It is damaged"
           label={`Damaged: ${line.name}`}
-          subtitle={choice.damaged ? "Stays out of stock" : "Goes back into stock"}
+          subtitle="Keep it out of stock"
           value={Boolean(choice.damaged)}
           onChange={(damaged) => onChange({ ...choice, damaged })}
         />

@@ -20,6 +20,7 @@ import { phone } from "../../store/phone.js";
 import Awaited from "./Awaited.js";
 import RefundLine from "./RefundLine.js";
 import { describeReturns } from "./saleWords.js";
+import { showReturns } from "./showReturns.js";
 
 function RefundForm({ details, navigation, onSending }) {
   const { sale, lines } = details;
@@ -52,6 +53,7 @@ function RefundForm({ details, navigation, onSending }) {
       const data = { id: phone.newId(), saleId: sale.id, reason, expectedCents: plan.amountCents, ...request };
       await phone.dispatchOnline([{ type: "sale.refund", data }]);
       toast.success("Refund recorded");
+      leave(() => showReturns(navigation, sale.id, plan.returns));
     } catch (error) {
       // An unconfirmed refund is still queued, so staying here would invite a second one.
       if (error.code !== "unconfirmed") {
@@ -59,8 +61,8 @@ function RefundForm({ details, navigation, onSending }) {
         throw error;
       }
       toast.warning(error.message);
+      leave(() => navigation.popTo("Sale", { id: sale.id }));
     }
-    leave(() => navigation.popTo("Sale", { id: sale.id }));
   }
 
   const footer = (

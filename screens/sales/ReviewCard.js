@@ -13,6 +13,7 @@ import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { colors } from "../../theme/index.js";
 import { describeReturns } from "./saleWords.js";
+import { showReturns } from "./showReturns.js";
 
 /** Why a sale needs review, and the owner's ways to settle it. An overpayment stays refundable afterwards. */
 export default function ReviewCard({ details }) {
@@ -33,7 +34,9 @@ export default function ReviewCard({ details }) {
       ...{ title: `Refund ${money(sale.overpaidCents)}?`, message: describeReturns(details, returns, money) },
       ...{ confirmLabel: "Give refund", icon: "return-down-back-outline" },
     });
-    if (agreed) await phone.dispatchOnline([{ type: "sale.review", data: { ...review, refundExcess: true } }]);
+    if (!agreed) return;
+    await phone.dispatchOnline([{ type: "sale.review", data: { ...review, refundExcess: true } }]);
+    showReturns(navigation, sale.id, returns);
   });
 
   if (!sale.needsReview && !sale.overpaidCents) return null;

@@ -35,12 +35,12 @@ export default function SaleMoney({ details: { payments, refunds } }) {
             icon={METHOD_ICONS[payment.method]}
             tone={PAYMENT_STATES[payment.status]?.tone}
             title={paymentTitle(payment)}
-            subtitle={dotted(
-              PAYMENT_STATES[payment.status]?.words,
-              payment.declineReason,
-              payment.practice && "Practice",
-              when(payment),
-            )}
+            subtitle={[
+              dotted(PAYMENT_STATES[payment.status]?.words, payment.declineReason),
+              dotted(payment.practice && "Practice", when(payment)),
+            ]
+              .filter(Boolean)
+              .join("\n")}
             value={money(payment.amountCents)}
           />
         ))}

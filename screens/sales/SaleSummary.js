@@ -20,7 +20,7 @@ export default function SaleSummary({ sale }) {
     <Card style={styles.card}>
       <Row wrap>
         <Pill {...stateOf(sale)} />
-        {sale.practice && <Pill title="Practice: no money moved" tone="warning" />}
+        {sale.practice && <Pill title="Practice payment" tone="warning" />}
       </Row>
       <Text variant="hero" center>
         {money(sale.totalCents)}

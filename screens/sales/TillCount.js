@@ -9,23 +9,13 @@ import MoneyField from "../../components/MoneyField.js";
 import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import { countTill } from "../../domain/checkout/till.js";
-import { Refusal } from "../../domain/core/refusal.js";
+import { soFar } from "../../domain/core/soFar.js";
 import { amountText } from "../../domain/money/currency.js";
 import { parseAmount } from "../../domain/money/typedNumbers.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { orWhenEmpty, useForm } from "../../hooks/useForm.js";
 import { phone } from "../../store/phone.js";
-
-/** What `parse` makes of half-typed text, or null while it is unclear. */
-function soFar(parse, text) {
-  try {
-    return parse(text);
-  } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
-  }
-}
 
 function differenceWords(cents, money) {
   if (cents === 0) return "exactly right";

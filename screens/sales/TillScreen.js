@@ -6,13 +6,14 @@ import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
+import { unpaidCount } from "../../domain/cart/findCart.js";
 import { firstDayOnPhone } from "../../domain/checkout/history.js";
 import { tillReport } from "../../domain/checkout/till.js";
 import { countOf } from "../../domain/core/words.js";
 import { addDays } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
-import { useToday } from "../../hooks/useNow.js";
+import { useNow, useToday } from "../../hooks/useNow.js";
 import { useQuery, useRecordsBy } from "../../hooks/useRecords.js";
 import { useServerFallback } from "../../hooks/useServerFallback.js";
 import { confirm } from "../../store/confirm.js";
@@ -32,6 +33,8 @@ export default function TillScreen({ navigation }) {
     retry,
   } = useServerFallback(date >= firstDayOnPhone(today) ? onPhone : null, "/till", { date });
   const openSales = useRecordsBy("sales", "attention", "open");
+
+  const unpaid = useQuery(unpaidCount, date, useNow());
 
   async function step(days) {
     const question = {
@@ -58,6 +61,14 @@ export default function TillScreen({ navigation }) {
           message={`${countOf(openSales.length, "sale is", "sales are")} still open.`}
           action="View"
           onPress={() => navigation.navigate("Sales", { show: "open" })}
+        />
+      )}
+      {unpaid > 0 && (
+        <Notice
+          tone="warning"
+          message={`${countOf(unpaid, "appointment has", "appointments have")} not been checked out.`}
+          action="View"
+          onPress={() => navigation.popTo("Home", { screen: "Schedule", params: { date } })}
         />
       )}
       {report ? (

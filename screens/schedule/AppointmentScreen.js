@@ -1,6 +1,5 @@
 import AppointmentStatus from "../../components/AppointmentStatus.js";
 import EmptyState from "../../components/EmptyState.js";
-import IconButton from "../../components/IconButton.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
@@ -30,11 +29,10 @@ export default function AppointmentScreen({ route, navigation }) {
     );
   }
 
-  const message = () => navigation.navigate("Thread", { clientId: client.id });
   return (
     <Page
       title="Appointment"
-      action={client && <IconButton icon="chatbubble-outline" label="Message client" onPress={message} />}
+
       footer={<NextStep entry={entry} client={client} actions={actions} />}
     >
       {entry.blocked && (

@@ -57,7 +57,8 @@ function CancelForm({ id, wording, onClose }) {
 export default function CancelSheet({ entry, onClose }) {
   const { timeZone } = useBusiness();
   const wording = WORDING[entry.status];
-  const message = `${entry.clientName}, ${formatDayAndTime(entry.start, timeZone)}.`;
+  const told = entry.clientId ? "\nThey will be told, but not the reason." : "";
+  const message = `${entry.clientName}, ${formatDayAndTime(entry.start, timeZone)}.${told}`;
   return (
     <Sheet title={wording.title} message={message} icon="close-circle-outline" tone="danger" onClose={onClose}>
       <CancelForm id={entry.id} wording={wording} onClose={onClose} />

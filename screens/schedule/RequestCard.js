@@ -14,7 +14,13 @@ export default function RequestCard({ entry, actions, dated }) {
           label={`Decline ${entry.clientName}`}
           onPress={() => actions.cancel(entry)}
         />
-        <Button compact title="Accept" label={`Accept ${entry.clientName}`} onPress={() => actions.accept(entry)} />
+        <Button
+          compact
+          title="Accept"
+          label={`Accept ${entry.clientName}`}
+          disabled={actions.busy}
+          onPress={() => actions.accept(entry)}
+        />
       </Row>
     </EntryCard>
   );

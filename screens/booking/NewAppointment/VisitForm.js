@@ -11,6 +11,7 @@ import { useReview } from "../useProposal.js";
 import WhenCard from "../WhenCard.js";
 import RepeatCard from "./RepeatCard.js";
 import VisitSummary from "./VisitSummary.js";
+import WeeksAhead from "./WeeksAhead.js";
 
 /** The last step: everything is chosen, and any of it can still change. */
 export default function VisitForm({ booking, onAddService, onSaved }) {
@@ -30,7 +31,15 @@ export default function VisitForm({ booking, onAddService, onSaved }) {
       {draft.parts.length < limits.servicesPerVisit && (
         <Button compact variant="secondary" icon="add" title="Add another service" onPress={onAddService} />
       )}
-      <NextFree proposal={proposal} lead={proposal.data.items[0]} date={draft.when.date} onPick={booking.takeOpening} />
+      <NextFree
+        proposal={proposal}
+        lead={proposal.data.items[0]}
+        date={draft.when.date}
+        anyoneFirst={draft.clientId === null}
+        onPick={booking.takeOpening}
+      >
+        {booking.isNextVisit && <WeeksAhead date={draft.when.date} onPick={booking.lookFrom} />}
+      </NextFree>
       <WhenCard
         when={draft.when}
         onWhen={(when) => change({ when })}

@@ -1,8 +1,11 @@
 import { useState } from "react";
 
+import { nextVisitDate, startingPoint } from "../../../domain/booking/startingPoint.js";
 import { instant, localDate } from "../../../domain/core/fields.js";
-import { serviceMenu, suggestWhen, whenOf } from "../../../domain/schedule/drafts.js";
+import { serviceMenu, whenOf } from "../../../domain/schedule/drafts.js";
 import { useBusiness, useMe } from "../../../hooks/useBusiness.js";
+import { useToday } from "../../../hooks/useNow.js";
+import { useRecord } from "../../../hooks/useRecords.js";
 import { phone } from "../../../store/phone.js";
 import { useBookableStaffIds } from "../useProposal.js";
 
@@ -21,16 +24,24 @@ export function useBookingDraft(params) {
   const { timeZone } = useBusiness();
   const me = useMe();
   const staffIds = useBookableStaffIds();
-  const date = localDate("date").safeParse(params.date).data;
+  const today = useToday();
+  const client = useRecord("clients", params.clientId);
+  const firstDate = params.nextVisit ? nextVisitDate(client, today) : localDate("date").safeParse(params.date).data;
 
-  function timed(draft) {
+  /** The lead's member hands all of their services to the opening's. */
+  const atOpening = ({ parts }, { start, staffId }) => ({
+    when: whenOf(start, timeZone),
+    parts: parts.map((part) => (part.staffId === parts[0].staffId ? { ...part, staffId } : part)),
+  });
+
+  function timed(draft, date = firstDate) {
     if (draft.when || draft.clientId === undefined || !draft.parts.length) return draft;
-    return { ...draft, when: phone.read(suggestWhen, draft, { date, now: phone.now() }) };
+    return { ...draft, ...atOpening(draft, phone.read(startingPoint, draft, { date, staffIds, now: phone.now() })) };
   }
 
   const [draft, setDraft] = useState(() => {
     const start = instant("start").safeParse(params.start).data;
-    const clientId = phone.read((db) => db.get("clients", params.clientId))?.id;
+    const clientId = client?.id;
     const menu = phone.read(serviceMenu, { clientId, staffId: params.staffId ?? me.id, staffIds });
     const parts = menu.filter(({ service }) => service.id === params.serviceId).map(partFor);
     return timed({ id: phone.newId(), clientId, parts, when: start ? whenOf(start, timeZone) : null, repeat: null });
@@ -40,16 +51,17 @@ export function useBookingDraft(params) {
   const { parts } = draft;
 
   return {
-    ...{ draft, change, staffId: parts.at(-1)?.staffId ?? params.staffId ?? me.id },
+    ...{
+      draft,
+      change,
+      isNextVisit: Boolean(params.nextVisit),
+      staffId: parts.at(-1)?.staffId ?? params.staffId ?? me.id,
+    },
     addPart: (offer) => change({ parts: [...parts, partFor(offer)] }),
     removePart: (id) => change({ parts: parts.filter((part) => part.id !== id) }),
     changePart: (id, fields) =>
       change({ parts: parts.map((part) => (part.id === id ? { ...part, ...fields } : part)) }),
-    /** The lead's member hands all of their services to the opening's. */
-    takeOpening: ({ start, staffId }) =>
-      change({
-        when: whenOf(start, timeZone),
-        parts: parts.map((part) => (part.staffId === parts[0].staffId ? { ...part, staffId } : part)),
-      }),
+    takeOpening: (opening) => change(atOpening(draft, opening)),
+    lookFrom: (date) => setDraft(timed({ ...draft, when: null }, date)),
   };
 }

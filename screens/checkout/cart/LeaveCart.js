@@ -3,15 +3,13 @@ import { toast } from "sonner-native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { useAction } from "../../../hooks/useAction.js";
-import { useMoney } from "../../../hooks/useBusiness.js";
 import { carts } from "../../../store/carts.js";
 import { confirm } from "../../../store/confirm.js";
+import { useVoidSale } from "../../sales/useVoidSale.js";
 
 /** The ways out of a sale other than paying for it. */
 export default function LeaveCart({ bill, onLeft }) {
-  const money = useMoney();
-  const isSaved = bill.status === "open";
-  const endLabel = isSaved ? "Void sale" : "Empty the cart";
+  const [askToVoid, voiding] = useVoidSale(bill.sale.id);
 
   const [setAside] = useAction(async () => {
     await carts.setAside(bill);
@@ -19,20 +17,20 @@ export default function LeaveCart({ bill, onLeft }) {
     onLeft();
   });
 
-  const [abandon] = useAction(async () => {
-    const question = {
-      ...{ title: isSaved ? "Void this sale?" : "Empty the cart?", confirmLabel: endLabel, danger: true },
-      message: bill.paidCents > 0 && `${money(bill.paidCents)} goes back to the client, the way it was paid.`,
-    };
-    if (!(await confirm(question))) return;
-    await carts.abandon(bill);
+  const [empty] = useAction(async () => {
+    if (!(await confirm({ title: "Empty the cart?", confirmLabel: "Empty the cart", danger: true }))) return;
+    await carts.forget(bill.sale.id);
     onLeft();
   });
 
   return (
     <Row even>
       <Button compact variant="plain" title="Finish later" onPress={setAside} />
-      <Button compact variant="dangerPlain" title={endLabel} onPress={abandon} />
+      {bill.status === "open" ? (
+        <Button compact variant="dangerPlain" title="Void sale" busy={voiding} onPress={askToVoid} />
+      ) : (
+        <Button compact variant="dangerPlain" title="Empty the cart" onPress={empty} />
+      )}
     </Row>
   );
 }

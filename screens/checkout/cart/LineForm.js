@@ -4,10 +4,11 @@ import Field from "../../../components/Field.js";
 import FieldFrame from "../../../components/FieldFrame.js";
 import MoneyField from "../../../components/MoneyField.js";
 import Row from "../../../components/Row.js";
+import SelectField from "../../../components/SelectField.js";
 import SwitchRow from "../../../components/SwitchRow.js";
-import { activeStaff } from "../../../domain/business/queries.js";
+import { activeServices, activeStaff } from "../../../domain/business/queries.js";
 import { parseAboveZero } from "../../../domain/cart/amounts.js";
-import { changeLine, parseQuantity, removeLine } from "../../../domain/cart/edits.js";
+import { changeLine, parseQuantity, removeLine, swapService } from "../../../domain/cart/edits.js";
 import { codeText } from "../../../domain/checkout/coupons.js";
 import { parseInput } from "../../../domain/core/fields.js";
 import { amountText } from "../../../domain/money/currency.js";
@@ -17,11 +18,12 @@ import { orWhenEmpty, useForm } from "../../../hooks/useForm.js";
 import { useIsOwner } from "../../../hooks/usePhoneState.js";
 import { useQuery } from "../../../hooks/useRecords.js";
 
-/** One line's quantity, price, staff member and package session. Only the owner sets a price. */
+/** One line's service, quantity, price, staff member and package session. Only the owner sets a price. */
 export default function LineForm({ line, edit, onDone }) {
   const { currency } = useBusiness();
   const isOwner = useIsOwner();
   const staff = useQuery(activeStaff);
+  const services = useQuery(activeServices);
   const isGiftCard = line.kind === "giftcard";
   const { qty, unitCents, staffId, code, clientPackageId } = line;
 
@@ -44,6 +46,15 @@ export default function LineForm({ line, edit, onDone }) {
 
   return (
     <>
+      {line.appointmentId && services.length > 1 && (
+        <SelectField
+          label="Service"
+          placeholder={line.name}
+          options={services.map(({ id, name }) => ({ value: id, title: name }))}
+          value={line.refId}
+          onChange={(refId) => refId !== line.refId && finish(swapService, refId)}
+        />
+      )}
       <Row even>
         {!isGiftCard && !line.appointmentId && <Field label="Quantity" kind="number" {...form.field("qty")} />}
         {(isOwner || isGiftCard) && !clientPackageId && (

@@ -2,14 +2,15 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import Chip from "../../../components/Chip.js";
+import Notice from "../../../components/Notice.js";
 import OptionList from "../../../components/OptionList.js";
 import Row from "../../../components/Row.js";
 import Sheet from "../../../components/Sheet.js";
 import { addAppointment, chooseClient } from "../../../domain/cart/edits.js";
 import { appointmentsToAdd } from "../../../domain/cart/findCart.js";
-import { formatDayAndTime } from "../../../domain/time/format.js";
+import { formatDayAndTime, formatTime } from "../../../domain/time/format.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
-import { useToday } from "../../../hooks/useNow.js";
+import { useNow } from "../../../hooks/useNow.js";
 import { useQuery, useRecord } from "../../../hooks/useRecords.js";
 import { phone } from "../../../store/phone.js";
 import ClientStep from "../../booking/NewAppointment/ClientStep.js";
@@ -20,7 +21,8 @@ export default function WhoPays({ counter: { cart, edit } }) {
   const { timeZone } = useBusiness();
   const client = useRecord("clients", cart.clientId);
   const inCart = cart.lines.flatMap(({ appointmentId }) => appointmentId ?? []);
-  const others = useQuery(appointmentsToAdd, inCart, useToday());
+  const others = useQuery(appointmentsToAdd, inCart, useNow());
+  const theirs = client && others.find(({ clientId }) => clientId === client.id);
   const close = () => setSheet(null);
 
   function pick(change, ...args) {
@@ -28,16 +30,30 @@ export default function WhoPays({ counter: { cart, edit } }) {
     edit(change, ...args);
   }
 
+  const include = (appointment) => pick(addAppointment, phone.newId(), appointment);
+
   return (
-    <Row>
-      <Chip
-        icon={client ? "person-outline" : "person-add-outline"}
-        title={client?.name ?? "Add client"}
-        label={client ? `Client, ${client.name}` : "Add client"}
-        style={styles.client}
-        onPress={() => setSheet("client")}
-      />
-      {others.length > 0 && <Chip icon="calendar-outline" title="Add appointment" onPress={() => setSheet("visit")} />}
+    <>
+      <Row>
+        <Chip
+          icon={client ? "person-outline" : "person-add-outline"}
+          title={client?.name ?? "Add client"}
+          label={client ? `Client, ${client.name}` : "Add client"}
+          style={styles.client}
+          onPress={() => setSheet("client")}
+        />
+        {others.length > 0 && (
+          <Chip icon="calendar-outline" title="Add appointment" onPress={() => setSheet("visit")} />
+        )}
+      </Row>
+      {theirs && (
+        <Notice
+          icon="calendar-outline"
+          message={`Also unpaid: ${theirs.serviceName} at ${formatTime(theirs.start, timeZone)} with ${theirs.staffName}`}
+          action="Add"
+          onPress={() => include(theirs)}
+        />
+      )}
       {sheet === "client" && (
         <Sheet title="Who is paying?" onClose={close}>
           <ClientStep onPick={(clientId) => pick(chooseClient, clientId)} />
@@ -50,17 +66,11 @@ export default function WhoPays({ counter: { cart, edit } }) {
               ...{ value: id, title: `${clientName} · ${serviceName}` },
               subtitle: `${formatDayAndTime(start, timeZone)} · ${staffName}`,
             }))}
-            onChange={(id) =>
-              pick(
-                addAppointment,
-                phone.newId(),
-                others.find((other) => other.id === id),
-              )
-            }
+            onChange={(id) => include(others.find((other) => other.id === id))}
           />
         </Sheet>
       )}
-    </Row>
+    </>
   );
 }
 

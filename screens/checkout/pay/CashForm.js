@@ -20,10 +20,7 @@ export default function CashForm({ askedCents, onTake }) {
     { handed: amountText(askedCents, currency) },
     {
       parsers: { handed: (typed) => parseAboveZero(typed, currency) },
-      onSubmit({ handed }) {
-        const { amountCents, tenderedCents } = takeCash(askedCents, handed);
-        return onTake({ amountCents, tenderedCents });
-      },
+      onSubmit: ({ handed }) => onTake(takeCash(askedCents, handed)),
     },
   );
   const { tenderedCents, changeCents, shortCents } = cashOutcome(form.values.handed, currency, askedCents);

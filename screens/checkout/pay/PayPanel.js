@@ -29,7 +29,7 @@ export default function PayPanel({ counter, paying, setPaying }) {
   function ways() {
     if (bill.pending) return <Button icon="card-outline" title="Finish the card payment" onPress={resumeCard} />;
     if (!isEmpty && bill.totalCents === 0) return <Button title="Complete the sale" onPress={() => start("nothing")} />;
-    const suggested = online && reader.offered ? "card_reader" : "cash";
+    const suggested = online && reader.offered && reader.paired ? "card_reader" : "cash";
     return (
       <MethodTiles withReader={reader.offered} suggested={suggested} disabled={isEmpty || busy} onChoose={start} />
     );

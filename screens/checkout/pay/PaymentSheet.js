@@ -1,3 +1,5 @@
+import { toast } from "sonner-native";
+
 import Button from "../../../components/Button.js";
 import Sheet from "../../../components/Sheet.js";
 import { useAction } from "../../../hooks/useAction.js";
@@ -26,8 +28,16 @@ export default function PaymentSheet({ bill, payment: { id, method, amountCents 
   const money = useMoney();
   const { title, Form } = SHEETS[method];
 
-  async function take(fields) {
-    await (method === "gift_card" ? carts.spendGiftCard : carts.takeByHand)(bill, { id, method, ...fields });
+  async function take({ changeCents, ...fields }) {
+    try {
+      await (method === "gift_card" ? carts.spendGiftCard : carts.takeByHand)(bill, { id, method, ...fields });
+    } catch (error) {
+      // An unconfirmed payment is still queued, so staying here would invite a second one.
+      if (error.code !== "unconfirmed") throw error;
+      toast.warning(error.message);
+    }
+    // The last payment's change is on the receipt.
+    if (changeCents && amountCents < bill.dueCents) toast.success(`Give ${money(changeCents)} change`);
     onClose();
   }
 

@@ -29,7 +29,7 @@ export function usePaying({ bill, set }, setPaying) {
     // An untouched cart is kept from here on, so that a part-paid sale is found again.
     set({});
     if (!isCard({ method })) return setPaying({ method, amountCents, id: phone.newId() });
-    await carts.saveForCard(bill);
+    await carts.saveOnline(bill);
     navigation.navigate(CARD_SCREENS[method], { saleId: bill.sale.id, amountCents: String(amountCents) });
   });
 

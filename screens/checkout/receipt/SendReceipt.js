@@ -6,19 +6,32 @@ import Notice from "../../../components/Notice.js";
 import Row from "../../../components/Row.js";
 import Sheet from "../../../components/Sheet.js";
 import Tile from "../../../components/Tile.js";
+import { formatPhoneNumber, parsePhoneNumber } from "../../../domain/clients/phoneNumber.js";
+import { email, parseInput } from "../../../domain/core/fields.js";
 import { receiptPage } from "../../../domain/receipts/formats.js";
 import { useAction } from "../../../hooks/useAction.js";
+import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { useLocal } from "../../../hooks/usePhoneState.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { UNSENT_RECEIPTS } from "../../../store/createReceiptSender.js";
 import { phone } from "../../../store/phone.js";
+import { sendReceipt } from "../../../store/receipts.js";
 import { shareAsPdf } from "../../../utils/receiptPdf";
 
 const CHANNELS = {
-  email: { title: "Email", icon: "mail-outline", label: "Email address", kind: "email" },
-  sms: { title: "Text", icon: "chatbubble-outline", label: "Phone number", kind: "phone" },
+  email: {
+    ...{ title: "Email", icon: "mail-outline", label: "Email address", kind: "email" },
+    ...{ show: (address) => address, parse: (typed) => parseInput(email, typed) },
+  },
+  sms: {
+    ...{ title: "Text", icon: "chatbubble-outline", label: "Phone number", kind: "phone" },
+    ...{ show: formatPhoneNumber, parse: parsePhoneNumber },
+  },
 };
 
 const OUTCOMES = {
+  kept: { icon: "time-outline", message: "The receipt will be sent when the phone is back online." },
   queued: { message: "Sending the receipt." },
   sent: { tone: "success", message: "The receipt was sent." },
   saved: { tone: "success", message: "The receipt was saved locally, in the server's outbox." },
@@ -28,15 +41,15 @@ const outcomeOf = ({ state, error }) =>
   OUTCOMES[state] ?? { tone: "danger", message: `The receipt could not be sent. ${error}` };
 
 function AddressForm({ saleId, channel, client, onSent }) {
-  const { label, kind } = CHANNELS[channel];
+  const { label, kind, show, parse } = CHANNELS[channel];
+  const business = useBusiness();
   const [id] = useState(phone.newId);
   const form = useForm(
-    { to: client?.[kind] ?? "" },
+    { to: client?.[kind] ? show(client[kind], business) : "" },
     {
+      parsers: { to: (typed) => parse(typed, business) },
       async onSubmit({ to }) {
-        // The sale itself may still be in the queue.
-        await phone.sync();
-        await phone.api.post("/receipts", { id, saleId, channel, to });
+        await sendReceipt({ id, saleId, channel, to });
         onSent();
       },
     },
@@ -61,6 +74,8 @@ export default function SendReceipt({ receipt }) {
   const [channel, setChannel] = useState(null);
   const client = useRecord("clients", receipt.clientId);
   const [share, sharing] = useAction(() => shareAsPdf(receiptPage(receipt), receipt.title));
+  const unsent = useLocal(UNSENT_RECEIPTS)?.findLast(({ saleId }) => saleId === receipt.saleId);
+  const delivery = unsent ? { state: unsent.error ? "failed" : "kept", error: unsent.error } : receipt.delivery;
   const close = () => setChannel(null);
   return (
     <>
@@ -70,7 +85,7 @@ export default function SendReceipt({ receipt }) {
         ))}
         <Tile icon="print-outline" title="PDF or print" disabled={sharing} onPress={share} />
       </Row>
-      {receipt.delivery && <Notice {...outcomeOf(receipt.delivery)} />}
+      {delivery && <Notice {...outcomeOf(delivery)} />}
       {channel && (
         <Sheet title={`${CHANNELS[channel].title} the receipt`} icon={CHANNELS[channel].icon} onClose={close}>
           <AddressForm saleId={receipt.saleId} channel={channel} client={client} onSent={close} />

@@ -6,11 +6,13 @@ import { countOf } from "../../../domain/core/words.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { useIsOwner } from "../../../hooks/usePhoneState.js";
 import { useQuery, useRecordsBy } from "../../../hooks/useRecords.js";
+import { useCall } from "../useCall.js";
 
 export default function ClientFacts({ client, onEdit, onOpenPrices }) {
   const { id, phone, email, marketingOptIn, rebookAfterDays } = client;
   const business = useBusiness();
   const money = useMoney();
+  const call = useCall(phone);
   const isOwner = useIsOwner();
   const prices = useQuery(priceListOf, id).filter(({ custom }) => custom);
   const packages = useRecordsBy("clientPackages", "clientId", id).filter(({ remaining }) => remaining > 0);
@@ -18,7 +20,9 @@ export default function ClientFacts({ client, onEdit, onOpenPrices }) {
   return (
     <>
       <RowGroup>
-        {phone && <ListRow icon="call-outline" title={formatPhoneNumber(phone, business)} />}
+        {phone && (
+          <ListRow icon="call-outline" title={formatPhoneNumber(phone, business)} value="Call" onPress={call} />
+        )}
         {email && <ListRow icon="mail-outline" title={email} />}
         {!phone && !email && (
           <ListRow

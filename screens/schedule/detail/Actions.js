@@ -36,11 +36,21 @@ export function NextStep({ entry, client, actions }) {
 
   const unpaid = !entry.saleId && (status === "confirmed" || status === "completed");
   const bookAgain = () =>
-    navigation.navigate("NewAppointment", { staffId, serviceId, ...(client && { clientId: client.id }) });
+    navigation.navigate("NewAppointment", {
+      ...{ staffId, serviceId },
+      ...(client && { clientId: client.id }),
+      ...(client && status === "completed" && { nextVisit: "yes" }),
+    });
   return (
     <Row even>
       {status === "confirmed" && (
-        <Button compact variant="secondary" title="Mark complete" onPress={() => actions.complete(entry)} />
+        <Button
+          compact
+          variant="secondary"
+          title="Mark complete"
+          disabled={actions.busy}
+          onPress={() => actions.complete(entry)}
+        />
       )}
       {sale && (
         <Button

@@ -2,17 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 
 import AppointmentStatus from "../../../components/AppointmentStatus.js";
 import Avatar from "../../../components/Avatar.js";
+import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import ListRow from "../../../components/ListRow.js";
+import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { formatPhoneNumber } from "../../../domain/clients/phoneNumber.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
+import { useCall } from "../../clients/useCall.js";
 import Progress from "./Progress.js";
 
 /** Who the appointment is for, and how far it has come. */
 export default function ClientCard({ entry, client }) {
   const navigation = useNavigation();
   const business = useBusiness();
+  const call = useCall(client?.phone);
   return (
     <Card>
       <ListRow
@@ -29,6 +33,21 @@ export default function ClientCard({ entry, client }) {
           Notes: {client.notes}
         </Text>
       ) : null}
+      {client && (
+        <Row even>
+          <Button
+            compact
+            variant="secondary"
+            icon="chatbubble-outline"
+            title="Message"
+            label="Message client"
+            onPress={() => navigation.navigate("Thread", { clientId: client.id })}
+          />
+          {client.phone && (
+            <Button compact variant="secondary" icon="call-outline" title="Call" label="Call client" onPress={call} />
+          )}
+        </Row>
+      )}
     </Card>
   );
 }
