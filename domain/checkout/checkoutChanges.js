@@ -2,6 +2,7 @@ import { couponChanges } from "./coupons.js";
 import { packageChanges } from "./packages.js";
 import { paymentChanges } from "./recordPayment.js";
 import { refundChanges } from "./refundChanges.js";
+import { restoreChanges } from "./restoreRefund.js";
 import { saleChanges } from "./saveSale.js";
 import { tillChanges } from "./till.js";
 
@@ -9,6 +10,7 @@ export const checkoutChanges = {
   ...saleChanges,
   ...paymentChanges,
   ...refundChanges,
+  ...restoreChanges,
   ...couponChanges,
   ...packageChanges,
   ...tillChanges,

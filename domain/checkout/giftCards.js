@@ -31,6 +31,7 @@ export function* issueGiftCard(ctx, sale, line) {
     ...{ id: issued.refId, code: issued.code, purchasedSaleId: sale.id, createdAt: ctx.at },
     ...{ faceCents: lineValue(line), balanceCents: lineValue(line), practice: sale.practice },
   });
+  yield* moveGiftBalance(ctx, issued.refId, 0);
   return issued;
 }
 
@@ -49,7 +50,16 @@ export function* spendableGiftCard(db, code, amountCents = 0) {
   return card;
 }
 
+/**
+ * Adds `by` to a card's balance, and gives how far it is overspent. After a restore, spending may come
+ * back before the card does, or find it spent again. The excess waits as a debt, so no balance is below 0.
+ */
 export function* moveGiftBalance(ctx, cardId, by) {
-  const card = yield* ctx.need("giftCards", cardId);
-  ctx.put("giftCards", { ...card, balanceCents: card.balanceCents + by });
+  const card = ctx.onServer ? yield* ctx.get("giftCards", cardId) : yield* ctx.need("giftCards", cardId);
+  const debt = yield* ctx.get("giftDebts", cardId);
+  const net = (card?.balanceCents ?? 0) - (debt?.cents ?? 0) + by;
+  const balanceCents = card ? Math.max(0, net) : 0;
+  if (card) ctx.put("giftCards", { ...card, balanceCents });
+  if (debt || net < 0) ctx.put("giftDebts", { id: cardId, cents: balanceCents - net });
+  return balanceCents - net;
 }

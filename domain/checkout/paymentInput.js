@@ -13,6 +13,11 @@ export const METHOD_NAMES = {
 
 export const isCard = ({ method }) => method === "card_reader" || method === "card_manual";
 
+export const isReturnedGiftSpending = ({ method, giftCardId, alreadyTaken }) =>
+  method === "gift_card" && Boolean(giftCardId) && alreadyTaken === true;
+
+const LAST_FOUR = "Enter the card's last four digits.";
+
 const STORED_AS = { unknown: "pending", cancelled: "failed" };
 
 export const cardStatus = z
@@ -43,11 +48,10 @@ export const paymentInput = z
     tenderedCents: cents("The cash handed over").nullish(),
     checkNumber: optionalText("The check number", 40).nullish(),
     giftCardCode: codeText("The gift card's code").nullish(),
+    // In place of the code, for spending that a phone returns to a restored server.
+    giftCardId: id.nullish(),
     brand: optionalText("The card's brand", 40).nullish(),
-    last4: z
-      .string()
-      .regex(/^\d{4}$/, "Enter the card's last four digits.")
-      .nullish(),
+    last4: z.string(LAST_FOUR).max(4, LAST_FOUR).nullish(),
     ...cardDetails,
     practice: z.boolean().optional(),
     alreadyTaken: z.boolean().optional(),
@@ -56,9 +60,14 @@ export const paymentInput = z
     path: ["status"],
     error: "Only a card payment can be pending or failed.",
   })
-  .refine((data) => isCard(data) || !data.practice, {
+  .refine((data) => isCard(data) || isReturnedGiftSpending(data) || !data.practice, {
     path: ["practice"],
     error: "Only a card payment can be for practice.",
+  })
+  // A gift card's code may end in letters.
+  .refine((data) => data.method === "gift_card" || /^\d{4}$/.test(data.last4 ?? "0000"), {
+    path: ["last4"],
+    error: LAST_FOUR,
   })
   .refine((data) => data.amountCents > 0 || data.method === "cash" || data.status === "failed", {
     path: ["amountCents"],
@@ -68,7 +77,7 @@ export const paymentInput = z
     path: ["tenderedCents"],
     error: "The cash handed over cannot be less than the payment.",
   })
-  .refine((data) => data.method !== "gift_card" || data.giftCardCode, {
+  .refine((data) => data.method !== "gift_card" || data.giftCardCode || isReturnedGiftSpending(data), {
     path: ["giftCardCode"],
     error: "Enter the gift card's code.",
   });

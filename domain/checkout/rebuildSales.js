@@ -1,19 +1,84 @@
 import { saleDetails } from "./queries.js";
 
-/** The money that a member took and a phone can vouch for. A gift card's balance is the server's to keep. */
-export function* paymentsTakenBy(db, staffId) {
-  const taken = ({ createdBy, status, method }) =>
-    createdBy === staffId && status === "succeeded" && method !== "gift_card";
-  return (yield* db.all("payments")).filter(taken).sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+// What a phone gives back to a server that was restored from an older backup.
+
+export function* moneyMoved(db) {
+  const payments = (yield* db.all("payments")).filter(({ status }) => status === "succeeded");
+  return { payments, refunds: yield* db.all("refunds") };
 }
 
-/** The changes that ring a payment and its sale up again, on a server restored from before them. */
-export function* changesToRebuild(db, payment) {
-  const details = yield* saleDetails(db, payment.saleId);
-  if (!details || details.sale.status === "voided") return [];
-  const common = { updatedAt: payment.createdAt };
+/** An owner's phone returns everyone's payments and refunds, and a staff member's phone their own. */
+export const vouchesFor = ({ role, staffId }, { createdBy }) => role === "owner" || createdBy === staffId;
+
+/** The clients and appointments that these payments' sales name, by id. */
+export function* namedBySales(db, payments) {
+  const named = { clients: new Set(), appointments: new Set() };
+  for (const { saleId } of payments) {
+    const details = yield* saleDetails(db, saleId);
+    if (details?.sale.clientId) named.clients.add(details.sale.clientId);
+    for (const { appointmentId } of details?.lines ?? []) if (appointmentId) named.appointments.add(appointmentId);
+  }
+  return named;
+}
+
+function* stepsToRingUp(db, { sale, lines }, lostIds) {
+  const client = lostIds.has(sale.clientId) && (yield* db.get("clients", sale.clientId));
+  const alreadyTaken = sale.totalCents > 0;
+  // With no money taken, a lost appointment would refuse the sale, and its package session would stay unspent.
+  const kept = lines.map((line) =>
+    !alreadyTaken && lostIds.has(line.appointmentId) ? { ...line, appointmentId: null } : line,
+  );
   return [
-    { ...common, type: "sale.save", data: { ...details.sale, lines: details.lines, alreadyTaken: true } },
-    { ...common, type: "payment.record", data: { ...payment, alreadyTaken: true } },
+    ...(client ? [{ about: client.id, type: "client.save", data: client }] : []),
+    { about: sale.id, type: "sale.save", data: { ...sale, lines: kept, alreadyTaken } },
   ];
+}
+
+/**
+ * The changes that bring back lost payments and refunds, in the order that they happened. Each has the
+ * id of the record that it is `about`. `lostIds` also holds the clients and appointments that are gone.
+ */
+export function* changesToRebuild(db, { payments, refunds }, lostIds) {
+  const events = [];
+  for (const payment of payments) {
+    const details = yield* saleDetails(db, payment.saleId);
+    if (!details) continue;
+    // A sale that still has a payment was frozen with these lines.
+    const isFrozen = details.payments.some(({ id, status }) => status === "succeeded" && !lostIds.has(id));
+    const steps = isFrozen ? [] : yield* stepsToRingUp(db, details, lostIds);
+    steps.push({ about: payment.id, type: "payment.record", data: { ...payment, alreadyTaken: true } });
+    events.push({ at: payment.createdAt, after: payment.createdAt, steps });
+  }
+  for (const refund of refunds) {
+    // Two phones' clocks may disagree, but a refund always follows its sale's closing and its own payments.
+    const times = [refund.createdAt, (yield* db.get("sales", refund.saleId))?.closedAt];
+    for (const { paymentId } of refund.returns) times.push((yield* db.get("payments", paymentId))?.createdAt);
+    const steps = [{ about: refund.id, type: "refund.restore", data: refund }];
+    events.push({ at: refund.createdAt, after: times.filter(Boolean).sort().at(-1), steps });
+  }
+
+  const changes = new Map();
+  for (const { at, steps } of events.sort((a, b) => a.after.localeCompare(b.after))) {
+    for (const step of steps) if (!changes.has(step.about)) changes.set(step.about, { ...step, updatedAt: at });
+  }
+  return [...changes.values()];
+}
+
+const stands = {
+  payments: ({ status }) => status === "succeeded",
+  refunds: ({ returns }) => returns.every(({ status }) => status === "succeeded"),
+  clients: () => true,
+  appointments: () => true,
+};
+
+export const REBUILT_KINDS = Object.keys(stands);
+
+/** Which of these records the server lacks, or holds with their money not yet moved. */
+export function* missingAmong(db, kind, ids) {
+  const missing = [];
+  for (const id of ids) {
+    const record = yield* db.get(kind, id);
+    if (!record || !stands[kind](record)) missing.push(id);
+  }
+  return missing;
 }

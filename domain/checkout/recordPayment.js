@@ -4,15 +4,18 @@ import { formatMoney } from "../money/currency.js";
 import { closeSale } from "./closeSale.js";
 import { codeKey } from "./codes.js";
 import { moveGiftBalance, spendableGiftCard } from "./giftCards.js";
-import { METHOD_NAMES, paymentInput } from "./paymentInput.js";
+import { isReturnedGiftSpending, METHOD_NAMES, paymentInput } from "./paymentInput.js";
 import { checkStillAvailable, linesOf } from "./saleLines.js";
 import { cardInProgress, divertPayments, notOpen } from "./saveSale.js";
 import { mayHandle, notTheirSale, Scrutiny } from "./Scrutiny.js";
 import { balanceOf } from "./totals.js";
 
-/** Nothing has changed hands with a gift card, an amount of 0, or a card that was not approved. */
-const isAlreadyTaken = ({ alreadyTaken, method, status, amountCents }) =>
-  alreadyTaken === true && status === "succeeded" && method !== "gift_card" && amountCents > 0;
+/** Nothing has changed hands with an amount of 0, a card that was not approved, or a gift card not yet spent. */
+const isAlreadyTaken = (data) =>
+  data.alreadyTaken === true &&
+  data.status === "succeeded" &&
+  data.amountCents > 0 &&
+  (data.method !== "gift_card" || isReturnedGiftSpending(data));
 
 export const withoutBlanks = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null && value !== undefined));
@@ -68,8 +71,18 @@ function* spendGiftCard(ctx, code, amountCents) {
   return { giftCardId: card.id, last4: codeKey(card.code).slice(-4), practice: card.practice };
 }
 
-function* addPayment(ctx, { alreadyTaken, giftCardCode, ...fields }) {
-  const moneyTaken = isAlreadyTaken({ ...fields, alreadyTaken });
+/** The goods have gone, so this lands whatever the card now holds. */
+function* respendGiftCard(ctx, scrutiny, giftCardId, amountCents) {
+  const card = yield* ctx.get("giftCards", giftCardId);
+  const overspent = yield* moveGiftBalance(ctx, giftCardId, -amountCents);
+  if (!card) scrutiny.note("Its gift card could not be found.");
+  else if (overspent) scrutiny.note(`Its gift card is overspent by ${yield* money(ctx, overspent)}.`);
+  return { giftCardId, ...(card && { practice: card.practice }) };
+}
+
+function* addPayment(ctx, data) {
+  const { alreadyTaken: _taken, giftCardCode, giftCardId, ...fields } = data;
+  const moneyTaken = isAlreadyTaken(data);
   const named = yield* ctx.need("sales", fields.saleId);
   const linked = moneyTaken ? yield* ctx.get("sales", named.diversions[ctx.actor.userId]) : null;
   let sale = linked ?? named;
@@ -86,7 +99,9 @@ function* addPayment(ctx, { alreadyTaken, giftCardCode, ...fields }) {
   yield* checkPayable(ctx, scrutiny, sale, payment);
   // The goods left the shop, so a void that returned no money is undone.
   if (sale.status === "voided" && !(yield* balanceNow(ctx, sale)).frozen) sale = { ...sale, status: "open" };
-  const gift = payment.method === "gift_card" ? yield* spendGiftCard(ctx, giftCardCode, payment.amountCents) : null;
+  let gift = null;
+  if (isReturnedGiftSpending(data)) gift = yield* respendGiftCard(ctx, scrutiny, giftCardId, payment.amountCents);
+  else if (payment.method === "gift_card") gift = yield* spendGiftCard(ctx, giftCardCode, payment.amountCents);
   const stored = ctx.put("payments", { ...payment, ...gift });
   if (stored.status === "pending") return;
 
@@ -94,7 +109,7 @@ function* addPayment(ctx, { alreadyTaken, giftCardCode, ...fields }) {
   if (linked && counted.status !== "open") divertPayments(ctx, named, null);
 }
 
-function* settlePayment(ctx, earlier, { alreadyTaken, giftCardCode: _code, ...fields }) {
+function* settlePayment(ctx, earlier, { alreadyTaken, giftCardCode: _code, giftCardId: _card, ...fields }) {
   const sale = yield* ctx.need("sales", earlier.saleId);
   if (![sale.id, sale.linkedSaleId].includes(fields.saleId) || fields.method !== earlier.method) {
     throw clash("payment_differs", "That payment id belongs to another sale or method.");

@@ -42,7 +42,7 @@ function* unlockedDetails(ctx, saleId) {
 }
 
 /** Stores a refund of kind "items", "void" or "excess", and gives the sale with what cards are still owed. */
-function* payBack(ctx, { sale, payments }, fields) {
+export function* payBack(ctx, { sale, payments }, fields) {
   const { returns } = ctx.put("refunds", {
     ...{ saleId: sale.id, lines: [], netCents: 0, taxCents: 0, tipCents: 0, ...fields },
     ...{ practice: sale.practice, createdAt: ctx.at, createdBy: ctx.actor.staffId },
@@ -53,6 +53,19 @@ function* payBack(ctx, { sale, payments }, fields) {
   }
   const owed = sum(returns, ({ status, amountCents }) => (status === "succeeded" ? 0 : amountCents));
   return { ...sale, refundDueCents: sale.refundDueCents + owed };
+}
+
+/** Pays back a planned refund of lines or the tip, and undoes what paying for them did. */
+export function* refundItems(ctx, details, refund) {
+  const sale = yield* payBack(ctx, details, refund);
+  yield* reverseLines(ctx, sale, refund);
+  yield* moveSpend(ctx, sale, -refund.amountCents);
+
+  const allBack = (yield* linesOf(ctx, sale.id)).every(({ qty, refundedQty }) => refundedQty === qty);
+  ctx.put("sales", {
+    ...{ ...sale, status: allBack ? "refunded" : "paid", refundedCents: sale.refundedCents + refund.amountCents },
+    tipRefunded: sale.tipRefunded || refund.tipCents > 0,
+  });
 }
 
 /** Returns money that bought nothing: a voided sale's payments, or an overpayment. */
@@ -98,15 +111,7 @@ export const refundChanges = {
       const details = yield* unlockedDetails(ctx, data.saleId);
       const refund = { id: data.id, kind: "items", reason: data.reason ?? "", ...planRefund(details, data) };
       checkExpected(data, refund.amountCents);
-      const sale = yield* payBack(ctx, details, refund);
-      yield* reverseLines(ctx, sale, refund);
-      yield* moveSpend(ctx, sale, -refund.amountCents);
-
-      const allBack = (yield* linesOf(ctx, sale.id)).every(({ qty, refundedQty }) => refundedQty === qty);
-      ctx.put("sales", {
-        ...{ ...sale, status: allBack ? "refunded" : "paid", refundedCents: sale.refundedCents + refund.amountCents },
-        tipRefunded: sale.tipRefunded || refund.tipCents > 0,
-      });
+      yield* refundItems(ctx, details, refund);
     },
   },
 

@@ -40,20 +40,24 @@ export function planLine(line, { qty, damaged = false }) {
   };
 }
 
+/** What a payment holds that no refund has taken. */
+export function stillHeldBy({ refunds }, payment) {
+  const returned = refunds.flatMap(({ returns }) => returns).filter(({ paymentId }) => paymentId === payment.id);
+  return Math.max(0, payment.amountCents - sum(returned, ({ amountCents }) => amountCents));
+}
+
 /**
  * Shares an amount over what the payments still hold. A card's share starts as "due", and turns
  * "pending", "succeeded" or "failed" through `refund.settle`. An overpayment goes back to the
  * latest payments, which are the ones that made it.
  */
-export function planReturns({ payments, refunds }, amountCents, { latestFirst = false } = {}) {
-  const returned = refunds.flatMap(({ returns }) => returns);
-  const sources = payments.filter(({ status }) => status === "succeeded").sort((a, b) => b.turn - a.turn);
+export function planReturns(details, amountCents, { latestFirst = false } = {}) {
+  const sources = details.payments.filter(({ status }) => status === "succeeded").sort((a, b) => b.turn - a.turn);
   if (!latestFirst) sources.sort((a, b) => rankOf(a) - rankOf(b));
 
   let left = amountCents;
   return sources.flatMap((payment) => {
-    const held = payment.amountCents - sum(returned, (part) => (part.paymentId === payment.id ? part.amountCents : 0));
-    const share = Math.min(held, left);
+    const share = Math.min(stillHeldBy(details, payment), left);
     if (share === 0) return [];
     left -= share;
     const { id: paymentId, method, practice } = payment;

@@ -131,6 +131,7 @@ export const kinds = {
     large: true,
   },
   giftCards: { label: "gift card", keys: { ...byCode, ...by("purchasedSaleId") }, viewers: ownersOnly, large: true },
+  giftDebts: { label: "gift card debt", viewers: ownersOnly, serverOnly: true },
   packages: { label: "package" },
   clientPackages: { label: "client's package", keys: by("clientId", "purchasedSaleId"), large: true },
   coupons: { label: "coupon", keys: byCode },

@@ -64,7 +64,7 @@ export function restore(settings, file) {
 }
 
 /** Makes every phone sync afresh. */
-function startNewEpoch(trx) {
+export function startNewEpoch(trx) {
   const now = Date.now();
   return trx
     .updateTable("businessClocks")

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { missingAmong, REBUILT_KINDS } from "../../domain/checkout/rebuildSales.js";
 import { id, parseInput } from "../../domain/core/fields.js";
 import { limits } from "../../domain/core/limits.js";
 import { todayAtAGlance } from "../../domain/schedule/todayAtAGlance.js";
@@ -19,14 +20,7 @@ const syncQuery = z.object({
   epoch: z.string().optional(),
 });
 
-const idList = z.object({ ids: z.array(id).max(limits.idsPerCheck) });
-
-function* missingPayments(db, ids) {
-  const missing = [];
-  for (const paymentId of ids)
-    if ((yield* db.get("payments", paymentId))?.status !== "succeeded") missing.push(paymentId);
-  return missing;
-}
+const idList = z.object({ kind: z.enum(REBUILT_KINDS).default("payments"), ids: z.array(id).max(limits.idsPerCheck) });
 
 const nothingNew = (until) => ({ records: {}, removed: {}, appliedChanges: [], until, more: false });
 
@@ -36,9 +30,13 @@ export function syncRoutes(app, services) {
     return refusal ? reply.code(refusal.status).send({ ...outcome, error: refusal.toJSON() }) : outcome;
   });
 
-  app.post("/sync/missing-payments", { config: { access: "member" } }, async ({ actor, body }) => ({
-    missing: await services.records.read(actor.businessId, missingPayments, parseInput(idList, body).ids),
-  }));
+  // Earlier apps ask at the second address.
+  for (const url of ["/sync/missing", "/sync/missing-payments"]) {
+    app.post(url, { config: { access: "member" } }, async ({ actor, body }) => {
+      const { kind, ids } = parseInput(idList, body);
+      return { missing: await services.records.read(actor.businessId, missingAmong, kind, ids) };
+    });
+  }
 
   app.get("/sync/size", { config: { access: "member", perMinute: 60 } }, ({ actor }) => firstSyncSize(services, actor));
 

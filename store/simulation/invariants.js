@@ -82,3 +82,17 @@ export async function checkInvariants(seats, world) {
   balancesAddUp(world, records);
   nobodyIsDoubleBooked(records);
 }
+
+/** What a restore must not change, once the phones have returned what it lost. */
+export async function moneyOnRecord(owner) {
+  const records = await everythingSeenBy(owner);
+  const figures = (kind, ...fields) =>
+    Object.fromEntries((records[kind] ?? []).map((record) => [record.id, fields.map((field) => record[field])]));
+  return {
+    payments: figures("payments", "saleId", "method", "amountCents", "status", "createdAt"),
+    refunds: figures("refunds", "saleId", "kind", "amountCents", "lines", "returns", "createdAt"),
+    giftCards: figures("giftCards", "code", "balanceCents"),
+    clientPackages: figures("clientPackages", "remaining"),
+    products: figures("products", "stock"),
+  };
+}

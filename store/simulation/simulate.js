@@ -1,13 +1,17 @@
+import assert from "node:assert/strict";
+
 import { AxiosError } from "axios";
 
+import { carriesMoney } from "../../domain/core/applyChange.js";
 import { Refusal } from "../../domain/core/refusal.js";
 import { DAY, HOUR } from "../../domain/time/units.js";
+import { backUpInMemory } from "../../server/testing/backUpInMemory.js";
 import { startTestServer } from "../../server/testing/startTestServer.js";
 import { newId } from "../../server/testing/testClient.js";
 import { createTestPhone } from "../testing/createTestPhone.js";
 import { seededRandom } from "../testing/seededRandom.js";
 import { actions } from "./actions.js";
-import { checkInvariants } from "./invariants.js";
+import { checkInvariants, moneyOnRecord } from "./invariants.js";
 
 const STEPS = 60;
 
@@ -67,7 +71,10 @@ async function openSalon(server, world) {
   return [owner, await addStaff({ name: "Chloe", role: "owner" }), await addStaff()];
 }
 
-/** Three phones run the real store against the real server over a bad network. Throws if anything is lost. */
+/**
+ * Three phones run the real store against the real server over a bad network, and then the server is restored
+ * from a backup made on the way. Throws if anything is lost.
+ */
 export async function simulate(seed) {
   const random = seededRandom(seed);
   let time = Date.parse("2030-12-01T15:00:00Z");
@@ -89,7 +96,9 @@ export async function simulate(seed) {
     }
     world.calm = false;
 
+    let restore;
     for (let step = 0; step < STEPS; step += 1) {
+      if (step === seed % STEPS) restore = await backUpInMemory(server);
       const seat = random.pick(seats);
       time += random.chance(5) ? 2 * DAY : random.below(HOUR);
       if (random.chance(15)) seat.device.link.down = !seat.device.link.down;
@@ -116,6 +125,17 @@ export async function simulate(seed) {
     for (const { device } of seats) device.link.down = false;
     for (const { phone } of [...seats, ...seats]) await phone.sync();
     await checkInvariants(seats, world);
+
+    const moved = await moneyOnRecord(seats[0].session);
+    await restore();
+    const first = random.below(seats.length);
+    for (const { phone } of [...seats.slice(first), ...seats]) await phone.sync();
+    assert.deepEqual(await moneyOnRecord(seats[0].session), moved);
+    for (const { phone } of seats)
+      assert.deepEqual(
+        phone.refused().filter(({ change }) => carriesMoney(change)),
+        [],
+      );
     return { payments: world.taken.size, applied: world.applied.size, refused: world.refused.size };
   } finally {
     await Promise.all(seats.map(({ phone }) => phone.close()));

@@ -1,0 +1,110 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { moneyOnRecord } from "../../store/simulation/invariants.js";
+import { createTestPhone } from "../../store/testing/createTestPhone.js";
+import { backUpInMemory } from "../testing/backUpInMemory.js";
+import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
+import { startTestServer } from "../testing/startTestServer.js";
+import { newId } from "../testing/testClient.js";
+
+const server = await startTestServer();
+after(() => server.close());
+
+const phoneOf = (session) => createTestPhone(server, { session });
+const byGiftCard = (fields) => ({ method: "gift_card", giftCardCode: "GIFT1", ...fields });
+const balanceIn = async ({ owner }) => (await owner.records("giftCards"))[0].balanceCents;
+
+async function restoreUnder(phones, restore) {
+  await restore();
+  for (const phone of [...phones, ...phones]) await phone.sync();
+  assert.deepEqual(
+    phones.flatMap((phone) => phone.state.getState().queue),
+    [],
+  );
+}
+
+for (const first of ["owner", "staff member"]) {
+  test(`refunds, voids and gift card spending come back once, from the ${first}'s phone first`, async () => {
+    const shop = await openShop(server);
+    const { owner } = shop;
+    const ben = await shop.addStaff();
+    const restore = await backUpInMemory(server);
+
+    const kim = await shop.addClient({ name: "Kim Lee" });
+    const cardSale = await shop.sell([shop.giftCard(10_000, { code: "GIFT1" })], { clientId: kim.id });
+    const spent = await shop.open([shop.cut(), shop.shampoo()], { tipCents: 500 }, ben);
+    await shop.pay(spent, byGiftCard({ amountCents: 3000 }), ben);
+    await shop.pay(spent, { amountCents: 5060 }, ben);
+    await shop.refund(spent, [spent.lines[1]], {}, { refundTip: true });
+    const voided = await shop.open([shop.cut()], {}, ben);
+    await shop.pay(voided, { amountCents: 1000 }, ben);
+    await ben.change("sale.void", { id: voided.id });
+    await shop.refund(cardSale, cardSale.lines);
+
+    const ledger = async () => ({
+      ...(await moneyOnRecord(owner)),
+      statuses: [
+        (await shop.stored(cardSale)).status,
+        (await shop.stored(spent)).status,
+        (await shop.stored(voided)).status,
+      ],
+      earnings: (await owner.records("commissions"))
+        .map(({ id, amountCents, tipCents }) => [id, amountCents, tipCents])
+        .sort(),
+      spend: (await owner.records("clients")).map(({ name, totalSpendCents }) => [name, totalSpendCents]).sort(),
+    });
+    const before = await ledger();
+    assert.deepEqual([before.statuses, await balanceIn(shop)], [["refunded", "paid", "voided"], 0]);
+    const phones = [await phoneOf(owner), await phoneOf(ben)];
+    await restoreUnder(first === "owner" ? phones : phones.reverse(), restore);
+    assert.deepEqual(await ledger(), before);
+  });
+}
+
+test("a card refund that went through after the backup is not asked for again", async () => {
+  const shop = await openShop(server);
+  const sale = await shop.open([shop.cut()]);
+  const payment = await shop.pay(sale, { method: "card_manual", approvalCode: "A1" });
+  const refund = await shop.refund(sale, sale.lines);
+  const restore = await backUpInMemory(server);
+  await shop.owner.change("refund.settle", { refundId: refund.id, paymentId: payment.id, status: "succeeded" });
+
+  await restoreUnder([await phoneOf(shop.owner)], restore);
+  assertFields(await shop.stored(sale), { refundDueCents: 0, refundedCents: 5400, needsReview: false });
+});
+
+test("money that moved again before the phone came back is kept and marked, and nothing is restocked twice", async () => {
+  const shop = await openShop(server);
+  await shop.sell([shop.giftCard(3000, { code: "GIFT1" })]);
+  const sale = await shop.sell([shop.shampoo()]);
+  const restore = await backUpInMemory(server);
+  async function spendAndRefund() {
+    const spent = await shop.open([shop.cut()]);
+    await shop.pay(spent, byGiftCard({ amountCents: 2000 }));
+    await shop.refund(sale, sale.lines);
+    return spent;
+  }
+  const spent = await spendAndRefund();
+  const phone = await phoneOf(shop.owner);
+
+  await restoreUnder([phone], async () => {
+    await restore();
+    await spendAndRefund();
+  });
+  assertFields(await shop.stored(spent), { reviewReasons: ["Its gift card is overspent by $10.00."] });
+  assert.match((await shop.stored(sale)).reviewReasons[0], /A refund of \$21.60 .* may have been given twice/);
+  const refunded = (await shop.childrenOf("refunds", sale)).map(({ amountCents }) => amountCents);
+  assert.deepEqual([refunded, await shop.stock(), await balanceIn(shop)], [[2160, 2160], 5, 0]);
+});
+
+test("staff cannot give a refund by saying that the server lost it", async () => {
+  const shop = await openShop(server);
+  const ben = await shop.addStaff();
+  const sale = await shop.sell([shop.cut()], {}, ben);
+  const [{ id: paymentId }] = await shop.childrenOf("payments", sale);
+  const returns = [{ paymentId, amountCents: 5400, status: "succeeded" }];
+  const refund = { id: newId(), saleId: sale.id, tipCents: 0, lines: [], returns };
+  await assertRefused(ben.attempt("refund.restore", { ...refund, kind: "items" }), 403);
+  await assertRefused(ben.attempt("refund.restore", { ...refund, kind: "void" }), 409);
+});
