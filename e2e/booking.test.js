@@ -76,6 +76,7 @@ journey("staff add a client in place, cannot override, and take the next free ti
   const salon = await openTomorrow(server);
   const ben = await salon.addStaff();
   await salon.book("10:00", { staffId: ben.user.staffId });
+  await salon.addClient({ phone: "212 555 0199" });
 
   const app = await open({ as: ben, path: `/app/NewAppointment?start=${salon.at("10:15")}`, timezoneId: "Asia/Tokyo" });
   await app.see("You have joined");
@@ -86,6 +87,11 @@ journey("staff add a client in place, cannot override, and take the next free ti
   await app.type("Phone", "12");
   await app.tap("Add client");
   await app.see("Enter a full phone number");
+  await app.type("Phone", "212 555 0199");
+  await app.see("Already a client with this number");
+  await app.screenshot("booking-known-number");
+  await app.tap("Back");
+  await app.tap("Keep editing");
   await app.type("Phone", "212 555 0100");
   await app.tap("Add client");
   await app.tap("Cut");

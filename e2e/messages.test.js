@@ -54,7 +54,7 @@ journey(
   },
 );
 
-journey("a long thread opens at its end, and a failed message is sent with Retry", async ({ server, open }) => {
+journey("a long thread opens at its end, and a failed message is sent again", async ({ server, open }) => {
   const { owner, addClient } = await server.createSalon();
   const { id: clientId } = await addClient({ email: "jo@example.com" });
   for (let count = 1; count <= 30; count += 1)
@@ -74,7 +74,7 @@ journey("a long thread opens at its end, and a failed message is sent with Retry
   await app.tap("There is no email or phone");
   await app.type("Phone", "212 555 0100");
   await app.tap("Save client");
-  await app.tap(/Retry/);
+  await app.tap(/Send again/);
   await app.seeNo("Failed");
   await app.seeNo("Queued");
   assert.match(server.outbox().findLast(({ channel }) => channel === "sms").text, /Are you there\?/);

@@ -93,6 +93,8 @@ journey("staff see their own earnings, and an old sale comes from the server", a
   await shop.sell([shop.cut()], { tipCents: 700 });
   const old = await sellForCash(shop.owner, [shop.shampoo()], { at: toIso(Date.now() - 200 * DAY) });
 
+  const older = await sellForCash(shop.owner, [shop.cut()], { at: toIso(Date.now() - 300 * DAY) });
+
   const bens = await open({ as: ben, path: "/app/Earnings" });
   await bens.see("$29.00");
   assert.equal(await bens.text(/^Ana$/).count(), 0);
@@ -108,6 +110,13 @@ journey("staff see their own earnings, and an old sale comes from the server", a
   assert.equal((await shop.stored(old)).status, "refunded");
   await app.tap("Receipt");
   await app.see("Receipt 3");
+
+  await app.goTo(`Receipt?saleId=${older.id}`);
+  await app.see("Receipt 4");
+  await app.tap("Email");
+  await app.type("Email address", "jo@example.com");
+  await app.tap("Send");
+  await app.see("The receipt was saved locally");
 });
 
 journey("the sample salon's sales, till and earnings have figures in them", async ({ server, open }) => {

@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { addLine, changeLine, setQuantity } from "../domain/cart/edits.js";
+import { addLine, changeLine, setQuantity, swapService } from "../domain/cart/edits.js";
+import { appointmentsToAdd, unpaidCount } from "../domain/cart/findCart.js";
 import { priceCart } from "../domain/cart/priceCart.js";
 import { shelves } from "../domain/cart/shelves.js";
+import { HOUR, toIso, toMs } from "../domain/time/units.js";
 import { dateOf } from "../domain/time/zone.js";
 import { addShampoo, bookTomorrow, sellForCash } from "../server/testing/checkoutFixtures.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
@@ -139,4 +141,54 @@ test("the most sold product is offered first", async () => {
     product.map(({ name }) => name),
     ["Wax", "Shampoo"],
   );
+});
+
+test("cash is refused when less is due than the sheet was opened for", async () => {
+  const { owner, service } = await server.createSalon();
+  const { add, payCash } = await openCounter({ session: owner });
+  await add("service", service.id);
+  await payCash(2000);
+  await assert.rejects(payCash(5400), { code: "due_changed" });
+});
+
+test("a link that drops unnoticed never says that a payment will be sent later", async () => {
+  const { owner, service } = await server.createSalon();
+  const { phone, carts, add, bill } = await openCounter({ session: owner });
+  await add("service", service.id);
+  phone.link.down = true;
+  await assert.rejects(carts.saveOnline(bill()), { code: "connection_needed" });
+});
+
+test("a kept cart follows its appointment to a colleague, and another service takes its own price", async () => {
+  const salon = await server.createSalon();
+  const { staffId } = (await salon.addStaff()).user;
+  const colour = await salon.owner.change("service.save", {
+    id: newId(),
+    name: "Colour",
+    durationMin: 90,
+    priceCents: 9500,
+  });
+  const { id, start } = await bookTomorrow(salon);
+  const { phone, edit, set, bill } = await openCounter({ session: salon.owner }, { appointmentId: id });
+  await set({ tip: { cents: 500 } });
+  await phone.dispatch("appointment.move", { id, start, staffId });
+  assert.deepEqual(bill().tips, [{ staffId, cents: 500 }]);
+
+  await edit(changeLine, bill().lines[0].id, { unitCents: 4500 });
+  await edit(swapService, bill().lines[0].id, colour.id);
+  assert.deepEqual([bill().lines[0].unitCents, bill().lines[0].appointmentId], [9500, id]);
+});
+
+test("the unpaid appointments that end nearest to now are offered first, and counted once over", async () => {
+  const salon = await server.createSalon();
+  const morning = await bookTomorrow(salon);
+  const after = (hours) => toMs(morning.start) + hours * HOUR;
+  const noon = await bookTomorrow(salon, { start: toIso(after(2)) });
+  const late = await bookTomorrow(salon, { start: toIso(after(3)) });
+  const { phone } = await openCounter({ session: salon.owner });
+  assert.deepEqual(
+    phone.read(appointmentsToAdd, [], after(3)).map(({ id }) => id),
+    [noon.id, late.id, morning.id],
+  );
+  assert.equal(phone.read(unpaidCount, dateOf(morning.start, salon.business.timeZone), after(3)), 2);
 });

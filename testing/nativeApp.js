@@ -40,7 +40,8 @@ export async function openApp({ as } = {}) {
     ...{ phone, screen, control },
     async tap(name) {
       const target = await control(name);
-      await act(async () => fireEvent.press(target));
+      // The handler's promise is dropped: it may be waiting for the answer to a question.
+      await act(async () => void fireEvent.press(target));
     },
     type: async (label, value) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), value),
     see: (words) => screen.findAllByText(words, { exact: false }),

@@ -8,11 +8,16 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
-// On Android, the picker asks for its dialogs as it loads.
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+
+// Android's picker dialogs. One stays open, and a test answers through the picker's own props.
+const mockDialog = () => ({
+  open: jest.fn(() => new Promise(() => {})),
+  dismiss: jest.fn(async () => true),
+});
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => mockDialog());
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => mockDialog());
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => mockDialog());
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => mockDialog());
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ useFonts: () => [true], isLoaded: () => true, loadAsync: async () => {} }));

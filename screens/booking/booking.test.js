@@ -7,8 +7,6 @@ import { dateOf } from "../../domain/time/zone.js";
 import { openSchedule } from "../../server/testing/openSchedule.js";
 import { openApp, serverForThisFile } from "../../testing/nativeApp.js";
 
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
-
 const server = serverForThisFile();
 
 /** Answers the system's picker, which the app holds in UTC. */

@@ -56,7 +56,7 @@ export default function MessageBubble({ message, onOpenPhoto }) {
         {ours && <StateMark state={state} delivery={delivery} />}
       </View>
       {state === "failed" && (
-        <Notice tone="danger" message={delivery.error} action="Retry" onPress={retry} style={styles.fault} />
+        <Notice tone="danger" message={delivery.error} action="Send again" onPress={retry} style={styles.fault} />
       )}
     </View>
   );
