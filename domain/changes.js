@@ -7,6 +7,7 @@ import { clientDeletion } from "./clients/deleteClient.js";
 import { clientPhotoChanges } from "./clients/photoChanges.js";
 import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
+import { clientLinkChanges } from "./marketing/clientLinks.js";
 import { marketingChanges } from "./marketing/marketingChanges.js";
 import { messageChanges } from "./messages/messageChanges.js";
 import { notificationChanges } from "./notifications/notificationChanges.js";
@@ -37,6 +38,7 @@ export const changeDefinitions = {
   ...clientChanges,
   ...clientDeletion,
   ...clientPhotoChanges,
+  ...clientLinkChanges,
   ...messageChanges,
   ...imageChanges,
   ...marketingChanges,

@@ -21,7 +21,7 @@ const { owner, team, records } = await createBusySalon(server);
 const [staff, former] = team;
 await owner.change("staff.save", { id: former.user.staffId, active: false });
 const rival = (await server.createSalon()).owner;
-const linkToken = clientLink(server.services, owner.user.businessId, records.clients[0].id).split("/").at(-1);
+const linkToken = clientLink(server.services, records.clients[0]).split("/").at(-1);
 const [client, nobody] = [server.actAs({ token: linkToken }), server.actAs({})];
 
 const samplesOf = (type, count) =>

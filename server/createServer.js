@@ -2,6 +2,7 @@ import Fastify from "fastify";
 
 import { limits } from "../domain/core/limits.js";
 import { loadSigner } from "./auth/signingKey.js";
+import { keepOnce } from "./database/keepOnce.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { createDeliveryWorker } from "./delivery/createDeliveryWorker.js";
 import { createTransport } from "./delivery/createTransport.js";
@@ -28,6 +29,7 @@ export async function createServer(settings, { now = Date.now } = {}) {
   services.origin = () =>
     settings.publicUrl ?? `http://${settings.networkHost ?? "localhost"}:${app.server.address().port}`;
   services.sign = await loadSigner(services.db);
+  services.linksDatedFrom = Number(await keepOnce(services.db, "linksDatedFrom", String(now())));
   services.transport = createTransport(settings);
   services.records = createRecordStore(services);
   services.realtime = createRealtime(app.server, services);

@@ -19,7 +19,7 @@ const server = await startTestServer();
 after(() => server.close());
 const { owner, team, records } = await createBusySalon(server);
 const { businessId } = owner.user;
-const linkToken = clientLink(server.services, businessId, records.clients[0].id).split("/").at(-1);
+const linkToken = clientLink(server.services, records.clients[0]).split("/").at(-1);
 
 async function lastWrite() {
   const rows = server.services.db.selectFrom("records").select("clock").where("businessId", "=", businessId);

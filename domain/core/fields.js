@@ -47,19 +47,29 @@ export const percent = (label) => {
     .refine((value) => Number(value.toFixed(4)) === value, `${label} can have at most four decimals.`);
 };
 
-const inSupportedYears = (value) => value >= "1970" && value < "2200";
+/** Refuses a year that is out of range, also one typed as 0002 or 20277, before it speaks of the format. */
+function dateErrors(label, format) {
+  const outOfRange = (value) => {
+    const year = Number(/^([+-]?\d+)-\d\d-\d\d/.exec(typeof value === "string" ? value : "")?.[1]);
+    return year < 1970 || year > 2199;
+  };
+  const error = ({ input }) => `${label} must be ${outOfRange(input) ? "between 1970 and 2199" : format}.`;
+  return { error, inRange: z.refine((value) => !outOfRange(value), { error }) };
+}
 
 /** Any ISO 8601 instant, stored as UTC with milliseconds so that instants compare as text. */
-export const instant = (label) =>
-  z.iso
-    .datetime({ offset: true, error: `${label} must be a date and time, such as 2027-01-12T15:00:00Z.` })
-    .refine(inSupportedYears, `${label} must be between 1970 and 2199.`)
+export function instant(label) {
+  const { error, inRange } = dateErrors(label, "a date and time, such as 2027-01-12T15:00:00Z");
+  return z.iso
+    .datetime({ offset: true, error })
+    .check(inRange)
     .transform((value) => new Date(value).toISOString());
+}
 
-export const localDate = (label) =>
-  z.iso
-    .date(`${label} must be a date, such as 2027-01-12.`)
-    .refine(inSupportedYears, `${label} must be between 1970 and 2199.`);
+export function localDate(label) {
+  const { error, inRange } = dateErrors(label, "a date, such as 2027-01-12");
+  return z.iso.date({ error }).check(inRange);
+}
 
 export const email = z
   .string("Enter an email address.")

@@ -33,6 +33,9 @@ export const limits = {
   replyImageBytes: 15 * 1024 * 1024,
   imagePixels: 120_000_000,
   imageEdge: 1280,
+  // A phone may upload a photo and go offline before it says what the photo is for.
+  unusedImageDays: 180,
+  clientLinkDays: 400,
   smsLength: 320,
   reviewLength: 2000,
   profileLength: 2000,

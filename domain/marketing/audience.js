@@ -27,18 +27,16 @@ const filters = {
   },
 };
 
-/** The clients in a campaign's audience who have agreed to marketing and have an address on its channel. */
-export function* recipientsOf(db, { channel, audience }, now) {
+/** Whether a client is in a campaign's audience, has agreed to marketing and has an address on its channel. */
+export function reaches({ channel, audience }, now) {
   const matches = filters[audience.type](audience, now);
-  return (yield* db.all("clients")).filter(
-    (client) => client.marketingOptIn && !client.archived && addressOn(channel, client) && matches(client),
-  );
+  return (client) => client.marketingOptIn && !client.archived && addressOn(channel, client) && matches(client);
 }
 
 /** How many a campaign would reach; nobody while its audience is half typed. */
 export function* countRecipients(db, { channel, audience }, now) {
   const { success, data } = campaignAudience.safeParse(audience);
-  return success ? (yield* recipientsOf(db, { channel, audience: data }, now)).length : 0;
+  return success ? (yield* db.all("clients")).filter(reaches({ channel, audience: data }, now)).length : 0;
 }
 
 export function* tagsInUse(db) {

@@ -4,7 +4,7 @@ import { id, instant, text } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { clash, invalid } from "../core/refusal.js";
 import { MINUTE, toMs } from "../time/units.js";
-import { campaignAudience, recipientsOf } from "./audience.js";
+import { campaignAudience } from "./audience.js";
 
 export const NOBODY_TO_REACH = "Nobody in this audience has agreed to marketing and has the contact for it.";
 
@@ -39,11 +39,11 @@ export function* saveCampaign(ctx, fields) {
 }
 
 /** Schedules a parsed `campaignOrder`. Asking again once it has started changes nothing. */
-export function* orderCampaign(ctx, { sendAt, ...fields }) {
+export function* orderCampaign(ctx, { sendAt, ...fields }, { reachesNobody }) {
   const existing = yield* ctx.get("campaigns", fields.id);
   if (existing?.startedAt) return existing;
   if (sendAt && toMs(sendAt) < toMs(ctx.now) - MINUTE) throw invalid("That time has already passed.", "sendAt");
-  if (!sendAt && !(yield* recipientsOf(ctx, fields, ctx.now)).length) throw invalid(NOBODY_TO_REACH, "audience");
+  if (reachesNobody) throw invalid(NOBODY_TO_REACH, "audience");
   return yield* saveCampaign(ctx, { ...fields, state: "scheduled", sendAt: sendAt ?? ctx.now });
 }
 

@@ -125,7 +125,7 @@ export function* nextOpenings(db, { count, from, ...search }) {
   return [...byTime.values()].slice(0, count);
 }
 
-/** Ways round a clash: colleagues free at the same time, then the same member's nearest free times. */
+/** Ways round a clash: colleagues free at the same time, or one who is free nearer to it, then the member's own. */
 export function* alternativesTo(db, { visit, lead = visit[0], staffIds, now }) {
   const date = dateOf(lead.start, (yield* db.business()).timeZone);
   const wanted = toMs(lead.start);
@@ -140,5 +140,11 @@ export function* alternativesTo(db, { visit, lead = visit[0], staffIds, now }) {
   const nearest = [after[0], before].filter(Boolean).sort((a, b) => distance(a) - distance(b));
   const search = { visit, lead, staffIds: [lead.staffId], from: addDays(date, 1), now, count: 3 };
   const later = after.length >= 3 ? [] : yield* nextOpenings(db, search);
-  return [...colleagues.slice(0, 2), ...[...nearest, ...after.slice(1), ...later].slice(0, 3)];
+  const ownOffers = [...nearest, ...after.slice(1), ...later].slice(0, 3);
+  const nearerColleague = sameDay
+    .filter(
+      (opening) => opening.staffId !== lead.staffId && !(ownOffers[0] && distance(ownOffers[0]) <= distance(opening)),
+    )
+    .sort((a, b) => distance(a) - distance(b) || toMs(b.start) - toMs(a.start));
+  return [...(colleagues.length ? colleagues.slice(0, 2) : nearerColleague.slice(0, 1)), ...ownOffers];
 }

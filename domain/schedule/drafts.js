@@ -3,7 +3,6 @@ import { clockOfMinutes, minutesOfClock } from "../time/dates.js";
 import { addMinutes, MINUTE, MINUTES_PER_DAY, minutesBetween, toIso, toMs } from "../time/units.js";
 import { dateOf, instantAt, minutesOf } from "../time/zone.js";
 import { priceFor } from "./placements.js";
-import { nextFree } from "./proposals.js";
 import { performs } from "./workingHours.js";
 
 // What the booking screens hold while a person chooses. `when` is `{ date, clock }` as the pickers give them.
@@ -58,15 +57,4 @@ export function* serviceMenu(db, { clientId, staffId, staffIds }) {
     if (member) menu.push({ service, member, priceCents: yield* priceFor(db, clientId, service) });
   }
   return menu;
-}
-
-/** Where a booking starts when no slot was tapped: now for a walk-in today, otherwise the first opening from `date`. */
-export function* suggestWhen(db, draft, { date, now }) {
-  const { timeZone } = yield* db.business();
-  const present = whenOf(now - (now % (5 * MINUTE)), timeZone);
-  const fallback = { ...present, date: date ?? present.date };
-  if (draft.clientId === null && fallback.date === present.date) return present;
-  const search = { staffIds: [draft.parts[0].staffId], from: fallback.date, count: 1, now };
-  const opening = (yield* nextFree(db, proposeVisit({ ...draft, when: fallback }, timeZone), search))?.[0];
-  return opening ? whenOf(opening.start, timeZone) : fallback;
 }

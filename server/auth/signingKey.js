@@ -1,16 +1,9 @@
 import { createHmac, randomBytes } from "node:crypto";
 
+import { keepOnce } from "../database/keepOnce.js";
+
 /** Gives `sign(...parts)`, keyed by a secret that is made once and kept with the data. */
 export async function loadSigner(db) {
-  await db
-    .insertInto("secrets")
-    .values({ name: "signing", value: randomBytes(32).toString("base64url") })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const { value } = await db
-    .selectFrom("secrets")
-    .select("value")
-    .where("name", "=", "signing")
-    .executeTakeFirstOrThrow();
+  const value = await keepOnce(db, "signing", randomBytes(32).toString("base64url"));
   return (...parts) => createHmac("sha256", value).update(JSON.stringify(parts)).digest("base64url");
 }

@@ -1,40 +1,50 @@
-import { addressOn, recipientsOf } from "../../domain/marketing/audience.js";
+import { addressOn } from "../../domain/marketing/audience.js";
 import { campaignText, NOBODY_TO_REACH } from "../../domain/marketing/campaigns.js";
 import { toMs } from "../../domain/time/units.js";
 import { queueDeliveries } from "../delivery/deliveryQueue.js";
 import { scheduleJob } from "../jobs/scheduleJob.js";
 import { clientLink } from "../pages/clientLink.js";
+import { audiencePage } from "./audiencePage.js";
+import { settleCampaign } from "./settleCampaign.js";
 
 // A large campaign leaves in waves, so that a booking's notice never waits behind all of it.
 const WAVE_SIZE = 100;
 const WAVE_INTERVAL = 5000;
 
-/** A reaction: a campaign has a job for as long as it is waiting for its time. */
+/** A reaction: a campaign has a job for as long as it is waiting for its time, or has clients left to queue. */
 export async function scheduleCampaigns(transaction) {
   for (const { kind, id, after } of transaction.ctx.writes) {
     if (kind !== "campaigns") continue;
-    const waiting = after?.state === "scheduled" && !after.startedAt;
+    const waiting = after?.state === "scheduled" && (!after.startedAt || after.queuedUpTo);
     await scheduleJob(transaction, "campaign", id, waiting ? toMs(after.sendAt) : null);
   }
 }
 
-function* startCampaign(ctx, id) {
+function* notePage(ctx, id, { recipients, next }) {
   const campaign = yield* ctx.need("campaigns", id);
-  const clients = yield* recipientsOf(ctx, campaign, ctx.now);
-  const failure = !clients.length && { state: "failed", error: NOBODY_TO_REACH };
-  ctx.put("campaigns", { ...campaign, startedAt: ctx.now, recipients: clients.length, ...failure });
-  return { campaign, clients, business: yield* ctx.business() };
+  const total = (campaign.recipients ?? 0) + recipients.length;
+  ctx.put("campaigns", {
+    ...{ ...campaign, startedAt: campaign.startedAt ?? ctx.now, recipients: total, queuedUpTo: next },
+    ...(!next && !total && { state: "failed", error: NOBODY_TO_REACH }),
+  });
+  return total;
 }
 
+/** Queues one page of clients each time it runs, so that the business's lock is never held for long. */
 export const campaignJob = {
   async perform(transaction, id) {
-    const { campaign, clients, business } = (await transaction.commit((ctx) => startCampaign(ctx, id))).result;
-    const { channel, name } = campaign;
-    const messages = clients.map((client, index) => ({
+    const { db, run, trx, services } = transaction;
+    const [business, campaign] = [await run(db.business()), await run(db.need("campaigns", id))];
+    const { channel, name, startedAt = services.now(), recipients: earlier = 0 } = campaign;
+    const page = await audiencePage(trx, business.id, campaign, startedAt, campaign.queuedUpTo);
+    const messages = page.recipients.map((client, index) => ({
       ...{ businessId: business.id, channel, to: addressOn(channel, client), subject: name },
-      text: campaignText(campaign, business, `${clientLink(transaction.services, business.id, client.id)}/unsubscribe`),
-      ...{ about: { kind: "campaigns", id }, delay: Math.floor(index / WAVE_SIZE) * WAVE_INTERVAL },
+      text: campaignText(campaign, business, `${clientLink(services, client)}/unsubscribe`),
+      ...{ about: { kind: "campaigns", id }, delay: Math.floor((earlier + index) / WAVE_SIZE) * WAVE_INTERVAL },
     }));
     await queueDeliveries(transaction, messages);
+    const { result: total } = await transaction.commit((ctx) => notePage(ctx, id, page));
+    // The earlier pages' messages may all have left already.
+    if (total && !page.next) await settleCampaign(transaction, { businessId: business.id, aboutId: id });
   },
 };

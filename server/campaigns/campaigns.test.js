@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { DAY, HOUR } from "../../domain/time/units.js";
+import { addManyClients } from "../testing/busySalon.js";
 import { startCarriers } from "../testing/carriers.js";
 import { startSalonOnClock } from "../testing/startSalonOnClock.js";
 import { newId } from "../testing/testClient.js";
@@ -55,6 +56,27 @@ test("a campaign reaches only its audience, and only those with consent and a co
       failed: 0,
     });
   }
+});
+
+test("a large campaign is queued a page at a time, and reaches each client once", async (t) => {
+  const salon = await startSalonOnClock(t);
+  await addManyClients(salon.owner, 520, (index) => ({
+    email: `c${index}@example.com`,
+    marketingOptIn: index % 4 === 0,
+  }));
+  const { realtime } = salon.server.services;
+  const published = t.mock.method(realtime, "publish");
+  const campaign = offer();
+  await salon.owner.post("/campaigns", campaign);
+  await salon.settle();
+  assert.equal((await salon.owner.record("campaigns", campaign.id)).state, "scheduled");
+  await salon.pass(HOUR);
+
+  const { state, recipients, results } = await salon.owner.record("campaigns", campaign.id);
+  assert.deepEqual([state, recipients, results.saved], ["sent", 130, 130]);
+  assert.equal(new Set(salon.server.outbox().map(({ to }) => to)).size, 130 + 1);
+  const cursors = published.mock.calls.map(({ arguments: [, , [write]] }) => write.after.queuedUpTo);
+  assert.equal(new Set(cursors.filter(Boolean)).size, 2);
 });
 
 test("a long text, a past time, an empty audience and a staff member are refused", async (t) => {

@@ -16,6 +16,7 @@ export async function settleCampaign({ trx, commit }, { businessId, aboutId }) {
   const error = groups.find(({ state }) => state === "failed")?.error ?? null;
   await commit(function* (ctx) {
     const campaign = yield* ctx.need("campaigns", aboutId);
+    if (campaign.queuedUpTo) return;
     ctx.put("campaigns", { ...campaign, state: results.failed ? "failed" : "sent", results, error });
   });
 }

@@ -35,13 +35,13 @@ export function createDeliveryWorker({ db, now, transport, records }) {
       .execute();
   }
 
-  async function send({ businessId, channel, recipient, subject, text, attempts }) {
+  async function send({ id, businessId, channel, recipient, subject, text, attempts }) {
     const { sample } = await db
       .selectFrom("businessClocks")
       .select("sample")
       .where("businessId", "=", businessId)
       .executeTakeFirstOrThrow();
-    return transport.send({ channel, to: recipient, subject, text }, { outboxOnly: Boolean(sample) }).then(
+    return transport.send({ id, channel, to: recipient, subject, text }, { outboxOnly: Boolean(sample) }).then(
       (state) => ({ state, dueAt: null, error: null }),
       ({ message, code, permanent }) => {
         const error = message || code;

@@ -10,12 +10,20 @@ const SEND_TIMEOUT = 20_000;
 const beyondRetrying = (error) => Object.assign(error, { permanent: true });
 
 /** Hands one message to SMTP, the text gateway or the local outbox. `send` gives "sent" or "saved", or throws. */
-export function createTransport({ smtpUrl, smsGatewayUrl, mailFrom, dataDir, localMode }) {
+export function createTransport({ smtpUrl, smsGatewayUrl, mailFrom, publicUrl, dataDir, localMode }) {
   const timeouts = { connectionTimeout: SEND_TIMEOUT, greetingTimeout: SEND_TIMEOUT, socketTimeout: SEND_TIMEOUT };
   const mailer = smtpUrl && nodemailer.createTransport({ url: smtpUrl, ...timeouts });
+  const host = new URL(publicUrl ?? "http://localhost").hostname;
+  // A crash can make a message leave twice. Its id stays the same, so that the receiver can drop the repeat.
   const carriers = {
-    email: mailer && (({ to, subject, text }) => mailer.sendMail({ from: mailFrom, to, subject, text })),
-    sms: smsGatewayUrl && (({ to, text }) => axios.post(smsGatewayUrl, { to, text }, { timeout: SEND_TIMEOUT })),
+    email:
+      mailer &&
+      (({ id, to, subject, text }) =>
+        mailer.sendMail({ from: mailFrom, to, subject, text, messageId: id && `<${id}@${host}>` })),
+    sms:
+      smsGatewayUrl &&
+      (({ id, to, text }) =>
+        axios.post(smsGatewayUrl, { to, text }, { timeout: SEND_TIMEOUT, headers: { "Idempotency-Key": id } })),
   };
 
   async function saveToOutbox({ channel, to, subject = null, text }) {

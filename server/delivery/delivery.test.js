@@ -76,3 +76,17 @@ test("outside local mode, a text with no gateway fails at once", async (t) => {
   await salon.settle();
   assert.match((await salon.owner.record("appointments", id)).delivery.error, /no text message gateway/);
 });
+
+test("a message that a crash makes leave twice has the same id both times", async (t) => {
+  const { carriers, salon, jo } = await salonWithCarriers(t);
+  await salon.book(jo, FRIDAY);
+  await salon.book(await salon.addClient({ name: "Sam", phone: "212 555 0100" }), "2027-06-04T16:00:00Z");
+  await salon.settle();
+  // As a process leaves the rows when it dies after sending.
+  await salon.server.services.db.updateTable("deliveries").set({ state: "queued", dueAt: 0 }).execute();
+  await salon.restart(carriers.env);
+  await salon.settle();
+
+  const keys = carriers.received.map(({ key }) => key);
+  assert.deepEqual([keys.filter(Boolean).length, new Set(keys).size], [4, 2]);
+});

@@ -4,8 +4,10 @@ import { after, before, test } from "node:test";
 import sharp from "sharp";
 
 import { limits } from "../../domain/core/limits.js";
+import { DAY } from "../../domain/time/units.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { cameraPhoto, uploadPhoto } from "../testing/photos.js";
+import { startSalonOnClock } from "../testing/startSalonOnClock.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";
 import { reencodeImage } from "./reencodeImage.js";
@@ -97,4 +99,20 @@ test("a photo taken offline survives a restart, and one that is refused takes it
     [bad],
   );
   assert.equal((await fetchImage(owner, good)).status, 200);
+});
+
+test("a photo that nothing shows is deleted after 180 days, and until then can still be used", async (t) => {
+  const salon = await startSalonOnClock(t);
+  const { owner } = salon;
+  const [late, forgotten] = [await uploadPhoto(owner), await uploadPhoto(owner)];
+  const client = await salon.addClient();
+  // In steps, since a session that goes unused for 90 days ends.
+  for (const days of [60, 60, 59]) {
+    await salon.pass(days * DAY);
+    assert.equal((await fetchImage(owner, forgotten)).status, 200);
+  }
+  await owner.change("client.addPhoto", { id: client.id, imageId: late });
+  await salon.pass(DAY);
+  assert.deepEqual(await salon.server.services.db.selectFrom("images").select("id").execute(), [{ id: late }]);
+  assert.deepEqual([(await fetchImage(owner, late)).status, (await fetchImage(owner, forgotten)).status], [200, 404]);
 });

@@ -1,6 +1,9 @@
+import { setImmediate } from "node:timers/promises";
+
 import { RecordReader } from "../../domain/core/RecordReader.js";
 import { MINUTE } from "../../domain/time/units.js";
 import { campaignJob } from "../campaigns/campaignJob.js";
+import { unusedImageJob } from "../images/unusedImages.js";
 import { rebookingJob, reminderJob, reviewRequestJob } from "../notices/automations.js";
 import { merchantEmailJob } from "../notices/merchantAlerts.js";
 import { createPoller } from "./createPoller.js";
@@ -16,6 +19,7 @@ const jobKinds = {
   reviewRequest: reviewRequestJob,
   merchantEmail: merchantEmailJob,
   campaign: campaignJob,
+  unusedImage: unusedImageJob,
 };
 
 /**
@@ -55,7 +59,11 @@ export function createJobRunner(services) {
       .orderBy("dueAt")
       .limit(BATCH)
       .execute();
-    for (const job of due) await runJob(job).catch((error) => postpone(job, error));
+    for (const job of due) {
+      await runJob(job).catch((error) => postpone(job, error));
+      // SQLite never yields by itself, and requests need their turn.
+      await setImmediate();
+    }
     return due.length > 0;
   });
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { html } from "../../domain/core/html.js";
 import { limits } from "../../domain/core/limits.js";
 import { messagesWith } from "../../domain/messages/queries.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
-import { html } from "../pages/html.js";
 import { field, notice, typed } from "../pages/parts.js";
 
 const LATEST_SHOWN = 200;

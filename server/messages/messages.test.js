@@ -19,7 +19,7 @@ after(() => server.close());
 async function openThread(fields) {
   const salon = await server.createSalon();
   const client = await salon.addClient({ email: `${newId()}@example.com`, ...fields });
-  const path = new URL(clientLink(server.services, salon.business.id, client.id)).pathname;
+  const path = new URL(clientLink(server.services, { ...client, businessId: salon.business.id })).pathname;
   function reply({ id = newId(), text = "", file }) {
     const form = new FormData();
     form.set("id", id);

@@ -8,7 +8,7 @@ export async function tellClient(transaction, client, { id, about, subject, line
   const contact = contactOf(client);
   if (!contact) return;
   const { businessId } = client;
-  const link = invitation && `${invitation}: ${clientLink(transaction.services, businessId, client.id)}${page}`;
+  const link = invitation && `${invitation}: ${clientLink(transaction.services, client)}${page}`;
   const text = [`${subject}.`, lines.join("\n"), link].filter(Boolean).join(contact.channel === "sms" ? "\n" : "\n\n");
   await queueDelivery(transaction, { id, businessId, about, subject, text, ...contact });
 }

@@ -1,7 +1,7 @@
 import formBody from "@fastify/formbody";
 
+import { html } from "../../domain/core/html.js";
 import { refusalFor } from "../http/errors.js";
-import { html } from "./html.js";
 
 /** Answers with a whole page. `back` is `{ href, label }`; only a page that is `listed` may be indexed. */
 export function sendPage(reply, { title, body, head, back, listed = false, status = 200 }) {

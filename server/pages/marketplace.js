@@ -1,11 +1,11 @@
 import { z } from "zod";
 
 import { optionalText, parseInput } from "../../domain/core/fields.js";
+import { html } from "../../domain/core/html.js";
 import { limits } from "../../domain/core/limits.js";
 import { fold } from "../../domain/core/search.js";
 import { bookingPath } from "../../domain/presence/channels.js";
 import { keyColumn } from "../records/lookups.js";
-import { html } from "./html.js";
 import { sendPage, servePages } from "./layout.js";
 import { field, scoreLine } from "./parts.js";
 

@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import sharp from "sharp";
 
+import { DAY } from "../../domain/time/units.js";
 import { startSalonOnClock } from "../testing/startSalonOnClock.js";
 import { newId } from "../testing/testClient.js";
 import { clientLink } from "./clientLink.js";
@@ -17,7 +18,7 @@ async function openSalon(t, business) {
   const post = (path, fields) => request("POST", path, new URLSearchParams(fields));
   return Object.assign(salon, {
     ...{ home, post, get: (path) => request("GET", path) },
-    linkOf: (client) => new URL(clientLink(services, salon.business.id, client.id)).pathname,
+    linkOf: (client) => new URL(clientLink(services, { ...client, businessId: salon.business.id })).pathname,
     ask: (fields, { base = home, source = "marketplace" } = {}) =>
       post(`${base}/time?serviceId=${salon.service.id}&date=2027-06-04&source=${source}`, {
         attempt: newId(),
@@ -189,5 +190,50 @@ test("a mistyped address or form gets a page that explains", async (t) => {
   for (const { status, headers } of await Promise.all(answers)) {
     assert.ok([404, 422].includes(status), `got ${status}`);
     assert.match(headers["content-type"], /html/);
+  }
+});
+
+test("a link ends after 400 days, also one from before links had dates, and can still unsubscribe", async (t) => {
+  const salon = await openSalon(t);
+  const { business, server, get, post, linkOf } = salon;
+  const jo = await salon.addClient({ email: "jo@example.com", marketingOptIn: true });
+  const undated = `/c/${business.id}_${jo.id}_${server.services.sign("client-link", business.id, jo.id).slice(0, 22)}`;
+  const links = [linkOf(jo), undated];
+  const statuses = () => Promise.all(links.map(async (link) => (await get(link)).status));
+
+  await salon.pass(400 * DAY);
+  assert.deepEqual(await statuses(), [200, 200]);
+  await salon.pass(DAY);
+  links.push(linkOf(jo));
+  assert.deepEqual(await statuses(), [404, 404, 200]);
+  assert.equal((await post(`${links[0]}/subscribe`)).status, 404);
+
+  const pages = [await get(`${links[0]}/unsubscribe`), await post(`${links[0]}/unsubscribe`)].map(({ body }) => body);
+  assert.match(pages[1], /You are unsubscribed/);
+  assert.doesNotMatch(pages.join(), /Walker|\/c\//);
+  assert.match((await get(links[2])).body, /Get news and offers/);
+});
+
+test("links are withdrawn on request and when a contact is replaced, and the next notice brings a new one", async (t) => {
+  const salon = await openSalon(t);
+  const { id } = await salon.addClient({ email: "jo@example.com" });
+  const { id: appointmentId } = await salon.book({ id }, FRIDAY);
+  const cases = [
+    ["client.save", { name: "Jo Lee", phone: "212 555 0100" }, 200],
+    ["client.save", { phone: "212 555 0101" }, 404],
+    ["client.withdrawLinks", {}, 404],
+    ["client.save", { email: "jo.lee@example.com" }, 404],
+  ];
+  const known = new Set();
+  let link;
+  for (const [type, fields, status] of cases) {
+    await salon.owner.post("/notify", { appointmentId });
+    await salon.settle();
+    const links = salon.sentTo("jo@example.com").map(({ text }) => text.match(/\/c\/\S+/)[0]);
+    link = links.find((sent) => !known.has(sent)) ?? link;
+    known.add(link);
+    assert.equal((await salon.get(link)).status, 200);
+    await salon.owner.change(type, { id, ...fields });
+    assert.equal((await salon.get(link)).status, status, JSON.stringify(fields));
   }
 });

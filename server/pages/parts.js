@@ -1,6 +1,6 @@
+import { html } from "../../domain/core/html.js";
 import { countOf } from "../../domain/core/words.js";
 import { scoreOf } from "../../domain/presence/reviews.js";
-import { html } from "./html.js";
 
 /** `tone` is "brand", "success", "warning" or "danger". */
 export const notice = (message, tone = "brand") =>

@@ -31,6 +31,8 @@ const latest = bodies((rows, { count }) =>
   rows.where("startsAt", "is not", null).orderBy("startsAt", "desc").limit(count),
 );
 
+const following = bodies((rows, { afterId, count }) => rows.where("id", ">", afterId).orderBy("id").limit(count));
+
 const parsed = (rows) => rows.map((row) => JSON.parse(row.body));
 
 /** The records whose span starts in [from, to). */
@@ -40,6 +42,10 @@ export const recordsStarting = async (db, businessId, kind, [from, to]) =>
 /** The `count` records whose spans start last, latest first. */
 export const latestRecords = async (db, businessId, kind, count) =>
   parsed(await latest(db, { businessId, kind, count }));
+
+/** A page of records in the order of their ids. */
+export const recordsAfter = async (db, businessId, kind, afterId, count) =>
+  parsed(await following(db, { businessId, kind, afterId, count }));
 
 /** Answers a RecordReader's look-ups from one business's rows. */
 export const answerFrom = (db, businessId) => async (lookup) => {

@@ -1,10 +1,12 @@
 import { inviteNewStaff } from "../auth/invitations.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepImageBytes } from "../images/imageStore.js";
+import { watchUnusedImages } from "../images/unusedImages.js";
 import { deliverMessages, shareThreads } from "../messages/messageReactions.js";
 import { scheduleAutomations } from "../notices/automations.js";
 import { sendClientNotices } from "../notices/clientNotices.js";
 import { alertMerchant } from "../notices/merchantAlerts.js";
+import { withdrawLinksOnNewContact } from "../pages/clientLink.js";
 
 /*
  * What only the server does about a change, in order and inside its transaction. Each gets
@@ -13,7 +15,9 @@ import { alertMerchant } from "../notices/merchantAlerts.js";
  */
 export const reactions = [
   inviteNewStaff,
+  withdrawLinksOnNewContact,
   keepImageBytes,
+  watchUnusedImages,
   deliverMessages,
   shareThreads,
   sendClientNotices,

@@ -18,13 +18,15 @@ export async function startCarriers(t) {
     onConnect: (session, answer) =>
       answer(carriers.down ? Object.assign(new Error("Mail is down"), { responseCode: 421 }) : null),
     async onData(stream, { envelope }, answer) {
-      carriers.received.push({ channel: "email", to: envelope.rcptTo[0].address, text: unquoted(await text(stream)) });
+      const raw = unquoted(await text(stream));
+      const key = raw.match(/^Message-ID:\s+(\S+)/im)[1];
+      carriers.received.push({ channel: "email", to: envelope.rcptTo[0].address, text: raw, key });
       answer();
     },
   });
   const gateway = createServer(async (request, response) => {
     const message = await json(request);
-    if (!carriers.down) carriers.received.push({ channel: "sms", ...message });
+    if (!carriers.down) carriers.received.push({ channel: "sms", ...message, key: request.headers["idempotency-key"] });
     response.writeHead(carriers.down ? 503 : 200, { connection: "close" }).end();
   });
 

@@ -1,7 +1,7 @@
 import { createAccounts } from "./accounts.js";
 import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
-import { createImages } from "./images.js";
+import { createImages, scheduleUnusedImages } from "./images.js";
 import { createJobs } from "./jobs.js";
 import { dateReviews, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
@@ -20,6 +20,7 @@ export function migrations(engine) {
     "008-days": createDays,
     "009-sales-search": indexSalesSearch,
     "010-review-dates": dateReviews,
+    "011-unused-images": scheduleUnusedImages,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

@@ -1,5 +1,7 @@
 import { sql } from "kysely";
 
+import { storedRecords } from "./storedRecords.js";
+
 /** Lets a search of sales read an index alone, rather than every sale. */
 export async function indexSalesSearch({ schema }) {
   await schema
@@ -13,17 +15,12 @@ export async function indexSalesSearch({ schema }) {
 
 /** Gives each review the span that newer ones are stored with, so that the latest can be read alone. */
 export async function dateReviews(db) {
-  for (const { businessId } of await db.selectFrom("businessClocks").select("businessId").execute()) {
-    const ofBusiness = (eb) => eb.and({ businessId, kind: "reviews" });
-    const rows = db.selectFrom("records").select(["id", "body"]).where(ofBusiness).where("body", "is not", null);
-    for (const { id, body } of await rows.execute()) {
-      const startsAt = Date.parse(JSON.parse(body).createdAt);
-      await db
-        .updateTable("records")
-        .set({ startsAt, endsAt: startsAt + 1 })
-        .where(ofBusiness)
-        .where("id", "=", id)
-        .execute();
-    }
+  for await (const { businessId, id, createdAt } of storedRecords(db, "reviews")) {
+    const startsAt = Date.parse(createdAt);
+    await db
+      .updateTable("records")
+      .set({ startsAt, endsAt: startsAt + 1 })
+      .where((eb) => eb.and({ businessId, kind: "reviews", id }))
+      .execute();
   }
 }

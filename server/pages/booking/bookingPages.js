@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { id, localDate, parseInput } from "../../../domain/core/fields.js";
+import { html } from "../../../domain/core/html.js";
 import { deriveId } from "../../../domain/core/ids.js";
 import { invalid, notFound, Refusal } from "../../../domain/core/refusal.js";
 import { offersFor } from "../../../domain/presence/offers.js";
@@ -8,7 +9,6 @@ import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
 import { bookingRequest, requestBooking } from "../../../domain/schedule/outsideBooking.js";
 import { noSuchImage, sendImage } from "../../images/imageStore.js";
 import { describeAppointment } from "../../notices/noticeText.js";
-import { html } from "../html.js";
 import { sendPage, servePages } from "../layout.js";
 import { formFields } from "../parts.js";
 import { businessPage } from "./businessPage.js";

@@ -1,11 +1,11 @@
 import { describeDay } from "../../../domain/business/hours.js";
+import { html } from "../../../domain/core/html.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { offersFor } from "../../../domain/presence/offers.js";
 import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
 import { WEEKDAY_NAMES } from "../../../domain/time/dates.js";
 import { formatDay, formatDuration } from "../../../domain/time/format.js";
 import { latestRecords } from "../../records/lookups.js";
-import { html } from "../html.js";
 import { scoreLine, stars, typed } from "../parts.js";
 import { sharingData } from "./sharingData.js";
 

@@ -1,8 +1,8 @@
+import { html, structuredData } from "../../../domain/core/html.js";
 import { amountText } from "../../../domain/money/currency.js";
 import { bookingPath } from "../../../domain/presence/channels.js";
 import { scoreOf } from "../../../domain/presence/reviews.js";
 import { WEEKDAY_NAMES } from "../../../domain/time/dates.js";
-import { html, structuredData } from "../html.js";
 
 /** What search engines and social networks read from a business's page: schema.org and Open Graph. */
 export function sharingData({ origin, business, source, offers, photos }) {

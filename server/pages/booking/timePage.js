@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { html } from "../../../domain/core/html.js";
 import { limits } from "../../../domain/core/limits.js";
 import { bookingWeek } from "../../../domain/presence/bookingWeek.js";
 import { formatDate, formatTime } from "../../../domain/time/format.js";
-import { html } from "../html.js";
 import { field, notice } from "../parts.js";
 import { lengthAndPrice } from "./businessPage.js";
 

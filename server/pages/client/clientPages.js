@@ -1,4 +1,5 @@
 import { parseInput } from "../../../domain/core/fields.js";
+import { html } from "../../../domain/core/html.js";
 import { limits } from "../../../domain/core/limits.js";
 import { Refusal } from "../../../domain/core/refusal.js";
 import { countOf } from "../../../domain/core/words.js";
@@ -7,14 +8,13 @@ import { cancelOwnAppointment, ownAppointment } from "../../../domain/presence/o
 import { leaveReview, publicName, RATINGS, reviewBy, reviewFields } from "../../../domain/presence/reviews.js";
 import { describeAppointment } from "../../notices/noticeText.js";
 import { openClientLink } from "../clientLink.js";
-import { html } from "../html.js";
 import { sendPage, servePages } from "../layout.js";
 import { field, formFields, notice } from "../parts.js";
-import { homePage } from "./homePage.js";
+import { homePage, outcomeNotice } from "./homePage.js";
 
 /** Mail scanners open links, so each action is a page that asks, and only its button changes anything. */
 const askingPage = ({ path }, { title, content, button, status }) => ({
-  ...{ title, status, back: { href: path, label: "Your appointments" } },
+  ...{ title, status, back: path && { href: path, label: "Your appointments" } },
   body: html`<h1>${title}</h1>
     <form class="card" method="post">${content} <button class="button">${button}</button></form>`,
 });
@@ -52,16 +52,23 @@ export async function clientPages(app, services) {
   await servePages(app);
 
   const route = (method, page, handle) =>
-    app[method](`/c/:token${page}`, { config: { access: "link", perMinute: 60 } }, async (request, reply) =>
-      handle(await openClientLink(services, request.params.token), request, reply),
-    );
+    app[method](`/c/:token${page}`, { config: { access: "link", perMinute: 60 } }, async (request, reply) => {
+      // Any link that was ever sent can unsubscribe, which shows nothing of the client.
+      const visitor = await openClientLink(services, request.params.token, { evenIfEnded: page === "/unsubscribe" });
+      return handle(visitor, request, reply);
+    });
   const show = (page, render) =>
     route("get", page, async (visitor, request, reply) =>
       sendPage(reply, await records.read(visitor.business.id, render, visitor, request)),
     );
   async function perform({ business, client, path }, reply, done, rule, ...args) {
     await records.write(business.id, (ctx) => rule(ctx, client.id, ...args));
-    return reply.redirect(`${path}?done=${done}`, 303);
+    if (path) return reply.redirect(`${path}?done=${done}`, 303);
+    return sendPage(reply, {
+      title: business.name,
+      body: html`<h1>${business.name}</h1>
+        ${outcomeNotice(done)}`,
+    });
   }
 
   show("", (db, visitor, { query }) => homePage(db, visitor, { done: query.done, now: now() }));

@@ -1,9 +1,9 @@
 import { customPriceOf } from "../../../domain/clients/customPrice.js";
+import { html } from "../../../domain/core/html.js";
 import { hasUnsubscribed } from "../../../domain/marketing/consent.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { appointmentsAhead, clientMayCancel } from "../../../domain/presence/ownAppointments.js";
 import { formatDayAndTime } from "../../../domain/time/format.js";
-import { html } from "../html.js";
 import { notice } from "../parts.js";
 
 const OUTCOMES = new Map([
@@ -12,6 +12,8 @@ const OUTCOMES = new Map([
   ["unsubscribed", "You are unsubscribed. You will still hear about your own appointments."],
   ["subscribed", "You will get news and offers."],
 ]);
+
+export const outcomeNotice = (done) => OUTCOMES.has(done) && notice(OUTCOMES.get(done), "success");
 
 function* appointmentArticle(db, { business, client, path }, appointment, now) {
   const service = yield* db.need("services", appointment.serviceId);
@@ -42,8 +44,7 @@ export function* homePage(db, visitor, { done, now }) {
       <h1>Your appointments</h1>
       <p class="muted">${client.name}, at ${business.name}</p>
     </header>
-    ${OUTCOMES.has(done) && notice(OUTCOMES.get(done), "success")}
-    ${articles.length ? articles : html`<p class="card">You have nothing booked.</p>`}
+    ${outcomeNotice(done)} ${articles.length ? articles : html`<p class="card">You have nothing booked.</p>`}
     <a class="button" href="${path}/book">Book an appointment</a>
     <a class="button secondary" href="${path}/messages">Messages</a>
     ${client.lastVisitAt && html`<a class="button secondary" href="${path}/review">Leave a review</a>`}

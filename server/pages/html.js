@@ -1,1 +1,0 @@
-export { html, structuredData } from "../../domain/core/html.js";
