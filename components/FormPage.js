@@ -1,12 +1,12 @@
 import Button from "./Button.js";
-import Notice from "./Notice.js";
+import FormProblem from "./FormProblem.js";
 import Page from "./Page.js";
 
 /** A Page for a `useForm` form: its error and its one button are pinned at the foot. */
 export default function FormPage({ form, submitLabel = "Save", ...props }) {
   const footer = (
     <>
-      <Notice tone="danger" message={form.error} />
+      <FormProblem form={form} />
       <Button title={submitLabel} busy={form.busy} onPress={form.submit} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { describeDay, usualDay, withBreak } from "../domain/business/hours.js";
 import { WEEKDAY_NAMES, WEEKDAYS } from "../domain/time/dates.js";
@@ -19,12 +19,10 @@ function Period({ range: [from, until], onChange, onRemove }) {
   const changeUntil = (clock) => onChange([from, clock === "00:00" ? "24:00" : clock]);
   return (
     <Row style={styles.period}>
-      <View style={styles.time}>
+      <Row even style={styles.times}>
         <DateTimeField mode="time" label="From" value={from} onChange={(clock) => onChange([clock, until])} />
-      </View>
-      <View style={styles.time}>
         <DateTimeField mode="time" label="Until" value={until.replace("24:", "00:")} onChange={changeUntil} />
-      </View>
+      </Row>
       {onRemove && <IconButton plain icon="close" label="Remove these hours" onPress={onRemove} />}
     </Row>
   );
@@ -91,5 +89,5 @@ export default function HoursEditor({ value: hours, onChange, error }) {
 
 const styles = StyleSheet.create({
   period: { alignItems: "flex-end", gap: space.chip },
-  time: { flex: 1 },
+  times: { flex: 1 },
 });

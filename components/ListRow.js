@@ -8,7 +8,7 @@ import Text from "./Text.js";
 import Touchable from "./Touchable.js";
 
 /**
- * An icon well or `leading`, a title over a subtitle, then `value`, `trailing` and a small `mark` such
+ * An icon well or `leading`, a title over a subtitle and any children, then `value`, `trailing` and a small `mark` such
  * as a switch. With `onPress` it is a button, so keep other buttons out of it. `card` makes it stand
  * alone in a List. Under large text the words take the icon's room, and only the mark stays beside them.
  */
@@ -24,6 +24,7 @@ export default function ListRow({
   onPress,
   card,
   style,
+  children,
   ...props
 }) {
   const isCramped = useIsCramped();
@@ -47,6 +48,7 @@ export default function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
         {isCramped && <View style={styles.below}>{figures}</View>}
       </View>
       {!isCramped && figures}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, space } from "../theme/index.js";
 import Card from "./Card.js";
-import Text from "./Text.js";
+import GroupTitle from "./GroupTitle.js";
 
 /** A card of rows with hairlines between them, under an optional title. */
 export default function RowGroup({ title, children }) {
@@ -11,11 +11,7 @@ export default function RowGroup({ title, children }) {
   if (!rows.length) return null;
   return (
     <View style={styles.group}>
-      {title && (
-        <Text variant="label" role="heading" color={colors.secondary} style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {title && <GroupTitle>{title}</GroupTitle>}
       <Card style={styles.card}>
         {rows.map((row, index) => (
           <View key={row.key} style={index > 0 && styles.divided}>
@@ -29,7 +25,6 @@ export default function RowGroup({ title, children }) {
 
 const styles = StyleSheet.create({
   group: { gap: space.chip },
-  title: { paddingHorizontal: space.tight },
   card: { gap: 0, paddingVertical: space.tight },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
 });

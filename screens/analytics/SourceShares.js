@@ -12,7 +12,7 @@ const SOURCE_COLORS = {
   marketplace: colors.pink,
   search: tones.success.text,
   social: tones.pink.text,
-  web: colors.deep,
+  web: tones.warning.text,
 };
 
 // A circle of this radius is 100 round, so a percentage is a length of its edge.

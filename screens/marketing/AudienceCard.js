@@ -19,7 +19,7 @@ function TagChoice(props) {
   return <SelectField label="Clients tagged" options={tags.map((tag) => ({ value: tag, title: tag }))} {...props} />;
 }
 
-export default function AudienceCard({ value: audience, onChange, reach, channel }) {
+export default function AudienceCard({ value: audience, onChange, error, reach, channel }) {
   const part = (name) => ({ value: audience[name], onChange: (value) => onChange({ ...audience, [name]: value }) });
   const contact = channel === "email" ? "an email address" : "a phone number";
   return (
@@ -29,6 +29,7 @@ export default function AudienceCard({ value: audience, onChange, reach, channel
         <Field label="Last visit older than" kind="number" suffix="days" maxLength={4} {...part("days")} />
       )}
       {audience.type === "tag" && <TagChoice {...part("tag")} />}
+      <Notice tone="danger" message={error} />
       <Notice
         tone={reach ? "brand" : "warning"}
         icon="people-outline"

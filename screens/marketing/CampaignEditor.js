@@ -3,8 +3,8 @@ import Card from "../../components/Card.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import DateTimeField from "../../components/DateTimeField";
 import Field from "../../components/Field.js";
+import FormProblem from "../../components/FormProblem.js";
 import IconButton from "../../components/IconButton.js";
-import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import { limits } from "../../domain/core/limits.js";
@@ -34,7 +34,7 @@ export default function CampaignEditor({ campaign, original }) {
 
   const footer = (
     <>
-      <Notice tone="danger" message={form.error ?? form.errors.audience} />
+      <FormProblem form={form} />
       <Row even>
         <Button
           title={campaign?.state === "scheduled" ? "Unschedule" : "Save draft"}

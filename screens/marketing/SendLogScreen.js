@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
@@ -5,10 +7,13 @@ import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Pill from "../../components/Pill.js";
+import Row from "../../components/Row.js";
 import Spinner from "../../components/Spinner.js";
+import Text from "../../components/Text.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { space } from "../../theme/index.js";
 import { SEND_STATES } from "./sendLooks.js";
 
 export default function SendLogScreen() {
@@ -35,14 +40,18 @@ export default function SendLogScreen() {
         header={error ? <Notice tone="danger" message={error} action="Try again" onPress={retry} /> : null}
         empty={empty || null}
         renderItem={({ recipient, subject, queuedAt, state, error: cause }) => (
-          <ListRow
-            card
-            title={recipient}
-            subtitle={[formatDayAndTime(queuedAt, timeZone), cause ?? subject].filter(Boolean).join("\n")}
-            trailing={<Pill {...SEND_STATES[state]} />}
-          />
+          <ListRow card title={recipient} subtitle={cause ?? subject}>
+            <Row wrap style={styles.outcome}>
+              <Pill {...SEND_STATES[state]} />
+              <Text variant="caption">{formatDayAndTime(queuedAt, timeZone)}</Text>
+            </Row>
+          </ListRow>
         )}
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { marginTop: space.tight },
+});

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -6,29 +6,33 @@ import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
-import Pill from "../../components/Pill.js";
+import Text from "../../components/Text.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useNotifications } from "../../hooks/useNotifications.js";
 import { phone } from "../../store/phone.js";
-import { colors } from "../../theme/index.js";
+import { colors, radii } from "../../theme/index.js";
 import { notificationLooks } from "./notificationLooks.js";
 
 function NotificationRow({ notification: { kind, text, read, createdAt }, onPress }) {
   const { timeZone } = useBusiness();
   const { title, icon, tone } = notificationLooks[kind];
+  const when = formatDayAndTime(createdAt, timeZone);
   return (
     <ListRow
       card
       icon={icon}
       tone={tone}
-      title={text}
-      subtitle={`${title}\n${formatDayAndTime(createdAt, timeZone)}`}
-      trailing={read ? undefined : <Pill title="New" />}
+      title={title}
+      label={[text, title, when, !read && "unread"].filter(Boolean).join(", ")}
+      mark={read ? undefined : <View style={styles.dot} />}
       style={!read && styles.unread}
       onPress={onPress}
-    />
+    >
+      <Text numberOfLines={4}>{text}</Text>
+      <Text variant="caption">{when}</Text>
+    </ListRow>
   );
 }
 
@@ -75,5 +79,6 @@ export default function NotificationsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.primary },
   unread: { borderLeftWidth: 3, borderLeftColor: colors.primary },
 });

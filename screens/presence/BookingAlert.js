@@ -12,7 +12,7 @@ import IconWell from "../../components/IconWell.js";
 import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { firstArrivedRequest } from "../../domain/presence/arrivedRequest.js";
+import { newestArrivedRequest } from "../../domain/presence/arrivedRequests.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
@@ -22,23 +22,23 @@ import { colors, layout, radii, shadows, space } from "../../theme/index.js";
 import { CHANNEL_LOOKS } from "./channelLooks.js";
 
 const SHOWN_FOR = 6000;
-// In a rush, the Pending badge speaks for the rest.
-const MOST_IN_LINE = 3;
+const MOST_COUNTED = 99;
 const DROP = { from: -60, duration: 180 };
 
 function DroppedCard({ request, onView, onDone }) {
   const insets = useSafeAreaInsets();
   const { timeZone } = useBusiness();
-  const { id, clientName, serviceName, staffName, start, source } = request;
+  const { id, clientName, serviceName, staffName, start, source, count } = request;
+  const title = count > 1 ? `${count} new booking requests` : "New booking request";
   const offset = useSharedValue(DROP.from);
-  const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
+  const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
-    offset.value = withTiming(0, { duration: DROP.duration });
-    AccessibilityInfo.announceForAccessibility("New booking request");
+    offset.set(withTiming(0, { duration: DROP.duration }));
+    AccessibilityInfo.announceForAccessibility(title);
     const timer = setTimeout(onDone, SHOWN_FOR);
     return () => clearTimeout(timer);
-  }, [offset, onDone]);
+  }, [offset, onDone, id, title]);
 
   const [accept, busy] = useAction(async () => {
     await phone.dispatch("appointment.setStatus", { id, status: "confirmed" });
@@ -51,7 +51,7 @@ function DroppedCard({ request, onView, onDone }) {
       <Row>
         <IconWell icon="calendar-outline" />
         <Text variant="heading" style={styles.title}>
-          New booking request
+          {title}
         </Text>
         <IconButton plain icon="close" label="Dismiss" onPress={onDone} />
       </Row>
@@ -60,40 +60,47 @@ function DroppedCard({ request, onView, onDone }) {
         <Pill tone="warning" icon="time-outline" title={formatDayAndTime(start, timeZone)} />
         <Pill icon={CHANNEL_LOOKS[source].icon} title={CHANNEL_LOOKS[source].title} />
       </Row>
-      <Row even>
-        <Button compact variant="secondary" title="View" onPress={onView} />
-        <Button compact title="Accept" busy={busy} onPress={accept} />
-      </Row>
+      {count > 1 ? (
+        <Button compact title="See all requests" onPress={onView} />
+      ) : (
+        <Row even>
+          <Button compact variant="secondary" title="View" onPress={onView} />
+          <Button compact title="Accept" busy={busy} onPress={accept} />
+        </Row>
+      )}
     </Animated.View>
   );
 }
 
-/** Drops a card over any screen when a booking arrives. A later one waits its turn behind the one being read. */
+/**
+ * Drops a card over any screen when a booking arrives. Later ones join it, the newest showing. It
+ * then offers no Accept, since what it shows may change under the finger.
+ */
 export default function BookingAlert() {
   const navigation = useNavigation();
   const [arrivals, setArrivals] = useState([]);
-  const request = useQuery(firstArrivedRequest, arrivals, useMe()?.id);
-  const id = request?.id;
-  const dismiss = useCallback(() => setArrivals((ids) => ids.slice(ids.indexOf(id) + 1)), [id]);
+  const request = useQuery(newestArrivedRequest, arrivals, useMe()?.id);
+  const dismiss = useCallback(() => setArrivals([]), []);
 
   useEffect(
     () =>
       phone.on("booking.requested", ({ appointment }) =>
-        setArrivals((ids) => [...ids.slice(0, MOST_IN_LINE - 1), appointment.id]),
+        setArrivals((ids) => [...new Set([...ids, appointment.id])].slice(-MOST_COUNTED)),
       ),
     [],
   );
 
-  function view() {
+  function view({ id, count }) {
     dismiss();
-    navigation.navigate("Appointment", { id });
+    if (count > 1) navigation.navigate("Requests");
+    else navigation.navigate("Appointment", { id });
   }
 
   if (!request) return null;
   return (
     <Portal>
       <View style={styles.top}>
-        <DroppedCard key={id} request={request} onView={view} onDone={dismiss} />
+        <DroppedCard request={request} onView={() => view(request)} onDone={dismiss} />
       </View>
     </Portal>
   );

@@ -1,9 +1,8 @@
+import GroupTitle from "../../components/GroupTitle.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
-import Text from "../../components/Text.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
-import { colors } from "../../theme/index.js";
 import ChannelCard from "./ChannelCard.js";
 import { CHANNEL_LOOKS } from "./channelLooks.js";
 import { describeScore } from "./describeScore.js";
@@ -26,9 +25,7 @@ export default function PresenceScreen({ navigation }) {
           onPress={() => navigation.navigate("ClientReviews")}
         />
       </RowGroup>
-      <Text variant="label" role="heading" color={colors.secondary}>
-        Booking links
-      </Text>
+      <GroupTitle>Booking links</GroupTitle>
       {Object.keys(CHANNEL_LOOKS).map((source) => (
         <ChannelCard key={source} source={source} />
       ))}

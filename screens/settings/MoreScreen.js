@@ -8,6 +8,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
+import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
 import { askToSignOut } from "./exits.js";
 import LinkGroup from "./LinkGroup.js";
 import { ROLE_NAMES } from "./roles.js";
@@ -19,24 +20,11 @@ const TAKINGS = [
   { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", staff: "hidden" },
 ];
 const INVENTORY = { screen: "Inventory", icon: "cube-outline", title: "Inventory" };
-const OFFERS = [
-  { screen: "Services", icon: "cut-outline", title: "Services" },
-  { screen: "Packages", icon: "albums-outline", title: "Packages", staff: "hidden" },
-  { screen: "Coupons", icon: "pricetag-outline", title: "Coupons", staff: "hidden" },
-];
 const GROWTH = [
   { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", staff: "hidden" },
   { screen: "Presence", icon: "globe-outline", title: "Web presence", staff: "hidden" },
 ];
-const THIS_PHONE = [
-  { screen: "CalendarSync", icon: "calendar-outline", title: "Calendar sync" },
-  { screen: "ReaderPairing", icon: "bluetooth-outline", title: "Card reader" },
-];
 const ATTENTION = { screen: "NeedsAttention", icon: "alert-circle-outline", title: "Needs attention" };
-const HELP = [
-  { screen: "DemoRequest", icon: "school-outline", title: "Request a demo" },
-  { screen: "Feedback", icon: "chatbox-ellipses-outline", title: "Questions and feedback" },
-];
 
 const flagged = (link, count, subtitle) => (count ? { ...link, tone: "warning", subtitle } : link);
 
@@ -53,7 +41,7 @@ export default function MoreScreen({ navigation }) {
         card
         leading={<Avatar name={me.name} size={56} />}
         title="Settings"
-        subtitle={`${business.name}\n${me.name} · ${ROLE_NAMES[me.role]}`}
+        subtitle={`${me.name} · ${ROLE_NAMES[me.role]}\n${business.name}`}
         onPress={() => navigation.navigate("Settings")}
       />
       <LinkGroup title="Takings" links={TAKINGS} />

@@ -4,6 +4,7 @@ import Text from "../../components/Text.js";
 import { describeWeek } from "../../domain/business/hours.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
 import { askToLeave } from "./exits.js";
 import LinkGroup from "./LinkGroup.js";
 
@@ -18,10 +19,7 @@ const linksOf = ({ name, hours, taxRatePct }) => [
   { screen: "Tax", icon: "calculator-outline", title: "Sales tax", subtitle: `${taxRatePct}%` },
 ];
 
-const SHARED = [
-  { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation, hours" },
-  { screen: "Services", icon: "cut-outline", title: "Services", subtitle: "Prices and durations" },
-];
+const TEAM = { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation, hours" };
 
 export default function SettingsScreen() {
   const business = useBusiness();
@@ -32,9 +30,11 @@ export default function SettingsScreen() {
     <Page title="Settings">
       <LinkGroup
         title="Business"
-        links={[...linksOf(business).map((link) => ({ ...link, staff: "readOnly" })), ...SHARED]}
+        links={[...linksOf(business).map((link) => ({ ...link, staff: "readOnly" })), TEAM]}
       />
-      <LinkGroup title="You" links={YOURS} />
+      <LinkGroup title="What you sell" links={OFFERS} />
+      <LinkGroup title="You and this phone" links={[...YOURS, ...THIS_PHONE]} />
+      <LinkGroup title="Help" links={HELP} />
       <Text variant="caption" center>
         Signed in as {me.email}
       </Text>

@@ -8,6 +8,7 @@ import { requestBooking } from "../../domain/schedule/outsideBooking.js";
 import { toIso } from "../../domain/time/units.js";
 import { findActor, startSession, userOf } from "../auth/sessions.js";
 import { applyChanges } from "../sync/applyChanges.js";
+import { addOutsideHistory } from "./addOutsideHistory.js";
 import { addSampleReplies } from "./planMessages.js";
 import { planSampleSalon } from "./planSampleSalon.js";
 
@@ -31,6 +32,8 @@ export function sampleRoutes(app, services) {
     for (const request of plan.requests)
       await services.records.write(owner.businessId, (ctx) => requestBooking(ctx, request));
     await services.records.write(owner.businessId, addSampleReplies);
+    const booked = changes.filter(({ type }) => type === "appointment.book").map(({ data }) => data.id);
+    await services.records.write(owner.businessId, (ctx) => addOutsideHistory(ctx, booked));
     return { token, user: userOf(owner) };
   });
 }

@@ -1,0 +1,16 @@
+/** The rows that both More and Settings show, for LinkGroup. */
+export const OFFERS = [
+  { screen: "Services", icon: "cut-outline", title: "Services" },
+  { screen: "Packages", icon: "albums-outline", title: "Packages", staff: "hidden" },
+  { screen: "Coupons", icon: "pricetag-outline", title: "Coupons", staff: "hidden" },
+];
+
+export const THIS_PHONE = [
+  { screen: "CalendarSync", icon: "calendar-outline", title: "Calendar sync" },
+  { screen: "ReaderPairing", icon: "bluetooth-outline", title: "Card reader" },
+];
+
+export const HELP = [
+  { screen: "DemoRequest", icon: "school-outline", title: "Request a demo" },
+  { screen: "Feedback", icon: "chatbox-ellipses-outline", title: "Questions and feedback" },
+];
