@@ -33,6 +33,9 @@ journey(
     await app.tap("Jo Walker");
     await app.screenshot("booking-service");
     await app.tap("Cut");
+    await app.type("Date", "0027-01-12");
+    await app.see("The start must be between 1970 and 2199.");
+    await app.type("Date", salon.date);
     await app.type("End", "10:00");
     await app.see("The end must be after the start.");
     await app.type("End", "11:00");

@@ -130,6 +130,11 @@ journey("a coupon is made and used, and a gift card pays once", async ({ server,
   await app.screenshot("checkout coupons");
 
   await app.page.goto(`${server.url}/app/Checkout`);
+  await app.tap("Look up a gift card");
+  await app.type("Gift card code", "gift25");
+  await app.tap("Show the balance");
+  await row(app, "GIFT-25", "$25.00");
+  await app.tap("Back to the cart");
   await app.tap("Add Cut");
   await app.tap("Coupon");
   for (const [code, answer] of [

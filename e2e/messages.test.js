@@ -51,6 +51,12 @@ journey(
     await app.tap("Back");
     await app.see("More like mine, please");
     await app.seeNo("1 new");
+
+    await app.tap("Jo Walker");
+    await app.tap("Open client");
+    await app.tap("Withdraw their links");
+    await app.tap("Withdraw links");
+    while ((await jo.page.reload()).ok());
   },
 );
 

@@ -38,7 +38,6 @@ export function createLocalReader({ getSwitches = () => ({}), timing = readerTim
   }
 
   return {
-    takesTypedCards: true,
     listen: (next) => void (handlers = next),
     scan: async () => [PRACTICE_READER],
     async connect(id) {

@@ -1,6 +1,5 @@
 import { createStore } from "zustand/vanilla";
 
-import { Refusal } from "../domain/core/refusal.js";
 import { PRACTICE_READER } from "../reader/createLocalReader.js";
 import { readerProblem } from "../reader/problems.js";
 
@@ -12,10 +11,10 @@ const DOWN = { connectedId: null, battery: null };
 
 /**
  * Which reader this phone uses, and whether it is connected. `bluetooth` is null where there is
- * none. `state` holds `{ connectedId, connectingId, battery, problem }`.
+ * none. `state` holds `{ connectedId, connectingId, battery }`.
  */
 export function createReaderLink({ phone, bluetooth, local }) {
-  const state = createStore(() => ({ ...DOWN, connectingId: null, problem: null }));
+  const state = createStore(() => ({ ...DOWN, connectingId: null }));
   const lateReplyListeners = new Set();
   const driverFor = (id) => (id === PRACTICE_READER.id ? local : bluetooth);
 
@@ -26,13 +25,11 @@ export function createReaderLink({ phone, bluetooth, local }) {
     });
   }
 
-  /** Runs `work`, and keeps any problem for the screens to show. */
+  /** Runs `work`, and remembers a denied permission. */
   async function noting(work) {
-    state.setState({ problem: null });
     try {
       return await work();
     } catch (error) {
-      if (error instanceof Refusal) state.setState({ problem: error });
       if (error.code === "bluetooth_denied") await phone.setLocal(BLUETOOTH_DENIED, true);
       throw error;
     }
@@ -82,7 +79,7 @@ export function createReaderLink({ phone, bluetooth, local }) {
       await phone.setLocal(PAIRED_READER, null);
     },
 
-    /** Reconnects without asking for anything. A failure stays in `state.problem`. */
+    /** Reconnects without asking for anything. A failure leaves it disconnected. */
     async reconnect() {
       const paired = phone.getLocal(PAIRED_READER);
       if (phone.getLocal(BLUETOOTH_DENIED) && (await bluetooth.isPermitted())) {

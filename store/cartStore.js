@@ -18,8 +18,10 @@ export function createCartStore(phone) {
   const others = (id) => phone.read(unfinishedCarts, kept()).filter((cart) => cart.id !== id);
 
   /** Throws what the server would refuse. Once money is marked as taken, nothing is refused any more. */
-  function check({ sale, discountFault }) {
+  function check({ sale, lines, discountFault }) {
     if (discountFault) throw invalid(discountFault, "discountValue");
+    const twice = lines.find(({ paidElsewhere }) => paidElsewhere);
+    if (twice) throw clash("already_paid", twice.paidElsewhere);
     phone.preview("sale.save", sale);
   }
 
@@ -67,8 +69,10 @@ export function createCartStore(phone) {
 
     lookUpGiftCard: (code) => phone.api.get(`/gift-cards/${encodeURIComponent(code)}`),
 
-    spendGiftCard: ({ sale }, payment) =>
-      phone.dispatchOnline([saving(sale), paying(sale, { ...payment, method: "gift_card" })]),
+    async spendGiftCard(bill, payment) {
+      check(bill);
+      await phone.dispatchOnline([saving(bill.sale), paying(bill.sale, { ...payment, method: "gift_card" })]);
+    },
 
     /** Leaves the sale open under Sales, and frees the counter for the next client. */
     async setAside(bill) {

@@ -10,7 +10,7 @@ import { dateOf } from "../domain/time/zone.js";
 import { addShampoo, bookTomorrow, sellForCash } from "../server/testing/checkoutFixtures.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
 import { newId } from "../server/testing/testClient.js";
-import { createCartStore } from "./cartStore.js";
+import { createCartStore, KEPT_CARTS } from "./cartStore.js";
 import { createTestPhone } from "./testing/createTestPhone.js";
 
 const server = await startTestServer();
@@ -77,6 +77,7 @@ test("what the server would refuse is refused before cash is taken", async () =>
     await set({ discount: { type, typed } });
     await assert.rejects(payCash(), refusal);
   }
+  assert.equal(bill().discountsGiftCard, true);
   assert.deepEqual(phone.state.getState().queue, []);
 });
 
@@ -191,4 +192,26 @@ test("the unpaid appointments that end nearest to now are offered first, and cou
     [noon.id, late.id, morning.id],
   );
   assert.equal(phone.read(unpaidCount, dateOf(morning.start, salon.business.timeZone), after(3)), 2);
+});
+
+test("an appointment that another phone is taking money for is not charged again", async () => {
+  const salon = await server.createSalon();
+  const { id: appointmentId } = await bookTomorrow(salon);
+  const counterFor = () => openCounter({ session: salon.owner }, { appointmentId });
+  const [first, second] = [await counterFor(), await counterFor()];
+  const shownOn = ({ phone }) => phone.read(priceCart, phone.getLocal(KEPT_CARTS)[0], Date.now());
+  const payOn = (counter, amountCents) =>
+    counter.carts.takeByHand(shownOn(counter), { id: newId(), method: "cash", amountCents });
+  async function syncBoth() {
+    for (const { phone } of [first, second, first]) await phone.sync();
+  }
+
+  await payOn(first, 2000);
+  await syncBoth();
+  await assert.rejects(payOn(second, 5400), /being paid for in another sale/);
+
+  // Paid in full where this phone could not see, the rest is not taken either.
+  await sellForCash(salon, { kind: "service", refId: salon.service.id, unitCents: 5000, appointmentId });
+  await syncBoth();
+  await assert.rejects(payOn(first, 3400), /has been paid for in another sale/);
 });

@@ -75,6 +75,18 @@ function* sessionOffer(db, lines, line, clientId) {
   return held ? { id: held.id, name: held.name, left: left(held) } : null;
 }
 
+/** Says so when another sale has taken money for this appointment, as a colleague's phone may have meanwhile. */
+function* paidElsewhere(db, saleId, appointment) {
+  if (!appointment) return null;
+  if (appointment.saleId && appointment.saleId !== saleId) return "This appointment has been paid for in another sale.";
+  for (const line of yield* db.find("saleLines", "appointmentId", appointment.id)) {
+    const other = line.saleId === saleId ? null : yield* saleDetails(db, line.saleId);
+    if (other?.sale.status === "open" && other.frozen)
+      return "This appointment is being paid for in another sale. Finish that one under Sales.";
+  }
+  return null;
+}
+
 function* describeLine(db, sale, line) {
   const shown = { ...line, valueCents: lineValue(line) };
   if (line.kind === "product") {
@@ -89,6 +101,7 @@ function* describeLine(db, sale, line) {
     ...{ ...shown, staffId, staffName: (yield* db.get("staff", staffId))?.name },
     clientName: (yield* db.get("clients", clientId))?.name,
     hasCustomPrice: (yield* customPriceOf(db, clientId, line.refId))?.priceCents === line.unitCents,
+    paidElsewhere: yield* paidElsewhere(db, sale.id, appointment),
     offer: line.clientPackageId ? null : yield* sessionOffer(db, sale.lines, line, clientId),
   };
 }
@@ -108,6 +121,7 @@ export function* priceCart(db, cart, now) {
   return {
     ...{ ...terms, ...balanceOf(totals.totalCents, payments), lines, payments, status: saved?.sale.status ?? null },
     ...{ totalCents: totals.totalCents, tips: totals.tips, tipChoices: tipChoices(totals) },
+    discountsGiftCard: lines.some((line) => line.kind === "giftcard" && line.netCents < line.valueCents),
     figures: yield* figureRows(db, { ...sale, ...totals }),
   };
 }

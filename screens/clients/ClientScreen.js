@@ -10,6 +10,7 @@ import ClientFacts from "./Client/ClientFacts.js";
 import ClientHeading from "./Client/ClientHeading.js";
 import RemoveClientButton from "./Client/RemoveClientButton.js";
 import VisitHistory from "./Client/VisitHistory.js";
+import WithdrawLinksButton from "./Client/WithdrawLinksButton.js";
 import WithClient from "./WithClient.js";
 
 function ClientPage({ client, navigation }) {
@@ -38,6 +39,7 @@ function ClientPage({ client, navigation }) {
         <PhotoGrid ids={client.photoIds} onAdd={addPhoto} onRemove={removePhoto} />
       </Card>
       <VisitHistory key={id} clientId={id} />
+      {(client.email || client.phone) && <WithdrawLinksButton clientId={id} />}
       <RemoveClientButton client={client} onRemoved={navigation.goBack} />
     </Page>
   );

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-
 import Avatar from "../../components/Avatar.js";
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -8,6 +6,7 @@ import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import Pill from "../../components/Pill.js";
+import SideStack from "../../components/SideStack.js";
 import Text from "../../components/Text.js";
 import { latestThreads } from "../../domain/messages/queries.js";
 import { formatDay, formatTime } from "../../domain/time/format.js";
@@ -15,7 +14,6 @@ import { dateOf } from "../../domain/time/zone.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { space } from "../../theme/index.js";
 
 function ThreadRow({ thread: { name, preview, lastSender, lastMessageAt, unreadCount }, today, onPress }) {
   const { timeZone } = useBusiness();
@@ -27,12 +25,12 @@ function ThreadRow({ thread: { name, preview, lastSender, lastMessageAt, unreadC
       title={name}
       subtitle={lastSender === "business" ? `You: ${preview}` : preview}
       trailing={
-        <View style={styles.side}>
+        <SideStack>
           <Text variant="caption">
             {isToday ? formatTime(lastMessageAt, timeZone) : formatDay(lastMessageAt, timeZone, "D MMM")}
           </Text>
           {unreadCount > 0 && <Pill title={`${unreadCount} new`} tone="pink" />}
-        </View>
+        </SideStack>
       }
       onPress={onPress}
     />
@@ -71,7 +69,3 @@ export default function MessagesScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  side: { alignItems: "flex-end", gap: space.tight },
-});

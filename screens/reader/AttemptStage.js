@@ -4,7 +4,7 @@ import Card from "../../components/Card.js";
 import Icon from "../../components/Icon.js";
 import Pill from "../../components/Pill.js";
 import Text from "../../components/Text.js";
-import { radii, space, tones } from "../../theme/index.js";
+import { colors, radii, space, tones } from "../../theme/index.js";
 
 /** The large card that a cashier reads at arm's length: the amount, and what is happening to it. */
 export default function AttemptStage({
@@ -29,10 +29,10 @@ export default function AttemptStage({
         {amount}
       </Text>
       <View role="status" aria-live="polite" style={styles.words}>
-        <Text variant="rowTitle" center>
+        <Text variant="heading" center>
           {title}
         </Text>
-        <Text variant="caption" center>
+        <Text color={colors.secondary} center>
           {detail}
         </Text>
       </View>
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   rings: { padding: 14 },
   halo: { position: "absolute", inset: 0, borderRadius: radii.round, opacity: 0.45 },
   disc: { width: 124, height: 124, alignItems: "center", justifyContent: "center", borderRadius: radii.round },
-  words: { minHeight: 62, gap: space.tight },
+  words: { minHeight: 70, gap: space.tight },
 });

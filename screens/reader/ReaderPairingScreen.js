@@ -41,7 +41,12 @@ function SearchState({ scanning, searched, denied }) {
     const message = "A browser can't use one. Here, take cards with Manual card.";
     return <EmptyState icon={icon} title="Bluetooth readers need the phone app" message={message} />;
   }
-  if (scanning) return <EmptyState icon={icon} title="Looking for readers" message="Keep the reader close by." />;
+  if (scanning)
+    return (
+      <EmptyState icon={icon} title="Looking for readers" message="Keep the reader close by.">
+        <Spinner delay={0} />
+      </EmptyState>
+    );
   if (denied) {
     const message = "Allow Bluetooth for this app in Settings. Until then, take cards with Manual card.";
     return (
@@ -101,7 +106,7 @@ export default function ReaderPairingScreen({ navigation, route }) {
           variant={connected ? "secondary" : "primary"}
           title="Search for readers"
           icon="search"
-          busy={scanning}
+          disabled={scanning}
           onPress={search}
         />
       )}
@@ -118,7 +123,7 @@ export default function ReaderPairingScreen({ navigation, route }) {
         {nearby.map((reader) => rowFor(reader, { icon: "bluetooth", subtitle: signalOf(reader.rssi) }))}
       </RowGroup>
       {!nearby.length && (!paired || scanning || denied || found?.length === 0) && (
-        <SearchState scanning={scanning} searched={found !== null} denied={denied} />
+        <SearchState scanning={scanning} searched={found !== null} denied={denied && !error} />
       )}
       {canPractise && !paired?.practice && (
         <RowGroup title="For practice">

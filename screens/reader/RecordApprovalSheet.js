@@ -2,8 +2,8 @@ import Button from "../../components/Button.js";
 import MoneyField from "../../components/MoneyField.js";
 import Notice from "../../components/Notice.js";
 import Sheet from "../../components/Sheet.js";
+import { parseAboveZero } from "../../domain/cart/amounts.js";
 import { amountText } from "../../domain/money/currency.js";
-import { parseAmount } from "../../domain/money/typedNumbers.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
 import { cardDesk } from "../../store/cards.js";
@@ -18,7 +18,7 @@ function ApprovalForm({ attempt, onSaved }) {
   const form = useForm(initial, {
     parsers: refund
       ? { approvalCode: approvalParsers.approvalCode }
-      : { ...approvalParsers, amountCents: (typed) => parseAmount(typed, currency) },
+      : { ...approvalParsers, amountCents: (typed) => parseAboveZero(typed, currency) },
     async onSubmit(approval) {
       await cardDesk.recordByHand(attempt, approval);
       onSaved();

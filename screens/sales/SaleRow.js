@@ -1,13 +1,11 @@
-import { StyleSheet, View } from "react-native";
-
 import ListRow from "../../components/ListRow.js";
 import Pill from "../../components/Pill.js";
+import SideStack from "../../components/SideStack.js";
 import Text from "../../components/Text.js";
 import { datedAt } from "../../domain/checkout/history.js";
 import { saleTitle } from "../../domain/checkout/Scrutiny.js";
 import { formatDay, formatTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
-import { space } from "../../theme/index.js";
 import { dotted, flagOf, stateOf } from "./saleWords.js";
 
 export default function SaleRow({ sale, onPress }) {
@@ -21,16 +19,12 @@ export default function SaleRow({ sale, onPress }) {
       title={sale.clientName ?? "Walk-in"}
       subtitle={`${dotted(saleTitle(sale), when)}\n${dotted(sale.practice && "Practice", sale.itemNames.join(", "))}`}
       trailing={
-        <View style={styles.figures}>
+        <SideStack>
           <Text variant="rowTitle">{money(sale.totalCents)}</Text>
           <Pill title={title} tone={tone} />
-        </View>
+        </SideStack>
       }
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { alignItems: "flex-end", gap: space.tight },
-});

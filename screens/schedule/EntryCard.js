@@ -8,6 +8,7 @@ import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { formatDay } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { colors, radii, space, tones } from "../../theme/index.js";
 
 /** An appointment in a list. `dated` adds its day, and the children are its buttons. */
@@ -15,6 +16,8 @@ export default function EntryCard({ entry, dated = false, children }) {
   const navigation = useNavigation();
   const { timeZone } = useBusiness();
   const money = useMoney();
+  const isCramped = useIsCramped();
+  const [line, words] = isCramped ? [styles.stacked, null] : [null, styles.fill];
   const { title, tone } = statusLooks[entry.status];
   const when = dated ? `${formatDay(entry.start, timeZone, "ddd D MMM")}, ${entry.times}` : entry.times;
   const what = `${entry.serviceName} with ${entry.staffName}`;
@@ -28,15 +31,15 @@ export default function EntryCard({ entry, dated = false, children }) {
       >
         <View style={[styles.edge, { backgroundColor: tones[tone].text }]} />
         <View style={styles.fill}>
-          <Row>
-            <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
+          <Row style={line}>
+            <Text variant="rowTitle" numberOfLines={2} style={words}>
               {entry.clientName}
             </Text>
             <AppointmentStatus status={entry.status} />
           </Row>
           <Text>{when}</Text>
-          <Row>
-            <Text variant="caption" numberOfLines={2} style={styles.fill}>
+          <Row style={line}>
+            <Text variant="caption" numberOfLines={3} style={words}>
               {what}
               {entry.remark && (
                 <Text variant="captionStrong" color={entry.blocked ? colors.dangerText : colors.secondary}>
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: "row", gap: space.between },
   edge: { width: 4, borderRadius: radii.round },
   fill: { flex: 1 },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
 });

@@ -2,9 +2,9 @@ import { StyleSheet } from "react-native";
 
 import AmountRow from "../../../components/AmountRow.js";
 import Card from "../../../components/Card.js";
-import { paymentRows } from "../../../domain/receipts/figures.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
-import { space, tones } from "../../../theme/index.js";
+import { space } from "../../../theme/index.js";
+import PaidRows from "./PaidRows.js";
 
 export default function CartFigures({ bill }) {
   const money = useMoney();
@@ -14,9 +14,7 @@ export default function CartFigures({ bill }) {
         <AmountRow key={index} label={label} value={money(cents)} />
       ))}
       {bill.paidCents > 0 && <AmountRow strong label="Total" value={money(bill.totalCents)} />}
-      {paymentRows(bill.payments).map(({ label, cents }, index) => (
-        <AmountRow key={index} label={`Paid: ${label}`} value={money(-cents)} color={tones.success.text} />
-      ))}
+      <PaidRows payments={bill.payments} />
     </Card>
   );
 }

@@ -49,6 +49,7 @@ function CartLine({ line, editable, edit, onOpen }) {
           </View>
         )}
       </Row>
+      <Notice tone="danger" message={line.paidElsewhere} style={styles.notice} />
       {editable && <Notice tone="warning" message={stockWarning(line)} style={styles.notice} />}
       {editable && offer && (
         <Notice

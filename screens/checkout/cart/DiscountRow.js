@@ -16,6 +16,7 @@ import { symbolOf } from "../../../domain/money/currency.js";
 import { toIso } from "../../../domain/time/units.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { useIsOwner } from "../../../hooks/usePhoneState.js";
 import { phone } from "../../../store/phone.js";
 import { colors, fonts, layout, radii, space } from "../../../theme/index.js";
 
@@ -37,6 +38,7 @@ export default function DiscountRow({ counter: { cart, bill, set } }) {
   const [entering, setEntering] = useState(false);
   const { discount } = cart;
   const { coupon } = bill.sale;
+  const isOwner = useIsOwner();
   const types = [
     { type: "amount", title: symbolOf(currency), label: "Amount off" },
     { type: "percent", title: "%", label: "Percent off" },
@@ -89,6 +91,9 @@ export default function DiscountRow({ counter: { cart, bill, set } }) {
           action="Remove"
           onPress={() => set({ couponId: null })}
         />
+      )}
+      {!isOwner && bill.discountsGiftCard && (
+        <Notice tone="warning" message="Only the owner can discount a gift card. Sell the gift card on its own." />
       )}
       {entering && (
         <Sheet title="Coupon" icon="pricetag-outline" onClose={() => setEntering(false)}>

@@ -10,6 +10,7 @@ import { addAppointment, chooseClient } from "../../../domain/cart/edits.js";
 import { appointmentsToAdd } from "../../../domain/cart/findCart.js";
 import { formatDayAndTime, formatTime } from "../../../domain/time/format.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
+import { useIsCramped } from "../../../hooks/useIsCramped.js";
 import { useNow } from "../../../hooks/useNow.js";
 import { useQuery, useRecord } from "../../../hooks/useRecords.js";
 import { phone } from "../../../store/phone.js";
@@ -23,6 +24,7 @@ export default function WhoPays({ counter: { cart, edit } }) {
   const inCart = cart.lines.flatMap(({ appointmentId }) => appointmentId ?? []);
   const others = useQuery(appointmentsToAdd, inCart, useNow());
   const theirs = client && others.find(({ clientId }) => clientId === client.id);
+  const isCramped = useIsCramped();
   const close = () => setSheet(null);
 
   function pick(change, ...args) {
@@ -34,7 +36,7 @@ export default function WhoPays({ counter: { cart, edit } }) {
 
   return (
     <>
-      <Row>
+      <Row wrap={isCramped}>
         <Chip
           icon={client ? "person-outline" : "person-add-outline"}
           title={client?.name ?? "Add client"}
@@ -49,7 +51,7 @@ export default function WhoPays({ counter: { cart, edit } }) {
       {theirs && (
         <Notice
           icon="calendar-outline"
-          message={`Also unpaid: ${theirs.serviceName} at ${formatTime(theirs.start, timeZone)} with ${theirs.staffName}`}
+          message={`Not paid yet: ${theirs.serviceName} at ${formatTime(theirs.start, timeZone)} with ${theirs.staffName}`}
           action="Add"
           onPress={() => include(theirs)}
         />

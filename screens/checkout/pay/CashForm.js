@@ -43,7 +43,7 @@ export default function CashForm({ askedCents, onTake }) {
         <Text variant="label" color={tone.text}>
           {shortCents ? "Left to pay" : "Change"}
         </Text>
-        <Text variant="hero" color={tone.text}>
+        <Text variant="amount" color={tone.text}>
           {money(shortCents || changeCents)}
         </Text>
       </View>
@@ -58,5 +58,13 @@ export default function CashForm({ askedCents, onTake }) {
 }
 
 const styles = StyleSheet.create({
-  change: { alignItems: "center", paddingVertical: space.between, borderRadius: radii.tile },
+  change: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: space.card,
+    paddingVertical: space.chip,
+    borderRadius: radii.field,
+  },
 });

@@ -11,17 +11,17 @@ import { useMoney } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
 import { carts } from "../../../store/carts.js";
 
-/** Shows a card's balance first, then spends as much of it as is needed. */
+/** Shows a card's balance first, then spends as much of it as is needed. With nothing asked, it only shows. */
 export default function GiftCardForm({ askedCents, onTake }) {
   const money = useMoney();
   const [card, setCard] = useState(null);
-  const amountCents = card && giftCardPart(card, askedCents);
+  const amountCents = card ? giftCardPart(card, askedCents) : 0;
   const form = useForm(
     { code: "" },
     {
       parsers: { code: (typed) => parseInput(codeText("The code"), typed) },
       async onSubmit({ code }) {
-        if (card) await onTake({ amountCents, giftCardCode: card.code });
+        if (amountCents) await onTake({ amountCents, giftCardCode: card?.code });
         else setCard(await carts.lookUpGiftCard(code));
       },
     },
@@ -47,7 +47,7 @@ export default function GiftCardForm({ askedCents, onTake }) {
       )}
       <Notice tone="danger" message={form.error} />
       <Button
-        title={card ? `Apply ${money(amountCents)}` : "Show the balance"}
+        title={amountCents ? `Apply ${money(amountCents)}` : "Show the balance"}
         busy={form.busy}
         onPress={form.submit}
       />

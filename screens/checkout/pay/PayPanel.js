@@ -42,6 +42,9 @@ export default function PayPanel({ counter, paying, setPaying }) {
           <Text variant="caption">{bill.paidCents > 0 ? "Still due" : "Total"}</Text>
           <Text variant="amount">{money(bill.dueCents)}</Text>
         </View>
+        {isEmpty && (
+          <Chip title="Look up a gift card" onPress={() => setPaying({ method: "balance", amountCents: 0 })} />
+        )}
         {owes && (
           <Row>
             <Chip title="Use gift card" onPress={() => start("gift_card")} />

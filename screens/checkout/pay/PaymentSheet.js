@@ -19,6 +19,7 @@ const SHEETS = {
   cash: { title: "Cash", Form: CashForm },
   check: { title: "Check", Form: CheckForm },
   gift_card: { title: "Pay by gift card", Form: GiftCardForm },
+  balance: { title: "Gift card balance", Form: GiftCardForm },
   split: { title: "Split the payment", Form: SplitForm },
   nothing: { title: "Nothing to pay", Form: NothingDue },
 };

@@ -8,16 +8,18 @@ import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { formatDay } from "../../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
+import { useIsCramped } from "../../../hooks/useIsCramped.js";
 import { space } from "../../../theme/index.js";
 
 export default function ClientHeading({ client }) {
   const { name, tags, archived, lastVisitAt, totalSpendCents } = client;
   const { timeZone } = useBusiness();
   const money = useMoney();
+  const isCramped = useIsCramped();
   return (
     <Card>
       <Row style={styles.identity}>
-        <Avatar name={name} size={56} />
+        {!isCramped && <Avatar name={name} size={56} />}
         <View style={styles.words}>
           <Text variant="title">{name}</Text>
           {(archived || tags.length > 0) && (

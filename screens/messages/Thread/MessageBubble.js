@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight,
   },
   detailsRight: { justifyContent: "flex-end" },
-  fault: { width: "82%" },
+  fault: { alignSelf: "stretch" },
 });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import Field from "../../../components/Field.js";
 import IconButton from "../../../components/IconButton.js";
@@ -71,6 +71,11 @@ export default function SendBox({ clientId, onSent }) {
 const styles = StyleSheet.create({
   preview: { width: 72, height: 72 },
   field: { flex: 1 },
-  input: { minHeight: layout.touch, maxHeight: 120, alignSelf: "center" },
+  input: {
+    minHeight: layout.touch,
+    maxHeight: 120,
+    alignSelf: "center",
+    ...Platform.select({ web: { fieldSizing: "content" } }),
+  },
   send: { backgroundColor: colors.primary },
 });

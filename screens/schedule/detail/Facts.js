@@ -2,7 +2,6 @@ import ListRow from "../../../components/ListRow.js";
 import RowGroup from "../../../components/RowGroup.js";
 import { SOURCE_NAMES } from "../../../domain/agenda/entries.js";
 import { describeDate } from "../../../domain/agenda/periods.js";
-import { countOf } from "../../../domain/core/words.js";
 import { formatDayAndTime, formatDuration } from "../../../domain/time/format.js";
 import { minutesBetween } from "../../../domain/time/units.js";
 import { dateOf } from "../../../domain/time/zone.js";
@@ -22,7 +21,8 @@ export default function Facts({ entry }) {
   const { timeZone } = useBusiness();
   const money = useMoney();
   const date = describeDate(dateOf(entry.start, timeZone), useToday());
-  const repeats = entry.repeatWeeks && `Repeats every ${countOf(entry.repeatWeeks, "week")}`;
+  const repeats =
+    entry.repeatWeeks && `Repeats every ${entry.repeatWeeks === 1 ? "week" : `${entry.repeatWeeks} weeks`}`;
   return (
     <RowGroup>
       <ListRow icon="time-outline" title={entry.times} subtitle={[date, repeats].filter(Boolean).join(" · ")} />

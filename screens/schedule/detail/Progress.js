@@ -25,7 +25,7 @@ export default function Progress({ entry: { status, saleId } }) {
           <Text
             variant={index === done - 1 ? "captionStrong" : "caption"}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            allowFontScaling={false}
             style={styles.name}
           >
             {step}
