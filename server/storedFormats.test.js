@@ -1,11 +1,16 @@
 import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
+import Sqlite from "better-sqlite3";
+
 import { createDisk, createTestPhone } from "../store/testing/createTestPhone.js";
 import { restore } from "./backup/backup.js";
+import { openDatabase, SQLITE_FILE } from "./database/openDatabase.js";
+import { latestRecords } from "./records/lookups.js";
 import { startTestServer } from "./testing/startTestServer.js";
 
 // Samples written by a release never change. A new format adds its own.
@@ -40,4 +45,28 @@ test("a format 1 cache and queue open whole, and the queue lands in a format 1 d
   assert.deepEqual(summaryOf(await owner.records("clients")), ["Jo Walker", "Queued Quinn"]);
   assert.deepEqual(summaryOf(await owner.records("sales")), ["paid 10800", "paid 5400"]);
   assert.equal((await owner.records("appointments")).length, 1);
+});
+
+test("an upgrade dates the reviews and schedules the unused images that an earlier release stored", async (t) => {
+  const dataDir = mkdtempSync(path.join(tmpdir(), "salon-upgrade-"));
+  t.after(() => rmSync(dataDir, { recursive: true }));
+  writeFileSync(path.join(dataDir, SQLITE_FILE), gunzipSync(sample("database-1.fixture.gz")));
+  const { businessId } = session.user;
+  const earlier = new Sqlite(path.join(dataDir, SQLITE_FILE));
+  const insert = earlier.prepare("insert into records (businessId, kind, id, clock, body) values (?, ?, ?, 1, ?)");
+  for (const [kind, record] of [
+    ["reviews", { id: "older", createdAt: "2026-01-01T00:00:00.000Z" }],
+    ["reviews", { id: "newer", createdAt: "2026-02-01T00:00:00.000Z" }],
+    ["images", { id: "unused" }],
+    ["images", { id: "shown", holder: { kind: "businesses", id: businessId } }],
+  ]) {
+    insert.run(businessId, kind, record.id, JSON.stringify({ ...record, businessId }));
+  }
+  earlier.close();
+
+  const { db } = await openDatabase({ dataDir });
+  const reviews = await latestRecords(db, businessId, "reviews", 5);
+  const jobs = await db.selectFrom("jobs").select("refId").where("kind", "=", "unusedImage").execute();
+  await db.destroy();
+  assert.deepEqual([reviews.map(({ id }) => id), jobs], [["newer", "older"], [{ refId: "unused" }]]);
 });

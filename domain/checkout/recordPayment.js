@@ -77,6 +77,9 @@ function* respendGiftCard(ctx, scrutiny, giftCardId, amountCents) {
   const overspent = yield* moveGiftBalance(ctx, giftCardId, -amountCents);
   if (!card) scrutiny.note("Its gift card could not be found.");
   else if (overspent) scrutiny.note(`Its gift card is overspent by ${yield* money(ctx, overspent)}.`);
+  else if ((yield* ctx.get("sales", card.purchasedSaleId))?.needsReview)
+    scrutiny.note("Its gift card came from a sale under review.");
+  else if (card.practice && !ctx.localMode) scrutiny.note("Its gift card was bought with a practice payment.");
   return { giftCardId, ...(card && { practice: card.practice }) };
 }
 

@@ -74,7 +74,7 @@ function* stillFits(ctx, details, { kind, lines, tipCents, returns }) {
       payments.find((payment) => payment.id === paymentId),
     );
   if (returns.some((part) => part.amountCents > heldFor(part))) return false;
-  if (kind === "void") return sale.status === "open" && details.paidCents === totalOf(returns);
+  if (kind === "void") return sale.status === "open" && !details.pending && details.paidCents === totalOf(returns);
   if (kind === "excess") return totalOf(returns) <= (yield* overpaymentOf(ctx, sale));
   const hasUnits = ({ lineId, qty }) =>
     details.lines.some((line) => line.id === lineId && line.qty - line.refundedQty >= qty);

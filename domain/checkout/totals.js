@@ -1,7 +1,7 @@
 import { invalid } from "../core/refusal.js";
 import { percentOf, spread, sum } from "../money/arithmetic.js";
 
-export const TIP_PERCENTS = [15, 18, 20];
+const TIP_PERCENTS = [15, 18, 20];
 
 const isService = (line) => line.kind === "service";
 
@@ -9,7 +9,7 @@ const isService = (line) => line.kind === "service";
 export const lineValue = (line) => (line.clientPackageId ? 0 : line.qty * line.unitCents);
 
 /** What a line's package sessions count as for tips and commission. */
-export const sessionValue = (line) => (line.clientPackageId ? line.qty * (line.sessionCents ?? 0) : 0);
+const sessionValue = (line) => (line.clientPackageId ? line.qty * (line.sessionCents ?? 0) : 0);
 
 const workValue = (line) => lineValue(line) + sessionValue(line);
 

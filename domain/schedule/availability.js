@@ -1,7 +1,7 @@
 import { activeStaff } from "../business/queries.js";
 import { isShownOnline } from "../presence/presenceChanges.js";
 import { addDays, datesFrom, daysBetween } from "../time/dates.js";
-import { DAY, MINUTE, toIso, toMs } from "../time/units.js";
+import { MINUTE, toIso, toMs } from "../time/units.js";
 import { dateOf, rangeOfDates } from "../time/zone.js";
 import { heldRanges, holdsDuring } from "./heldTime.js";
 import { placeService } from "./placements.js";
@@ -11,6 +11,16 @@ import { performs, workingRanges } from "./workingHours.js";
 const GRID = 15 * MINUTE;
 const DAYS_PER_LOOK = [2, 4, 8, 48];
 
+const TEXTS_KEPT = 20_000;
+const texts = new Map();
+
+/** `toIso`, remembered: the same quarter hours come up in every search, and writing them is a fifth of its cost. */
+function textOf(time) {
+  if (texts.size > TEXTS_KEPT) texts.clear();
+  if (!texts.has(time)) texts.set(time, toIso(time));
+  return texts.get(time);
+}
+
 /** A member's working `periods` on some dates, and the time that they are `away` until the day after has ended. */
 function shiftsOf(business, member, dates) {
   const periods = dates.flatMap((date) => workingRanges(business, member, date));
@@ -18,8 +28,8 @@ function shiftsOf(business, member, dates) {
   return { periods, away: gapsAround(mergeRanges([...periods, ...dayAfter])) };
 }
 
-/** The members' working and busy time between two dates, and a day beyond for what runs over. */
-function* readDiaries(db, members, first, last, ignoredIds) {
+/** The members' working and busy time between two dates, and as far beyond as the visit could run. */
+function* readDiaries(db, members, first, last, visit) {
   const business = yield* db.business();
   const dates = datesFrom(first, daysBetween(first, last) + 1);
   const shiftsByHours = new Map();
@@ -29,8 +39,16 @@ function* readDiaries(db, members, first, last, ignoredIds) {
     diaries.set(member.id, { member, ...shiftsByHours.get(member.hours), busy: [] });
   }
   const [from, to] = rangeOfDates(first, last, business.timeZone);
-  for (const hold of yield* holdsDuring(db, from, to + DAY, ignoredIds)) {
-    diaries.get(hold.record.staffId)?.busy.push(...hold.ranges);
+  const bounds = visit.flatMap(heldRanges).flat();
+  const length = Math.max(...bounds) - Math.min(...bounds);
+  for (const hold of yield* holdsDuring(
+    db,
+    from,
+    to + length,
+    visit.map(({ id }) => id),
+  )) {
+    const busy = diaries.get(hold.record.staffId)?.busy;
+    if (busy) for (const range of hold.ranges) busy.push(range);
   }
   return diaries;
 }
@@ -76,27 +94,28 @@ function gridStarts(periods, barred, earliest) {
  * `visit` is the placements that must fit, which move together with `lead`. Without `staffIds`, anyone
  * may take the lead. `alsoAt` is one more start to try, on the grid or off it.
  */
-export function* openingsBetween(db, { visit, lead = visit[0], staffIds, from, to, now, alsoAt }) {
-  const ignoredIds = visit.map(({ id }) => id);
+function* openingsBetween(db, { visit, lead = visit[0], staffIds, from, to, now, alsoAt }) {
   const takesPart = ({ id }) => !staffIds || staffIds.includes(id) || visit.some(({ staffId }) => staffId === id);
-  const diaries = yield* readDiaries(db, (yield* activeStaff(db)).filter(takesPart), from, to, ignoredIds);
+  const diaries = yield* readDiaries(db, (yield* activeStaff(db)).filter(takesPart), from, to, visit);
   const extra = alsoAt && toMs(alsoAt);
-  const staffByStart = new Map();
-  for (const [staffId, { periods }] of diaries) {
+  const origin = Date.parse(from);
+  const team = [...diaries.keys()];
+  // A start and a member as one number, since numbers sort far faster than pairs.
+  const codes = [];
+  for (const [index, staffId] of team.entries()) {
     const barred = (!staffIds || staffIds.includes(staffId)) && barredStarts(diaries, visit, lead, staffId);
     if (!barred) continue;
-    const starts = gridStarts(periods, barred, toMs(now));
+    const starts = gridStarts(diaries.get(staffId).periods, barred, toMs(now));
     if (extra && !starts.includes(extra)) starts.push(...gridStarts([[extra, extra + 1]], barred, -Infinity));
-    for (const start of starts) {
-      if (staffByStart.has(start)) staffByStart.get(start).push(staffId);
-      else staffByStart.set(start, [staffId]);
-    }
+    for (const start of starts) codes.push((start - origin) * team.length + index);
   }
 
+  const sorted = new Float64Array(codes).sort();
   const openings = [];
-  for (const time of Float64Array.from(staffByStart.keys()).sort()) {
-    const start = toIso(time);
-    for (const staffId of staffByStart.get(time)) openings.push({ start, staffId });
+  for (let place = 0, time, start; place < sorted.length; place += 1) {
+    const offset = Math.floor(sorted[place] / team.length);
+    if (origin + offset !== time) start = textOf((time = origin + offset));
+    openings.push({ start, staffId: team[sorted[place] - offset * team.length] });
   }
   return openings;
 }

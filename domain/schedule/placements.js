@@ -9,7 +9,7 @@ import { byStart, holdsTime } from "./heldTime.js";
 
 // Where a booking or a move would put things. The screens preview with the same code that the changes save with.
 
-export function checkLength({ start, end }) {
+function checkLength({ start, end }) {
   if (toMs(end) <= toMs(start)) throw invalid("The end must be after the start.", "end");
   if (toMs(end) - toMs(start) > limits.appointmentHours * 60 * MINUTE) {
     throw invalid(`An appointment can last at most ${limits.appointmentHours} hours.`, "end");

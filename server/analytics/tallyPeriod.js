@@ -3,7 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { Tally } from "../../domain/analytics/Tally.js";
 import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
-import { dayNumberOf, rowsOfDays } from "../records/days.js";
+import { dayNumberOf } from "../records/days.js";
 import { keyColumn, recordsStarting } from "../records/lookups.js";
 
 const linesClosed = precompiled((db, { businessId, from, to }) => {
@@ -38,7 +38,13 @@ async function tallyRecords(db, businessId, [from, to]) {
 /** Adds up [from, to). A whole UTC day's tally is kept until that day changes, so a report reads only what is new. */
 export async function tallyPeriod({ db, records }, businessId, [from, to]) {
   const [first, last] = [from, to - 1].map(dayNumberOf);
-  const rows = await rowsOfDays(db, businessId, first, last).selectAll().execute();
+  const rows = await db
+    .selectFrom("days")
+    .selectAll()
+    .where("businessId", "=", businessId)
+    .where("day", ">=", first)
+    .where("day", "<=", last)
+    .execute();
   const stored = new Map(rows.map((row) => [row.day, row]));
   const total = new Tally();
   const fresh = [];

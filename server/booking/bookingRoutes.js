@@ -2,9 +2,9 @@ import { z } from "zod";
 
 import { clearable, id, localDate, parseInput } from "../../domain/core/fields.js";
 import { limits } from "../../domain/core/limits.js";
-import { freeSlots } from "../../domain/schedule/availability.js";
 import { bookingRequest, requestBooking } from "../../domain/schedule/outsideBooking.js";
 import { daysBetween } from "../../domain/time/dates.js";
+import { createSlotFinder } from "./createSlotFinder.js";
 import { requirePublicBusiness } from "./publicBusiness.js";
 
 const slotsQuery = z
@@ -15,17 +15,18 @@ const slotsQuery = z
     path: ["to"],
   });
 
+// An instant and a UUID need no escaping, and JSON.stringify takes as long as finding a month of them.
+const slotAsJson = ({ start, staffId }) => `{"start":"${start}","staffId":"${staffId}"}`;
+
 export function bookingRoutes(app, services) {
   const { records, now } = services;
+  const findSlots = createSlotFinder(services.db);
 
-  app.get(
-    "/public/businesses/:id/slots",
-    { config: { access: "public", perMinute: 120 } },
-    async ({ params, query }) => {
-      await requirePublicBusiness(services, params.id);
-      return { slots: await records.read(params.id, freeSlots, { ...parseInput(slotsQuery, query), now: now() }) };
-    },
-  );
+  app.get("/public/businesses/:id/slots", { config: { access: "public", perMinute: 120 } }, async (request, reply) => {
+    const business = await requirePublicBusiness(services, request.params.id);
+    const slots = await findSlots(business, { ...parseInput(slotsQuery, request.query), now: now() });
+    return reply.type("application/json").send(`{"slots":[${slots.map(slotAsJson).join()}]}`);
+  });
 
   app.post(
     "/public/businesses/:id/bookings",

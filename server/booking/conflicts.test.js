@@ -252,3 +252,13 @@ test("bad input gets a clear refusal and changes nothing", async () => {
   }
   assert.deepEqual(await salon.appointments(), before);
 });
+
+test("time off of any length conflicts on its last morning, once, and not after its end", async () => {
+  for (const first of ["2027-01-11", "2027-01-10", "2027-01-09", "2026-06-01"]) {
+    const salon = await open();
+    const period = { start: salon.at("09:30", first), end: salon.at("10:00") };
+    await salon.owner.change("timeOff.save", { id: newId(), staffId: salon.ana, ...period });
+    assert.equal((await review(salon, salon.booking("09:30"))).clashes.length, 1, first);
+    assert.deepEqual([await tryBooking(salon, "09:45"), await tryBooking(salon, "10:00")], [409, 200], first);
+  }
+});

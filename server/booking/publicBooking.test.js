@@ -112,7 +112,7 @@ test("one contact can have only so many requests waiting, under any names", asyn
   assert.equal((await ask(most)).status, 201);
 });
 
-test("free times follow a booking that moves to another day, or is cancelled", async () => {
+test("free times follow a booking that moves or is cancelled, and every other edit that bears on them", async () => {
   const salon = await open();
   const countsByDay = async () => {
     const starts = await salon.freeStarts({ to: "2027-01-20" });
@@ -125,6 +125,24 @@ test("free times follow a booking that moves to another day, or is cancelled", a
   assert.deepEqual(await countsByDay(), [29, 25]);
   await salon.owner.change("appointment.setStatus", { id, status: "cancelled" });
   assert.deepEqual(await countsByDay(), [29, 29]);
+
+  const firstHour = { start: salon.at("09:00"), end: salon.at("10:00") };
+  const blocks = [{ deviceEventId: "dentist", start: salon.at("16:00"), end: salon.at("17:00") }];
+  const edits = [
+    ["timeOff.save", { id: newId(), staffId: salon.ana, ...firstHour }, [25, 29]],
+    [
+      "calendarBlocks.replace",
+      { staffId: salon.ana, from: salon.at("00:00"), to: salon.at("23:00"), blocks },
+      [21, 29],
+    ],
+    ["service.save", { id: salon.service.id, durationMin: 120 }, [17, 25]],
+    ["business.save", { hours: { wed: [["09:00", "17:00"]] } }, [0, 25]],
+    ["staff.save", { id: salon.ana, serviceIds: [] }, [0, 0]],
+  ];
+  for (const [type, data, counts] of edits) {
+    await salon.owner.change(type, data);
+    assert.deepEqual(await countsByDay(), counts, type);
+  }
 });
 
 test("a service that is hidden from the listing has no slots and cannot be booked from outside", async () => {

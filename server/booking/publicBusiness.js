@@ -3,11 +3,12 @@ import { notFound } from "../../domain/core/refusal.js";
 import { precompiled } from "../database/precompiled.js";
 
 const clockRows = precompiled((db, { businessId }) =>
-  db.selectFrom("businessClocks").select("sample").where("businessId", "=", businessId),
+  db.selectFrom("businessClocks").select(["businessId", "epoch", "sample"]).where("businessId", "=", businessId),
 );
 
 /** Refuses a business that the public may not reach: an unknown one, or a sample outside local mode. */
 export async function requirePublicBusiness({ db, settings }, businessId) {
   const [row] = id.safeParse(businessId).success ? await clockRows(db, { businessId }) : [];
   if (!row || (row.sample && !settings.localMode)) throw notFound("That business could not be found.");
+  return row;
 }

@@ -143,3 +143,15 @@ test("the ways round a clash are a free colleague, then the nearest free times",
   await salon.owner.change(ways[0].proposal.type, ways[0].proposal.data);
   assert.equal((await salon.appointments())[1].staffId, ways[0].staffId);
 });
+
+test("with nobody free at the very time, a colleague who is free sooner comes first", async () => {
+  const salon = await open();
+  const chloe = await salon.addMember("Chloe");
+  await salon.book("09:00", { end: salon.at("13:15") });
+  await salon.book("10:00", { staffId: chloe });
+  const ways = await read(salon, waysRound, { type: "appointment.book", data: salon.booking("10:45") }, { now: now() });
+  assert.deepEqual(
+    ways.slice(0, 2).map((way) => `${timeOf(way).split(", ")[1]} ${way.memberName}`),
+    ["11:00 am Chloe", "1:15 pm Ana"],
+  );
+});

@@ -1,3 +1,4 @@
+import { deriveId } from "../../domain/core/ids.js";
 import { addressOn } from "../../domain/marketing/audience.js";
 import { campaignText, NOBODY_TO_REACH } from "../../domain/marketing/campaigns.js";
 import { toMs } from "../../domain/time/units.js";
@@ -38,6 +39,7 @@ export const campaignJob = {
     const { channel, name, startedAt = services.now(), recipients: earlier = 0 } = campaign;
     const page = await audiencePage(trx, business.id, campaign, startedAt, campaign.queuedUpTo);
     const messages = page.recipients.map((client, index) => ({
+      id: deriveId(business.id, "campaign", id, client.id),
       ...{ businessId: business.id, channel, to: addressOn(channel, client), subject: name },
       text: campaignText(campaign, business, `${clientLink(services, client)}/unsubscribe`),
       ...{ about: { kind: "campaigns", id }, delay: Math.floor((earlier + index) / WAVE_SIZE) * WAVE_INTERVAL },

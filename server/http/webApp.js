@@ -2,7 +2,7 @@ import { fileURLToPath } from "node:url";
 
 import staticFiles from "@fastify/static";
 
-export const WEB_BUILD = fileURLToPath(new URL("../../dist/web", import.meta.url));
+const WEB_BUILD = fileURLToPath(new URL("../../dist/web", import.meta.url));
 
 const HASHED_FILES = /^(_expo|assets)\//;
 

@@ -3,12 +3,11 @@ import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 
 import { ChangeContext } from "../../domain/core/ChangeContext.js";
-import { RecordReader, runAsync } from "../../domain/core/RecordReader.js";
+import { runAsync } from "../../domain/core/RecordReader.js";
 import { notFound } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
-import { createAppointmentCache } from "./createAppointmentCache.js";
-import { answerFrom } from "./lookups.js";
+import { answerFrom, readRecords } from "./lookups.js";
 import { reactions } from "./reactions.js";
 import { storeWrites, withReach } from "./storeWrites.js";
 
@@ -25,7 +24,6 @@ const advanceClock = precompiled((db, { businessId, time }) =>
 /** The one way that a business's records are read and written. */
 export function createRecordStore(services) {
   const { db, now, settings } = services;
-  const appointmentsDuring = createAppointmentCache(db);
 
   /** Advancing the clock first takes the business's write lock, on SQLite and PostgreSQL alike. */
   async function lock(trx, businessId) {
@@ -79,14 +77,6 @@ export function createRecordStore(services) {
     transact,
     /** Runs one rule, `function* (ctx)`, as the server itself, and gives its result. */
     write: (businessId, rule) => transact(businessId, async ({ commit }) => (await commit(rule)).result),
-    /** Runs a query from domain/, `function* (db, ...args)`, outside any transaction. */
-    read(businessId, query, ...args) {
-      const fromRows = answerFrom(db, businessId);
-      return runAsync(query(new RecordReader(businessId), ...args), (lookup) =>
-        lookup.op === "during" && lookup.kind === "appointments"
-          ? appointmentsDuring(businessId, lookup)
-          : fromRows(lookup),
-      );
-    },
+    read: (businessId, query, ...args) => readRecords(db, businessId, query, ...args),
   };
 }

@@ -4,8 +4,18 @@ import { precompiled } from "../database/precompiled.js";
 
 // A row of `days` holds the clock at which a UTC day's appointments or sales last changed, so whatever
 // was worked out from that day can be reused, by any process, until its clock moves. No row means 0.
+// Read the rows before the records, so that a clock is never newer than what was worked out.
 
 const DATED_KINDS = ["appointments", "sales"];
+
+/** The row for whatever else bears on free times. */
+export const EVERY_DAY = -1_000_000;
+
+const openingOf = (business) => JSON.stringify([business?.hours, business?.timeZone]);
+
+const bearsOnEveryDay = ({ kind, before, after }) =>
+  ["staff", "services", "timeOff", "calendarBlocks"].includes(kind) ||
+  (kind === "businesses" && openingOf(before) !== openingOf(after));
 
 export const dayNumberOf = (time) => Math.floor(time / DAY);
 
@@ -23,9 +33,6 @@ export async function stampDays(trx, businessId, clock, writes) {
     .flatMap(({ kind, before, after }) => [before, after].map((record) => record && kinds[kind].span(record)))
     .filter(Boolean)
     .map(([start]) => dayNumberOf(start));
+  if (writes.some(bearsOnEveryDay)) days.push(EVERY_DAY);
   for (const day of new Set(days)) await stamp(trx, { businessId, day, clock });
 }
-
-/** The rows of some days, inclusive. Read them before the records, so that a clock is never newer than its data. */
-export const rowsOfDays = (db, businessId, first, last) =>
-  db.selectFrom("days").where("businessId", "=", businessId).where("day", ">=", first).where("day", "<=", last);

@@ -1,10 +1,16 @@
+import { sql } from "kysely";
+
 import { kinds } from "../../domain/core/kinds.js";
 import { RecordReader, runAsync } from "../../domain/core/RecordReader.js";
+import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
 
 export const KEY_COLUMNS = ["key0", "key1", "key2", "key3"];
 
 export const keyColumn = (kind, key) => KEY_COLUMNS[Object.keys(kinds[kind].keys).indexOf(key)];
+
+// Part of the definition of an index.
+const LONG_SPAN = 2 * DAY;
 
 const bodies = (narrow) =>
   precompiled((db, slot) =>
@@ -19,6 +25,13 @@ const queries = {
   all: bodies((rows) => rows),
   during: bodies((rows, { earliest, from, to }) =>
     rows.where("startsAt", ">=", earliest).where("startsAt", "<", to).where("endsAt", ">", from),
+  ),
+  // Adding 0 keeps the database on the index of long spans.
+  begunBefore: bodies((rows, { earliest, from }) =>
+    rows
+      .where(sql`"endsAt" - "startsAt"`, ">", sql.lit(LONG_SPAN))
+      .where("endsAt", ">", from)
+      .where(sql`"startsAt" + 0`, "<", earliest),
   ),
   ...Object.fromEntries(
     KEY_COLUMNS.map((column) => [column, bodies((rows, { value }) => rows.where(column, "=", value))]),
@@ -50,12 +63,11 @@ export const recordsAfter = async (db, businessId, kind, afterId, count) =>
 /** Answers a RecordReader's look-ups from one business's rows. */
 export const answerFrom = (db, businessId) => async (lookup) => {
   const { op, kind, key, from } = lookup;
-  const earliest = from - (kinds[kind].longest ?? from);
+  const values = { ...lookup, businessId, earliest: from - (kinds[kind].longest ?? LONG_SPAN) };
   // PostgreSQL refuses a NUL in text, and no record has one in its id or keys.
   const possible = !`${businessId}${lookup.id}${lookup.value}`.includes("\0");
-  const rows = possible
-    ? await queries[op === "find" ? keyColumn(kind, key) : op](db, { ...lookup, businessId, earliest })
-    : [];
+  const rows = possible ? await queries[op === "find" ? keyColumn(kind, key) : op](db, values) : [];
+  if (op === "during" && !kinds[kind].longest) rows.push(...(await queries.begunBefore(db, values)));
   const records = parsed(rows);
   return op === "get" ? (records[0] ?? null) : records;
 };

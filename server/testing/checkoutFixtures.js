@@ -1,6 +1,7 @@
 import { addDays } from "../../domain/time/dates.js";
 import { toIso } from "../../domain/time/units.js";
 import { dateOf, instantAt } from "../../domain/time/zone.js";
+import { sellForCash as sellLines } from "./sellForCash.js";
 import { newId } from "./testClient.js";
 
 // Records for a salon from `createSalon`.
@@ -26,12 +27,5 @@ export function bookTomorrow({ owner, business, service }, fields) {
 }
 
 /** One untaxed line, paid for in cash. Gives the sale's data. */
-export async function sellForCash({ owner, business }, line, fields) {
-  const sale = await owner.change("sale.save", {
-    ...{ id: newId(), staffId: business.ownerStaffId, taxRatePct: 0, ...fields },
-    lines: [{ id: newId(), refId: newId(), qty: 1, ...line }],
-  });
-  const cash = { method: "cash", amountCents: line.unitCents, status: "succeeded" };
-  await owner.change("payment.record", { id: newId(), saleId: sale.id, ...cash });
-  return sale;
-}
+export const sellForCash = ({ owner }, line, fields) =>
+  sellLines(owner, [{ refId: newId(), ...line }], { taxRatePct: 0, ...fields });

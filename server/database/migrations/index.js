@@ -3,7 +3,7 @@ import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
 import { createImages, scheduleUnusedImages } from "./images.js";
 import { createJobs } from "./jobs.js";
-import { dateReviews, indexSalesSearch } from "./listings.js";
+import { dateReviews, indexLongSpans, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 
@@ -21,6 +21,7 @@ export function migrations(engine) {
     "009-sales-search": indexSalesSearch,
     "010-review-dates": dateReviews,
     "011-unused-images": scheduleUnusedImages,
+    "012-long-spans": indexLongSpans,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

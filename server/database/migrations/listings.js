@@ -24,3 +24,13 @@ export async function dateReviews(db) {
       .execute();
   }
 }
+
+/** Finds the time off and calendar blocks of over two days that reach into a period, without reading all past ones. */
+export async function indexLongSpans({ schema }) {
+  await schema
+    .createIndex("recordsByLongSpan")
+    .on("records")
+    .columns(["businessId", "kind", "endsAt"])
+    .where(sql`"endsAt" - "startsAt"`, ">", 172_800_000)
+    .execute();
+}
