@@ -76,8 +76,10 @@ function* stillFits(ctx, details, { kind, lines, tipCents, returns }) {
   if (returns.some((part) => part.amountCents > heldFor(part))) return false;
   if (kind === "void") return sale.status === "open" && !details.pending && details.paidCents === totalOf(returns);
   if (kind === "excess") return totalOf(returns) <= (yield* overpaymentOf(ctx, sale));
-  const hasUnits = ({ lineId, qty }) =>
-    details.lines.some((line) => line.id === lineId && line.qty - line.refundedQty >= qty);
+  function hasUnits({ lineId, qty, takenBack }) {
+    const line = details.lines.find((one) => one.id === lineId);
+    return line && line.qty - line.refundedQty >= qty && (line.unused?.left ?? 0) >= takenBack;
+  }
   return Boolean(sale.closedAt) && lines.every(hasUnits) && (!tipCents || canRefundTip(sale));
 }
 

@@ -47,7 +47,7 @@ export function receiptRoutes(app, services) {
 
   // For sales older than a phone keeps.
   app.get("/receipts/:saleId", { config: { access: "member" } }, ({ actor, params }) =>
-    records.read(actor.businessId, receiptFor, actor, parseInput(z.object({ saleId: id }), params).saleId),
+    records.read(actor.businessId, receiptFor, actor, params.saleId),
   );
 
   app.post("/receipts", { config: { access: "member", perMinute: 30 } }, async ({ actor, body }, reply) => {
