@@ -2,19 +2,19 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { Suspense, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Toaster } from "sonner-native";
 
 import ConfirmSheet from "./components/ConfirmSheet.js";
 import { useForeground } from "./hooks/useForeground.js";
 import { usePhoneState } from "./hooks/usePhoneState.js";
 import RootNavigator from "./navigation/RootNavigator.js";
+import Toasts from "./navigation/Toasts.js";
 import { phone } from "./store/phone.js";
-import { colors, fontFiles, type } from "./theme/index.js";
+import { colors, fontFiles } from "./theme/index.js";
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
@@ -30,11 +30,13 @@ export default function App() {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="dark" />
-          <PortalProvider>
-            {started && (fontsLoaded || fontError) && <RootNavigator />}
-            <ConfirmSheet />
-          </PortalProvider>
-          <Toaster theme="light" visibleToasts={2} toastOptions={{ titleStyle: type.label }} />
+          <Suspense>
+            <PortalProvider>
+              {started && (fontsLoaded || fontError) && <RootNavigator />}
+              <ConfirmSheet />
+            </PortalProvider>
+          </Suspense>
+          <Toasts />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

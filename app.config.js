@@ -52,5 +52,6 @@ export default {
     ["expo-secure-store", { faceIDPermission: false }],
     "./plugins/withLargerStorage.cjs",
   ],
+  experiments: { reactCompiler: true },
   extra: { serverUrl, serverPort: process.env.PORT ?? 4000 },
 };

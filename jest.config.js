@@ -14,6 +14,13 @@ const project = (platform) => ({
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
     "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
   },
+  // The app's own code is tested as it ships, through the React Compiler.
+  transform: {
+    "^(?!.*node_modules).*\\.js$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED}))`],
 });
 

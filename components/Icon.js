@@ -1,8 +1,20 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { StyleSheet, Text } from "react-native";
 
-import { colors } from "../theme/index.js";
+import { colors, inks } from "../theme/index.js";
 
-/** An Ionicon. It is decoration: the control around it carries the name. */
+/**
+ * An Ionicon. It is decoration: the control around it carries the name. The font is loaded before
+ * any screen, so the glyph is plain text, without the library's two components around it.
+ */
 export default function Icon({ name, size = 20, color = colors.pressed, style }) {
-  return <Ionicons name={name} size={size} color={color} style={style} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, inks[color], { fontSize: size }, style]}>
+      {String.fromCharCode(Ionicons.glyphMap[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
+});

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, cornerDisc, layout, space } from "../theme/index.js";
 import ConnectionBanner from "./ConnectionBanner.js";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "./keyboardViews";
 import PageHeader from "./PageHeader.js";
+
+// Room under a field that is being typed in, for its error and the footer.
+const CLEAR_OF_KEYBOARD = 110;
 
 /**
  * A screen: header, scrolling cards, and a `footer` pinned above the keyboard. `action` sits at the
@@ -15,24 +18,42 @@ import PageHeader from "./PageHeader.js";
 export default function Page({ title, action, footer, onBack, root = false, scroll = true, wide = false, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const column = [styles.column, { maxWidth: wide ? layout.wideContentWidth : layout.contentWidth }];
-  const isTab = navigation.getState().type === "tab";
+  const column = [styles.column, wide && styles.wide];
+  const bottom = navigation.getState().type === "tab" ? 0 : insets.bottom;
+  const top = (
+    <>
+      <PageHeader title={title} action={action} onBack={onBack ?? (root ? null : navigation.goBack)} />
+      <ConnectionBanner />
+    </>
+  );
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}>
       <View style={styles.disc} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, column]}>
-        <PageHeader title={title} action={action} onBack={onBack ?? (root ? null : navigation.goBack)} />
-        <ConnectionBanner />
-        {scroll ? (
-          <ScrollView focusable keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cards}>
+      {scroll ? (
+        <View style={column}>
+          {top}
+          <KeyboardAwareScrollView
+            focusable
+            bottomOffset={CLEAR_OF_KEYBOARD}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.cards}
+          >
             {children}
-          </ScrollView>
-        ) : (
+          </KeyboardAwareScrollView>
+          {footer && (
+            <KeyboardStickyView offset={{ opened: bottom }} style={styles.footer}>
+              {footer}
+            </KeyboardStickyView>
+          )}
+        </View>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={column}>
+          {top}
           <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -44,8 +65,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.pink,
     opacity: 0.38,
   },
-  column: { width: "100%", alignSelf: "center" },
+  column: { flex: 1, width: "100%", maxWidth: layout.contentWidth, alignSelf: "center" },
+  wide: { maxWidth: layout.wideContentWidth },
   fill: { flex: 1 },
   cards: { gap: space.between, paddingHorizontal: space.gutter, paddingBottom: 32 },
-  footer: { gap: space.chip, paddingHorizontal: space.gutter, paddingTop: space.chip, paddingBottom: space.card },
+  footer: {
+    gap: space.chip,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.chip,
+    paddingBottom: space.card,
+    backgroundColor: colors.page,
+  },
 });

@@ -32,6 +32,8 @@ export default function Sheet({ title, message, icon, tone, onClose, children })
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
           animationConfigs={SLIDE}

@@ -1,18 +1,28 @@
-import { Text as NativeText } from "react-native";
+import { Text as NativeText, StyleSheet } from "react-native";
 
-import { colors, type } from "../theme/index.js";
+import { colors, inks, type } from "../theme/index.js";
 
 const HEADINGS = ["display", "title", "heading"];
+// Large type grows less, or its words would break.
+const MOST_SCALE = { display: 1.3, hero: 1.3, title: 1.4, amount: 1.4, heading: 1.5 };
 
-/** `variant` names an entry of the theme's type scale. Captions are secondary unless given a colour. */
+/** `variant` names an entry of the theme's type scale. Captions are secondary unless given a theme colour. */
 export default function Text({ variant = "body", color, center = false, style, ...props }) {
   const ink = color ?? (variant === "caption" ? colors.secondary : colors.text);
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? "heading" : undefined}
-      maxFontSizeMultiplier={2}
-      style={[type[variant], { color: ink }, center && { textAlign: "center" }, style]}
+      maxFontSizeMultiplier={MOST_SCALE[variant] ?? 2}
+      style={[styles.text, faces[variant], inks[ink], center && styles.center, style]}
       {...props}
     />
   );
 }
+
+const faces = StyleSheet.create({ ...type });
+
+const styles = StyleSheet.create({
+  // In a browser, text would otherwise never be narrower than its longest word.
+  text: { minWidth: 0, maxWidth: "100%" },
+  center: { textAlign: "center" },
+});

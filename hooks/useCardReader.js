@@ -8,14 +8,14 @@ import { useLocal, usePhoneState } from "./usePhoneState.js";
 
 export const useCanPractise = () => usePhoneState((state) => Boolean(state.config?.localMode));
 
-/** `{ offered, paired, connected, connecting, battery, problem, denied }`. When not `offered`, cards are manual only. */
+/** `{ offered, paired, connected, connecting, battery, denied }`. When not `offered`, cards are manual only. */
 export function useReaderState() {
-  const { connectedId, connectingId, battery, problem } = useStore(readerLink.state);
+  const { connectedId, connectingId, battery } = useStore(readerLink.state);
   const paired = useLocal(PAIRED_READER);
   const denied = Boolean(useLocal(BLUETOOTH_DENIED));
   const canPractise = useCanPractise();
   return {
-    ...{ paired, battery, problem, denied, connectingId },
+    ...{ paired, battery, denied, connectingId },
     offered: denied ? Boolean(paired?.practice) : readerLink.hasBluetooth || canPractise,
     connected: Boolean(paired) && connectedId === paired.id,
     connecting: Boolean(paired) && connectingId === paired.id,

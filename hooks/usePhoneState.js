@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 
 import { phone } from "../store/phone.js";
 
-/** A slice of `{ started, user, role, ready, online, slow, config, queue, local, recordsFetched }`. */
+/** A slice of `{ started, user, role, ready, loaded, online, slow, config, queue, local, recordsFetched }`. */
 export const usePhoneState = (select) => useStore(phone.state, select);
 
 export const useIsOwner = () => usePhoneState((state) => state.role === "owner");

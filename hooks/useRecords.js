@@ -1,16 +1,29 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useMemo, useSyncExternalStore } from "react";
 
 import { phone } from "../store/phone.js";
+
+/** A screen that another covers keeps what it last showed, and catches up when it is in front again. */
+function watchWhileInFront(navigation, query, args) {
+  return {
+    getResult: phone.watch(query, args, () => navigation?.isFocused() === false),
+    subscribe(onChange) {
+      const stops = [phone.state.subscribe(onChange), navigation?.addListener("focus", onChange)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+  };
+}
 
 /**
  * The live result of a query, `function* (db, ...args)`. Declare the query outside the component,
  * and keep `args` small: they are compared as JSON.
  */
 export function useQuery(query, ...args) {
+  const navigation = useContext(NavigationContext);
   const argsKey = JSON.stringify(args);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- argsKey stands for args
-  const getResult = useMemo(() => phone.watch(query, args), [query, argsKey]);
-  return useSyncExternalStore(phone.state.subscribe, getResult);
+  const watcher = useMemo(() => watchWhileInFront(navigation, query, args), [navigation, query, argsKey]);
+  return useSyncExternalStore(watcher.subscribe, watcher.getResult);
 }
 
 const one = (db, kind, id) => db.get(kind, id);

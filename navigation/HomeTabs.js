@@ -5,6 +5,7 @@ import MessagesScreen from "../screens/messages/MessagesScreen.js";
 import ScheduleScreen from "../screens/schedule/ScheduleScreen.js";
 import MoreScreen from "../screens/settings/MoreScreen.js";
 import BottomBar from "./BottomBar.js";
+import { onceLoaded } from "./OnceLoaded.js";
 
 const Tabs = createBottomTabNavigator();
 const screenOptions = { headerShown: false, freezeOnBlur: true };
@@ -12,7 +13,7 @@ const renderBar = (props) => <BottomBar {...props} />;
 
 export default function HomeTabs() {
   return (
-    <Tabs.Navigator screenOptions={screenOptions} tabBar={renderBar}>
+    <Tabs.Navigator screenOptions={screenOptions} screenLayout={onceLoaded} tabBar={renderBar}>
       <Tabs.Screen name="Schedule" component={ScheduleScreen} />
       <Tabs.Screen name="Clients" component={ClientsScreen} />
       <Tabs.Screen name="Messages" component={MessagesScreen} />

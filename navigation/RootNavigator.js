@@ -9,6 +9,7 @@ import { colors } from "../theme/index.js";
 import BackgroundWork from "./BackgroundWork.js";
 import HomeTabs from "./HomeTabs.js";
 import { linking } from "./links.js";
+import OnceLoaded, { onceLoaded } from "./OnceLoaded.js";
 import { stackScreens } from "./screens.js";
 
 const Stack = createNativeStackNavigator();
@@ -35,12 +36,16 @@ export default function RootNavigator() {
       documentTitle={documentTitle}
       linking={entrance ? undefined : linking}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={entrance ? undefined : onceLoaded}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      {!entrance && <BackgroundWork />}
+      {!entrance && (
+        <OnceLoaded>
+          <BackgroundWork />
+        </OnceLoaded>
+      )}
     </NavigationContainer>
   );
 }

@@ -16,7 +16,7 @@ const APP_FOLDERS = [
   "theme",
   "utils",
 ];
-const APP_FILES = ["App.js", "index.js", "app.config.js", "package.json"];
+const APP_FILES = ["App.js", "index.js", "app.config.js", "babel.config.cjs", "package.json"];
 
 /** Runs `make` unless `stampFile` shows that it already ran on these same files. */
 function whenChanged(files, stampFile, make) {

@@ -1,6 +1,6 @@
 import { kinds } from "../domain/core/kinds.js";
 import { parseOrNull } from "./parseOrNull.js";
-import { shardOf } from "./Tables.js";
+import { shardOf } from "./Table.js";
 
 export const CACHE_FORMAT = 1;
 
@@ -14,8 +14,9 @@ const kindOf = (shard) => shard.split("/")[0];
  */
 export class RecordCache {
   position = emptyPosition;
-  #idsByShard = new Map();
   #lengths = {};
+  #unread = new Set();
+  #texts = new Map();
   #dirty = new Set();
   #writable = false;
 
@@ -25,48 +26,60 @@ export class RecordCache {
   }
 
   /**
-   * Hands `tables` the shards, still packed. Gives false when the cache is damaged, and must be
-   * cleared and fetched again; `onDamage` is for damage that shows only on unpacking.
+   * Tells `tables` which shards there are, and reads none. Gives false when the cache is damaged, and
+   * must be cleared and fetched again. `onDamage` is for damage that shows only on unpacking, and
+   * `onUnread` is called, and must throw, when a shard is needed before it has been read.
    */
-  async load(tables, keys, onDamage) {
+  async open(tables, keys, { onDamage, onUnread }) {
     this.#writable = await this.storage.claim(this.prefix);
-    const rows = await this.storage.getMany(keys.filter((key) => key.startsWith(this.prefix)));
-    if (!rows.length) return true;
-    const stored = new Map(rows.map(([key, value]) => [key.slice(this.prefix.length), value]));
-    const { format, lengths, ...position } = parseOrNull(stored.get("position")) ?? {};
+    if (!keys.some((key) => key.startsWith(this.prefix))) return true;
+    const [[, stored]] = await this.storage.getMany([`${this.prefix}position`]);
+    const { format, lengths, ...position } = parseOrNull(stored) ?? {};
     if (format !== CACHE_FORMAT) return false;
-    if (Object.entries(lengths).some(([shard, length]) => stored.get(shard)?.length !== length)) return false;
 
     for (const shard of Object.keys(lengths)) {
-      tables.of(kindOf(shard)).packed.set(shard, () => {
-        const records = parseOrNull(stored.get(shard));
-        stored.delete(shard);
+      this.#unread.add(shard);
+      tables.of(kindOf(shard)).addStored(shard, () => {
+        if (this.#unread.has(shard)) onUnread();
+        const records = parseOrNull(this.#texts.get(shard));
+        this.#texts.delete(shard);
         if (!records) onDamage();
-        this.#idsByShard.set(shard, new Set(records?.map(({ id }) => id)));
-        return records;
+        return records ?? [];
       });
     }
     [this.position, this.#lengths] = [position, lengths];
     return true;
   }
 
+  get isRead() {
+    return this.#unread.size === 0;
+  }
+
+  /** Reads the shards that `wanted(kind, shard)` picks, still packed. Gives false when one is damaged. */
+  async read(wanted = () => true) {
+    const shards = [...this.#unread].filter((shard) => wanted(kindOf(shard), shard));
+    const rows = await this.storage.getMany(shards.map((shard) => this.prefix + shard));
+    for (const [key, text] of rows) this.#texts.set(key.slice(this.prefix.length), text);
+    for (const shard of shards) this.#unread.delete(shard);
+    return shards.every((shard) => this.#texts.get(shard)?.length === this.#lengths[shard]);
+  }
+
   /** Puts a page from the server into `tables`, which must hold no unsent changes. */
   accept(tables, { records, removed }) {
     // A newer server may know kinds that this app does not.
     const known = (byKind) => Object.entries(byKind).filter(([kind]) => Object.hasOwn(kinds, kind));
-    for (const [kind, list] of known(records)) {
-      for (const record of list) this.#dirty.add(this.#place(tables, kind, record.id, record));
-    }
-    for (const [kind, ids] of known(removed)) {
-      for (const id of ids) this.#dirty.add(this.#place(tables, kind, id, null));
-    }
+    const place = (kind, id, record) => {
+      tables.of(kind).set(id, record);
+      this.#dirty.add(shardOf(kind, id));
+    };
+    for (const [kind, list] of known(records)) for (const record of list) place(kind, record.id, record);
+    for (const [kind, ids] of known(removed)) for (const id of ids) place(kind, id, null);
   }
 
   async save(tables) {
     if (!this.#writable) return;
     const shards = [...this.#dirty];
-    const recordsIn = (shard) => [...this.#idsByShard.get(shard)].map((id) => tables.confirmed(kindOf(shard), id));
-    const rows = shards.map((shard) => [shard, JSON.stringify(recordsIn(shard))]);
+    const rows = shards.map((shard) => [shard, JSON.stringify(tables.confirmedIn(kindOf(shard), shard))]);
     for (const [shard, text] of rows) this.#lengths[shard] = text.length;
     rows.push(["position", JSON.stringify({ format: CACHE_FORMAT, lengths: this.#lengths, ...this.position })]);
     await this.storage.setMany(rows.map(([key, text]) => [this.prefix + key, text]));
@@ -76,17 +89,8 @@ export class RecordCache {
   async clear() {
     this.position = emptyPosition;
     this.#lengths = {};
-    this.#idsByShard.clear();
-    this.#dirty.clear();
+    for (const held of [this.#unread, this.#texts, this.#dirty]) held.clear();
     if (!this.#writable) return;
     await this.storage.removeMany((await this.storage.keys()).filter((key) => key.startsWith(this.prefix)));
-  }
-
-  #place(tables, kind, id, record) {
-    tables.of(kind).set(id, record);
-    const shard = shardOf(kind, id);
-    if (!this.#idsByShard.has(shard)) this.#idsByShard.set(shard, new Set());
-    this.#idsByShard.get(shard)[record ? "add" : "delete"](id);
-    return shard;
   }
 }

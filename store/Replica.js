@@ -5,6 +5,7 @@ import { RecordReader, runSync } from "../domain/core/RecordReader.js";
 import { Refusal } from "../domain/core/refusal.js";
 import { toIso } from "../domain/time/units.js";
 import { ChangeQueue } from "./ChangeQueue.js";
+import { readForSchedule } from "./readForSchedule.js";
 import { RecordCache } from "./RecordCache.js";
 import { Tables } from "./Tables.js";
 
@@ -20,6 +21,7 @@ export class Replica {
   /** Set when a shard turns out to be unreadable; the next sync starts afresh. */
   damaged = false;
   #saving = new Set();
+  #rest = null;
 
   constructor({ storage, prefix, user, now, newId, isLocalMode, onChange }) {
     Object.assign(this, { user, now, newId, isLocalMode, onChange });
@@ -28,10 +30,23 @@ export class Replica {
     this.reader = new RecordReader(user.businessId);
   }
 
+  /** Reads enough for today's schedule, or everything when there is a queue to replay. `loadRest` must follow. */
   async load(keys) {
-    if (!(await this.cache.load(this.tables, keys, () => (this.damaged = true)))) await this.startAfresh();
+    const opened = await this.cache.open(this.tables, keys, {
+      onDamage: () => (this.damaged = true),
+      // React waits for a thrown promise, and then draws the screen again.
+      onUnread: () => {
+        throw this.loadRest();
+      },
+    });
     await this.queue.load(keys, this.cache.position.settled);
+    const inPart = this.cache.position.complete && !this.queue.entries.length;
+    if (!opened || !(await (inPart ? readForSchedule(this) : this.cache.read()))) await this.startAfresh();
     this.#replay();
+  }
+
+  loadRest() {
+    return (this.#rest ??= this.cache.read().then((whole) => (whole ? this.onChange() : this.startAfresh())));
   }
 
   get actor() {

@@ -4,8 +4,8 @@ import { after, test } from "node:test";
 import { addLine, changeLine, setQuantity, swapService } from "../domain/cart/edits.js";
 import { appointmentsToAdd, unpaidCount } from "../domain/cart/findCart.js";
 import { priceCart } from "../domain/cart/priceCart.js";
-import { shelves } from "../domain/cart/shelves.js";
 import { HOUR, toIso, toMs } from "../domain/time/units.js";
+import { recentCounts, shelf } from "../domain/cart/shelves.js";
 import { dateOf } from "../domain/time/zone.js";
 import { addShampoo, bookTomorrow, sellForCash } from "../server/testing/checkoutFixtures.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
@@ -137,11 +137,10 @@ test("the most sold product is offered first", async () => {
   const wax = await addShampoo(salon, { name: "Wax", barcode: "WAX" });
   await sellForCash(salon, { kind: "product", refId: wax.id, unitCents: 2000 });
   const { phone } = await openCounter({ session: salon.owner });
-  const { product } = phone.read(shelves, null, dateOf(Date.now(), salon.business.timeZone));
-  assert.deepEqual(
-    product.map(({ name }) => name),
-    ["Wax", "Shampoo"],
-  );
+  const counts = phone.read(recentCounts, dateOf(Date.now(), salon.business.timeZone));
+  const namesFor = (typed) => phone.read(shelf, "product", { counts, typed, limit: 5 }).items.map(({ name }) => name);
+  assert.deepEqual(namesFor("poo"), ["Shampoo"]);
+  assert.deepEqual(namesFor(""), ["Wax", "Shampoo"]);
 });
 
 test("cash is refused when less is due than the sheet was opened for", async () => {

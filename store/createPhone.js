@@ -4,11 +4,12 @@ import { toIso } from "../domain/time/units.js";
 import { createApi } from "../utils/api.js";
 import { openWorkspace } from "./openWorkspace.js";
 import { parseOrNull } from "./parseOrNull.js";
+import { watchQuery } from "./watchQuery.js";
 
 const CONFIG_KEY = "config";
 const TOLERATED_SKEW = 5000;
 
-const signedOutState = { user: null, role: null, ready: false, recordsFetched: 0, queue: [], local: {} };
+const signedOutState = { user: null, role: null, ready: false, loaded: false, recordsFetched: 0, queue: [], local: {} };
 
 /**
  * The app without its screens. `device` supplies `{ serverUrl, storage, vault, newId, now }`, and
@@ -44,7 +45,9 @@ export function createPhone(device) {
       workspace = await openWorkspace({ device, api, state, session, clock, emit, onSignedOut: leave });
     }
     state.setState({ user: session.user, role: session.user.role });
-    workspace?.start();
+    const loading = workspace?.start();
+    state.setState({ started: true });
+    await loading;
   }
 
   /** Back to Sign-in. The queue stays on disk for this user's next sign-in. */
@@ -74,7 +77,7 @@ export function createPhone(device) {
       const [saved, [[, config]]] = await Promise.all([device.vault.read(), device.storage.getMany([CONFIG_KEY])]);
       state.setState({ config: parseOrNull(config) });
       if (saved) await enter(saved);
-      state.setState({ started: true });
+      else state.setState({ started: true });
       phone.refresh();
     },
 
@@ -104,24 +107,7 @@ export function createPhone(device) {
     /** Runs a query from domain/, `function* (db, ...args)`, on what the phone shows. */
     read: (query, ...args) => workspace.replica.read(query, args),
 
-    /** A getter for a query's result that runs it again only when a kind that it read has changed. */
-    watch(query, args) {
-      const { replica } = workspace;
-      let tables = null;
-      let versions = new Map();
-      let result;
-      return () => {
-        const stale = tables !== replica.tables || [...versions].some(([table, version]) => table.version !== version);
-        // While the records are fetched afresh, screens keep what they last showed.
-        if (!stale || (tables && !replica.cache.position.complete)) return result;
-        [tables, versions] = [replica.tables, new Map()];
-        result = replica.read(query, args, (lookup) => {
-          versions.set(tables.of(lookup.kind), tables.of(lookup.kind).version);
-          return tables.answer(lookup);
-        });
-        return result;
-      };
-    },
+    watch: (query, args, isPaused) => watchQuery(workspace.replica, query, args, isPaused),
 
     /** Throws the Refusal that a change would meet now, and changes nothing. */
     preview(type, data) {

@@ -4,9 +4,7 @@ import { connectionNeeded } from "../utils/api.js";
 import { createSyncer } from "./createSyncer.js";
 import { LocalValues } from "./LocalValues.js";
 import { Replica } from "./Replica.js";
-
-const WARM_UP_AFTER = 1000;
-const SHARDS_PER_SLICE = 8;
+import { warmUp } from "./warmUp.js";
 
 const unconfirmed = () =>
   new Refusal(0, "unconfirmed", "The server has not answered yet. This will be sent when the connection is back.");
@@ -17,15 +15,23 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
   const { user, token } = session;
   const prefix = `${user.id}/${user.businessId}/`;
   let open = false;
+  let socket = null;
+  let stopWarmUp = null;
 
   function publish() {
     if (!open) return;
     state.setState({
       ready: replica.cache.position.complete,
+      loaded: replica.cache.isRead,
       role: replica.actor.role,
       queue: replica.queue.entries,
       local: local.values,
     });
+  }
+
+  function warmUpSoon() {
+    stopWarmUp?.();
+    if (open) stopWarmUp = warmUp(replica.tables, () => replica.damaged && syncer.sync());
   }
 
   const isLocalMode = () => Boolean(state.getState().config?.localMode);
@@ -39,30 +45,29 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     onProgress: ({ more, records }) => {
       const count = Object.values(records).reduce((total, list) => total + list.length, 0);
       state.setState(({ recordsFetched }) => ({ recordsFetched: more ? recordsFetched + count : 0 }));
+      if (count && !more) warmUpSoon();
     },
   });
-  let socket = null;
-  let warmUpTimer = null;
 
-  /** Unpacks the rest of the cache in slices, so that neither opening nor a later tap waits for it. */
-  function warmUp() {
-    if (replica.tables.unpackSome(SHARDS_PER_SLICE)) warmUpTimer = setTimeout(warmUp);
-    else if (replica.damaged) syncer.sync();
-  }
+  const sync = () => replica.loadRest().then(syncer.sync);
 
   async function dispatchAll(drafts, options) {
+    if (!replica.cache.isRead) await replica.loadRest();
     const entries = await replica.add(drafts, options);
     syncer.sync();
     return entries;
   }
 
   return {
-    ...{ replica, local, dispatchAll, sync: syncer.sync },
+    ...{ replica, local, dispatchAll, sync },
 
-    start() {
+    /** Shows what has been read so far, and resolves when the rest has been. */
+    async start() {
       open = true;
       publish();
-      warmUpTimer = setTimeout(warmUp, WARM_UP_AFTER);
+      await replica.loadRest();
+      if (!open) return;
+      warmUpSoon();
       socket = openSocket?.(token, {
         // Whether the link came or went, a sync finds out how things stand.
         onLinkChange: syncer.sync,
@@ -76,6 +81,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
 
     async dispatchOnline(drafts) {
       if (!state.getState().online) throw connectionNeeded();
+      await replica.loadRest();
       const entries = await replica.add(drafts, { serverDecides: true });
       await syncer.sync();
       const left = entries.flatMap(({ change }) => replica.queue.find(change.id) ?? []);
@@ -96,7 +102,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
 
     async close() {
       open = false;
-      clearTimeout(warmUpTimer);
+      stopWarmUp?.();
       socket?.close();
       await syncer.stop();
     },

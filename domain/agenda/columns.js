@@ -6,6 +6,7 @@ import { rangeOfDates } from "../time/zone.js";
 import { BLOCK_NAMES, entryOf, timesWithin } from "./entries.js";
 import { USUAL_OPENING } from "./gridPositions.js";
 import { inLanes } from "./lanes.js";
+import { pagesOf } from "./memberPages.js";
 import { diariesOn, gridOf } from "./onGrid.js";
 
 // Nothing is drawn shorter than this many minutes, so that it can be read and tapped.
@@ -102,17 +103,31 @@ function columnOf(business, { member, entries, blocks: records }, date) {
   };
 }
 
-/**
- * What the grid draws: a column for each member and date. `from` and `to` are minutes on the wall
- * clock, and a card's `left` and `width` are shares of its column.
- */
-export function* columnsOn(db, dates, staffId) {
+function* columnsOf(db, diaries, dates) {
   const business = yield* db.business();
   const columns = [];
-  for (const { member, appointments, blocks } of yield* diariesOn(db, dates, staffId)) {
+  for (const { member, appointments, blocks } of diaries) {
     const entries = [];
     for (const appointment of appointments) entries.push(yield* entryOf(db, appointment, business.timeZone, blocks));
     columns.push(...dates.map((date) => columnOf(business, { member, entries, blocks }, date)));
   }
   return columns;
+}
+
+/**
+ * What the grid draws: a column for each member and date. `from` and `to` are minutes on the wall
+ * clock, and a card's `left` and `width` are shares of its column.
+ */
+export function* columnsOn(db, dates, staffId) {
+  return yield* columnsOf(db, yield* diariesOn(db, dates, staffId), dates);
+}
+
+/** A day's `columns`, at `most` so many at once, after some `turns` of the page, and how many `others` there are. */
+export function* pageOfDay(db, date, staffId, { most, turns }) {
+  const diaries = yield* diariesOn(db, [date], staffId);
+  const pages = pagesOf(diaries, most);
+  const columns = yield* columnsOf(db, pages.at(turns % pages.length), [date]);
+  const onGrid = gridOf(date, (yield* db.business()).timeZone);
+  const isEmpty = !diaries.some(({ appointments }) => appointments.some((visit) => onGrid(rangeOf(visit))));
+  return { columns, others: diaries.length - columns.length, isEmpty };
 }

@@ -7,7 +7,8 @@ import { RecordReader, runSync } from "../core/RecordReader.js";
 import { searchClients } from "./search.js";
 import { parseTags } from "./tags.js";
 
-const search = (clients, ...args) => runSync(searchClients(new RecordReader(), ...args), () => clients);
+const inParts = (clients) => [0, 1, 2].map((part) => clients.filter((_, index) => index % 3 === part));
+const search = (clients, ...args) => runSync(searchClients(new RecordReader(), ...args), () => inParts(clients));
 const namesFor = (...args) => search(CLIENTS, ...args).map(({ name }) => name);
 
 const CLIENTS = [
@@ -43,7 +44,7 @@ test("a limited search gives the start of the whole list", () => {
     const expected = all
       .filter(({ name }) => name.includes("a"))
       .sort((a, b) => (b.lastVisitAt ?? "").localeCompare(a.lastVisitAt ?? "") || a.name.localeCompare(b.name));
-    assert.deepEqual(search(all, "a", { limit }), expected.slice(0, limit));
+    assert.equal(JSON.stringify(search(all, "a", { limit })), JSON.stringify(expected.slice(0, limit)));
   });
   fc.assert(property, { seed: 1 });
 });

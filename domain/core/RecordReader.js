@@ -30,6 +30,11 @@ export class RecordReader {
     return yield { op: "all", kind };
   }
 
+  /** The same in parts, each the same array until one of its records changes. On the phone only. */
+  *parts(kind) {
+    return yield { op: "parts", kind };
+  }
+
   /** The records whose `key`, as declared in kinds.js, has this value, in no set order. */
   *find(kind, key, value) {
     return value ? yield { op: "find", kind, key, value } : [];

@@ -9,3 +9,6 @@ export const fold = (text) =>
     .replace(/[ßøłđæœı]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/\s+/g, " ")
     .trim();
+
+/** The folded words of what was typed into a search. */
+export const wordsOf = (typed) => fold(typed.replace(/[-\u2010-\u2015]/g, " ")).split(" ");

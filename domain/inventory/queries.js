@@ -1,29 +1,19 @@
-import { byName } from "../business/queries.js";
-import { fold } from "../core/search.js";
-import { barcodeKey } from "./barcode.js";
-import { isLow } from "./stock.js";
+import { wordsOf } from "../core/search.js";
+import { productByBarcode } from "./barcode.js";
+import { productListings } from "./listings.js";
 
-export function* activeProducts(db) {
-  return (yield* db.all("products")).filter((product) => product.active).sort(byName);
+/** The first products of a group whose name or barcode holds the typed text. A whole barcode matches in any form. */
+export function* searchProducts(db, group, typed, limit) {
+  const listing = productListings[group];
+  const exact = [yield* productByBarcode(db, typed)].filter((product) => product && listing.includes(product));
+  return [...new Set([...exact, ...(yield* listing.first(db, wordsOf(typed), limit))])].slice(0, limit);
 }
 
-/** The products whose name or barcode holds the typed text. */
-export function matchProducts(products, typed) {
-  const words = fold(typed);
-  if (!words) return products;
-  const key = barcodeKey(typed);
-  return products.filter(
-    (product) => fold(`${product.name} ${product.barcode ?? ""}`).includes(words) || product.barcodeKey === key,
-  );
+/** How many products each group holds. */
+export function* productCounts(db) {
+  const counts = {};
+  for (const [group, listing] of Object.entries(productListings)) counts[group] = yield* listing.count(db);
+  return counts;
 }
 
-/** Every product by name, in the groups that Inventory shows. */
-export function* productShelves(db) {
-  const onSale = yield* activeProducts(db);
-  const offSale = (yield* db.all("products")).filter((product) => !product.active).sort(byName);
-  return { onSale, low: onSale.filter(isLow), offSale };
-}
-
-export function* lowStockCount(db) {
-  return (yield* db.all("products")).filter((product) => product.active && isLow(product)).length;
-}
+export const lowStockCount = (db) => productListings.low.count(db);

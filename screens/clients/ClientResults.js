@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue } from "react";
 
 import Avatar from "../../components/Avatar.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -8,9 +8,8 @@ import { formatPhoneNumber } from "../../domain/clients/phoneNumber.js";
 import { searchClients } from "../../domain/clients/search.js";
 import { formatDay } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";
-
-const PAGE_LENGTH = 50;
 
 function summaryOf({ phone, lastVisitAt }, business) {
   const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business.timeZone, "D MMM YYYY")}` : "No visits yet";
@@ -21,8 +20,7 @@ function summaryOf({ phone, lastVisitAt }, business) {
 export default function ClientResults({ search, archived = false, empty, onPick }) {
   const business = useBusiness();
   const searched = useDeferredValue(search);
-  const [grown, setGrown] = useState(null);
-  const limit = grown?.searched === searched ? grown.limit : PAGE_LENGTH;
+  const [limit, grow] = useGrowingLimit(searched);
   const clients = useQuery(searchClients, searched, { limit, archived });
   const noMatch = (
     <EmptyState icon="search-outline" title="No client matches" message="Try part of a name or number." />
@@ -31,7 +29,7 @@ export default function ClientResults({ search, archived = false, empty, onPick 
   return (
     <List
       items={clients}
-      onEndReached={() => clients.length === limit && setGrown({ searched, limit: limit + PAGE_LENGTH })}
+      onEndReached={() => grow(clients)}
       renderItem={(client) => (
         <ListRow
           card

@@ -5,6 +5,7 @@ import ChipChoice from "../../components/ChipChoice.js";
 import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
 import Page from "../../components/Page.js";
+import { clientListings } from "../../domain/clients/search.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import ClientResults from "./ClientResults.js";
 import ClientSearchBar from "./ClientSearchBar.js";
@@ -15,7 +16,7 @@ const SHELVES = [
 ];
 
 function* anyArchived(db) {
-  return (yield* db.all("clients")).some((client) => client.archived);
+  return (yield* clientListings.archived.count(db)) > 0;
 }
 
 export default function ClientsScreen({ navigation }) {

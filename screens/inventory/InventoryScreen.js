@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import Button from "../../components/Button.js";
 import ChipChoice from "../../components/ChipChoice.js";
@@ -8,8 +8,9 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import SearchField from "../../components/SearchField.js";
-import { matchProducts, productShelves } from "../../domain/inventory/queries.js";
+import { productCounts, searchProducts } from "../../domain/inventory/queries.js";
 import { useMoney } from "../../hooks/useBusiness.js";
+import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import StockPill from "./StockPill.js";
 
@@ -17,12 +18,15 @@ const SHELVES = { onSale: "All", low: "Low stock", offSale: "Not for sale" };
 
 export default function InventoryScreen({ navigation }) {
   const money = useMoney();
-  const shelves = useQuery(productShelves);
+  const counts = useQuery(productCounts);
   const [shelf, setShelf] = useState("onSale");
   const [search, setSearch] = useState("");
-  const hasProducts = shelves.onSale.length + shelves.offSale.length > 0;
+  const searched = useDeferredValue(search);
+  const [limit, grow] = useGrowingLimit(`${shelf} ${searched}`);
+  const products = useQuery(searchProducts, shelf, searched, limit);
+  const hasProducts = counts.onSale + counts.offSale > 0;
   const options = Object.entries(SHELVES)
-    .map(([value, title]) => ({ value, title, count: shelves[value].length }))
+    .map(([value, title]) => ({ value, title, count: counts[value] }))
     .filter(({ value, count }) => value !== "offSale" || count > 0 || value === shelf);
 
   const header = (
@@ -46,7 +50,8 @@ export default function InventoryScreen({ navigation }) {
   return (
     <Page title="Inventory" scroll={false} footer={footer}>
       <List
-        items={matchProducts(shelves[shelf], search)}
+        items={products}
+        onEndReached={() => grow(products)}
         header={hasProducts ? header : null}
         empty={empty}
         renderItem={(product) => (

@@ -1,12 +1,11 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import Avatar from "../../components/Avatar.js";
 import Icon from "../../components/Icon.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { columnsOn } from "../../domain/agenda/columns.js";
-import { pagesOf } from "../../domain/agenda/memberPages.js";
+import { pageOfDay } from "../../domain/agenda/columns.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { colors, layout, radii, space } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
@@ -27,32 +26,35 @@ function MoreMembers({ count, onPress }) {
   );
 }
 
+function MemberHeading({ name }) {
+  return (
+    <View style={styles.member}>
+      <Avatar name={name} size={26} />
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
 /** A column for each member. A team too large to read at once is shown a few at a time. */
 export default function DayView({ date, staffId, ...timeline }) {
   const { width } = useWindowDimensions();
-  const all = useQuery(columnsOn, [date], staffId);
-  const pages = useMemo(() => pagesOf(all, Math.floor((width - GUTTER) / NARROWEST_COLUMN)), [all, width]);
   const [turns, setTurns] = useState(0);
-  const columns = pages.at(turns % pages.length);
+  const most = Math.floor((width - GUTTER) / NARROWEST_COLUMN);
+  const { columns, others, isEmpty } = useQuery(pageOfDay, date, staffId, { most, turns });
   const turn = (step) => setTurns((count) => count + step);
 
   return (
     <>
       <Swipeable onSwipe={turn} style={styles.members}>
-        <View style={styles.corner}>
-          {pages.length > 1 && <MoreMembers count={all.length - columns.length} onPress={() => turn(1)} />}
-        </View>
+        <View style={styles.corner}>{others > 0 && <MoreMembers count={others} onPress={() => turn(1)} />}</View>
         {columns.map(({ member }, index) => (
-          <View key={index} style={styles.member}>
-            <Avatar name={member.name} size={26} />
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.name}>
-              {member.name}
-            </Text>
-          </View>
+          <MemberHeading key={index} name={member.name} />
         ))}
       </Swipeable>
       <Timeline columns={columns} width={width} onTurn={turn} {...timeline} />
-      {all.every(({ cards }) => !cards.length) && <NothingBooked />}
+      {isEmpty && <NothingBooked />}
     </>
   );
 }

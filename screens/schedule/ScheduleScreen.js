@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { Suspense, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import CalendarDeniedBanner from "../../components/CalendarDeniedBanner.js";
@@ -45,7 +45,8 @@ function useShownDate({ route, navigation }, today) {
     }, [chosen]),
   );
 
-  const go = (date, leap) => isDate(date) && setState({ chosen: date === today ? null : date, jumps: jumps + leap });
+  const go = (date, leap) =>
+    isDate(date) && setState((state) => ({ chosen: date === today ? null : date, jumps: state.jumps + leap }));
   return { date: chosen ?? today, jumps, stepTo: (date) => go(date, 0), jumpTo: (date) => go(date, 1) };
 }
 
@@ -106,22 +107,24 @@ export default function ScheduleScreen(props) {
         />
       )}
 
-      {view === "day" && <DayView date={date} staffId={staffId} jumps={jumps} onSwipe={stepDay} onDrop={setMove} />}
-      {view === "week" && weekOf && (
-        <MemberWeek
-          dates={dates}
-          today={today}
-          staffId={weekOf}
-          onOpenDay={openDay}
-          jumps={jumps}
-          onSwipe={stepWeek}
-          onDrop={setMove}
-        />
-      )}
-      {view === "week" && !weekOf && (
-        <TeamWeek dates={dates} today={today} onSwipe={stepWeek} onOpenMember={setFilter} onOpenDay={openDay} />
-      )}
-      {view === "list" && <ListView date={date} staffId={staffId} onSwipe={stepDay} />}
+      <Suspense>
+        {view === "day" && <DayView date={date} staffId={staffId} jumps={jumps} onSwipe={stepDay} onDrop={setMove} />}
+        {view === "week" && weekOf && (
+          <MemberWeek
+            dates={dates}
+            today={today}
+            staffId={weekOf}
+            onOpenDay={openDay}
+            jumps={jumps}
+            onSwipe={stepWeek}
+            onDrop={setMove}
+          />
+        )}
+        {view === "week" && !weekOf && (
+          <TeamWeek dates={dates} today={today} onSwipe={stepWeek} onOpenMember={setFilter} onOpenDay={openDay} />
+        )}
+        {view === "list" && <ListView date={date} staffId={staffId} onSwipe={stepDay} />}
+      </Suspense>
 
       {sheet === "jump" && <JumpSheet date={date} today={today} onPick={fromSheet(jumpTo)} onClose={closeSheet} />}
       {sheet === "filter" && (

@@ -3,6 +3,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { statusLooks } from "../../components/AppointmentStatus.js";
 import Icon from "../../components/Icon.js";
+import OutOfSight from "../../components/OutOfSight.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { teamWeek } from "../../domain/agenda/teamWeek.js";
@@ -12,12 +13,14 @@ import { useQuery } from "../../hooks/useRecords.js";
 import { colors, layout, space, tones } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
 import Swipeable from "./Swipeable.js";
-import { GUTTER } from "./timeline/metrics.js";
+import { GUTTER, LINE, MOST_TEXT_SCALE } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
 import WeekdayHeadings from "./WeekdayHeadings.js";
 
 const HEIGHT = 96;
 const INSET = 3;
+// The least that the header and the bars take.
+const ABOVE_AND_BELOW = 280;
 
 const solid = (kind, { text }) => ({ kind, fill: text, fillOpacity: 0.36 });
 // A request is only pencilled in.
@@ -70,10 +73,12 @@ function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, o
         onPress={() => onOpenMember(member.id)}
         style={styles.member}
       >
-        <Text variant="label" numberOfLines={1} style={styles.name}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.name}>
           {member.name}
         </Text>
-        <Text variant="caption">{countOf(count, "appointment")}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          {countOf(count, "appointment")}
+        </Text>
         <Icon name="chevron-forward" size={16} color={colors.fieldBorder} />
       </Touchable>
       <View style={styles.days}>
@@ -113,17 +118,22 @@ function Legend({ statuses }) {
 
 /** The whole team's week at a glance: who is full, and where the gaps are. */
 export default function TeamWeek({ dates, today, onSwipe, onOpenMember, onOpenDay }) {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { rows, hours, shown } = useQuery(teamWeek, dates);
+  const members = rows.map((row) => (
+    <MemberRow key={row.member.id} row={row} hours={hours} width={width} {...{ onOpenMember, onOpenDay }} />
+  ));
+  const inSight = Math.ceil((height - ABOVE_AND_BELOW) / (HEIGHT + layout.touch + LINE));
   return (
     <>
       <WeekdayHeadings dates={dates} today={today} onOpenDay={onOpenDay} />
       <ScrollView showsVerticalScrollIndicator={false}>
         <Swipeable onSwipe={onSwipe} style={styles.team}>
-          {rows.map((row) => (
-            <MemberRow key={row.member.id} row={row} hours={hours} width={width} {...{ onOpenMember, onOpenDay }} />
-          ))}
-          <Legend statuses={shown} />
+          {members.slice(0, inSight)}
+          <OutOfSight>
+            {members.slice(inSight)}
+            <Legend statuses={shown} />
+          </OutOfSight>
         </Swipeable>
       </ScrollView>
       {rows.every(({ count }) => !count) && <NothingBooked />}

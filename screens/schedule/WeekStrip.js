@@ -7,30 +7,33 @@ import { colors, radii } from "../../theme/index.js";
 import Swipeable from "./Swipeable.js";
 import { MOST_TEXT_SCALE } from "./timeline/metrics.js";
 
+function Day({ date, isSelected, isToday, onPick }) {
+  const color = isSelected ? colors.pressed : colors.onPrimary;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={`${formatDate(date)}${isToday ? ", today" : ""}`}
+      onPress={() => onPick(date)}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
+    >
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        {formatDate(date, "ddd")}
+      </Text>
+      <Text variant="rowTitle" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        {formatDate(date, "D")}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** The seven days of a week. Today is ringed, and the chosen day is filled. */
 export default function WeekStrip({ dates, selected, today, onPick, onSwipe }) {
   return (
     <Swipeable role="radiogroup" aria-label="Day" onSwipe={onSwipe} style={styles.strip}>
-      {dates.map((date, index) => {
-        const color = date === selected ? colors.pressed : colors.onPrimary;
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-checked={date === selected}
-            label={`${formatDate(date)}${date === today ? ", today" : ""}`}
-            onPress={() => onPick(date)}
-            style={[styles.day, date === today && styles.today, date === selected && styles.selected]}
-          >
-            <Text variant="caption" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              {formatDate(date, "ddd")}
-            </Text>
-            <Text variant="rowTitle" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              {formatDate(date, "D")}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {dates.map((date, index) => (
+        <Day key={index} date={date} isSelected={date === selected} isToday={date === today} onPick={onPick} />
+      ))}
     </Swipeable>
   );
 }

@@ -3,28 +3,27 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import Chip from "../../../components/Chip.js";
 import Sheet from "../../../components/Sheet.js";
-import { shelves, shortcutsOf } from "../../../domain/cart/shelves.js";
-import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
-import { useToday } from "../../../hooks/useNow.js";
+import { shortcuts } from "../../../domain/cart/shelves.js";
+import { useMoney } from "../../../hooks/useBusiness.js";
 import { useQuery } from "../../../hooks/useRecords.js";
 import { space } from "../../../theme/index.js";
 import KindTiles from "./KindTiles.js";
 import { LINE_KINDS } from "./lineKinds.js";
 import Shelf from "./Shelf.js";
+import { useRecentCounts } from "./useRecentCounts.js";
 
 /** On a phone: the most sold items one tap away, and a sheet for the rest of each kind. */
 export default function AddItems({ counter: { cart, add } }) {
   const [kind, setKind] = useState(null);
-  const { currency } = useBusiness();
   const money = useMoney();
-  const byKind = useQuery(shelves, cart.clientId, useToday());
+  const counts = useRecentCounts();
 
   function addFromSheet(item) {
     setKind(null);
     add(item);
   }
 
-  const shortcuts = shortcutsOf(byKind, currency).map((item) => {
+  const chips = useQuery(shortcuts, counts).map((item) => {
     const title = item.name ?? `${money(item.unitCents)} gift card`;
     return (
       <Chip
@@ -33,6 +32,7 @@ export default function AddItems({ counter: { cart, add } }) {
         icon="add"
         title={title}
         label={`Add ${title}`}
+        style={styles.shortcut}
         onPress={() => add(item)}
       />
     );
@@ -48,11 +48,11 @@ export default function AddItems({ counter: { cart, add } }) {
         style={styles.strip}
         contentContainerStyle={styles.shortcuts}
       >
-        {shortcuts}
+        {chips}
       </ScrollView>
       {kind && (
         <Sheet title={`Add a ${LINE_KINDS[kind].title.toLowerCase()}`} onClose={() => setKind(null)}>
-          <Shelf kind={kind} byKind={byKind} onAdd={addFromSheet} />
+          <Shelf kind={kind} counts={counts} clientId={cart.clientId} onAdd={addFromSheet} />
         </Sheet>
       )}
     </>
@@ -61,5 +61,6 @@ export default function AddItems({ counter: { cart, add } }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+  shortcut: { maxWidth: 220 },
   shortcuts: { gap: space.chip, paddingHorizontal: space.gutter },
 });

@@ -9,11 +9,12 @@ import SearchField from "../../../components/SearchField.js";
 import Text from "../../../components/Text.js";
 import Tile from "../../../components/Tile.js";
 import { giftAmounts, parseAboveZero } from "../../../domain/cart/amounts.js";
+import { shelf } from "../../../domain/cart/shelves.js";
 import { countOf } from "../../../domain/core/words.js";
-import { matchProducts } from "../../../domain/inventory/queries.js";
 import { formatDuration } from "../../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { useQuery } from "../../../hooks/useRecords.js";
 import { LINE_KINDS } from "./lineKinds.js";
 
 const MOST_SHOWN = 12;
@@ -46,14 +47,15 @@ function GiftAmounts({ onAdd }) {
   );
 }
 
-function Items({ kind, items, onAdd }) {
+function Items({ kind, counts, clientId, onAdd }) {
   const money = useMoney();
   const [search, setSearch] = useState("");
-  const matches = matchProducts(items, useDeferredValue(search));
+  const typed = useDeferredValue(search);
+  const { items: matches, onSale } = useQuery(shelf, kind, { counts, clientId, typed, limit: MOST_SHOWN + 1 });
   const { icon, none } = LINE_KINDS[kind];
   return (
     <>
-      {items.length >= SEARCH_FROM && <SearchField label={`Search ${kind}s`} value={search} onChange={setSearch} />}
+      {onSale >= SEARCH_FROM && <SearchField label={`Search ${kind}s`} value={search} onChange={setSearch} />}
       <RowGroup>
         {matches.slice(0, MOST_SHOWN).map((item) => (
           <ListRow
@@ -68,16 +70,16 @@ function Items({ kind, items, onAdd }) {
       </RowGroup>
       {(matches.length === 0 || matches.length > MOST_SHOWN) && (
         <Text variant="caption" center>
-          {items.length === 0 && none}
-          {items.length > 0 && (matches.length ? "Search to see more." : "Nothing matches.")}
+          {onSale === 0 && none}
+          {onSale > 0 && (matches.length ? "Search to see more." : "Nothing matches.")}
         </Text>
       )}
     </>
   );
 }
 
-/** What can be added of one kind, from `shelves`. */
-export default function Shelf({ kind, byKind, onAdd }) {
+/** What can be added of one kind. */
+export default function Shelf({ kind, onAdd, ...props }) {
   if (kind === "giftcard") return <GiftAmounts onAdd={onAdd} />;
-  return <Items key={kind} kind={kind} items={byKind[kind]} onAdd={onAdd} />;
+  return <Items key={kind} kind={kind} onAdd={onAdd} {...props} />;
 }

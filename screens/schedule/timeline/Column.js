@@ -1,3 +1,4 @@
+import equal from "fast-deep-equal/es6/index.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +8,10 @@ import BlockedTime from "./BlockedTime.js";
 import EmptySlots from "./EmptySlots.js";
 import { band, LINE, ROOMY_FROM } from "./metrics.js";
 import SmallText from "./SmallText.js";
+
+function Closed({ from, to }) {
+  return <View style={[styles.closed, band({ from, to })]} />;
+}
 
 /** A processing gap or clean-up: the dotted tail of an appointment. */
 function Interlude({ interlude, worded }) {
@@ -24,11 +29,11 @@ function Interlude({ interlude, worded }) {
 }
 
 /** One member's day. Cards are keyed by position, so a change of day reuses their views. */
-export default memo(function Column({ column, width, liftedId, actions }) {
+function Column({ column, width, liftedId, actions }) {
   return (
     <View style={[styles.column, { width }]}>
       {column.closed.map((stretch, index) => (
-        <View key={index} style={[styles.closed, band(stretch)]} />
+        <Closed key={index} {...stretch} />
       ))}
       <EmptySlots column={column} onPick={actions.book} />
       {column.blocks.map((block, index) => (
@@ -48,7 +53,9 @@ export default memo(function Column({ column, width, liftedId, actions }) {
       ))}
     </View>
   );
-});
+}
+
+export default memo(Column, equal);
 
 const styles = StyleSheet.create({
   column: { borderLeftWidth: 1, borderLeftColor: colors.hairline },

@@ -1,29 +1,36 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Text from "../../../components/Text.js";
 import { formatTimeOfDay } from "../../../domain/time/format.js";
 import { colors } from "../../../theme/index.js";
-import { GUTTER, LINE, SCALE } from "./metrics.js";
-import SmallText from "./SmallText.js";
+import { GUTTER, SCALE } from "./metrics.js";
 
-const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
+const HOURS = Array.from({ length: 23 }, (_, index) => formatTimeOfDay((index + 1) * 60).replace(":00", ""));
+const HOUR_HEIGHT = 60 * SCALE;
 
-export default memo(function HourLines() {
+/** The hours are one text with a line to each, which is quicker to draw than a text for each. */
+export default function HourLines() {
   return (
     <View aria-hidden style={styles.layer}>
-      {HOURS.map((minutes) => (
-        <View key={minutes} style={[styles.line, { top: minutes * SCALE }]}>
-          <SmallText maxFontSizeMultiplier={1.1} style={styles.hour}>
-            {formatTimeOfDay(minutes).replace(":00", "")}
-          </SmallText>
-        </View>
+      {HOURS.map((hour) => (
+        <View key={hour} style={styles.hour} />
       ))}
+      <Text variant="caption" allowFontScaling={false} style={styles.names}>
+        {HOURS.join("\n")}
+      </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
-  line: { position: "absolute", left: GUTTER, right: 0, height: 1, backgroundColor: colors.hairline },
-  hour: { position: "absolute", top: -LINE / 2, left: -GUTTER, width: GUTTER - 5, textAlign: "right" },
+  layer: { position: "absolute", inset: 0, paddingTop: 1, pointerEvents: "none" },
+  hour: { height: HOUR_HEIGHT, marginLeft: GUTTER, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  names: {
+    position: "absolute",
+    top: HOUR_HEIGHT / 2,
+    width: GUTTER - 5,
+    fontSize: 11,
+    lineHeight: HOUR_HEIGHT,
+    textAlign: "right",
+  },
 });

@@ -12,5 +12,3 @@ export const MOST_TEXT_SCALE = 1.3;
 
 /** Where a stretch of the day, in minutes after midnight, is drawn. */
 export const band = ({ from, to }) => ({ top: from * SCALE, height: (to - from) * SCALE });
-
-export const acrossLane = ({ left, width }) => ({ left: `${left * 100}%`, width: `${width * 100}%` });

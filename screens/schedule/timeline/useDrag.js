@@ -49,7 +49,7 @@ export function useDrag({ scroller, viewport, ...options }) {
     function start({ x, y }) {
       const { across, columnIndex, minute } = locate({ x, y });
       const grab = grabAt(latest.current.columns[columnIndex], across - columnIndex, minute);
-      if (!grab) return;
+      if (!grab || !phone.state.getState().loaded) return;
       held.current = { grab, columnIndex, startY: y, ticksAtSide: 0 };
       follow({ x, y });
     }
