@@ -1,5 +1,3 @@
-import { fireEvent } from "@testing-library/react-native";
-
 import { openShop } from "../../server/testing/openShop.js";
 import { openApp, serverForThisFile } from "../../testing/nativeApp.js";
 
@@ -14,8 +12,7 @@ test("the owner refunds a product from the sales history", async () => {
   await app.tap("Jo Walker");
   await app.tap("Refund");
   await app.tap("Shampoo");
-  // A tap would wait for the press to finish, which in turn waits for the confirmation.
-  fireEvent.press(await app.control("Refund $21.60"));
+  await app.tap("Refund $21.60");
   await app.see("Hand back $21.60 in cash.");
   await app.tap("Give refund");
   await app.see("Part refunded");
