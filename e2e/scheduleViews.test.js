@@ -102,7 +102,7 @@ journey("a long press drags or resizes an appointment, and nothing moves until c
   await finger.hold({ x: card.x + 30, y: card.y + 20 });
   await finger.slide({ right: 385 - card.x - 30 });
   await app.see("Finn is free");
-  await finger.slide({ right: -column, down: 770 - card.y - 20 });
+  await finger.slide({ right: -1.5 * column, down: 770 - card.y - 20 });
   await app.see("outside Esme's working hours");
   await finger.up();
   await app.see("with Esme");
