@@ -1,21 +1,11 @@
 import assert from "node:assert/strict";
-import { setTimeout } from "node:timers/promises";
 
 import { DAY, toIso } from "../domain/time/units.js";
+import { cameraPhoto } from "../server/testing/photos.js";
 import { newId } from "../server/testing/testClient.js";
 import { journey } from "./support/journey.js";
-
-/** The path of the link in the first message to an address, once it has reached the outbox. */
-async function linkSentTo(server, address) {
-  for (;;) {
-    const path = server
-      .outbox()
-      .find(({ to }) => to === address)
-      ?.text.match(/\/c\/\S+/)[0];
-    if (path) return path;
-    await setTimeout(100, null, { ref: false });
-  }
-}
+import { chooseFromLibrary, seePhoto } from "./support/photoSteps.js";
+import { linkSentTo } from "./support/steps.js";
 
 journey(
   "acceptance 3, a marketplace booking drops onto Schedule, and its client can cancel it",
@@ -113,6 +103,9 @@ journey("the owner sends a campaign, and answers the review of a client who got 
   await app.screenshot("outside presence");
   await app.tap("Profile");
   await app.type("Description", "Cuts and colour.");
+  await app.tap("Add photo");
+  await chooseFromLibrary(app, await cameraPhoto());
+  await seePhoto(app, "Photo 1");
   await app.screenshot("outside profile");
   await app.tap("Save");
   await app.tap("Reviews");
@@ -126,5 +119,6 @@ journey("the owner sends a campaign, and answers the review of a client who got 
   assert.match(copied, /source=social$/);
   await client.page.goto(copied);
   for (const words of ["Cuts and colour.", "Lovely <b>cut</b>", "Thank you, Jo."]) await client.see(words);
+  await client.page.locator(".photos img").evaluate((image) => image.decode());
   await client.screenshot("outside business reviewed");
 });

@@ -1,20 +1,24 @@
 import assert from "node:assert/strict";
 
 import { journey } from "./support/journey.js";
+import { enlargeText } from "./support/largeText.js";
+import { faultsOn } from "./support/screenFaults.js";
 import { signInAs } from "./support/steps.js";
 
 journey(
   "acceptance 1, empty start: a new merchant signs in, sets up and sees the empty schedule",
   async ({ server, open }) => {
     const app = await open();
+    await enlargeText(app);
+    const inspect = async (name) => assert.deepEqual(await faultsOn(app, name, { widths: [360] }), []);
     await app.type("Email", " Ana@Example.com ");
-    await app.screenshot("sign-in");
+    await inspect("sign-in");
     await app.tap("Email me a code");
     await app.see("Enter your code");
     const code = server.lastCodeFor("ana@example.com");
     await app.type("Sign-in code", code === "000000" ? "111111" : "000000");
     await app.see("That code is not right");
-    await app.screenshot("sign-in-code");
+    await inspect("sign-in-code");
     await app.type("Sign-in code", code);
     await app.tap("Sign in");
 
@@ -23,12 +27,12 @@ journey(
     await app.see("Your name is required.");
     await app.type("Your name", "Ana");
     await app.type("Sales tax", "8,875");
-    await app.screenshot("setup-business");
+    await inspect("setup-business");
     await app.tap("Continue");
 
     await app.tap("Saturday");
     await app.tap("Add a break");
-    await app.screenshot("setup-hours");
+    await inspect("setup-hours");
     await app.tap("Done");
     await app.tap("Continue");
 
@@ -36,7 +40,7 @@ journey(
     await app.type("Price", "12.3.4");
     await app.tap("Continue");
     await app.see("Enter an amount such as 12.50.");
-    await app.screenshot("setup-service");
+    await inspect("setup-service");
     await app.tap("Back");
     await app.tap("Continue");
     assert.equal(await app.field("Service name").inputValue(), "Cut and style");
@@ -50,7 +54,7 @@ journey(
     await server.stop();
     await app.tap("Open my schedule");
     await app.see("Connection needed");
-    await app.screenshot("setup-offline");
+    await inspect("setup-offline");
     await server.start();
     await app.tap("Open my schedule");
     await app.see("No appointments — tap + to add one");
@@ -76,7 +80,7 @@ journey(
 );
 
 journey(
-  "an unreachable server keeps what was typed, and an ended session returns to Sign-in",
+  "an unreachable server keeps what was typed, and an ended session returns to Sign-in and the sample",
   async ({ server, open }) => {
     const { owner } = await server.createSalon();
     const visitor = await open();
@@ -94,5 +98,7 @@ journey(
     await app.seeNo("Offline");
     await owner.post("/auth/sign-out");
     await app.see("Your salon, in one hand");
+    await app.tap("Look around a sample salon");
+    await app.see("Pending 3");
   },
 );

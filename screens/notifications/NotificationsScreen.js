@@ -25,7 +25,7 @@ function NotificationRow({ notification: { kind, text, read, createdAt }, onPres
       icon={icon}
       tone={tone}
       title={title}
-      label={[text, title, when, !read && "unread"].filter(Boolean).join(", ")}
+      label={[title, text, when, !read && "unread"].filter(Boolean).join(", ")}
       mark={read ? undefined : <View style={styles.dot} />}
       style={!read && styles.unread}
       onPress={onPress}

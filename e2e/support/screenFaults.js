@@ -1,4 +1,6 @@
-/** Runs in the page: says which text on the top screen or sheet is cut off, split inside a word, or drawn over other text. */
+import axe from "axe-core";
+
+/** Runs in the page: says which text on the top screen or sheet is cut off, or split inside a word. */
 export async function layoutFaults() {
   const LONGEST_WORD = 13;
   const SLACK = 2;
@@ -15,7 +17,7 @@ export async function layoutFaults() {
   }
 
   const top = [...document.querySelectorAll("[role=dialog]")].at(-1) ?? document.body;
-  const faults = [];
+  const faults = document.documentElement.scrollWidth > innerWidth ? ["scrolls sideways"] : [];
   for (const node of top.querySelectorAll("[dir=auto]:not(input, textarea)")) {
     if (node.closest("[aria-hidden=true]") || !node.checkVisibility() || !node.textContent.trim()) continue;
     const say = (fault) => faults.push(`${fault} "${node.textContent.slice(0, 60)}"`);
@@ -34,5 +36,25 @@ export async function layoutFaults() {
       );
     if ([...node.childNodes].filter((child) => child instanceof Text).some(splits)) say("splits a word of");
   }
+  return faults;
+}
+
+async function accessFaults({ page }) {
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
+  return violations
+    .filter(({ impact }) => ["serious", "critical"].includes(impact))
+    .map(({ id, nodes }) => `${id} in ${nodes[0].html.slice(0, 200)}`);
+}
+
+/** What is wrong with the screen in view, at each width and in an axe scan. SCREENSHOTS=1 also saves its pictures. */
+export async function faultsOn(app, name, { widths = [360, 820, 390], scan = true } = {}) {
+  const faults = [];
+  for (const width of widths) {
+    await app.page.setViewportSize({ width, height: 844 });
+    if (process.env.SCREENSHOTS) await app.screenshot(`${name} ${width}`);
+    for (const fault of await app.page.evaluate(layoutFaults)) faults.push(`${name} at ${width} ${fault}`);
+  }
+  if (scan) for (const fault of await accessFaults(app)) faults.push(`${name}: ${fault}`);
   return faults;
 }
