@@ -3,6 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "../theme/index.js";
 
+// Every row that is drawn ahead is drawn again by each letter of a search.
+const DRAW_AHEAD = 120;
+
 const Gap = () => <View style={styles.gap} />;
 const idOf = (item) => item.id;
 
@@ -16,6 +19,7 @@ export default function List({ items, renderItem, header, empty, ...props }) {
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
+      drawDistance={DRAW_AHEAD}
       focusable
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,8 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 import { toast } from "sonner-native";
 
 import { Refusal } from "../domain/core/refusal.js";
+import { useLatest } from "./useLatest.js";
 
 /** What to tell a person about an error. Anything but a Refusal is a bug, and is logged. */
 export function messageOf(error) {
@@ -16,19 +17,21 @@ const showToast = (error) => toast.error(messageOf(error));
 export function useAction(action, onError = showToast) {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
+  const latest = useLatest({ action, onError });
 
   async function run(...args) {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    // Not urgent: most actions end before it would be drawn.
+    startTransition(() => setBusy(true));
+    const { action: act, onError: fail } = latest.current;
     try {
-      await action(...args);
+      await act(...args);
     } catch (error) {
-      onError(error);
-    } finally {
-      running.current = false;
-      setBusy(false);
+      fail(error);
     }
+    running.current = false;
+    setBusy(false);
   }
 
   return [run, busy];

@@ -32,7 +32,8 @@ export function useForm(initial, { parsers = {}, onSubmit }) {
     },
     (error) => {
       const [name] = error.field?.split(".") ?? [];
-      setErrors({ [name in values ? name : "form"]: messageOf(error) });
+      const place = name in values ? name : "form";
+      setErrors({ [place]: messageOf(error) });
     },
   );
 

@@ -18,8 +18,8 @@ export function useLeaveGuard(dirty) {
     if (saved.current || (await confirm(discard))) navigation.dispatch(data.action);
   });
 
-  return (go = navigation.goBack) => {
+  return (go) => {
     saved.current = true;
-    go();
+    (go ?? navigation.goBack)();
   };
 }

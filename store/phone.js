@@ -13,5 +13,7 @@ export const phone = createPhone({
   vault,
   newId: randomUUID,
   now: () => Date.now(),
+  // The screen answers a tap first.
+  beforeSending: (send) => setTimeout(send, 150),
   openSocket: (token, handlers) => openSocket(serverUrl, token, handlers),
 });

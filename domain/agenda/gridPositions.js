@@ -35,6 +35,10 @@ export function firstMinuteToShow(columns, now) {
   return Math.max(0, (atWork ? Math.max(first, clock - 60) : first) - LEAD_IN);
 }
 
+/** Where reading begins so that `minute` is seen. What is `inView` stays, if it shows that minute already. */
+export const scrolledToShow = (minute, inView) =>
+  minute >= inView.from && minute + LEAD_IN <= inView.to ? inView.from : Math.max(0, minute - 60 - LEAD_IN);
+
 /** What a long press takes hold of, if anything: a card to move, or its lower edge to resize. */
 export function grabAt(column, across, minute) {
   const card = column.cards.find(

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString, PhoneNumber } from "libphonenumber-js";
 
 import { invalid } from "../core/refusal.js";
 
@@ -15,7 +15,8 @@ export function parsePhoneNumber(typed, business) {
 }
 
 export function formatPhoneNumber(e164, business) {
-  const number = parsePhoneNumberFromString(e164);
-  const isLocal = number.country === (business.country ?? DEFAULT_COUNTRY);
+  const number = new PhoneNumber(e164);
+  const country = business.country ?? DEFAULT_COUNTRY;
+  const isLocal = isSupportedCountry(country) && number.countryCallingCode === getCountryCallingCode(country);
   return isLocal ? number.formatNational() : number.formatInternational();
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import Page from "../../components/Page.js";
-import { dateOf } from "../../domain/time/zone.js";
+import { dateOf, minutesOf } from "../../domain/time/zone.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import ClientStep from "./NewAppointment/ClientStep.js";
@@ -19,7 +19,8 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
   const leave = useLeaveGuard(typingClient || parts.length > 1 || Boolean(booking.draft.repeat));
 
   function showSaved({ start }) {
-    const showDay = () => navigation.popTo("Home", { screen: "Schedule", params: { date: dateOf(start, timeZone) } });
+    const place = { date: dateOf(start, timeZone), minute: String(minutesOf(start, timeZone)) };
+    const showDay = () => navigation.popTo("Home", { screen: "Schedule", params: place });
     leave(params.clientId ? undefined : showDay);
   }
 

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import Card from "../../components/Card.js";
 import Chip from "../../components/Chip.js";
 import ChipChoice from "../../components/ChipChoice.js";
+import OutOfSight from "../../components/OutOfSight.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { membersFor } from "../../domain/schedule/drafts.js";
@@ -17,6 +18,7 @@ import { useBookableStaffIds } from "./useProposal.js";
 
 // About a whole working day.
 const COUNT = 36;
+const NARROWEST_CHIP = 80;
 
 /** The first openings from `date`, with the lead's member or with anyone. `onPick` gets `{ start, staffId }`. */
 export default function NextFree({ proposal, lead, date, anyoneFirst = false, onPick, children }) {
@@ -32,6 +34,16 @@ export default function NextFree({ proposal, lead, date, anyoneFirst = false, on
     { value: false, title: `${member.name} only` },
     { value: true, title: "Anyone" },
   ];
+  const inSight = Math.ceil(Math.min(useWindowDimensions().width, layout.contentWidth) / NARROWEST_CHIP);
+  const chipFor = (opening) => (
+    <Chip
+      key={opening.start}
+      tone="brand"
+      title={`${timeSeenFrom(date, opening.start, timeZone)}${anyone ? ` · ${opening.memberName}` : ""}`}
+      selected={opening.start === lead.start && opening.staffId === lead.staffId}
+      onPress={() => onPick(opening)}
+    />
+  );
 
   return (
     <Card>
@@ -51,15 +63,8 @@ export default function NextFree({ proposal, lead, date, anyoneFirst = false, on
           style={styles.bleed}
           contentContainerStyle={styles.times}
         >
-          {openings.map((opening) => (
-            <Chip
-              key={opening.start}
-              tone="brand"
-              title={`${timeSeenFrom(date, opening.start, timeZone)}${anyone ? ` · ${opening.memberName}` : ""}`}
-              selected={opening.start === lead.start && opening.staffId === lead.staffId}
-              onPress={() => onPick(opening)}
-            />
-          ))}
+          {openings.slice(0, inSight).map(chipFor)}
+          <OutOfSight>{openings.slice(inSight).map(chipFor)}</OutOfSight>
         </ScrollView>
       )}
     </Card>

@@ -9,6 +9,7 @@ import { useNow } from "../../hooks/useNow.js";
 import { useIsOwner } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { phone } from "../../store/phone.js";
+import { afterPaint } from "../../utils/afterPaint.js";
 
 const dispatch = ({ type, data }) => phone.dispatch(type, data);
 
@@ -29,7 +30,7 @@ export function useSaveProposal(onSaved, send = dispatch) {
     await send(proposal);
     const verb = isMove(proposal) ? "Moved" : "Booked";
     const what = dates.length > 1 ? `${countOf(dates.length, "date")}, from` : isMove(proposal) ? "to" : "for";
-    toast.success(`${verb} ${what} ${formatDayAndTime(lead.start, timeZone)}`);
     onSaved?.(lead);
+    afterPaint(() => toast.success(`${verb} ${what} ${formatDayAndTime(lead.start, timeZone)}`));
   });
 }

@@ -20,10 +20,20 @@ import WhoPays from "./cart/WhoPays.js";
 import PayPanel from "./pay/PayPanel.js";
 import { useCart } from "./useCart.js";
 
+const isClosed = (status) => status !== null && status !== "open";
+
+/** A sale that closes is about to leave the screen, so its cart is not drawn again. */
+function useLastOpen(counter) {
+  const [last, setLast] = useState(counter);
+  const closed = isClosed(counter.bill.status);
+  if (!closed && counter.bill !== last.bill) setLast(counter);
+  return closed ? last : counter;
+}
+
 /** Moves on when the sale is paid or voided, here or on another phone, once nothing is being paid. */
 function useFinish({ sale, status }, paying, onVoided) {
   const navigation = useNavigation();
-  const finished = useIsFocused() && !paying && status !== null && status !== "open";
+  const finished = useIsFocused() && !paying && isClosed(status);
   useEffect(() => {
     if (!finished) return;
     carts.forget(sale.id);
@@ -34,12 +44,13 @@ function useFinish({ sale, status }, paying, onVoided) {
 
 /** The cart and its payment. On a tablet, what is on sale lies beside them. */
 export default function Counter({ opened, onStartAgain }) {
-  const counter = useCart(opened);
+  const live = useCart(opened);
+  const counter = useLastOpen(live);
   const { bill } = counter;
   const [paying, setPaying] = useState(null);
   const scanning = useScanning(counter.add);
   const isWide = useIsWide();
-  useFinish(bill, paying, onStartAgain);
+  useFinish(live.bill, paying, onStartAgain);
 
   const editable = !bill.frozen;
   const hasLines = bill.lines.length > 0;

@@ -1,5 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { Suspense, useCallback, useEffect, useState } from "react";
+import { Suspense, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import CalendarDeniedBanner from "../../components/CalendarDeniedBanner.js";
@@ -8,14 +7,13 @@ import Notice from "../../components/Notice.js";
 import OptionList from "../../components/OptionList.js";
 import Sheet from "../../components/Sheet.js";
 import { visibleTeam } from "../../domain/agenda/entries.js";
-import { describeDate, describeWeek, isDate, weekAround, weeksAfter } from "../../domain/agenda/periods.js";
+import { describeDate, describeWeek, weekAround, weeksAfter } from "../../domain/agenda/periods.js";
 import { addDays } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useLocal } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { shownDate } from "../../store/shownDate.js";
 import { colors, space } from "../../theme/index.js";
 import MoveSheet from "../booking/MoveSheet.js";
 import DayView from "./DayView.js";
@@ -24,35 +22,14 @@ import ListView from "./ListView.js";
 import MemberWeek from "./MemberWeek.js";
 import ScheduleHeader from "./ScheduleHeader.js";
 import TeamWeek from "./TeamWeek.js";
+import { useShownDate } from "./useShownDate.js";
 import ViewBar from "./ViewBar.js";
 import WeekStepper from "./WeekStepper.js";
 import WeekStrip from "./WeekStrip.js";
 
-/** The day on show. It follows today until another is chosen; `jumps` counts the leaps, as against the steps. */
-function useShownDate({ route, navigation }, today) {
-  const [{ chosen, jumps }, setState] = useState({ chosen: null, jumps: 0 });
-  const asked = route.params?.date;
-  useEffect(() => {
-    if (!asked) return;
-    if (isDate(asked)) setState((state) => ({ chosen: asked, jumps: state.jumps + 1 }));
-    navigation.setParams({ date: undefined });
-  }, [asked, navigation]);
-
-  useFocusEffect(
-    useCallback(() => {
-      shownDate.setState({ date: chosen });
-      return () => shownDate.setState({ date: null });
-    }, [chosen]),
-  );
-
-  const go = (date, leap) =>
-    isDate(date) && setState((state) => ({ chosen: date === today ? null : date, jumps: state.jumps + leap }));
-  return { date: chosen ?? today, jumps, stepTo: (date) => go(date, 0), jumpTo: (date) => go(date, 1) };
-}
-
 export default function ScheduleScreen(props) {
   const today = useToday();
-  const { date, jumps, stepTo, jumpTo } = useShownDate(props, today);
+  const { date, jump, stepTo, jumpTo } = useShownDate(props, today);
   const [view, setView] = useState("day");
   const [filter, setFilter] = useState(null);
   const [sheet, setSheet] = useState(null);
@@ -108,14 +85,14 @@ export default function ScheduleScreen(props) {
       )}
 
       <Suspense>
-        {view === "day" && <DayView date={date} staffId={staffId} jumps={jumps} onSwipe={stepDay} onDrop={setMove} />}
+        {view === "day" && <DayView date={date} staffId={staffId} jump={jump} onSwipe={stepDay} onDrop={setMove} />}
         {view === "week" && weekOf && (
           <MemberWeek
             dates={dates}
             today={today}
             staffId={weekOf}
             onOpenDay={openDay}
-            jumps={jumps}
+            jump={jump}
             onSwipe={stepWeek}
             onDrop={setMove}
           />

@@ -65,7 +65,7 @@ function Bars({ days, hours, width }) {
 
 const whenEmpty = ({ bars }) => (bars.open.length ? (bars.blocked ? "None" : "Free") : "Off");
 
-function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, onOpenDay }) {
+function MemberRow({ row: { member, days, count }, hours, dayNames, width, onOpenMember, onOpenDay }) {
   return (
     <View style={styles.row}>
       <Touchable
@@ -90,7 +90,7 @@ function MemberRow({ row: { member, days, count }, hours, width, onOpenMember, o
         {days.map((day, index) => (
           <Touchable
             key={index}
-            label={`${member.name}, ${formatDate(day.date)}, ${day.count ? countOf(day.count, "appointment") : whenEmpty(day)}`}
+            label={`${member.name}, ${dayNames[index]}, ${day.count ? countOf(day.count, "appointment") : whenEmpty(day)}`}
             onPress={() => onOpenDay(day.date, member.id)}
             style={styles.day}
           >
@@ -120,8 +120,9 @@ function Legend({ statuses }) {
 export default function TeamWeek({ dates, today, onSwipe, onOpenMember, onOpenDay }) {
   const { width, height } = useWindowDimensions();
   const { rows, hours, shown } = useQuery(teamWeek, dates);
+  const dayNames = dates.map((date) => formatDate(date));
   const members = rows.map((row) => (
-    <MemberRow key={row.member.id} row={row} hours={hours} width={width} {...{ onOpenMember, onOpenDay }} />
+    <MemberRow key={row.member.id} row={row} {...{ hours, dayNames, width, onOpenMember, onOpenDay }} />
   ));
   const inSight = Math.ceil((height - ABOVE_AND_BELOW) / (HEIGHT + layout.touch + LINE));
   return (

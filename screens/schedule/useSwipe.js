@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 
+import { useLatest } from "../../hooks/useLatest.js";
 import { swallowClick } from "./gestureGuards";
-import { useLatest } from "./useLatest.js";
 
 const SLOP = 24;
 

@@ -3,11 +3,11 @@ import { useEffect, useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { firstMinuteToShow, startOfSlot } from "../../../domain/agenda/gridPositions.js";
+import { firstMinuteToShow, scrolledToShow, startOfSlot } from "../../../domain/agenda/gridPositions.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
+import { useLatest } from "../../../hooks/useLatest.js";
 import { phone } from "../../../store/phone.js";
 import { colors } from "../../../theme/index.js";
-import { useLatest } from "../useLatest.js";
 import { useSwipe } from "../useSwipe.js";
 import Column from "./Column.js";
 import { DragGhost, DragVerdict } from "./DragPreview.js";
@@ -32,8 +32,8 @@ function useGridActions() {
   );
 }
 
-/** Hours down the side and `columns` across. It scrolls to the working day at first, and when `jumps` changes. */
-export default function Timeline({ columns, width, jumps, onSwipe, onTurn, onDrop }) {
+/** Hours down the side and `columns` across. At first and at each `jump` it scrolls to the working day, or to the jump's minute. */
+export default function Timeline({ columns, width, jump, onSwipe, onTurn, onDrop }) {
   const { timeZone } = useBusiness();
   const actions = useGridActions();
   const scroller = useRef(null);
@@ -45,10 +45,13 @@ export default function Timeline({ columns, width, jumps, onSwipe, onTurn, onDro
   const gestures = useMemo(() => Gesture.Race(gesture, swipe), [gesture, swipe]);
 
   const scrollToWork = useLatest(() => {
-    viewport.current.offset = firstMinuteToShow(columns, phone.now()) * SCALE;
+    const { offset, height } = viewport.current;
+    const inView = { from: offset / SCALE, to: (offset + height) / SCALE };
+    const minute = jump.minute >= 0 ? scrolledToShow(jump.minute, inView) : firstMinuteToShow(columns, phone.now());
+    viewport.current.offset = minute * SCALE;
     scroller.current.scrollTo({ y: viewport.current.offset, animated: false });
   });
-  useEffect(() => scrollToWork.current(), [jumps, scrollToWork]);
+  useEffect(() => scrollToWork.current(), [jump, scrollToWork]);
 
   function measure({ nativeEvent: { layout } }) {
     const isFirst = !viewport.current.height;

@@ -4,9 +4,9 @@ import { toast } from "sonner-native";
 
 import { dropTarget, grabAt, within } from "../../../domain/agenda/gridPositions.js";
 import { judgeDrop } from "../../../domain/agenda/judgeDrop.js";
+import { useLatest } from "../../../hooks/useLatest.js";
 import { phone } from "../../../store/phone.js";
 import { swallowClick, useScrollLock } from "../gestureGuards";
-import { useLatest } from "../useLatest.js";
 import { DAY_HEIGHT, GUTTER, SCALE } from "./metrics.js";
 
 const LONG_PRESS = 300;

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from "react";
 
-/** A ref to the latest `value`, for gestures, which must outlive a render. */
+/** A ref to the latest `value`, for gestures and handlers, which outlive a render. */
 export function useLatest(value) {
   const ref = useRef(value);
   useLayoutEffect(() => {
