@@ -5,13 +5,15 @@ const APP_ID = process.env.APP_ID ?? "com.example.chairside";
 const serverUrl = process.env.SERVER_URL;
 if (serverUrl && !serverUrl.startsWith("https://")) throw new Error("SERVER_URL must start with https://.");
 
-const camera = "The camera scans product barcodes, and takes photos for a client's record or a message.";
+const camera = "The camera scans product barcodes, and takes photos for a client's record, a message or your listing.";
 
 export default {
   name: "Chairside",
   slug: "chairside",
   version: "0.1.0",
   icon: "./assets/icon.png",
+  // Phones stay upright. Tablets turn, since iPadOS and Android 16 ignore this.
+  orientation: "portrait",
   userInterfaceStyle: "light",
   ios: {
     bundleIdentifier: APP_ID,
@@ -23,7 +25,11 @@ export default {
     package: APP_ID,
     // The cache holds clients' details, and a restored queue would be out of date.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PURPLE },
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: PURPLE,
+    },
     blockedPermissions: ["SYSTEM_ALERT_WINDOW", "RECORD_AUDIO", "VIBRATE"].map((name) => `android.permission.${name}`),
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/icon.png", themeColor: PURPLE },

@@ -26,13 +26,41 @@ test("iOS gives a reason for each permission, and a release allows no plain HTTP
   });
 });
 
-test("Android asks for no microphone or overlay, and gives the cache room", () => {
-  const removed = android.manifest.manifest["uses-permission"].filter(({ $ }) => $["tools:node"] === "remove");
-  assert.deepEqual(removed.map(({ $ }) => $["android:name"].split(".").at(-1)).sort(), [
-    "RECORD_AUDIO",
-    "SYSTEM_ALERT_WINDOW",
-    "VIBRATE",
-  ]);
+const ANDROID_PERMISSIONS = [
+  "INTERNET",
+  "CAMERA",
+  // expo-calendar counts access as granted only with both.
+  ...["READ_CALENDAR", "WRITE_CALENDAR"],
+  // The card reader, from Android 12 and before it.
+  ...["BLUETOOTH_SCAN", "BLUETOOTH_CONNECT"],
+  ...["BLUETOOTH", "BLUETOOTH_ADMIN", "ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION"],
+  // Taking a photo before Android 10.
+  ...["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"],
+];
+
+test("Android asks only for the permissions that it uses", () => {
+  const { manifest } = android.manifest;
+  const asked = [...manifest["uses-permission"], ...manifest["uses-permission-sdk-23"]]
+    .filter(({ $ }) => $["tools:node"] !== "remove")
+    .map(({ $ }) => $["android:name"].split(".").at(-1));
+  assert.deepEqual(asked.sort(), ANDROID_PERMISSIONS.toSorted());
+});
+
+test("the app has its name and splash on both platforms, and phones stay upright", () => {
+  assert.deepEqual(
+    [ios.infoPlist.CFBundleDisplayName, ios.infoPlist.UILaunchStoryboardName],
+    ["Chairside", "SplashScreen"],
+  );
+  assert.ok(!ios.infoPlist.UISupportedInterfaceOrientations.join().includes("Landscape"));
+  assert.equal(android.strings.resources.string.find(({ $ }) => $.name === "app_name")._, "Chairside");
+  const [{ $: activity }] = android.manifest.manifest.application[0].activity;
+  assert.deepEqual(
+    [activity["android:theme"], activity["android:screenOrientation"]],
+    ["@style/Theme.App.SplashScreen", "portrait"],
+  );
+});
+
+test("Android gives the cache room", () => {
   assert.equal(android.gradleProperties.find(({ key }) => key === "AsyncStorage_db_size_in_MB").value, "512");
 });
 
