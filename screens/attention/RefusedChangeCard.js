@@ -1,3 +1,5 @@
+import { useShallow } from "zustand/react/shallow";
+
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import ListRow from "../../components/ListRow.js";
@@ -9,6 +11,7 @@ import { countOf } from "../../domain/core/words.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { fixesByType } from "./fixes.js";
@@ -18,7 +21,9 @@ const describe = ({ type, data }) => definitionOf(type).describe(data);
 export default function RefusedChangeCard({ entry }) {
   const { change, error } = entry;
   const { timeZone } = useBusiness();
-  const waiting = phone.waitingOn(entry).map((later) => describe(later.change));
+  const waiting = usePhoneState(
+    useShallow(({ queue }) => (queue.length ? phone.waitingOn(entry).map((later) => describe(later.change)) : [])),
+  );
   const Fix = fixesByType[change.type];
 
   const [retry, retrying] = useAction(() => phone.retry(change.id));
