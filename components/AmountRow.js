@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "space-between", columnGap: space.between },
   wrap: { flexWrap: "wrap" },
   label: { flexShrink: 1 },
-  pushed: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
-  value: { maxWidth: "65%", textAlign: "right" },
+  pushed: { flexGrow: 1, textAlign: "right" },
+  value: { flexShrink: 0, maxWidth: "65%", textAlign: "right" },
 });
