@@ -1,3 +1,5 @@
+import { connectionNeeded } from "../utils/api.js";
+
 export const UNSENT_RECEIPTS = "unsentReceipts";
 
 const isRefusal = ({ status }) => status >= 400 && status < 500 && status !== 429;
@@ -10,8 +12,8 @@ export function createReceiptSender(phone) {
   const unsent = () => phone.state.getState().local[UNSENT_RECEIPTS] ?? [];
 
   async function post(request) {
-    // The sale itself may still be in the queue.
-    await phone.sync();
+    // The sale itself may still be in the queue, and until it is sent the server would refuse its receipt.
+    if (!(await phone.sync())) throw connectionNeeded();
     await phone.api.post("/receipts", request);
   }
 
@@ -25,7 +27,11 @@ export function createReceiptSender(phone) {
   }
 
   const canSend = ({ online, ready }) => online && ready;
-  phone.state.subscribe((now, before) => canSend(now) && !canSend(before) && sendKept().catch(console.warn));
+  let sending = Promise.resolve();
+  phone.state.subscribe((now, before) => {
+    const isNewChance = !canSend(before) || now.queue.length < before.queue.length;
+    if (canSend(now) && isNewChance) sending = sending.then(sendKept).catch(console.warn);
+  });
 
   return async function send(request) {
     const others = () => unsent().filter(({ saleId, error }) => saleId !== request.saleId || !error);

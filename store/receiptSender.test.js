@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import axios from "axios";
+
 import { until } from "../reader/testing/quickTiming.js";
 import { openShop } from "../server/testing/openShop.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
@@ -32,4 +34,36 @@ test("receipts asked for on a bad link go once when it is back, and a refused on
   );
   const { deliveries } = (await shop.owner.get("/deliveries")).body;
   assert.equal(deliveries.filter(({ recipient }) => recipient === "jo@example.com").length, 1);
+});
+
+test("a receipt waits for its sale while the server takes no changes", async () => {
+  const shop = await openShop(server);
+  const { id: saleId } = await shop.open([shop.cut()]);
+  const phone = await createTestPhone(server, { session: shop.owner });
+  const { totalCents } = phone.get("sales", saleId);
+  const send = createReceiptSender(phone);
+  phone.link.down = true;
+  const cash = { id: newId(), saleId, method: "cash", status: "succeeded", amountCents: totalCents };
+  await phone.dispatch("payment.record", cash);
+  await phone.sync();
+  await send({ id: newId(), saleId, channel: "email", to: "al@example.com" });
+
+  const data = { error: { code: "rate_limited", message: "Try again in a minute." } };
+  phone.link.meddle = (forward, config) => {
+    if (config.url !== "/changes") return forward();
+    throw new axios.AxiosError("Busy.", "ERR_BAD_REQUEST", config, null, { status: 429, data });
+  };
+  phone.link.down = false;
+  await phone.refresh();
+  await send({ id: newId(), saleId, channel: "email", to: "bo@example.com" });
+  assert.deepEqual(
+    phone.getLocal(UNSENT_RECEIPTS).map(({ error }) => error),
+    [undefined, undefined],
+  );
+
+  phone.link.meddle = null;
+  await phone.sync();
+  await until(() => !phone.getLocal(UNSENT_RECEIPTS).length);
+  const { deliveries } = (await shop.owner.get("/deliveries")).body;
+  assert.deepEqual(deliveries.map(({ recipient }) => recipient).sort(), ["al@example.com", "bo@example.com"]);
 });

@@ -33,7 +33,7 @@ export function createDisk() {
 /**
  * The real store on a disk in memory, signed in as `session` and synced. It has no socket and never
  * retries by itself: call `sync()`. Set `link.down` to go offline, or `link.loseReplies` to have
- * requests arrive and their answers lost. `link.meddle(send)` may do anything else to a request.
+ * requests arrive and their answers lost. `link.meddle(send, config)` may do anything else to a request.
  * Pass an earlier phone's `disk` and `link` to restart it.
  */
 export async function createTestPhone({ url }, { session, disk = createDisk(), link = {}, now = Date.now } = {}) {
@@ -41,7 +41,7 @@ export async function createTestPhone({ url }, { session, disk = createDisk(), l
   async function adapter(config) {
     if (link.down) throw new axios.AxiosError("The link is down.", "ERR_NETWORK", config);
     const send = () => overHttp({ ...config, proxy: false });
-    const response = await (link.meddle ? link.meddle(send) : send());
+    const response = await (link.meddle ? link.meddle(send, config) : send());
     if (link.loseReplies) throw new axios.AxiosError("The reply was lost.", "ERR_NETWORK", config);
     return response;
   }

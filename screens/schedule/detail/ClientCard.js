@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
 import AppointmentStatus from "../../../components/AppointmentStatus.js";
 import Avatar from "../../../components/Avatar.js";
@@ -9,6 +10,7 @@ import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import { formatPhoneNumber } from "../../../domain/clients/phoneNumber.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
+import { space } from "../../../theme/index.js";
 import { useCall } from "../../clients/useCall.js";
 import Progress from "./Progress.js";
 
@@ -23,9 +25,12 @@ export default function ClientCard({ entry, client }) {
         leading={<Avatar name={entry.clientName} size={48} />}
         title={entry.clientName}
         subtitle={client?.phone ? formatPhoneNumber(client.phone, business) : client?.email}
-        trailing={<AppointmentStatus status={entry.status} />}
         onPress={client ? () => navigation.navigate("Client", { id: client.id }) : undefined}
-      />
+      >
+        <View style={styles.status}>
+          <AppointmentStatus status={entry.status} />
+        </View>
+      </ListRow>
       <Progress entry={entry} />
       {entry.cancelReason ? <Text>Reason: {entry.cancelReason}</Text> : null}
       {client?.notes ? (
@@ -51,3 +56,7 @@ export default function ClientCard({ entry, client }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { alignItems: "flex-start", marginTop: space.tight },
+});
