@@ -1,4 +1,5 @@
 import { findCart, unfinishedCarts } from "../domain/cart/findCart.js";
+import { saleDetails } from "../domain/checkout/queries.js";
 import { clash, invalid } from "../domain/core/refusal.js";
 import { connectionNeeded } from "../utils/api.js";
 
@@ -55,7 +56,10 @@ export function createCartStore(phone) {
     async takeByHand(bill, payment) {
       const { sale } = bill;
       check(bill);
-      if (payment.amountCents > bill.dueCents && !bill.payments.some(({ id }) => id === payment.id)) {
+      // A covered screen's bill does not follow the sale.
+      const saved = phone.read(saleDetails, sale.id);
+      const { dueCents, payments } = saved?.frozen ? saved : bill;
+      if (payment.amountCents > dueCents && !payments.some(({ id }) => id === payment.id)) {
         throw clash("due_changed", "Less is due now. Go back to the cart and start this payment again.");
       }
       if (payment.amountCents === 0) {

@@ -145,10 +145,13 @@ test("the most sold product is offered first", async () => {
 
 test("cash is refused when less is due than the sheet was opened for", async () => {
   const { owner, service } = await server.createSalon();
-  const { add, payCash } = await openCounter({ session: owner });
+  const { carts, add, bill, payCash } = await openCounter({ session: owner });
   await add("service", service.id);
+  const shownEarlier = bill();
   await payCash(2000);
   await assert.rejects(payCash(5400), { code: "due_changed" });
+  const cash = { id: newId(), method: "cash", amountCents: 5400 };
+  await assert.rejects(carts.takeByHand(shownEarlier, cash), { code: "due_changed" });
 });
 
 test("a link that drops unnoticed never says that a payment will be sent later", async () => {
