@@ -76,10 +76,8 @@ function* stillFits(ctx, details, { kind, lines, tipCents, returns }) {
   if (returns.some((part) => part.amountCents > heldFor(part))) return false;
   if (kind === "void") return sale.status === "open" && !details.pending && details.paidCents === totalOf(returns);
   if (kind === "excess") return totalOf(returns) <= (yield* overpaymentOf(ctx, sale));
-  function hasUnits({ lineId, qty, takenBack }) {
-    const line = details.lines.find((one) => one.id === lineId);
-    return line && line.qty - line.refundedQty >= qty && (line.unused?.left ?? 0) >= takenBack;
-  }
+  const hasUnits = ({ lineId, qty }) =>
+    details.lines.some((line) => line.id === lineId && line.qty - line.refundedQty >= qty);
   return Boolean(sale.closedAt) && lines.every(hasUnits) && (!tipCents || canRefundTip(sale));
 }
 
@@ -93,6 +91,21 @@ function* recordForReview(ctx, details, refund) {
     `A refund of ${amountText} from before the server was restored no longer fits. It may have been given twice.`,
   );
   yield* scrutiny.store(sale);
+}
+
+function* restoreItems(ctx, details, { reason = "", tipCents, ...data }, refund) {
+  const scrutiny = new Scrutiny(ctx, true);
+  const lines = data.lines.map((line) => {
+    const { name, unused } = details.lines.find((sold) => sold.id === line.lineId);
+    // It is taken back all the same, since a refund that put the value there may be yet to come.
+    if (unused?.left < line.takenBack)
+      scrutiny.note(`${name} was refunded, but may have been used again after a restore.`);
+    return { ...line, name, amountCents: line.netCents + line.taxCents };
+  });
+  if (totalOf(lines) + tipCents !== refund.amountCents) throw invalid("This refund does not add up.");
+  const [netCents, taxCents] = ["netCents", "taxCents"].map((field) => sum(lines, (line) => line[field]));
+  yield* refundItems(ctx, details, { ...refund, reason, lines, netCents, taxCents, tipCents });
+  yield* scrutiny.store(yield* ctx.need("sales", details.sale.id));
 }
 
 function* restoreRefund(ctx, data) {
@@ -112,24 +125,7 @@ function* restoreRefund(ctx, data) {
       throw clash("sale_changed", "This sale has changed since it was voided. Ask the owner to look at it.");
     return yield* recordForReview(ctx, details, refund);
   }
-  if (data.kind === "items") {
-    const nameOf = (lineId) => details.lines.find((line) => line.id === lineId).name;
-    const lines = data.lines.map((line) => ({
-      ...line,
-      name: nameOf(line.lineId),
-      amountCents: line.netCents + line.taxCents,
-    }));
-    if (totalOf(lines) + data.tipCents !== refund.amountCents) throw invalid("This refund does not add up.");
-    const [netCents, taxCents] = ["netCents", "taxCents"].map((field) => sum(lines, (line) => line[field]));
-    return yield* refundItems(ctx, details, {
-      ...refund,
-      reason: data.reason ?? "",
-      lines,
-      netCents,
-      taxCents,
-      tipCents: data.tipCents,
-    });
-  }
+  if (data.kind === "items") return yield* restoreItems(ctx, details, data, refund);
   const paidBack = yield* payBack(ctx, details, refund);
   const outcome =
     data.kind === "void"

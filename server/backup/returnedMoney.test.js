@@ -98,6 +98,20 @@ test("money that moved again before the phone came back is kept and marked, and 
   assert.deepEqual([refunded, await shop.stock(), await balanceIn(shop)], [[2160, 2160], 5, 0]);
 });
 
+test("a gift card that was refunded, and spent after the restore, ends empty and marks its sale", async () => {
+  const shop = await openShop(server);
+  const sale = await shop.sell([shop.giftCard(3000, { code: "GIFT1" })]);
+  const restore = await backUpInMemory(server);
+  await shop.refund(sale, sale.lines);
+
+  await restoreUnder([await phoneOf(shop.owner)], async () => {
+    await restore();
+    await shop.pay(await shop.open([shop.cut()]), byGiftCard({ amountCents: 2000 }));
+  });
+  assertFields(await shop.stored(sale), { status: "refunded", refundedCents: 3000, needsReview: true });
+  assert.equal(await balanceIn(shop), 0);
+});
+
 test("staff cannot give a refund by saying that the server lost it", async () => {
   const shop = await openShop(server);
   const ben = await shop.addStaff();
