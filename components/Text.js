@@ -22,7 +22,7 @@ export default function Text({ variant = "body", color, center = false, style, .
 const faces = StyleSheet.create({ ...type });
 
 const styles = StyleSheet.create({
-  // In a browser, text would otherwise never be narrower than its longest word.
-  text: { minWidth: 0, maxWidth: "100%" },
+  // What a phone does anyway. A browser would squeeze text in a row, but never below its longest word.
+  text: { flexShrink: 0, minWidth: 0, maxWidth: "100%" },
   center: { textAlign: "center" },
 });

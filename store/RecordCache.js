@@ -82,8 +82,13 @@ export class RecordCache {
     const rows = shards.map((shard) => [shard, JSON.stringify(tables.confirmedIn(kindOf(shard), shard))]);
     for (const [shard, text] of rows) this.#lengths[shard] = text.length;
     rows.push(["position", JSON.stringify({ format: CACHE_FORMAT, lengths: this.#lengths, ...this.position })]);
-    await this.storage.setMany(rows.map(([key, text]) => [this.prefix + key, text]));
-    for (const shard of shards) this.#dirty.delete(shard);
+    this.#dirty.clear();
+    try {
+      await this.storage.setMany(rows.map(([key, text]) => [this.prefix + key, text]));
+    } catch (error) {
+      for (const shard of shards) this.#dirty.add(shard);
+      throw error;
+    }
   }
 
   async clear() {

@@ -3,7 +3,8 @@ import { ChangeContext } from "../domain/core/ChangeContext.js";
 import { isPartialOnPhone } from "../domain/core/kinds.js";
 import { RecordReader, runSync } from "../domain/core/RecordReader.js";
 import { Refusal } from "../domain/core/refusal.js";
-import { toIso } from "../domain/time/units.js";
+import { DAY, toIso } from "../domain/time/units.js";
+import { agedRecords } from "./agedRecords.js";
 import { ChangeQueue } from "./ChangeQueue.js";
 import { readForSchedule } from "./readForSchedule.js";
 import { RecordCache } from "./RecordCache.js";
@@ -22,6 +23,7 @@ export class Replica {
   damaged = false;
   #saving = new Set();
   #rest = null;
+  #droppedAt = 0;
 
   constructor({ storage, prefix, user, now, newId, isLocalMode, onChange }) {
     Object.assign(this, { user, now, newId, isLocalMode, onChange });
@@ -32,8 +34,10 @@ export class Replica {
 
   /** Reads enough for today's schedule, or everything when there is a queue to replay. `loadRest` must follow. */
   async load(keys) {
-    const opened = await this.cache.open(this.tables, keys, {
-      onDamage: () => (this.damaged = true),
+    const { tables } = this;
+    const opened = await this.cache.open(tables, keys, {
+      // After a fresh start, the warm-up may still be unpacking the old tables, whose text is gone.
+      onDamage: () => (this.damaged ||= tables === this.tables),
       // React waits for a thrown promise, and then draws the screen again.
       onUnread: () => {
         throw this.loadRest();
@@ -161,6 +165,18 @@ export class Replica {
     this.#replay();
     // Each page touches most shards, so a long sync is written once, at its end.
     if (!page.more) await this.#saveCache().catch(console.warn);
+  }
+
+  /**
+   * Once a day, drops what has become history; the next sync writes that to disk. It goes by the
+   * server's clock, since the phone's may be years out, and waits until nothing is queued.
+   */
+  dropHistory() {
+    const { cursor, complete } = this.cache.position;
+    if (!complete || this.queue.entries.length || cursor < this.#droppedAt + DAY) return;
+    this.#droppedAt = cursor;
+    this.cache.accept(this.tables, { records: {}, removed: this.read(agedRecords, [cursor]) });
+    this.onChange();
   }
 
   /** Forgets the confirmed records. The queue stays, and what the server had applied is sent again. */

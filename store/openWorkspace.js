@@ -31,7 +31,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
 
   function warmUpSoon() {
     stopWarmUp?.();
-    if (open) stopWarmUp = warmUp(replica.tables, () => replica.damaged && syncer.sync());
+    if (open) stopWarmUp = warmUp(replica.tables, () => (replica.damaged ? syncer.sync() : replica.dropHistory()));
   }
 
   const isLocalMode = () => Boolean(state.getState().config?.localMode);

@@ -3,11 +3,13 @@ import { after, test } from "node:test";
 
 import { columnsOn } from "../domain/agenda/columns.js";
 import { searchClients } from "../domain/clients/search.js";
-import { toIso } from "../domain/time/units.js";
+import { DAY, toIso } from "../domain/time/units.js";
 import { dateOf, instantAt } from "../domain/time/zone.js";
+import { sellForCash } from "../server/testing/checkoutFixtures.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
 import { newId } from "../server/testing/testClient.js";
 import { createPhone } from "./createPhone.js";
+import { Replica } from "./Replica.js";
 import { createTestPhone } from "./testing/createTestPhone.js";
 
 const server = await startTestServer();
@@ -67,6 +69,21 @@ test("damage in the part that is read last fetches the cache again", async (t) =
   assert.deepEqual(namesOn(phone), ["Due Today", "Not Today"]);
 });
 
+test("shards that a fresh start threw away are not taken for damage", async () => {
+  const { owner, addClient } = await server.createSalon();
+  await addClient();
+  const { disk, close } = await createTestPhone(server, { session: owner });
+  await close();
+  const { user } = owner;
+  const prefix = `${user.id}/${user.businessId}/`;
+  const replica = new Replica({ storage: disk.storage, prefix, user, now: Date.now, onChange() {} });
+  await replica.load(await disk.storage.keys());
+  await replica.loadRest();
+  const clients = replica.tables.of("clients");
+  await replica.startAfresh();
+  assert.deepEqual([clients.all(), replica.damaged], [[], false]);
+});
+
 test("a watched result keeps its identity until it differs, and catches up after a pause", async () => {
   const { owner } = await server.createSalon();
   const phone = await createTestPhone(server, { session: owner, link: {} });
@@ -86,4 +103,31 @@ test("a watched result keeps its identity until it differs, and catches up after
     named().map(({ name }) => name),
     ["Jo", "Joan"],
   );
+});
+
+test("a phone in use drops what has become history, by the server's clock, and keeps the rest", async (t) => {
+  let serverNow = Date.now();
+  const ownServer = await startTestServer({ now: () => serverNow });
+  t.after(() => ownServer.close());
+  const salon = await ownServer.createSalon();
+  const haircut = { kind: "service", refId: salon.service.id, unitCents: 5000 };
+  await sellForCash(salon, haircut);
+  const yearAhead = () => serverNow + 365 * DAY;
+  const phone = await createTestPhone(ownServer, { session: salon.owner, now: yearAhead });
+  const counts = (holder) => ["sales", "saleLines", "payments"].map((kind) => holder.all(kind).length);
+
+  for (const days of [50, 41]) {
+    serverNow += days * DAY;
+    await sellForCash(salon, haircut);
+    await phone.sync();
+  }
+  assert.deepEqual(counts(phone), [3, 3, 3]);
+  await new Promise((resolve) => phone.state.subscribe(() => counts(phone)[0] < 3 && resolve()));
+  assert.deepEqual(counts(phone), [2, 2, 2]);
+
+  await salon.addClient();
+  await phone.sync();
+  await phone.close();
+  const restarted = await createTestPhone(ownServer, { disk: phone.disk, link: { down: true }, now: yearAhead });
+  assert.deepEqual(counts(restarted), [2, 2, 2]);
 });

@@ -1,3 +1,4 @@
+import { saleListings } from "../domain/checkout/history.js";
 import { clientListings } from "../domain/clients/search.js";
 import { kinds } from "../domain/core/kinds.js";
 import { productListings } from "../domain/inventory/listings.js";
@@ -5,7 +6,7 @@ import { productListings } from "../domain/inventory/listings.js";
 const WAIT = 500;
 const SLICE = 6;
 
-const LISTINGS = [...Object.values(clientListings), ...Object.values(productListings)];
+const LISTINGS = [clientListings, productListings, saleListings].flatMap(Object.values);
 
 function* chores(tables) {
   for (const kind of Object.keys(kinds)) {

@@ -1,5 +1,6 @@
 import { kinds } from "../core/kinds.js";
 import { limits } from "../core/limits.js";
+import { latestFirst, Listing } from "../core/Listing.js";
 import { fold } from "../core/search.js";
 import { addDays } from "../time/dates.js";
 
@@ -11,29 +12,41 @@ export const datedAt = (sale) => sale.closedAt ?? sale.createdAt;
 /** A sale matches when each of these starts a word of its number, total, client or items. */
 export const searchWordsOf = (text) => fold(text).split(" ").filter(Boolean);
 
-const searchTexts = new WeakMap();
+const MOST_SALES = 9e9;
 
-function matches(sale, words) {
-  if (!searchTexts.has(sale)) searchTexts.set(sale, ` ${kinds.sales.keys.search(sale)}`);
-  return words.every((word) => searchTexts.get(sale).includes(` ${word}`));
-}
+const listingOf = (includes) =>
+  new Listing({
+    ...{ kind: "sales", includes },
+    rankOf: (sale) => `${latestFirst(datedAt(sale))} ${MOST_SALES - (sale.number ?? 0)}`,
+    textOf: (sale) => ` ${kinds.sales.keys.search(sale)}`,
+  });
 
-const newestFirst = (a, b) =>
-  Number(datedAt(a) < datedAt(b)) - Number(datedAt(a) > datedAt(b)) || (b.number ?? 0) - (a.number ?? 0);
+const needing = (...attentions) => listingOf((sale) => attentions.includes(kinds.sales.keys.attention(sale)));
 
-/** The sales on this phone under a `filter` of "all", "open" or "review", newest first, with each filter's count. */
-export function* saleHistory(db, filter, text) {
-  const needing = (attention) => db.find("sales", "attention", attention);
-  const lists = {
-    open: yield* needing("open"),
-    review: [...(yield* needing("review")), ...(yield* needing("refund"))],
-  };
+export const saleListings = {
+  all: listingOf(() => true),
+  open: needing("open"),
+  review: needing("review", "refund"),
+  unnumbered: listingOf(({ number }) => !number),
+};
+
+/**
+ * The first `limit` sales on this phone under a `filter` of "all", "open" or "review", newest first,
+ * with each filter's count. A typed receipt number puts its sale on top.
+ */
+export function* saleHistory(db, filter, text, limit) {
+  const listing = saleListings[filter];
   const words = searchWordsOf(text);
-  const hasThatNumber = (sale) => Number(words.length === 1 && String(sale.number) === words[0]);
-  const held = yield* db.all("sales");
-  const sales = (lists[filter] ?? held)
-    .filter((sale) => !words.length || matches(sale, words))
-    .sort((a, b) => hasThatNumber(b) - hasThatNumber(a) || newestFirst(a, b));
-  const numberedCount = held.filter(({ number }) => number).length;
-  return { sales, numberedCount, openCount: lists.open.length, reviewCount: lists.review.length };
+  const numbered = (yield* db.find("sales", "number", words.join(" "))).filter(listing.includes);
+  const found = yield* listing.first(
+    db,
+    words.map((word) => ` ${word}`),
+    limit,
+  );
+  return {
+    sales: [...new Set([...numbered, ...found])].slice(0, limit),
+    numberedCount: (yield* saleListings.all.count(db)) - (yield* saleListings.unnumbered.count(db)),
+    openCount: yield* saleListings.open.count(db),
+    reviewCount: yield* saleListings.review.count(db),
+  };
 }

@@ -1,16 +1,13 @@
-import { Listing } from "../core/Listing.js";
+import { latestFirst, Listing } from "../core/Listing.js";
 import { fold, wordsOf } from "../core/search.js";
 
 const LOOKS_LIKE_NUMBER = /^[\d\s()+./-]+$/;
-const FAR_FUTURE = 9e12;
-
-const latestFirst = ({ lastVisitAt }) => FAR_FUTURE - (lastVisitAt ? Date.parse(lastVisitAt) : 0);
 
 const listingOf = (archived) =>
   new Listing({
     kind: "clients",
     includes: (client) => Boolean(client.archived) === archived,
-    rankOf: (client) => `${latestFirst(client)} ${fold(client.name)}`,
+    rankOf: (client) => `${latestFirst(client.lastVisitAt)} ${fold(client.name)}`,
     textOf: ({ name, phone }) => `${fold(name)} ${phone ?? ""}`,
   });
 

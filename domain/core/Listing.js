@@ -1,3 +1,8 @@
+const FAR_FUTURE = 9e12;
+
+/** A rank that puts the latest instant first, and a missing one last. */
+export const latestFirst = (instant) => String(FAR_FUTURE - (instant ? Date.parse(instant) : 0));
+
 const byRank = (a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank);
 
 function insertInOrder(entries, entry) {

@@ -10,6 +10,7 @@ import Page from "../../components/Page.js";
 import SearchField from "../../components/SearchField.js";
 import { saleHistory } from "../../domain/checkout/history.js";
 import { limits } from "../../domain/core/limits.js";
+import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { space } from "../../theme/index.js";
 import SaleRow from "./SaleRow.js";
@@ -29,14 +30,16 @@ export default function SalesScreen({ route, navigation }) {
   const [filter, setFilter] = useState(route.params?.show === "open" ? "open" : "all");
   const [typed, setTyped] = useState("");
   const text = useDeferredValue(typed.trim());
-  const { sales: recent, openCount, reviewCount, numberedCount } = useQuery(saleHistory, filter, text);
+  const [limit, grow] = useGrowingLimit(`${filter} ${text}`);
+  const { sales: recent, openCount, reviewCount, numberedCount } = useQuery(saleHistory, filter, text, limit);
   const older = useOlderSales(text, numberedCount);
 
+  const reachesOlder = filter === "all" && recent.length < limit;
   const sales = useMemo(() => {
-    if (filter !== "all" || !older.sales.length) return recent;
+    if (!reachesOlder || !older.sales.length) return recent;
     const listed = new Set(recent.map(({ id }) => id));
     return [...recent, ...older.sales.filter(({ id }) => !listed.has(id))];
-  }, [filter, recent, older.sales]);
+  }, [reachesOlder, recent, older.sales]);
 
   const filters = [
     { value: "all", title: "All" },
@@ -52,6 +55,7 @@ export default function SalesScreen({ route, navigation }) {
     >
       <List
         items={sales}
+        onEndReached={() => grow(recent)}
         header={
           <>
             <SearchField label="Search sales" value={typed} onChange={setTyped} maxLength={limits.nameLength} />
@@ -61,7 +65,7 @@ export default function SalesScreen({ route, navigation }) {
         renderItem={(sale) => <SaleRow sale={sale} onPress={() => navigation.navigate("Sale", { id: sale.id })} />}
         empty={<EmptyState icon="receipt-outline" {...WHEN_EMPTY[text ? "search" : filter]} />}
         ListFooterComponent={
-          filter === "all" && older.more ? (
+          reachesOlder && older.more ? (
             <Button
               variant="plain"
               title={text ? "Search older sales" : "Show older sales"}
