@@ -36,7 +36,7 @@ export default function Field({
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={hideLabel ? null : label} error={error} hint={hint}>
-      <View style={fieldBox({ focused, error })}>
+      <View style={[fieldBox({ focused, error }), props.readOnly && styles.fixed]}>
         {icon && <Icon name={icon} color={colors.secondary} />}
         {prefix && <Text color={colors.secondary}>{prefix}</Text>}
         <Input
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  fixed: { borderColor: colors.outline, backgroundColor: colors.page },
   multiline: { minHeight: 110, textAlignVertical: "top" },
 });

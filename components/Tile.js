@@ -10,10 +10,12 @@ import Touchable from "./Touchable.js";
 export default function Tile({ icon, title, detail, filled = false, ...props }) {
   const ink = filled ? colors.onPrimary : colors.text;
   const isCramped = useIsCramped();
+  // Four abreast, a tile has little width to spare.
+  const limit = !isCramped && !icon && { maxFontSizeMultiplier: 1.1 };
   return (
     <Touchable style={[styles.tile, isCramped && icon && styles.inLine, filled && styles.filled]} {...props}>
       {icon && <Icon name={icon} size={22} color={filled ? ink : colors.pressed} />}
-      <ControlText variant={icon ? "captionStrong" : "label"} color={ink} center>
+      <ControlText variant={icon ? "captionStrong" : "label"} color={ink} center {...limit}>
         {title}
       </ControlText>
       {detail ? (

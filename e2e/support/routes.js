@@ -7,7 +7,7 @@ export const STACKED = readdirSync("screens", { recursive: true })
   .filter((file) => /^\w+.index\.js$/.test(file))
   .flatMap((file) => readFileSync(`screens/${file}`, "utf8").match(/\w+(?=: (\w+\()?\w+Screen)/g) ?? []);
 
-/** Opening these starts a charge or a refund. */
+/** These open only on a sale that is being paid, or refunded, by card. */
 export const MOVE_MONEY = ["CardPayment", "CardRefund", "ManualCard"];
 
 /** What each screen is opened on, by its name. */

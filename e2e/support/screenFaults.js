@@ -1,7 +1,7 @@
 import axe from "axe-core";
 
 /** Runs in the page: says which text on the top screen or sheet is cut off, or split inside a word. */
-export async function layoutFaults() {
+async function layoutFaults() {
   const LONGEST_WORD = 13;
   const SLACK = 2;
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));

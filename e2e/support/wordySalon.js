@@ -5,6 +5,7 @@ import { newId } from "../../server/testing/testClient.js";
 import { addDays } from "../../domain/time/dates.js";
 import { DAY, toIso, toMs } from "../../domain/time/units.js";
 import { dateOf } from "../../domain/time/zone.js";
+import { paramsFor } from "./routes.js";
 import { linkSentTo } from "./steps.js";
 
 const name = "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh de la Cruz";
@@ -55,11 +56,9 @@ export async function createWordySalon(server) {
   return {
     owner,
     paramsOf: {
-      ...{ Schedule: { date }, Appointment: { id }, Reschedule: { id }, NewAppointment: { clientId, serviceId } },
-      ...{ Client: { id: clientId }, ClientForm: { id: clientId }, CustomPrices: { clientId }, Thread: { clientId } },
-      ...{ Checkout: { appointmentId: id }, Sale: { id: saleId }, Receipt: { saleId }, Refund: { saleId } },
+      Schedule: { date },
+      ...paramsFor({ appointment: { id, clientId, serviceId }, saleId, productId: product.id, staffId }),
       ...{ CardPayment: unpaid, ManualCard: unpaid, CardRefund: { saleId: await refundToCard(salon) } },
-      ...{ ProductForm: { id: product.id }, ServiceForm: { id: serviceId }, StaffForm: { id: staffId } },
       ...{ CouponForm: { id: couponId }, PackageForm: { id: packageId }, Campaign: { id: campaignId } },
     },
     publicPages: {

@@ -12,7 +12,7 @@ const SOURCE_COLORS = {
   marketplace: colors.pink,
   search: tones.success.text,
   social: tones.pink.text,
-  web: tones.warning.text,
+  web: colors.deep,
 };
 
 // A circle of this radius is 100 round, so a percentage is a length of its edge.

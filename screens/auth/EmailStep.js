@@ -39,6 +39,7 @@ export default function EmailStep({ email, onSent }) {
           label="Email"
           kind="email"
           autoComplete="email"
+          enterKeyHint="send"
           placeholder="you@example.com"
           onSubmitEditing={form.submit}
           {...form.field("email")}

@@ -55,7 +55,7 @@ function DroppedCard({ request, onView, onDone }) {
         </Text>
         <IconButton plain icon="close" label="Dismiss" onPress={onDone} />
       </Row>
-      <Text variant="rowTitle" numberOfLines={2}>{`${clientName} · ${serviceName} with ${staffName}`}</Text>
+      <Text variant="rowTitle" numberOfLines={4}>{`${clientName} · ${serviceName} with ${staffName}`}</Text>
       <Row wrap>
         <Pill tone="warning" icon="time-outline" title={formatDayAndTime(start, timeZone)} />
         <Pill icon={CHANNEL_LOOKS[source].icon} title={CHANNEL_LOOKS[source].title} />

@@ -6,7 +6,7 @@ import Row from "../../components/Row.js";
 export default function ServiceStep({ form, currency }) {
   return (
     <Card>
-      <Field label="Service name" placeholder="Cut and style" {...form.field("name")} />
+      <Field label="Service name" placeholder="For example, Haircut" {...form.field("name")} />
       <Row even>
         <Field label="Duration" kind="number" suffix="min" {...form.field("durationMin")} />
         <MoneyField label="Price" currency={currency} {...form.field("priceCents")} />

@@ -20,7 +20,7 @@ const STEPS = [
     name: "team",
     Fields: TeamStep,
     title: "Invite your team",
-    message: "Each gets an email. Working alone? Just continue.",
+    message: "Each joins by signing in with their email. Working alone? Just continue.",
   },
   {
     name: "calendar",
