@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackButton } from "../hooks/useBackButton.js";
+import { useIsCovered } from "../hooks/useCover.js";
 import { colors, layout, radii, space } from "../theme/index.js";
 import IconWell from "./IconWell.js";
 import Text from "./Text.js";
@@ -17,15 +18,23 @@ const Handle = () => <View style={styles.handle} />;
 /**
  * A bottom sheet, open for as long as it is rendered. It is drawn outside the screen, so its
  * children cannot use navigation hooks, and a typed field's state belongs in a child component.
+ * While another screen covers its own, it steps aside.
  */
 export default function Sheet({ title, message, icon, tone, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  useBackButton(onClose);
+  const isCovered = useIsCovered();
+  useBackButton(isCovered ? null : onClose);
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <View
+        role={isCovered ? undefined : "dialog"}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        aria-label={title}
+        style={[StyleSheet.absoluteFill, isCovered && styles.aside]}
+      >
         <Pressable role="button" aria-label="Close" onPress={() => onClose()} style={styles.scrim} />
         <BottomSheet
           accessible={false}
@@ -66,6 +75,8 @@ export default function Sheet({ title, message, icon, tone, onClose, children })
 }
 
 const styles = StyleSheet.create({
+  // Off the screen, not removed, so that it keeps its size and what was typed.
+  aside: { opacity: 0, transform: [{ translateX: "-100%" }] },
   scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card },
   handle: {

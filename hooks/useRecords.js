@@ -1,15 +1,15 @@
-import { NavigationContext } from "@react-navigation/native";
-import { useContext, useMemo, useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 
 import { phone } from "../store/phone.js";
+import { useCover } from "./useCover.js";
 
 /** A screen that another covers keeps what it last showed, and catches up when it is in front again. */
-function watchWhileInFront(navigation, query, args) {
+function watchWhileInFront(cover, query, args) {
   return {
-    getResult: phone.watch(query, args, () => navigation?.isFocused() === false),
+    getResult: phone.watch(query, args, cover.isCovered),
     subscribe(onChange) {
-      const stops = [phone.state.subscribe(onChange), navigation?.addListener("focus", onChange)];
-      return () => stops.forEach((stop) => stop?.());
+      const stops = [phone.state.subscribe(onChange), cover.subscribe(onChange)];
+      return () => stops.forEach((stop) => stop());
     },
   };
 }
@@ -19,10 +19,10 @@ function watchWhileInFront(navigation, query, args) {
  * and keep `args` small: they are compared as JSON.
  */
 export function useQuery(query, ...args) {
-  const navigation = useContext(NavigationContext);
+  const cover = useCover();
   const argsKey = JSON.stringify(args);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- argsKey stands for args
-  const watcher = useMemo(() => watchWhileInFront(navigation, query, args), [navigation, query, argsKey]);
+  const watcher = useMemo(() => watchWhileInFront(cover, query, args), [cover, query, argsKey]);
   return useSyncExternalStore(watcher.subscribe, watcher.getResult);
 }
 

@@ -8,7 +8,7 @@ import BottomBar from "./BottomBar.js";
 import { onceLoaded } from "./OnceLoaded.js";
 
 const Tabs = createBottomTabNavigator();
-const screenOptions = { headerShown: false, freezeOnBlur: true };
+const screenOptions = { headerShown: false };
 const renderBar = (props) => <BottomBar {...props} />;
 
 export default function HomeTabs() {

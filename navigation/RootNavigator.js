@@ -14,7 +14,7 @@ import { stackScreens } from "./screens.js";
 
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary } };
-const screenOptions = { headerShown: false, freezeOnBlur: true };
+const screenOptions = { headerShown: false };
 const documentTitle = { formatter: () => "Chairside" };
 
 const ENTRANCES = { SignIn: SignInScreen, Setup: SetupScreen, FirstSync: FirstSyncScreen };
