@@ -1,7 +1,7 @@
 import { carriesMoney } from "../domain/core/applyChange.js";
 import { parseOrNull } from "./parseOrNull.js";
 
-export const QUEUE_FORMAT = 1;
+const QUEUE_FORMAT = 1;
 
 const names = (entry, ids) => ids.length > 0 && ids.some((id) => JSON.stringify(entry.change.data).includes(id));
 

@@ -2,7 +2,7 @@ import { kinds } from "../domain/core/kinds.js";
 import { parseOrNull } from "./parseOrNull.js";
 import { shardOf } from "./Table.js";
 
-export const CACHE_FORMAT = 1;
+const CACHE_FORMAT = 1;
 
 const emptyPosition = { cursor: 0, epoch: null, complete: false, trimTo: null, settled: [] };
 

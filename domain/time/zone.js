@@ -55,7 +55,7 @@ export function isTimeZone(name) {
 }
 
 /** The zone's wall clock at an instant, as if it were UTC. */
-export function wallClockOf(instant, timeZone) {
+function wallClockOf(instant, timeZone) {
   const ms = toMs(instant);
   return ms + offsetAt(ms, timeZone);
 }

@@ -4,7 +4,7 @@ const POI_ID = "SIM-0001";
 const STAMP = "2027-01-12T15:00:00+00:00";
 
 // Framed here by hand, so that a mistake in the app's framing is not matched by the same mistake.
-export function frameOf(message) {
+function frameOf(message) {
   const body = Buffer.from(typeof message === "string" ? message : JSON.stringify(message));
   return Buffer.concat([Buffer.from([0, body.length >> 16, (body.length >> 8) & 255, body.length & 255]), body]);
 }
