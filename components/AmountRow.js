@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: "wrap" },
   label: { flexShrink: 1 },
   pushed: { flexGrow: 1, textAlign: "right" },
-  value: { flexShrink: 0, maxWidth: "65%", textAlign: "right" },
+  value: { maxWidth: "65%", textAlign: "right" },
 });

@@ -1,5 +1,7 @@
 import axe from "axe-core";
 
+const MOST_SETTLING = 3000;
+
 /** Runs in the page: says which text on the top screen or sheet is cut off, or split inside a word. */
 async function layoutFaults() {
   const LONGEST_WORD = 13;
@@ -39,6 +41,15 @@ async function layoutFaults() {
   return faults;
 }
 
+/** A list measures itself again some frames after a resize, so a fault counts only if it lasts. */
+async function lastingFaults({ page }) {
+  const deadline = Date.now() + MOST_SETTLING;
+  for (;;) {
+    const faults = await page.evaluate(layoutFaults);
+    if (!faults.length || Date.now() > deadline) return faults;
+  }
+}
+
 async function accessFaults({ page }) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
@@ -53,7 +64,7 @@ export async function faultsOn(app, name, { widths = [360, 820, 390], scan = tru
   for (const width of widths) {
     await app.page.setViewportSize({ width, height: 844 });
     if (process.env.SCREENSHOTS) await app.screenshot(`${name} ${width}`);
-    for (const fault of await app.page.evaluate(layoutFaults)) faults.push(`${name} at ${width} ${fault}`);
+    for (const fault of await lastingFaults(app)) faults.push(`${name} at ${width} ${fault}`);
   }
   if (scan) for (const fault of await accessFaults(app)) faults.push(`${name}: ${fault}`);
   return faults;
