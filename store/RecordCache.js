@@ -3,6 +3,8 @@ import { parseOrNull } from "./parseOrNull.js";
 import { shardOf } from "./Table.js";
 
 const CACHE_FORMAT = 1;
+// Few enough that a tap gets in between two reads.
+const SHARDS_PER_READ = 128;
 
 const emptyPosition = { cursor: 0, epoch: null, complete: false, trimTo: null, settled: [] };
 
@@ -58,10 +60,14 @@ export class RecordCache {
   /** Reads the shards that `wanted(kind, shard)` picks, still packed. Gives false when one is damaged. */
   async read(wanted = () => true) {
     const shards = [...this.#unread].filter((shard) => wanted(kindOf(shard), shard));
-    const rows = await this.storage.getMany(shards.map((shard) => this.prefix + shard));
-    for (const [key, text] of rows) this.#texts.set(key.slice(this.prefix.length), text);
-    for (const shard of shards) this.#unread.delete(shard);
-    return shards.every((shard) => this.#texts.get(shard)?.length === this.#lengths[shard]);
+    while (shards.length && this.#unread.size) {
+      const batch = shards.splice(0, SHARDS_PER_READ);
+      const rows = await this.storage.getMany(batch.map((shard) => this.prefix + shard));
+      for (const [key, text] of rows) this.#texts.set(key.slice(this.prefix.length), text);
+      if (batch.some((shard) => this.#texts.get(shard)?.length !== this.#lengths[shard])) return false;
+      for (const shard of batch) this.#unread.delete(shard);
+    }
+    return true;
   }
 
   /** Puts a page from the server into `tables`, which must hold no unsent changes. */

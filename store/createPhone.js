@@ -13,7 +13,7 @@ const signedOutState = { user: null, role: null, ready: false, loaded: false, re
 
 /**
  * The app without its screens. `device` supplies `{ serverUrl, storage, vault, newId, now }`, and
- * optionally `openSocket`, `beforeSending` and an axios `adapter`, so that tests can run many phones in one process.
+ * optionally `openSocket`, `afterDrawing` and an axios `adapter`, so that tests can run many phones in one process.
  */
 export function createPhone(device) {
   const state = createStore(() => ({ started: false, online: true, slow: false, config: null, ...signedOutState }));

@@ -11,7 +11,7 @@ const unconfirmed = () =>
 
 /** Everything that belongs to one signed-in member: their records, queue, sender and socket. */
 export async function openWorkspace({ device, api, state, session, clock, emit, onSignedOut }) {
-  const { storage, newId, openSocket, beforeSending = (send) => send() } = device;
+  const { storage, newId, openSocket, afterDrawing = (work) => work() } = device;
   const { user, token } = session;
   const prefix = `${user.id}/${user.businessId}/`;
   let open = false;
@@ -54,7 +54,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
   async function dispatchAll(drafts, options) {
     if (!replica.cache.isRead) await replica.loadRest();
     const entries = await replica.add(drafts, options);
-    beforeSending(syncer.sync);
+    afterDrawing(syncer.sync);
     return entries;
   }
 
@@ -65,6 +65,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     async start() {
       open = true;
       publish();
+      if (!replica.cache.isRead) await new Promise(afterDrawing);
       await replica.loadRest();
       if (!open) return;
       warmUpSoon();

@@ -13,7 +13,7 @@ export const phone = createPhone({
   vault,
   newId: randomUUID,
   now: () => Date.now(),
-  // The screen answers a tap first.
-  beforeSending: (send) => setTimeout(send, 150),
+  // Sending a change, and reading the rest of the cache, wait for the screen.
+  afterDrawing: (work) => setTimeout(work, 150),
   openSocket: (token, handlers) => openSocket(serverUrl, token, handlers),
 });
