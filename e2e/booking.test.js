@@ -73,6 +73,12 @@ journey("a recent client is booked in four taps: slot, client, service, save", a
   await app.control(/Jo Walker.*confirmed/i).waitFor();
   const [saved] = await appointmentsOnce(salon, ({ length }) => length === 2);
   assert.deepEqual([saved.start, saved.staffId, saved.clientId], [salon.at("10:00"), ben, clientId]);
+
+  // The schedule scrolls to a booking that would be out of view.
+  await app.goTo(`NewAppointment?${new URLSearchParams({ staffId: ben, start: salon.at("20:00") })}`);
+  for (const name of [/^Jo Walker$/, /^Cut/, "Save appointment"]) await app.tap(name);
+  const { y } = await app.control(/Jo Walker.*8:00/).boundingBox();
+  assert.ok(y > 200 && y < 700, `The new booking is at ${y}.`);
 });
 
 journey("staff add a client in place, cannot override, and take the next free time", async ({ server, open }) => {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { addShampoo, bookTomorrow, sellForCash } from "../server/testing/checkoutFixtures.js";
+import { addShampoo, bookTomorrow, sellUntaxed } from "../server/testing/checkoutFixtures.js";
 import { newId } from "../server/testing/testClient.js";
 import { journey } from "./support/journey.js";
 
@@ -113,7 +113,7 @@ journey("acceptance 8, a check of 20.00 and cash of 40.00 pay 60.00, offline", a
 journey("a coupon is made and used, and a gift card pays once", async ({ server, open }) => {
   const salon = await server.createSalon();
   const { owner } = salon;
-  await sellForCash(salon, { kind: "giftcard", unitCents: 2500, code: "GIFT-25" });
+  await sellUntaxed(salon, { kind: "giftcard", unitCents: 2500, code: "GIFT-25" });
   const coupon = { type: "percent", value: 50 };
   await owner.change("coupon.save", { id: newId(), code: "OLD", ...coupon, expiresAt: "2020-01-01T00:00:00Z" });
   await owner.change("coupon.save", { id: newId(), code: "OFF", ...coupon, active: false });

@@ -7,7 +7,7 @@ import { priceCart } from "../domain/cart/priceCart.js";
 import { HOUR, toIso, toMs } from "../domain/time/units.js";
 import { recentCounts, shelf } from "../domain/cart/shelves.js";
 import { dateOf } from "../domain/time/zone.js";
-import { addShampoo, bookTomorrow, sellForCash } from "../server/testing/checkoutFixtures.js";
+import { addShampoo, bookTomorrow, sellUntaxed } from "../server/testing/checkoutFixtures.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
 import { newId } from "../server/testing/testClient.js";
 import { createCartStore, KEPT_CARTS } from "./cartStore.js";
@@ -100,7 +100,7 @@ test("a package session needs a connection, and a total of 0 closes as cash of 0
   const { id: clientId } = await salon.addClient();
   const offer = { id: newId(), name: "Two cuts", serviceId: service.id, sessions: 2, priceCents: 8000 };
   await owner.change("package.save", offer);
-  await sellForCash(salon, { kind: "package", refId: offer.id, unitCents: 8000 }, { clientId });
+  await sellUntaxed(salon, { kind: "package", refId: offer.id, unitCents: 8000 }, { clientId });
   const { id: appointmentId } = await bookTomorrow(salon, { clientId });
   const { phone, edit, bill, payCash } = await openCounter({ session: owner }, { appointmentId });
   const [line] = bill().lines;
@@ -135,7 +135,7 @@ test("the most sold product is offered first", async () => {
   const salon = await server.createSalon();
   await addShampoo(salon);
   const wax = await addShampoo(salon, { name: "Wax", barcode: "WAX" });
-  await sellForCash(salon, { kind: "product", refId: wax.id, unitCents: 2000 });
+  await sellUntaxed(salon, { kind: "product", refId: wax.id, unitCents: 2000 });
   const { phone } = await openCounter({ session: salon.owner });
   const counts = phone.read(recentCounts, dateOf(Date.now(), salon.business.timeZone));
   const namesFor = (typed) => phone.read(shelf, "product", { counts, typed, limit: 5 }).items.map(({ name }) => name);
@@ -213,7 +213,7 @@ test("an appointment that another phone is taking money for is not charged again
   await assert.rejects(payOn(second, 5400), /being paid for in another sale/);
 
   // Paid in full where this phone could not see, the rest is not taken either.
-  await sellForCash(salon, { kind: "service", refId: salon.service.id, unitCents: 5000, appointmentId });
+  await sellUntaxed(salon, { kind: "service", refId: salon.service.id, unitCents: 5000, appointmentId });
   await syncBoth();
   await assert.rejects(payOn(first, 3400), /has been paid for in another sale/);
 });

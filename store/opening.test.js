@@ -5,7 +5,7 @@ import { columnsOn } from "../domain/agenda/columns.js";
 import { searchClients } from "../domain/clients/search.js";
 import { DAY, toIso } from "../domain/time/units.js";
 import { dateOf, instantAt } from "../domain/time/zone.js";
-import { sellForCash } from "../server/testing/checkoutFixtures.js";
+import { sellUntaxed } from "../server/testing/checkoutFixtures.js";
 import { startTestServer } from "../server/testing/startTestServer.js";
 import { newId } from "../server/testing/testClient.js";
 import { createPhone } from "./createPhone.js";
@@ -111,14 +111,14 @@ test("a phone in use drops what has become history, by the server's clock, and k
   t.after(() => ownServer.close());
   const salon = await ownServer.createSalon();
   const haircut = { kind: "service", refId: salon.service.id, unitCents: 5000 };
-  await sellForCash(salon, haircut);
+  await sellUntaxed(salon, haircut);
   const yearAhead = () => serverNow + 365 * DAY;
   const phone = await createTestPhone(ownServer, { session: salon.owner, now: yearAhead });
   const counts = (holder) => ["sales", "saleLines", "payments"].map((kind) => holder.all(kind).length);
 
   for (const days of [50, 41]) {
     serverNow += days * DAY;
-    await sellForCash(salon, haircut);
+    await sellUntaxed(salon, haircut);
     await phone.sync();
   }
   assert.deepEqual(counts(phone), [3, 3, 3]);

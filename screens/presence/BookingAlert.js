@@ -17,6 +17,7 @@ import { formatDayAndTime } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useQuery } from "../../hooks/useRecords.js";
+import { withdrawQuestion } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { colors, layout, radii, shadows, space } from "../../theme/index.js";
 import { CHANNEL_LOOKS } from "./channelLooks.js";
@@ -92,6 +93,8 @@ export default function BookingAlert() {
 
   function view({ id, count }) {
     dismiss();
+    // It was about the screen that is now covered.
+    withdrawQuestion();
     if (count > 1) navigation.navigate("Requests");
     else navigation.navigate("Appointment", { id });
   }

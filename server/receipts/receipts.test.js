@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
 import { receiptPage } from "../../domain/receipts/formats.js";
-import { sellForCash } from "../testing/checkoutFixtures.js";
+import { sellUntaxed } from "../testing/checkoutFixtures.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";
 
@@ -19,7 +19,7 @@ async function sentTo(address) {
 test("a receipt goes to the client's own address, once for a repeated request", async () => {
   const salon = await server.createSalon();
   const client = await salon.addClient({ email: "jo@example.com" });
-  const sale = await sellForCash(salon, giftCard, { clientId: client.id });
+  const sale = await sellUntaxed(salon, giftCard, { clientId: client.id });
   const request = { id: newId(), saleId: sale.id, channel: "email" };
   assert.equal((await salon.owner.post("/receipts", request)).status, 202);
   await sentTo(client.email);
@@ -34,7 +34,7 @@ test("a receipt goes to the client's own address, once for a repeated request", 
 
 test("a text goes to a typed number, and carries the gift card's code", async () => {
   const salon = await server.createSalon();
-  const sale = await sellForCash(salon, giftCard);
+  const sale = await sellUntaxed(salon, giftCard);
   await salon.owner.post("/receipts", { saleId: sale.id, channel: "sms", to: "(212) 555-0100" });
   const [message] = await sentTo("+12125550100");
   assert.match(message.text, /^Test Salon: Receipt 1,[^]*GIFT-25/);
@@ -43,7 +43,7 @@ test("a text goes to a typed number, and carries the gift card's code", async ()
 test("a bad address, an unpaid sale and someone else's sale are refused", async () => {
   const salon = await server.createSalon();
   const { owner } = salon;
-  const sale = await sellForCash(salon, giftCard);
+  const sale = await sellUntaxed(salon, giftCard);
   const line = { id: newId(), kind: "service", refId: salon.service.id, qty: 1, unitCents: 5000 };
   const unpaid = await owner.change("sale.save", { ...sale, id: newId(), lines: [line] });
   const good = { saleId: sale.id, channel: "email", to: "sam@example.com" };
@@ -64,7 +64,7 @@ test("a bad address, an unpaid sale and someone else's sale are refused", async 
 
 test("names stay text on the printed page", async () => {
   const salon = await server.createSalon({ name: "<b>Cuts & Co</b>" });
-  const sale = await sellForCash(salon, giftCard);
+  const sale = await sellUntaxed(salon, giftCard);
   const { body: receipt } = await salon.owner.get(`/receipts/${sale.id}`);
   assert.match(receiptPage(receipt), /<h1>&lt;b&gt;Cuts &amp; Co&lt;\/b&gt;<\/h1>/);
 });

@@ -1,7 +1,7 @@
 import { addDays } from "../../domain/time/dates.js";
 import { toIso } from "../../domain/time/units.js";
 import { dateOf, instantAt } from "../../domain/time/zone.js";
-import { sellForCash as sellLines } from "./sellForCash.js";
+import { sellForCash } from "./sellForCash.js";
 import { newId } from "./testClient.js";
 
 // Records for a salon from `createSalon`.
@@ -27,5 +27,5 @@ export function bookTomorrow({ owner, business, service }, fields) {
 }
 
 /** One untaxed line, paid for in cash. Gives the sale's data. */
-export const sellForCash = ({ owner }, line, fields) =>
-  sellLines(owner, [{ refId: newId(), ...line }], { taxRatePct: 0, ...fields });
+export const sellUntaxed = ({ owner }, line, fields) =>
+  sellForCash(owner, [{ refId: newId(), ...line }], { taxRatePct: 0, ...fields });
