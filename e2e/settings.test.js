@@ -71,7 +71,7 @@ journey("the owner edits the business, a service and the team, and sends feedbac
 
   await app.tap("Back");
   await app.tap("Leave this business");
-  await app.tap("Leave");
+  await app.tap(/^Leave$/);
   await app.see("A business needs an owner.");
   await app.tap("Back");
   await app.tap("Request a demo");

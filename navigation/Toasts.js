@@ -9,6 +9,12 @@ const HEADER_HEIGHT = 64;
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
   return (
-    <Toaster theme="light" visibleToasts={1} offset={top + HEADER_HEIGHT} toastOptions={{ titleStyle: type.label }} />
+    <Toaster
+      theme="light"
+      visibleToasts={1}
+      duration={3000}
+      offset={top + HEADER_HEIGHT}
+      toastOptions={{ titleStyle: type.label }}
+    />
   );
 }

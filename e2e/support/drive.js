@@ -3,6 +3,8 @@ const SETTLE = 350;
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
 
+const untilIdle = () => new Promise((resolve) => requestIdleCallback(() => resolve(true), { timeout: 300 }));
+
 /** The few verbs that journeys are written in. They find things by the words that a person sees or hears. */
 export function drive(page) {
   const shown = (locator) => locator.filter({ visible: true });
@@ -20,7 +22,11 @@ export function drive(page) {
 
   return {
     ...{ page, control, field, text },
-    tap: (name) => control(name).click(),
+    async tap(name) {
+      // A sheet opens a moment after the tap that asked for it, and its controls come first.
+      await page.waitForFunction(untilIdle);
+      await control(name).click();
+    },
     type: (label, value) => field(label).fill(value),
     see: (words) => text(words).first().waitFor(),
     seeNo: (words) => text(words).first().waitFor({ state: "detached" }),

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 
 import { isDate } from "../../domain/agenda/periods.js";
 import { shownDate } from "../../store/shownDate.js";
+import { afterPaint } from "../../utils/afterPaint.js";
 
 /**
  * The day on show. It follows today until another is chosen, by hand or by the route's `date`. `jump` is
@@ -14,7 +15,7 @@ export function useShownDate({ route: { params }, navigation }, today) {
     setState({ chosen: params.date, jump: { minute: Number(params.minute) }, heeded: params });
   }
   useEffect(() => {
-    if (params?.date) navigation.setParams({ date: undefined, minute: undefined });
+    if (params?.date) afterPaint(() => navigation.setParams({ date: undefined, minute: undefined }));
   }, [params, navigation]);
 
   useFocusEffect(

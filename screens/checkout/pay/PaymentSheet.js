@@ -30,8 +30,9 @@ export default function PaymentSheet({ bill, payment: { id, method, amountCents 
   const { title, Form } = SHEETS[method];
 
   async function take({ changeCents, ...fields }) {
+    const pay = method === "gift_card" ? carts.spendGiftCard : carts.takeByHand;
     try {
-      await (method === "gift_card" ? carts.spendGiftCard : carts.takeByHand)(bill, { id, method, ...fields });
+      await pay(bill, { id, method, ...fields });
     } catch (error) {
       // An unconfirmed payment is still queued, so staying here would invite a second one.
       if (error.code !== "unconfirmed") throw error;

@@ -22,7 +22,8 @@ async function acceptsStock({ frozen, lines }) {
 export function usePaying({ bill, set }, setPaying) {
   const navigation = useNavigation();
 
-  const [start, busy] = useAction(async (method, amountCents = bill.dueCents) => {
+  const [start, busy] = useAction(async (method, shareCents) => {
+    const amountCents = shareCents ?? bill.dueCents;
     setPaying(null);
     carts.check(bill);
     if (method !== "split" && !(await acceptsStock(bill))) return;

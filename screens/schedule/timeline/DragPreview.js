@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import Icon from "../../../components/Icon.js";
 import Text from "../../../components/Text.js";
@@ -16,7 +17,9 @@ const VERDICTS = {
 };
 
 /** Where a dragged appointment would land. */
-export function DragGhost({ drag, columnWidth }) {
+export function DragGhost({ drags, columnWidth }) {
+  const drag = useStore(drags);
+  if (!drag) return null;
   const { text, fill } = VERDICTS[drag.verdict.level];
   const { start, end } = drag.target.move;
   const place = { ...band(drag.target), left: GUTTER + drag.columnIndex * columnWidth, width: columnWidth };
@@ -32,7 +35,9 @@ export function DragGhost({ drag, columnWidth }) {
 }
 
 /** The same in words, above the grid, where the finger does not hide it. */
-export function DragVerdict({ drag: { verdict } }) {
+export function DragVerdict({ drags }) {
+  const verdict = useStore(drags, (drag) => drag?.verdict);
+  if (!verdict) return null;
   const { text, fill, icon } = VERDICTS[verdict.level];
   return (
     <View role="status" style={[styles.verdict, { backgroundColor: fill, borderColor: text }]}>

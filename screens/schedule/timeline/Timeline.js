@@ -41,7 +41,7 @@ export default function Timeline({ columns, width, jump, onSwipe, onTurn, onDrop
   const columnWidth = (width - GUTTER) / columns.length;
 
   const swipe = useSwipe(onSwipe);
-  const { gesture, drag } = useDrag({ scroller, viewport, columns, columnWidth, onDrop, onTurn });
+  const { gesture, drags, liftedId } = useDrag({ scroller, viewport, columns, columnWidth, onDrop, onTurn });
   const gestures = useMemo(() => Gesture.Race(gesture, swipe), [gesture, swipe]);
 
   const scrollToWork = useLatest(() => {
@@ -72,14 +72,14 @@ export default function Timeline({ columns, width, jump, onSwipe, onTurn, onDrop
           <View collapsable={false} style={styles.day}>
             <HourLines />
             {columns.map((column, index) => (
-              <Column key={index} column={column} width={columnWidth} liftedId={drag?.entry.id} actions={actions} />
+              <Column key={index} column={column} width={columnWidth} liftedId={liftedId} actions={actions} />
             ))}
             <NowLine columns={columns} columnWidth={columnWidth} timeZone={timeZone} />
-            {drag && <DragGhost drag={drag} columnWidth={columnWidth} />}
+            <DragGhost drags={drags} columnWidth={columnWidth} />
           </View>
         </GestureDetector>
       </ScrollView>
-      {drag && <DragVerdict drag={drag} />}
+      <DragVerdict drags={drags} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { toast } from "sonner-native";
+import { createStore, useStore } from "zustand";
 
 import { dropTarget, grabAt, within } from "../../../domain/agenda/gridPositions.js";
 import { judgeDrop } from "../../../domain/agenda/judgeDrop.js";
@@ -17,13 +18,15 @@ const SIDE_EDGE = 20;
 const TICKS_TO_TURN = 25;
 
 /**
- * Long-press and drag, as one gesture for the whole grid. Gives the gesture, and the `drag` in
- * progress. Held near an edge, it scrolls the day or turns to more members.
+ * Long-press and drag, as one gesture for the whole grid. Gives the gesture, the `liftedId`, and
+ * `drags`, a store of the drag in progress, so that each move draws only the preview again. Held near
+ * an edge, it scrolls the day or turns to more members.
  */
 export function useDrag({ scroller, viewport, ...options }) {
   const latest = useLatest(options);
   const held = useRef(null);
-  const [drag, setDrag] = useState(null);
+  const [drags] = useState(() => createStore(() => null));
+  const liftedId = useStore(drags, (drag) => drag?.entry.id);
   useScrollLock(scroller, held);
 
   const { gesture, tick } = useMemo(() => {
@@ -43,7 +46,7 @@ export function useDrag({ scroller, viewport, ...options }) {
       if (JSON.stringify(target) === JSON.stringify(hold.target)) return;
       const verdict = phone.read(judgeDrop, target.move, phone.now());
       Object.assign(hold, { target, columnIndex, verdict });
-      setDrag({ entry: hold.grab.entry, target, columnIndex, verdict });
+      drags.setState({ entry: hold.grab.entry, target, columnIndex, verdict }, true);
     }
 
     function start({ x, y }) {
@@ -59,7 +62,7 @@ export function useDrag({ scroller, viewport, ...options }) {
       const hold = held.current;
       if (!hold) return;
       held.current = null;
-      setDrag(null);
+      drags.setState(null, true);
       if (!completed || !hold.target.changed) return;
       if (hold.verdict.level === "impossible") toast.error(hold.verdict.words);
       else latest.current.onDrop(hold.target.move);
@@ -99,14 +102,13 @@ export function useDrag({ scroller, viewport, ...options }) {
         follow({ x: hold.finger.x, y: hold.finger.y + scrollAtEdge(hold) });
       },
     };
-  }, [latest, scroller, viewport]);
+  }, [drags, latest, scroller, viewport]);
 
-  const dragging = drag !== null;
   useEffect(() => {
-    if (!dragging) return undefined;
+    if (!liftedId) return undefined;
     const timer = setInterval(tick, TICK);
     return () => clearInterval(timer);
-  }, [dragging, tick]);
+  }, [liftedId, tick]);
 
-  return { gesture, drag };
+  return { gesture, drags, liftedId };
 }
