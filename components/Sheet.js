@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackButton } from "../hooks/useBackButton.js";
-import { useIsCovered } from "../hooks/useCover.js";
+import { CoverContext, useCover, useIsCovered } from "../hooks/useCover.js";
 import { colors, layout, radii, space } from "../theme/index.js";
 import IconWell from "./IconWell.js";
 import Text from "./Text.js";
@@ -18,11 +18,12 @@ const Handle = () => <View style={styles.handle} />;
 /**
  * A bottom sheet, open for as long as it is rendered. It is drawn outside the screen, so its
  * children cannot use navigation hooks, and a typed field's state belongs in a child component.
- * While another screen covers its own, it steps aside.
+ * While another screen covers its own, it steps aside, with any sheet opened from it.
  */
 export default function Sheet({ title, message, icon, tone, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const cover = useCover();
   const isCovered = useIsCovered();
   useBackButton(isCovered ? null : onClose);
 
@@ -65,7 +66,7 @@ export default function Sheet({ title, message, icon, tone, onClose, children })
                   </Text>
                 ) : null}
               </View>
-              {children}
+              <CoverContext value={cover}>{children}</CoverContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -279,3 +279,30 @@ journey("staff see only their own day, also offline, and a bad address breaks no
   await server.start();
   await saved(eli, { status: "completed" });
 });
+
+journey("a view that was left keeps its place, and shows what changed meanwhile", async ({ server, open }) => {
+  const { owner, date, book, path } = await salonWith(server, ["Ben"]);
+  const dana = await book("Dana Reyes", "Ana", "16:30");
+  await book("Eli Moreau", "Ben", "16:00");
+  const app = await open({ as: owner, path });
+  await boxOf(app, "Dana Reyes");
+  const place = await boxOf(app, "Eli Moreau");
+  const weekShows = (count) => app.control(`Ben, ${formatDate(date)}, ${count}`).waitFor();
+
+  await app.tap("Week");
+  await weekShows("1 appointment");
+  assert.equal(await app.text("Eli M.").count(), 0);
+  await owner.change("appointment.setStatus", { id: dana, status: "cancelled" });
+  await book("Gus Tanaka", "Ben", "15:00");
+  await weekShows("2 appointments");
+
+  await app.tap("Day");
+  await app.see("Gus T.");
+  assert.match(await app.control("Dana Reyes").getAttribute("aria-label"), /Cancelled$/);
+  assert.deepEqual(await app.control("Eli Moreau").boundingBox(), place);
+
+  await book("Hana Silva", "Ben", "14:00");
+  await app.see("Hana S.");
+  await app.tap("Week");
+  await weekShows("3 appointments");
+});

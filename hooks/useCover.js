@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useMemo, useSyncExternalStore } from "react";
+import { createContext, useContext, useMemo, useSyncExternalStore } from "react";
 
 const NO_SCREEN = { isCovered: () => false, subscribe: () => () => {} };
 
@@ -11,10 +11,14 @@ const coverOf = (navigation) => ({
   },
 });
 
-/** Tells whether another screen lies over this one, and when that changes. Outside any screen, none does. */
+/** Gives what is inside it a cover other than its screen's. */
+export const CoverContext = createContext(null);
+
+/** Tells whether something lies over this screen or view, and when that changes. Outside any screen, nothing does. */
 export function useCover() {
+  const given = useContext(CoverContext);
   const navigation = useContext(NavigationContext);
-  return useMemo(() => (navigation ? coverOf(navigation) : NO_SCREEN), [navigation]);
+  return useMemo(() => given ?? (navigation ? coverOf(navigation) : NO_SCREEN), [given, navigation]);
 }
 
 export function useIsCovered() {

@@ -1,14 +1,15 @@
-import { Suspense, useState } from "react";
+import { Suspense, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import CalendarDeniedBanner from "../../components/CalendarDeniedBanner.js";
 import ConnectionBanner from "../../components/ConnectionBanner.js";
+import KeptView from "../../components/KeptView.js";
 import Notice from "../../components/Notice.js";
 import OptionList from "../../components/OptionList.js";
 import Sheet from "../../components/Sheet.js";
 import { visibleTeam } from "../../domain/agenda/entries.js";
 import { describeDate, describeWeek, weekAround, weeksAfter } from "../../domain/agenda/periods.js";
-import { addDays } from "../../domain/time/dates.js";
+import { addDays, startOfWeek } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
@@ -42,7 +43,8 @@ export default function ScheduleScreen(props) {
   const staffId = me?.role === "owner" ? (filtered?.id ?? null) : me?.id;
   const weekOf = staffId ?? (team.length === 1 ? team[0].id : null);
 
-  const dates = weekAround(date);
+  const weekStart = startOfWeek(date);
+  const dates = useMemo(() => weekAround(weekStart), [weekStart]);
   const stepDay = (step) => stepTo(addDays(date, step));
   const stepWeek = (step) => stepTo(weeksAfter(date, step));
   const closeSheet = () => setSheet(null);
@@ -85,22 +87,28 @@ export default function ScheduleScreen(props) {
       )}
 
       <Suspense>
-        {view === "day" && <DayView date={date} staffId={staffId} jump={jump} onSwipe={stepDay} onDrop={setMove} />}
-        {view === "week" && weekOf && (
-          <MemberWeek
-            dates={dates}
-            today={today}
-            staffId={weekOf}
-            onOpenDay={openDay}
-            jump={jump}
-            onSwipe={stepWeek}
-            onDrop={setMove}
-          />
-        )}
-        {view === "week" && !weekOf && (
-          <TeamWeek dates={dates} today={today} onSwipe={stepWeek} onOpenMember={setFilter} onOpenDay={openDay} />
-        )}
-        {view === "list" && <ListView date={date} staffId={staffId} onSwipe={stepDay} />}
+        <View style={styles.views}>
+          <KeptView>
+            {view === "day" && <DayView date={date} staffId={staffId} jump={jump} onSwipe={stepDay} onDrop={setMove} />}
+          </KeptView>
+          <KeptView>
+            {view === "week" &&
+              (weekOf ? (
+                <MemberWeek
+                  dates={dates}
+                  today={today}
+                  staffId={weekOf}
+                  onOpenDay={openDay}
+                  jump={jump}
+                  onSwipe={stepWeek}
+                  onDrop={setMove}
+                />
+              ) : (
+                <TeamWeek dates={dates} today={today} onSwipe={stepWeek} onOpenMember={setFilter} onOpenDay={openDay} />
+              ))}
+          </KeptView>
+          <KeptView>{view === "list" && <ListView date={date} staffId={staffId} onSwipe={stepDay} />}</KeptView>
+        </View>
       </Suspense>
 
       {sheet === "jump" && <JumpSheet date={date} today={today} onPick={fromSheet(jumpTo)} onClose={closeSheet} />}
@@ -120,5 +128,6 @@ export default function ScheduleScreen(props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  views: { flex: 1 },
   notice: { marginHorizontal: space.gutter, marginBottom: space.tight },
 });
