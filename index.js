@@ -1,3 +1,5 @@
+import "./utils/validateWithoutEval.js";
+
 import { registerRootComponent } from "expo";
 
 import App from "./App.js";
