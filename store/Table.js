@@ -1,5 +1,5 @@
 import { kinds } from "../domain/core/kinds.js";
-import { answers } from "../domain/core/RecordReader.js";
+import { isDuring } from "../domain/core/RecordReader.js";
 import { DAY } from "../domain/time/units.js";
 
 const BY_DAY = Symbol("by day");
@@ -37,6 +37,7 @@ export class Table {
   version = 0;
   shards = new Map();
   #indexes = new Map();
+  #spans = new WeakMap();
   #list = null;
 
   constructor(kind) {
@@ -89,12 +90,18 @@ export class Table {
       days < this.all().length
         ? Array.from({ length: days }, (_, offset) => this.find(BY_DAY, firstDay + offset)).flat()
         : this.all();
-    return nearby.filter((record) => answers(lookup, record));
+    return nearby.filter((record) => isDuring(lookup, this.#spanOf(record)));
+  }
+
+  /** Kept, since reading dates is most of a look-up's work. */
+  #spanOf(record) {
+    if (!this.#spans.has(record)) this.#spans.set(record, this.kind.span(record));
+    return this.#spans.get(record);
   }
 
   #keyOf(name, record) {
     if (name !== BY_DAY) return this.kind.keys[name](record);
-    const span = this.kind.span(record);
+    const span = this.#spanOf(record);
     return span && Math.floor(span[0] / DAY);
   }
 

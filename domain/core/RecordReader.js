@@ -46,13 +46,14 @@ export class RecordReader {
   }
 }
 
+export const isDuring = ({ from, to }, span) => span !== null && span[0] < to && span[1] > from;
+
 /** Whether a record belongs in the answer to a look-up. */
 export function answers(lookup, record) {
   const { keys, span } = kinds[lookup.kind];
   if (lookup.op === "find") return keys[lookup.key](record) === lookup.value;
   if (lookup.op === "all") return true;
-  const range = span(record);
-  return range !== null && range[0] < lookup.to && range[1] > lookup.from;
+  return isDuring(lookup, span(record));
 }
 
 export function runSync(steps, answer) {

@@ -1,4 +1,5 @@
 import Button from "../../../components/Button.js";
+import OutOfSight from "../../../components/OutOfSight.js";
 import Page from "../../../components/Page.js";
 import { limits } from "../../../domain/core/limits.js";
 import { proposeVisit } from "../../../domain/schedule/drafts.js";
@@ -54,7 +55,9 @@ export default function VisitForm({ booking, onAddService, onSaved }) {
           />
         )}
       </WhenCard>
-      <RepeatCard repeat={draft.repeat} onChange={(repeat) => change({ repeat })} dates={review.dates} />
+      <OutOfSight>
+        <RepeatCard repeat={draft.repeat} onChange={(repeat) => change({ repeat })} dates={review.dates} />
+      </OutOfSight>
     </Page>
   );
 }
