@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { colors } from "../theme/index.js";
+import { colors, space } from "../theme/index.js";
 import FieldFrame, { fieldBox } from "./FieldFrame.js";
 import Icon from "./Icon.js";
 import Text from "./Text.js";
@@ -19,5 +19,5 @@ export default function PickedField({ label, hideLabel, shown, icon = "chevron-d
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1, fontSize: 16, lineHeight: 24 },
+  shown: { flex: 1, paddingVertical: space.chip, fontSize: 16, lineHeight: 24 },
 });

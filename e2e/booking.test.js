@@ -76,7 +76,7 @@ journey("a recent client is booked in four taps: slot, client, service, save", a
 
   // The schedule scrolls to a booking that would be out of view.
   await app.goTo(`NewAppointment?${new URLSearchParams({ staffId: ben, start: salon.at("20:00") })}`);
-  for (const name of [/^Jo Walker$/, /^Cut/, "Save appointment"]) await app.tap(name);
+  for (const name of [/^Jo Walker (Last visit|No visits)/, /^Cut/, "Save appointment"]) await app.tap(name);
   const { y } = await app.control(/Jo Walker.*8:00/).boundingBox();
   assert.ok(y > 200 && y < 700, `The new booking is at ${y}.`);
 });

@@ -69,7 +69,7 @@ journey(
     await app.tap("Back");
     await app.tap("Book again");
     await app.see(`${formatDate(addDays(today(), 28))}, 9:00 am`);
-    await app.tap("In 6 weeks");
+    await app.tap("+6 wk");
     await app.screenshot("day next visit");
     await app.tap("Save appointment");
     await app.see(`Booked for ${formatDate(addDays(today(), 42))}, 9:00 am`);

@@ -6,6 +6,8 @@ import { STACKED, TABS } from "./support/routes.js";
 import { faultsOn } from "./support/screenFaults.js";
 import { createWordySalon } from "./support/wordySalon.js";
 
+const OTHER_VIEWS = { Schedule: ["Week", "List"] };
+
 async function tour(app, label, paramsOf, checks) {
   const faults = [];
   await app.control("Notifications").waitFor();
@@ -13,6 +15,10 @@ async function tour(app, label, paramsOf, checks) {
     await app.goTo(`${name}?${new URLSearchParams(paramsOf[name])}`);
     if (!TABS.includes(name)) await app.control("Back").waitFor();
     faults.push(...(await faultsOn(app, `${label} ${name}`, checks)));
+    for (const view of OTHER_VIEWS[name] ?? []) {
+      await app.tap(view);
+      faults.push(...(await faultsOn(app, `${label} ${name} ${view}`, checks)));
+    }
     if (!TABS.includes(name)) await app.tap("Back");
     await app.control("Add").waitFor();
   }

@@ -10,6 +10,13 @@ export const weekAround = (date) => datesFrom(startOfWeek(date), 7);
 
 export const weeksAfter = (date, weeks) => addDays(date, 7 * weeks);
 
+/** A shortcut to the date some weeks from today. Its spoken `label` starts with what is written, for voice control. */
+export const weeksAheadOption = (today, weeks) => ({
+  value: weeksAfter(today, weeks),
+  title: `+${weeks} wk`,
+  label: `+${weeks} wk from today`,
+});
+
 /** The first day of the month that is `months` after this date's. */
 export function monthAfter(date, months) {
   const day = new Date(date);

@@ -48,3 +48,18 @@ test("a denied camera links to Settings; once allowed, its photo is shrunk and k
   expect((await owner.get(`/images/${photoIds[0]}`)).status).toBe(200);
   await app.phone.close();
 });
+
+test("Call opens the dialler on the client's number, and says so when the device has none", async () => {
+  const { owner, addClient } = await server.createSalon();
+  await addClient({ phone: "(212) 555-0100" });
+  const app = await openApp({ as: owner });
+  await app.tap("Clients");
+  await app.tap(/Jo Walker/);
+
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValueOnce().mockRejectedValueOnce(new Error("No app"));
+  await app.tap("Call");
+  expect(openURL).toHaveBeenCalledWith("tel:+12125550100");
+  await app.tap("Call");
+  await app.see("This device cannot make calls.");
+  await app.phone.close();
+});

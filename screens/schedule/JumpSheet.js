@@ -7,7 +7,7 @@ import Row from "../../components/Row.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { monthAfter, weeksAfter, weeksOfMonth } from "../../domain/agenda/periods.js";
+import { monthAfter, weeksAheadOption, weeksOfMonth } from "../../domain/agenda/periods.js";
 import { formatDate } from "../../domain/time/format.js";
 import { colors, layout, radii } from "../../theme/index.js";
 
@@ -63,18 +63,14 @@ function Month({ date, today, onPick }) {
 }
 
 export default function JumpSheet({ date, today, onPick, onClose }) {
+  const shortcuts = WEEKS_AHEAD.map((weeks) => weeksAheadOption(today, weeks));
   return (
     <Sheet title="Jump to a date" onClose={onClose}>
       <Month date={date} today={today} onPick={onPick} />
       <Row wrap style={styles.shortcuts}>
         <Chip title="Today" onPress={() => onPick(today)} />
-        {WEEKS_AHEAD.map((weeks) => (
-          <Chip
-            key={weeks}
-            title={`+${weeks} wk`}
-            label={`In ${weeks} weeks`}
-            onPress={() => onPick(weeksAfter(today, weeks))}
-          />
+        {shortcuts.map(({ value, ...words }) => (
+          <Chip key={value} {...words} onPress={() => onPick(value)} />
         ))}
       </Row>
     </Sheet>

@@ -44,7 +44,7 @@ test("acceptance 10, calendar block: a personal event shows grey, and booking ov
   await app.tap("Back");
   await app.tap("Schedule");
   await app.tap("Jump to a date");
-  await app.tap("In 4 weeks");
+  await app.tap("+4 wk from today");
   const block = await app.screen.findByLabelText("Busy, 2:00 – 3:00 pm");
   expect(block).toHaveStyle({ backgroundColor: tones.blocked.fill, top: 14 * 60 * SCALE, height: 60 * SCALE });
 

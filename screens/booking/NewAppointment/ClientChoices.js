@@ -12,7 +12,6 @@ export default function ClientChoices({ title, clients, onPick }) {
       {clients.map((client) => (
         <ListRow
           key={client.id}
-          label={client.name}
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={describeClient(client, business)}
