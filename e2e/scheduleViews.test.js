@@ -306,3 +306,18 @@ journey("a view that was left keeps its place, and shows what changed meanwhile"
   await app.tap("Week");
   await weekShows("3 appointments");
 });
+
+journey("the day turns to the member who has just been booked", async ({ server, open }) => {
+  const { owner, service, staff, at, path, addClient } = await salonWith(server, ["Ben", "Chloe", "Dev", "Esme"]);
+  await addClient();
+  const app = await open({ as: owner, path });
+  await app.control("Book with Ana").waitFor();
+  await app.goTo(
+    `NewAppointment?${new URLSearchParams({ staffId: staff.Esme, serviceId: service.id, start: at("10:00") })}`,
+  );
+  await app.tap("Jo Walker");
+  await app.tap("Save appointment");
+  await app.control(/^Jo Walker.*with Esme/).waitFor();
+  await app.tap("Next members");
+  await app.control("Book with Ana").waitFor();
+});

@@ -122,11 +122,15 @@ export function* columnsOn(db, dates, staffId) {
   return yield* columnsOf(db, yield* diariesOn(db, dates, staffId), dates);
 }
 
-/** A day's `columns`, at `most` so many at once, after some `turns` of the page, and how many `others` there are. */
-export function* pageOfDay(db, date, staffId, { most, turns }) {
+/**
+ * A day's `columns`, at `most` so many at once, and how many `others` there are. The page is some
+ * `turns` on from the first, or from the one with the member `startingWith`.
+ */
+export function* pageOfDay(db, date, staffId, { most, turns, startingWith }) {
   const diaries = yield* diariesOn(db, [date], staffId);
   const pages = pagesOf(diaries, most);
-  const columns = yield* columnsOf(db, pages.at(turns % pages.length), [date]);
+  const first = pages.findIndex((page) => page.some(({ member }) => member.id === startingWith));
+  const columns = yield* columnsOf(db, pages.at((Math.max(first, 0) + turns) % pages.length), [date]);
   const onGrid = gridOf(date, (yield* db.business()).timeZone);
   const isEmpty = !diaries.some(({ appointments }) => appointments.some((visit) => onGrid(rangeOf(visit))));
   return { columns, others: diaries.length - columns.length, isEmpty };

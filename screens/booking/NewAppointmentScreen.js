@@ -18,8 +18,8 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
   const [typingClient, setTypingClient] = useState(false);
   const leave = useLeaveGuard(typingClient || parts.length > 1 || Boolean(booking.draft.repeat));
 
-  function showSaved({ start }) {
-    const place = { date: dateOf(start, timeZone), minute: String(minutesOf(start, timeZone)) };
+  function showSaved({ start, staffId }) {
+    const place = { date: dateOf(start, timeZone), minute: String(minutesOf(start, timeZone)), memberId: staffId };
     const showDay = () => navigation.popTo("Home", { screen: "Schedule", params: place });
     leave(params.clientId ? undefined : showDay);
   }

@@ -37,13 +37,19 @@ function MemberHeading({ name }) {
   );
 }
 
+/** Which members are on show. A jump to one member turns to their page. */
+function usePaging(jump) {
+  const [{ heeded, ...paging }, setPaging] = useState({ turns: 0 });
+  if (jump.memberId && jump !== heeded) setPaging({ turns: 0, startingWith: jump.memberId, heeded: jump });
+  return [paging, (step) => setPaging((last) => ({ ...last, turns: last.turns + step }))];
+}
+
 /** A column for each member. A team too large to read at once is shown a few at a time. */
 export default function DayView({ date, staffId, ...timeline }) {
   const { width } = useWindowDimensions();
-  const [turns, setTurns] = useState(0);
+  const [paging, turn] = usePaging(timeline.jump);
   const most = Math.floor((width - GUTTER) / NARROWEST_COLUMN);
-  const { columns, others, isEmpty } = useQuery(pageOfDay, date, staffId, { most, turns });
-  const turn = (step) => setTurns((count) => count + step);
+  const { columns, others, isEmpty } = useQuery(pageOfDay, date, staffId, { most, ...paging });
 
   return (
     <>

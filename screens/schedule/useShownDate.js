@@ -7,15 +7,20 @@ import { afterPaint } from "../../utils/afterPaint.js";
 
 /**
  * The day on show. It follows today until another is chosen, by hand or by the route's `date`. `jump` is
- * renewed by each leap, as against a step, and holds the route's `minute`, which is to be in view.
+ * renewed by each leap, as against a step, and holds the route's `minute` and `memberId`, which are to be in view.
  */
 export function useShownDate({ route: { params }, navigation }, today) {
   const [{ chosen, jump, heeded }, setState] = useState({ chosen: null, jump: {}, heeded: null });
   if (isDate(params?.date) && params !== heeded) {
-    setState({ chosen: params.date, jump: { minute: Number(params.minute) }, heeded: params });
+    setState({
+      chosen: params.date,
+      jump: { minute: Number(params.minute), memberId: params.memberId },
+      heeded: params,
+    });
   }
   useEffect(() => {
-    if (params?.date) afterPaint(() => navigation.setParams({ date: undefined, minute: undefined }));
+    if (params?.date)
+      afterPaint(() => navigation.setParams({ date: undefined, minute: undefined, memberId: undefined }));
   }, [params, navigation]);
 
   useFocusEffect(
