@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { createStore } from "zustand/vanilla";
 
 import { CoverContext, useCover } from "../hooks/useCover.js";
+import { stopAll } from "../utils/stopAll.js";
 
 function useCoverWhile(hidden) {
   const outer = useCover();
@@ -11,10 +12,7 @@ function useCoverWhile(hidden) {
   return useMemo(
     () => ({
       isCovered: () => hiding.getState() || outer.isCovered(),
-      subscribe(onChange) {
-        const stops = [hiding.subscribe(onChange), outer.subscribe(onChange)];
-        return () => stops.forEach((stop) => stop());
-      },
+      subscribe: (onChange) => stopAll([hiding.subscribe(onChange), outer.subscribe(onChange)]),
     }),
     [hiding, outer],
   );

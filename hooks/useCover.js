@@ -1,14 +1,13 @@
 import { NavigationContext } from "@react-navigation/native";
 import { createContext, useContext, useMemo, useSyncExternalStore } from "react";
 
+import { stopAll } from "../utils/stopAll.js";
+
 const NO_SCREEN = { isCovered: () => false, subscribe: () => () => {} };
 
 const coverOf = (navigation) => ({
   isCovered: () => !navigation.isFocused(),
-  subscribe(onChange) {
-    const stops = ["focus", "blur"].map((event) => navigation.addListener(event, onChange));
-    return () => stops.forEach((stop) => stop());
-  },
+  subscribe: (onChange) => stopAll(["focus", "blur"].map((event) => navigation.addListener(event, onChange))),
 });
 
 /** Gives what is inside it a cover other than its screen's. */

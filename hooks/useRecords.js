@@ -1,16 +1,14 @@
 import { useMemo, useSyncExternalStore } from "react";
 
 import { phone } from "../store/phone.js";
+import { stopAll } from "../utils/stopAll.js";
 import { useCover } from "./useCover.js";
 
 /** A screen that another covers keeps what it last showed, and catches up when it is in front again. */
 function watchWhileInFront(cover, query, args) {
   return {
     getResult: phone.watch(query, args, cover.isCovered),
-    subscribe(onChange) {
-      const stops = [phone.state.subscribe(onChange), cover.subscribe(onChange)];
-      return () => stops.forEach((stop) => stop());
-    },
+    subscribe: (onChange) => stopAll([phone.state.subscribe(onChange), cover.subscribe(onChange)]),
   };
 }
 

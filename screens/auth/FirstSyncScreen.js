@@ -15,6 +15,7 @@ import { useOnline, usePhoneState } from "../../hooks/usePhoneState.js";
 import { useServerFallback } from "../../hooks/useServerFallback.js";
 import { phone } from "../../store/phone.js";
 import { colors, radii, space } from "../../theme/index.js";
+import { stopAll } from "../../utils/stopAll.js";
 
 const TITLE = "Getting your business";
 
@@ -75,8 +76,7 @@ export default function FirstSyncScreen() {
   const online = useOnline();
   const [today, retry] = useLastAnswer("/sync/today");
   useEffect(() => {
-    const stops = ["booking.requested", "appointment.updated"].map((event) => phone.on(event, retry));
-    return () => stops.forEach((stop) => stop());
+    return stopAll(["booking.requested", "appointment.updated"].map((event) => phone.on(event, retry)));
   }, [retry]);
 
   const waysOn = !online && (

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 
 import { kinds } from "../../domain/core/kinds.js";
-import { RecordReader, runAsync } from "../../domain/core/RecordReader.js";
+import { isDuring, RecordReader, runAsync } from "../../domain/core/RecordReader.js";
 import { freeSlots } from "../../domain/schedule/availability.js";
 import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
@@ -20,10 +20,7 @@ const clockRows = precompiled((db, { businessId, first, last }) => {
 
 async function startingOn(db, businessId, day) {
   const records = await recordsStarting(db, businessId, "appointments", [day * DAY, (day + 1) * DAY]);
-  return records.map((record) => {
-    const [start, end] = kinds.appointments.span(record);
-    return { record, start, end };
-  });
+  return records.map((record) => ({ record, span: kinds.appointments.span(record) }));
 }
 
 /**
@@ -52,8 +49,8 @@ export function createSlotFinder(db) {
     async function appointmentsDuring(lookup) {
       const found = [];
       for (let day = dayNumberOf(lookup.from - kinds.appointments.longest); day * DAY < lookup.to; day += 1) {
-        for (const { record, start, end } of await remembered(day, day, () => startingOn(db, businessId, day))) {
-          if (start < lookup.to && end > lookup.from) found.push(record);
+        for (const { record, span } of await remembered(day, day, () => startingOn(db, businessId, day))) {
+          if (isDuring(lookup, span)) found.push(record);
         }
       }
       return found;

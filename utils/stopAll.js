@@ -1,0 +1,2 @@
+/** Makes one unsubscribe function of several. */
+export const stopAll = (stops) => () => stops.forEach((stop) => stop());
