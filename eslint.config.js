@@ -4,6 +4,8 @@ import reactHooks from "eslint-plugin-react-hooks";
 import reactNative from "eslint-plugin-react-native";
 import globals from "globals";
 
+import { domainLayers } from "./scripts/lint/domainLayers.js";
+
 const TESTS = ["**/*.test.js", "**/testing/**", "store/simulation/**"];
 const APP = ["App.js", "{screens,navigation,components,hooks,theme,reader,utils,store}/**"];
 const UI = ["screens", "navigation", "components", "hooks"];
@@ -36,6 +38,10 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       // A rule that reads nothing is still a generator.
       "require-yield": "off",
+      "no-restricted-syntax": [
+        "error",
+        { selector: "ObjectExpression > SpreadElement > ObjectExpression", message: "Write these as plain properties." },
+      ],
     },
   },
   { ignores: [...APP, "domain/**"], languageOptions: { globals: globals.node } },
@@ -54,6 +60,8 @@ export default [
       "react-native/no-unused-styles": "error",
     },
   },
+  { plugins: { local: { rules: { "domain-layers": domainLayers } } } },
+  { files: ["domain/**"], ignores: TESTS, rules: { "local/domain-layers": "error" } },
   mayNotImport("domain", [...UI, "store", "reader", "utils", "server", "theme"], ["react", "react-native", "axios"]),
   mayNotImport("server", [...UI, "store", "reader", "utils"]),
   mayNotImport("utils", [...UI, "store", "reader", "server"]),

@@ -3,7 +3,7 @@ import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { watchSightings } from "../domain/cart/sightings.js";
+import { watchSightings } from "../domain/checkout/cart/sightings.js";
 import { useForeground } from "../hooks/useForeground.js";
 import { colors, radii, space } from "../theme/index.js";
 import { prepareBarcodeReader } from "../utils/barcodeReader";

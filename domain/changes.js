@@ -1,9 +1,9 @@
-import { businessChanges } from "./business/businessChanges.js";
-import { serviceChanges } from "./business/serviceChanges.js";
-import { staffChanges } from "./business/staffChanges.js";
+import { businessChanges } from "./administration/businessChanges.js";
+import { serviceChanges } from "./administration/serviceChanges.js";
+import { staffChanges } from "./administration/staffChanges.js";
 import { checkoutChanges } from "./checkout/checkoutChanges.js";
 import { clientChanges } from "./clients/clientChanges.js";
-import { clientDeletion } from "./clients/deleteClient.js";
+import { clientDeletion } from "./clientRemoval/deleteClient.js";
 import { clientPhotoChanges } from "./clients/photoChanges.js";
 import { imageChanges } from "./images/imageChanges.js";
 import { productChanges } from "./inventory/productChanges.js";
@@ -18,8 +18,8 @@ import { blockChanges } from "./schedule/blockChanges.js";
 /*
  * Every change, by type. A definition has:
  *
- *   who           "owner", or "member" for anyone in the business
- *   refusal       what a staff member is told when `who` is "owner"
+ *   who           the capability that it needs, from core/capabilities.js
+ *   refusal       what someone without it is told
  *   input         the zod schema of `data`
  *   describe      a short phrase for Needs attention, from the raw data
  *   apply         the rule: a generator over a ChangeContext that writes records or throws a Refusal

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import { BLUETOOTH_DENIED, PAIRED_READER } from "../store/cardReaderLink.js";
-import { readerLink } from "../store/cards.js";
+import { BLUETOOTH_DENIED, PAIRED_READER } from "../store/cards/cardReaderLink.js";
+import { readerLink } from "../store/cards/cards.js";
 import { useForeground } from "./useForeground.js";
 import { useLocal, usePhoneState } from "./usePhoneState.js";
 

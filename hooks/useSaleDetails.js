@@ -1,4 +1,4 @@
-import { saleDetails } from "../domain/checkout/queries.js";
+import { saleDetails } from "../domain/checkout/sale/queries.js";
 import { useQuery } from "./useRecords.js";
 import { useServerFallback } from "./useServerFallback.js";
 

@@ -1,10 +1,10 @@
 import { radio } from "./testing/fakeBlePlx.js";
 
-import { saleDetails } from "../domain/checkout/queries.js";
-import { openCardReturns } from "../domain/checkout/refundPlan.js";
+import { saleDetails } from "../domain/checkout/sale/queries.js";
+import { openCardReturns } from "../domain/checkout/refund/refundPlan.js";
 import { spawnServer } from "../server/testing/spawnServer.js";
 import { newId } from "../server/testing/testClient.js";
-import { attemptOfPayment } from "../store/cardAttempts.js";
+import { attemptOfPayment } from "../store/cards/cardAttempts.js";
 import { openTill } from "./testing/openTill.js";
 import { quickTiming, until } from "./testing/quickTiming.js";
 import { saleOfOneCut } from "./testing/saleOfOneCut.js";

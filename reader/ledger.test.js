@@ -1,7 +1,7 @@
 import { radio } from "./testing/fakeBlePlx.js";
 
-import { openCardReturns } from "../domain/checkout/refundPlan.js";
-import { saleDetails } from "../domain/checkout/queries.js";
+import { openCardReturns } from "../domain/checkout/refund/refundPlan.js";
+import { saleDetails } from "../domain/checkout/sale/queries.js";
 import { spawnServer } from "../server/testing/spawnServer.js";
 import { newId } from "../server/testing/testClient.js";
 import { openTill } from "./testing/openTill.js";

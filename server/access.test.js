@@ -6,6 +6,7 @@ import fc from "fast-check";
 import { io } from "socket.io-client";
 
 import { changeDefinitions } from "../domain/changes.js";
+import { capabilities, may } from "../domain/core/capabilities.js";
 import { clientLink } from "./pages/clientLink.js";
 import { createBusySalon, everythingSeenBy } from "./testing/busySalon.js";
 import { inputsFor } from "./testing/inputsFor.js";
@@ -48,7 +49,7 @@ test("each route turns away those below its level", async () => {
       [nobody, 401],
       [client, 401],
       access !== "changes" && [former, 401],
-      access === "owner" && [staff, 403],
+      access in capabilities && !may(staff.user, access) && [staff, 403],
     ];
     for (const [user, status] of turnedAway.filter(Boolean))
       assert.equal(await statusAs(user), status, `${method} ${url}`);
@@ -72,7 +73,7 @@ test("each client page refuses a link that was not signed for it", async () => {
 test("no route shows another business's owner a record of ours", async () => {
   const ours = Object.values(records).map(([first]) => first.id);
   for (const { url } of server.routes.filter(
-    ({ method, access }) => method === "GET" && ["member", "owner"].includes(access),
+    ({ method, access }) => method === "GET" && access in capabilities,
   )) {
     for (const id of url.includes(":") ? ours : [""]) {
       const body = JSON.stringify((await rival.get(url.replace(/:\w+/g, id))).body);
@@ -83,7 +84,7 @@ test("no route shows another business's owner a record of ours", async () => {
 
 for (const [type, { who }] of Object.entries(changeDefinitions)) {
   test(`${type} changes nothing for those who may not make it`, async () => {
-    const refusals = [[nobody, 401], [client, 401], [former, 403], ...(who === "owner" ? [[staff, 403]] : [])];
+    const refusals = [[nobody, 401], [client, 401], [former, 403], ...(may(staff.user, who) ? [] : [[staff, 403]])];
     const changed = await changedBy(async () => {
       for (const data of samplesOf(type, 3)) {
         const ordinary = { ...data, alreadyTaken: undefined };

@@ -1,4 +1,4 @@
-import { blocksFromEvents, sameTimes, storedBlocks, syncedRange } from "../domain/calendar/busyTimes.js";
+import { blocksFromEvents, sameTimes, storedBlocks, syncedRange } from "../domain/deviceCalendar/busyTimes.js";
 import { limits } from "../domain/core/limits.js";
 import { toIso } from "../domain/time/units.js";
 import { dateOf } from "../domain/time/zone.js";

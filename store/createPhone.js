@@ -2,9 +2,9 @@ import { createStore } from "zustand/vanilla";
 
 import { toIso } from "../domain/time/units.js";
 import { createApi } from "../utils/api.js";
-import { openWorkspace } from "./openWorkspace.js";
-import { parseOrNull } from "./parseOrNull.js";
-import { watchQuery } from "./watchQuery.js";
+import { openWorkspace } from "./sync/openWorkspace.js";
+import { parseOrNull } from "./sync/parseOrNull.js";
+import { watchQuery } from "./sync/watchQuery.js";
 
 const CONFIG_KEY = "config";
 const TOLERATED_SKEW = 5000;

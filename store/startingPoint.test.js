@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { nextVisitDate, startingPoint } from "../domain/booking/startingPoint.js";
+import { nextVisitDate, startingPoint } from "../domain/schedule/booking/startingPoint.js";
 import { addDays } from "../domain/time/dates.js";
 import { toMs } from "../domain/time/units.js";
 import { dateOf } from "../domain/time/zone.js";

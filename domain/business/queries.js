@@ -10,3 +10,6 @@ export function* activeStaff(db) {
 export function* activeServices(db) {
   return (yield* db.all("services")).filter((service) => service.active).sort(byName);
 }
+
+/** Whether clients see a service on the booking pages. */
+export const isShownOnline = (service) => service.active && service.listed !== false;

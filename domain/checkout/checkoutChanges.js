@@ -1,10 +1,10 @@
-import { couponChanges } from "./coupons.js";
-import { packageChanges } from "./packages.js";
-import { paymentChanges } from "./recordPayment.js";
-import { refundChanges } from "./refundChanges.js";
-import { restoreChanges } from "./restoreRefund.js";
-import { saleChanges } from "./saveSale.js";
-import { tillChanges } from "./till.js";
+import { couponChanges } from "./sale/coupons.js";
+import { packageChanges } from "./sale/packages.js";
+import { paymentChanges } from "./payment/recordPayment.js";
+import { refundChanges } from "./refund/refundChanges.js";
+import { restoreChanges } from "./refund/restoreRefund.js";
+import { saleChanges } from "./sale/saveSale.js";
+import { tillChanges } from "./books/till.js";
 
 export const checkoutChanges = {
   ...saleChanges,

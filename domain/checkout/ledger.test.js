@@ -4,13 +4,13 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { applyChange } from "../core/applyChange.js";
+import { applyChange } from "../applyChange.js";
 import { ChangeContext } from "../core/ChangeContext.js";
 import { answers, RecordReader, runSync } from "../core/RecordReader.js";
 import { Refusal } from "../core/refusal.js";
 import { sum } from "../money/arithmetic.js";
-import { saleDetails } from "./queries.js";
-import { refundableQty } from "./refundPlan.js";
+import { saleDetails } from "./sale/queries.js";
+import { refundableQty } from "./refund/refundPlan.js";
 
 const NOW = "2027-01-12T15:00:00.000Z";
 

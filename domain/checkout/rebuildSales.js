@@ -1,4 +1,5 @@
-import { saleDetails } from "./queries.js";
+import { may } from "../core/capabilities.js";
+import { saleDetails } from "./sale/queries.js";
 
 // What a phone gives back to a server that was restored from an older backup.
 
@@ -8,7 +9,7 @@ export function* moneyMoved(db) {
 }
 
 /** An owner's phone returns everyone's payments and refunds, and a staff member's phone their own. */
-export const vouchesFor = ({ role, staffId }, { createdBy }) => role === "owner" || createdBy === staffId;
+export const vouchesFor = (actor, { createdBy }) => may(actor, "refund") || createdBy === actor.staffId;
 
 /** The clients and appointments that these payments' sales name, by id. */
 export function* namedBySales(db, payments) {

@@ -45,7 +45,7 @@ export const clientChanges = {
   },
 
   "clientPrice.save": {
-    who: "owner",
+    who: "setPrices",
     refusal: "Only the owner can set custom prices.",
     input: z.object({ id, clientId: id, serviceId: id, priceCents: cents("The price") }),
     describe: () => "Set a custom price",
@@ -59,7 +59,7 @@ export const clientChanges = {
   },
 
   "clientPrice.delete": {
-    who: "owner",
+    who: "setPrices",
     refusal: "Only the owner can remove custom prices.",
     input: z.object({ id }),
     describe: () => "Remove a custom price",

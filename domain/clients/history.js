@@ -1,3 +1,5 @@
+import { may } from "../core/capabilities.js";
+
 const latestFirst = (a, b) => b.start.localeCompare(a.start) || a.id.localeCompare(b.id);
 
 /** A client's appointments, latest first, split at `now`, with any `older` ones fetched from the server. */
@@ -17,6 +19,6 @@ export function* historyOf(db, clientId, now, older = []) {
 export function* appointmentsBefore(db, actor, clientId, before) {
   yield* db.need("clients", clientId);
   return (yield* db.find("appointments", "clientId", clientId))
-    .filter(({ end, staffId }) => end < before && (actor.role === "owner" || staffId === actor.staffId))
+    .filter(({ end, staffId }) => end < before && (may(actor, "allSchedules") || staffId === actor.staffId))
     .sort(latestFirst);
 }

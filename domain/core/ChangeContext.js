@@ -1,9 +1,10 @@
+import { may } from "./capabilities.js";
 import { answers, RecordReader } from "./RecordReader.js";
 import { forbidden } from "./refusal.js";
 
 /**
  * What a rule works with: reads that see its own writes, and writes held until it has finished.
- * `actor` is `{ userId, staffId, role, active }`; its role is "owner", "staff" or, for what the
+ * `actor` is `{ userId, staffId, role, active }`; its role is a member's or, for what the
  * server does on its own or for a client, "system". `at` is when the change was made and `now`
  * when it is applied, both ISO instants.
  */
@@ -16,12 +17,12 @@ export class ChangeContext extends RecordReader {
     Object.assign(this, { actor, changeId, at, now, onServer, localMode });
   }
 
-  get isOwner() {
-    return this.actor.role === "owner";
+  may(capability) {
+    return may(this.actor, capability);
   }
 
-  requireOwner(message) {
-    if (!this.isOwner) throw forbidden(message);
+  require(capability, message) {
+    if (!this.may(capability)) throw forbidden(message);
   }
 
   /** Each write as `{ kind, id, before, after }`; null stands for no record. */

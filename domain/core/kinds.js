@@ -1,4 +1,5 @@
-import { codeKey } from "../checkout/codes.js";
+import { may } from "./capabilities.js";
+import { codeKey } from "./codes.js";
 import { DAY } from "../time/units.js";
 import { fold } from "./search.js";
 
@@ -8,16 +9,17 @@ import { fold } from "./search.js";
  *   label      what a person calls one
  *   keys       up to four look-ups for `find`; their order is part of the database format
  *   span       [from, to) in milliseconds, for `during`; `longest` bounds its length
- *   viewers    the staff who see it besides the owners; without it, everyone does
+ *   viewers    the members who see it in any case; without it, everyone does
+ *   overseer   the capability that sees all of them besides; "manageBusiness" unless given
  *   parent     takes its viewers and age from this record; `key` is one of its own keys
- *   redact     the record as a staff member gets it
+ *   redact     the record as someone gets it who lacks the capability in `wholeFor`
  *   agesAt     when it became history; phones skip what is older than 90 days
  *   large      sharded in the phone's cache
  *   serverOnly never leaves the server
  */
 
 const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (record) => record[field]]));
-const ownersOnly = () => [];
+const nobody = () => [];
 const itsStaff = (record) => [record.staffId];
 const startToEnd = ({ start, end }) => [Date.parse(start), Date.parse(end)];
 const timeOf = (field) => (record) => (record[field] ? Date.parse(record[field]) : null);
@@ -45,6 +47,7 @@ export const kinds = {
   staff: {
     label: "staff member",
     keys: by("email"),
+    wholeFor: "seePay",
     redact: (member, actor) => (member.id === actor.staffId ? member : without(member, "commissionPct", "email")),
   },
   services: {
@@ -55,7 +58,7 @@ export const kinds = {
 
   clients: { label: "client", keys: by("email", "phone"), large: true },
   clientPrices: { label: "custom price", keys: by("clientId"), large: true },
-  images: { label: "photo", viewers: ownersOnly, serverOnly: true },
+  images: { label: "photo", viewers: nobody, serverOnly: true },
 
   appointments: {
     label: "appointment",
@@ -66,6 +69,7 @@ export const kinds = {
     span: ({ start, end, bufferMin }) => [Date.parse(start), Date.parse(end) + (bufferMin ?? 0) * 60_000],
     longest: 2 * DAY,
     viewers: itsStaff,
+    overseer: "allSchedules",
     agesAt: timeOf("end"),
     large: true,
   },
@@ -73,14 +77,16 @@ export const kinds = {
     label: "calendar block",
     span: startToEnd,
     viewers: itsStaff,
+    overseer: "allSchedules",
     agesAt: timeOf("end"),
     large: true,
   },
-  timeOff: { label: "time off", span: startToEnd, viewers: itsStaff, agesAt: timeOf("end") },
+  timeOff: { label: "time off", span: startToEnd, viewers: itsStaff, overseer: "allSchedules", agesAt: timeOf("end") },
 
   products: {
     label: "product",
     keys: by("barcodeKey"),
+    wholeFor: "seePay",
     redact: (product) => without(product, "costCents"),
     large: true,
   },
@@ -97,6 +103,8 @@ export const kinds = {
     span: momentOf("closedAt"),
     longest: 1,
     viewers: ({ staffId, createdBy = staffId }) => [...new Set([staffId, createdBy])],
+    overseer: "allSales",
+    wholeFor: "allSales",
     redact: (sale, { staffId }) =>
       sale.createdBy === staffId
         ? sale
@@ -127,20 +135,22 @@ export const kinds = {
     span: momentOf("createdAt"),
     longest: 1,
     viewers: itsStaff,
+    overseer: "seePay",
     agesAt: timeOf("createdAt"),
     large: true,
   },
-  giftCards: { label: "gift card", keys: { ...byCode, ...by("purchasedSaleId") }, viewers: ownersOnly, large: true },
-  giftDebts: { label: "gift card debt", viewers: ownersOnly, serverOnly: true },
+  giftCards: { label: "gift card", keys: { ...byCode, ...by("purchasedSaleId") }, viewers: nobody, large: true },
+  giftDebts: { label: "gift card debt", viewers: nobody, serverOnly: true },
   packages: { label: "package" },
   clientPackages: { label: "client's package", keys: by("clientId", "purchasedSaleId"), large: true },
   coupons: { label: "coupon", keys: byCode },
-  tills: { label: "till", viewers: ownersOnly, agesAt: timeOf("updatedAt") },
+  tills: { label: "till", viewers: nobody, overseer: "runTill", agesAt: timeOf("updatedAt") },
 
   messageThreads: {
     label: "conversation",
     keys: by("clientId"),
     viewers: (thread) => thread.staffIds,
+    overseer: "allThreads",
     large: true,
   },
   messages: {
@@ -152,18 +162,19 @@ export const kinds = {
   notifications: {
     label: "notification",
     viewers: (notification) => notification.staffIds ?? [],
+    overseer: "allSchedules",
     agesAt: timeOf("createdAt"),
     large: true,
   },
 
-  channels: { label: "booking channel", viewers: ownersOnly },
-  campaigns: { label: "campaign", viewers: ownersOnly },
+  channels: { label: "booking channel", viewers: nobody },
+  campaigns: { label: "campaign", viewers: nobody },
   reviews: {
     label: "review",
     keys: by("clientId"),
     span: momentOf("createdAt"),
     longest: 1,
-    viewers: ownersOnly,
+    viewers: nobody,
     large: true,
   },
 };
@@ -174,6 +185,15 @@ export const isPartialOnPhone = (kind) => {
   return Boolean(agesAt || viewers || parent || serverOnly);
 };
 
+/** Whether `actor` sees every record of a kind, whoever its viewers are. */
+export const seesAll = (actor, kind) => may(actor, kinds[kinds[kind].parent?.kind ?? kind].overseer ?? "manageBusiness");
+
+/** Whether `actor` sees a record of a kind that has no parent. */
+export const maySee = (actor, kind, record) =>
+  seesAll(actor, kind) || (kinds[kind].viewers?.(record).includes(actor.staffId) ?? true);
+
 /** The record as `actor` may read it, once it is known that they see it at all. */
-export const redactFor = (actor, kind, record) =>
-  actor.role === "owner" ? record : (kinds[kind].redact?.(record, actor) ?? record);
+export function redactFor(actor, kind, record) {
+  const { redact, wholeFor } = kinds[kind];
+  return redact && !may(actor, wholeFor) ? redact(record, actor) : record;
+}

@@ -24,7 +24,7 @@ const productFields = z.object({
 
 function checkEdit(ctx, fields) {
   if (OWNER_FIELDS.some((field) => fields[field] !== undefined)) {
-    ctx.requireOwner("Only the owner can change a product's price, cost or tax, or take it off sale.");
+    ctx.require("setPrices", "Only the owner can change a product's price, cost or tax, or take it off sale.");
   }
   if (fields.stock !== undefined) throw invalid("An edit cannot set stock. Adjust the stock instead.", "stock");
 }

@@ -4,7 +4,7 @@ import { id } from "../core/fields.js";
 import { saveFields } from "../core/saveFields.js";
 import { campaignDraft, saveCampaign, unstartedCampaign } from "./campaigns.js";
 
-const ownersOnly = { who: "owner", refusal: "Only the owner can change marketing." };
+const ownersOnly = { who: "market", refusal: "Only the owner can change marketing." };
 
 /** Each automation is on until the owner turns it off. */
 export const isAutomated = (business, name) => business[name] !== false;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { id } from "../core/fields.js";
+import { maySee } from "../core/kinds.js";
 import { limits } from "../core/limits.js";
 import { saveFields } from "../core/saveFields.js";
 
@@ -16,7 +17,7 @@ export const notificationChanges = {
       const { staffId } = ctx.actor;
       for (const notificationId of ids) {
         const notification = yield* ctx.get("notifications", notificationId);
-        const isTheirs = notification && (ctx.isOwner || notification.staffIds.includes(staffId));
+        const isTheirs = notification && maySee(ctx.actor, "notifications", notification);
         if (!isTheirs || notification.readBy.includes(staffId)) continue;
         ctx.put("notifications", { ...notification, read: true, readBy: [...notification.readBy, staffId] });
       }

@@ -1,7 +1,6 @@
-import { activeServices, activeStaff } from "../business/queries.js";
+import { activeServices, activeStaff, isShownOnline } from "../business/queries.js";
 import { priceFor } from "../schedule/placements.js";
 import { performs } from "../schedule/workingHours.js";
-import { isShownOnline } from "./presenceChanges.js";
 
 /** The services that can be booked online, each with its `team`. With `clientId`, at that client's own prices. */
 export function* offersFor(db, clientId) {

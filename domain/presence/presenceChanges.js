@@ -7,12 +7,10 @@ import { saveFields } from "../core/saveFields.js";
 import { attachImage, dropImage } from "../images/imageChanges.js";
 import { channelOf, LINK_SOURCES } from "./channels.js";
 
-const ownersOnly = { who: "owner", refusal: "Only the owner can change the business's web presence." };
+const ownersOnly = { who: "market", refusal: "Only the owner can change the business's web presence." };
 
 export const profilePhotosOf = (business) => business.photoIds ?? [];
 
-/** Whether clients see a service on the booking pages. */
-export const isShownOnline = (service) => service.active && service.listed !== false;
 
 export const presenceChanges = {
   "profile.save": {

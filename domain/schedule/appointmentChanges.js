@@ -42,7 +42,7 @@ function* checkMember(ctx, { staffId, serviceId }) {
 }
 
 function checkMayOverride(ctx, data) {
-  if (data.override) ctx.requireOwner("Only the owner can double-book.");
+  if (data.override) ctx.require("doubleBook", "Only the owner can double-book.");
 }
 
 /** Saves all the placements, or none if one conflicts and the owner has not overridden that. */

@@ -1,5 +1,4 @@
-import { activeStaff } from "../business/queries.js";
-import { isShownOnline } from "../presence/presenceChanges.js";
+import { activeStaff, isShownOnline } from "../business/queries.js";
 import { addDays, datesFrom, daysBetween } from "../time/dates.js";
 import { MINUTE, toIso, toMs } from "../time/units.js";
 import { dateOf, rangeOfDates } from "../time/zone.js";

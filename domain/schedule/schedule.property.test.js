@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { applyChange } from "../core/applyChange.js";
+import { applyChange } from "../applyChange.js";
 import { ChangeContext } from "../core/ChangeContext.js";
 import { deriveId } from "../core/ids.js";
 import { runSync } from "../core/RecordReader.js";

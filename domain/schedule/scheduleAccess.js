@@ -1,7 +1,7 @@
 import { forbidden } from "../core/refusal.js";
 
-export const mayManage = (ctx, staffId) => ctx.isOwner || staffId === ctx.actor.staffId;
+export const mayManage = (ctx, staffId) => ctx.may("allSchedules") || staffId === ctx.actor.staffId;
 
 export function requireOwnSchedule(ctx, staffId) {
-  if (!mayManage(ctx, staffId)) throw forbidden("Only the owner can change a colleague's schedule.");
+  if (!mayManage(ctx, staffId)) throw forbidden("Only the owner and the front desk can change a colleague's schedule.");
 }

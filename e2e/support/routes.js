@@ -5,7 +5,7 @@ export const TABS = ["Schedule", "Clients", "Messages", "More"];
 /** The screens above the bottom bar. They are read from each area's list, so that a new one cannot be missed. */
 export const STACKED = readdirSync("screens", { recursive: true })
   .filter((file) => /^\w+.index\.js$/.test(file))
-  .flatMap((file) => readFileSync(`screens/${file}`, "utf8").match(/\w+(?=: (\w+\()?\w+Screen)/g) ?? []);
+  .flatMap((file) => readFileSync(`screens/${file}`, "utf8").match(/\w+(?=: (\w+\("\w+", )?\w+Screen)/g) ?? []);
 
 /** These open only on a sale that is being paid, or refunded, by card. */
 export const MOVE_MONEY = ["CardPayment", "CardRefund", "ManualCard"];

@@ -1,7 +1,7 @@
 import { radio } from "./fakeBlePlx.js";
 
-import { createCardDesk } from "../../store/cardDesk.js";
-import { createReaderLink } from "../../store/cardReaderLink.js";
+import { createCardDesk } from "../../store/cards/cardDesk.js";
+import { createReaderLink } from "../../store/cards/cardReaderLink.js";
 import { createDisk, createTestPhone } from "../../store/testing/createTestPhone.js";
 import { newId } from "../../server/testing/testClient.js";
 import { createBleTransport } from "../bluetooth/createBleTransport.js";

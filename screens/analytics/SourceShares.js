@@ -3,7 +3,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import AmountRow from "../../components/AmountRow.js";
 import Row from "../../components/Row.js";
-import { SOURCE_NAMES } from "../../domain/agenda/entries.js";
+import { SOURCE_NAMES } from "../../domain/schedule/agenda/entries.js";
 import { sum } from "../../domain/money/arithmetic.js";
 import { colors, radii, space, tones } from "../../theme/index.js";
 

@@ -1,4 +1,4 @@
-import { ownerOnly } from "../../components/ownerOnly.js";
+import { onlyFor } from "../../components/onlyFor.js";
 import AnalyticsScreen from "./AnalyticsScreen.js";
 
-export const analyticsScreens = { Analytics: ownerOnly(AnalyticsScreen) };
+export const analyticsScreens = { Analytics: onlyFor("seeReports", AnalyticsScreen) };

@@ -6,7 +6,7 @@ import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { carriesMoney, definitionOf } from "../../domain/core/applyChange.js";
+import { carriesMoney, definitionOf } from "../../domain/applyChange.js";
 import { countOf } from "../../domain/core/words.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";

@@ -1,6 +1,6 @@
 import ChipChoice from "../../components/ChipChoice.js";
 import Text from "../../components/Text.js";
-import { membersFor } from "../../domain/schedule/drafts.js";
+import { membersFor } from "../../domain/schedule/booking/drafts.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { useBookableStaffIds } from "./useProposal.js";
 

@@ -4,12 +4,12 @@ import Button from "../../components/Button.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import Text from "../../components/Text.js";
 import { countOf } from "../../domain/core/words.js";
-import { isMove, overridden, skipping, waysRound } from "../../domain/schedule/proposals.js";
+import { isMove, overridden, skipping, waysRound } from "../../domain/schedule/booking/proposals.js";
 import { timeSeenFrom } from "../../domain/schedule/wording.js";
 import { dateOf } from "../../domain/time/zone.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { useBookableStaffIds } from "./useProposal.js";
 
@@ -18,7 +18,7 @@ const keyOf = ({ start, staffId }) => `${start} ${staffId}`;
 /** The ways out of a clash: a free time or colleague, the free dates of a series, or the owner's override. */
 export default function WaysRound({ proposal, review, onSave, busy }) {
   const { timeZone } = useBusiness();
-  const isOwner = useIsOwner();
+  const mayDoubleBook = useMay("doubleBook");
   const ways = useQuery(waysRound, proposal, { staffIds: useBookableStaffIds(), now: useNow() });
   const [chosenKey, setChosenKey] = useState(null);
 
@@ -56,7 +56,7 @@ export default function WaysRound({ proposal, review, onSave, busy }) {
           onPress={() => onSave(skipping(proposal, clashing))}
         />
       )}
-      {isOwner ? (
+      {mayDoubleBook ? (
         <Button
           variant="secondary"
           title={`Override and double-book ${review.busyMember.name}`}

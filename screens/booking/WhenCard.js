@@ -1,7 +1,7 @@
 import Card from "../../components/Card.js";
 import DateTimeField from "../../components/DateTimeField";
 import Row from "../../components/Row.js";
-import { endClockOf, minutesUntil } from "../../domain/schedule/drafts.js";
+import { endClockOf, minutesUntil } from "../../domain/schedule/booking/drafts.js";
 
 /** The date and start. With `onMinutes`, the end too; a new start keeps the length. */
 export default function WhenCard({ when, onWhen, minutes, onMinutes, children }) {

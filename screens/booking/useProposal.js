@@ -1,12 +1,12 @@
 import { toast } from "sonner-native";
 
 import { countOf } from "../../domain/core/words.js";
-import { isMove, reviewProposal } from "../../domain/schedule/proposals.js";
+import { isMove, reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { phone } from "../../store/phone.js";
 import { afterPaint } from "../../utils/afterPaint.js";
@@ -16,7 +16,7 @@ const dispatch = ({ type, data }) => phone.dispatch(type, data);
 /** Whose time this member may book: null, meaning anyone's, for an owner. */
 export function useBookableStaffIds() {
   const me = useMe();
-  return useIsOwner() ? null : [me.id];
+  return useMay("allSchedules") ? null : [me.id];
 }
 
 /** The live `reviewProposal` of a booking or move that is being chosen. */

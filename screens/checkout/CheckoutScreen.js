@@ -3,7 +3,7 @@ import { useState } from "react";
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import Page from "../../components/Page.js";
-import { carts } from "../../store/carts.js";
+import { carts } from "../../store/checkout/carts.js";
 import Counter from "./Counter.js";
 
 function OpenedCart({ from, navigation }) {

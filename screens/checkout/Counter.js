@@ -6,7 +6,7 @@ import IconButton from "../../components/IconButton.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
-import { carts } from "../../store/carts.js";
+import { carts } from "../../store/checkout/carts.js";
 import { space } from "../../theme/index.js";
 import AddItems from "./cart/AddItems.js";
 import Adjustments from "./cart/Adjustments.js";

@@ -6,7 +6,7 @@ import Icon from "../../components/Icon.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Text from "../../components/Text.js";
-import { receiptOf } from "../../domain/receipts/receipt.js";
+import { receiptOf } from "../../domain/checkout/receipts/receipt.js";
 import { useOnline } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { useServerFallback } from "../../hooks/useServerFallback.js";

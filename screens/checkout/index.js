@@ -1,4 +1,4 @@
-import { ownerOnly } from "../../components/ownerOnly.js";
+import { onlyFor } from "../../components/onlyFor.js";
 import CheckoutScreen from "./CheckoutScreen.js";
 import CouponFormScreen from "./offers/CouponFormScreen.js";
 import CouponsScreen from "./offers/CouponsScreen.js";
@@ -9,8 +9,8 @@ import ReceiptScreen from "./ReceiptScreen.js";
 export const checkoutScreens = {
   Checkout: CheckoutScreen,
   Receipt: ReceiptScreen,
-  Coupons: ownerOnly(CouponsScreen),
-  CouponForm: ownerOnly(CouponFormScreen),
-  Packages: ownerOnly(PackagesScreen),
-  PackageForm: ownerOnly(PackageFormScreen),
+  Coupons: onlyFor("manageBusiness", CouponsScreen),
+  CouponForm: onlyFor("manageBusiness", CouponFormScreen),
+  Packages: onlyFor("manageBusiness", PackagesScreen),
+  PackageForm: onlyFor("manageBusiness", PackageFormScreen),
 };

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { toast } from "sonner-native";
 
-import { addLine } from "../../domain/cart/edits.js";
-import { priceCart } from "../../domain/cart/priceCart.js";
+import { addLine } from "../../domain/checkout/cart/edits.js";
+import { priceCart } from "../../domain/checkout/cart/priceCart.js";
 import { messageOf } from "../../hooks/useAction.js";
 import { useNow } from "../../hooks/useNow.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { carts } from "../../store/carts.js";
-import { KEPT_CARTS } from "../../store/cartStore.js";
+import { carts } from "../../store/checkout/carts.js";
+import { KEPT_CARTS } from "../../store/checkout/cartStore.js";
 import { phone } from "../../store/phone.js";
 
 /** The live `cart`, its priced `bill`, and the ways to change it. Every change is kept on the phone. */

@@ -12,7 +12,7 @@ import { parseAmount } from "../../domain/money/typedNumbers.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { orWhenEmpty, useForm } from "../../hooks/useForm.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { phone } from "../../store/phone.js";
 import WithClient from "./WithClient.js";
 
@@ -67,7 +67,7 @@ function PriceEditor({ client }) {
 }
 
 export default function CustomPricesScreen({ route }) {
-  if (!useIsOwner()) {
+  if (!useMay("setPrices")) {
     return (
       <Page title="Custom prices">
         <EmptyState icon="lock-closed-outline" title="Only the owner can set custom prices" />

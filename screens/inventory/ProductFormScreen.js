@@ -14,7 +14,7 @@ import { amountText } from "../../domain/money/currency.js";
 import { parseAmount, parseWholeNumber } from "../../domain/money/typedNumbers.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { orWhenEmpty } from "../../hooks/useForm.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import AdjustStockSheet from "./AdjustStockSheet.js";
@@ -43,7 +43,7 @@ export default function ProductFormScreen({ route }) {
   const product = useRecord("products", id);
   const { currency } = useBusiness();
   const money = useMoney();
-  const isOwner = useIsOwner();
+  const setsPrices = useMay("setPrices");
   const [adjusting, setAdjusting] = useState(false);
   const form = useProductForm(product, barcode);
 
@@ -62,10 +62,10 @@ export default function ProductFormScreen({ route }) {
       <Card>
         <Field label="Product name" {...form.field("name")} />
         <Field label="Barcode" kind="code" placeholder="Optional" {...form.field("barcode")} />
-        {isOwner || !product ? (
+        {setsPrices || !product ? (
           <Row even>
             <MoneyField label="Price" currency={currency} {...form.field("priceCents")} />
-            {isOwner && <MoneyField label="Cost" currency={currency} {...form.field("costCents")} />}
+            {setsPrices && <MoneyField label="Cost" currency={currency} {...form.field("costCents")} />}
           </Row>
         ) : (
           <AmountRow strong label="Price, set by the owner" value={money(product.priceCents)} />
@@ -75,7 +75,7 @@ export default function ProductFormScreen({ route }) {
           <Field label="Low stock at" kind="number" placeholder="0" {...form.field("lowStockAt")} />
         </Row>
       </Card>
-      {isOwner && (
+      {setsPrices && (
         <RowGroup>
           <SwitchRow title="Charge sales tax" {...form.field("taxable")} />
           {product && <SwitchRow title="For sale" subtitle="Listed at checkout" {...form.field("active")} />}

@@ -1,10 +1,10 @@
-import { ownerOnly } from "../../components/ownerOnly.js";
+import { onlyFor } from "../../components/onlyFor.js";
 import CampaignScreen from "./CampaignScreen.js";
 import MarketingScreen from "./MarketingScreen.js";
 import SendLogScreen from "./SendLogScreen.js";
 
 export const marketingScreens = {
-  Marketing: ownerOnly(MarketingScreen),
-  Campaign: ownerOnly(CampaignScreen),
-  SendLog: ownerOnly(SendLogScreen),
+  Marketing: onlyFor("market", MarketingScreen),
+  Campaign: onlyFor("market", CampaignScreen),
+  SendLog: onlyFor("market", SendLogScreen),
 };

@@ -7,6 +7,7 @@ import List from "../../components/List.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import PhotoViewer from "../../components/PhotoViewer.js";
+import { may } from "../../domain/core/capabilities.js";
 import { limits } from "../../domain/core/limits.js";
 import { NOT_THEIR_CLIENT } from "../../domain/messages/messageChanges.js";
 import { messagesWith, threadSeenBy } from "../../domain/messages/queries.js";
@@ -47,7 +48,7 @@ function Conversation({ client, navigation }) {
   const openClient = (screen) => () => navigation.navigate(screen, { id: client.id });
   const footer = (
     <>
-      {me.role !== "owner" && !thread.staffIds.includes(me.id) && <Notice tone="warning" message={NOT_THEIR_CLIENT} />}
+      {!may(me, "allThreads") && !thread.staffIds.includes(me.id) && <Notice tone="warning" message={NOT_THEIR_CLIENT} />}
       {!client.email && !client.phone && (
         <Notice
           tone="warning"

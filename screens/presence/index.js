@@ -1,10 +1,10 @@
-import { ownerOnly } from "../../components/ownerOnly.js";
+import { onlyFor } from "../../components/onlyFor.js";
 import ClientReviewsScreen from "./ClientReviewsScreen.js";
 import ListingScreen from "./ListingScreen.js";
 import PresenceScreen from "./PresenceScreen.js";
 
 export const presenceScreens = {
-  Presence: ownerOnly(PresenceScreen),
-  Listing: ownerOnly(ListingScreen),
-  ClientReviews: ownerOnly(ClientReviewsScreen),
+  Presence: onlyFor("market", PresenceScreen),
+  Listing: onlyFor("market", ListingScreen),
+  ClientReviews: onlyFor("market", ClientReviewsScreen),
 };

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import Button from "../../components/Button.js";
 import { useAction } from "../../hooks/useAction.js";
-import { cardDesk } from "../../store/cards.js";
+import { cardDesk } from "../../store/cards/cards.js";
 import { confirm } from "../../store/confirm.js";
 import RecordApprovalSheet from "./RecordApprovalSheet.js";
 

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import Button from "../../components/Button.js";
 import Page from "../../components/Page.js";
-import { amountForCard } from "../../domain/checkout/cardAmounts.js";
+import { amountForCard } from "../../domain/checkout/payment/cardAmounts.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useReaderState } from "../../hooks/useCardReader.js";
 import { PRACTICE_READER } from "../../reader/createLocalReader.js";
-import { attemptOfPayment } from "../../store/cardAttempts.js";
-import { cardDesk } from "../../store/cards.js";
+import { attemptOfPayment } from "../../store/cards/cardAttempts.js";
+import { cardDesk } from "../../store/cards/cards.js";
 import AttemptActions from "./AttemptActions.js";
 import AttemptStage from "./AttemptStage.js";
 import MissingSale from "./MissingSale.js";

@@ -4,7 +4,7 @@ import { toast } from "sonner-native";
 
 import { messageOf } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
-import { cardDesk, readerLink } from "../../store/cards.js";
+import { cardDesk, readerLink } from "../../store/cards/cards.js";
 import { salesOnScreen } from "./useCardSale.js";
 import { describeView } from "./wording.js";
 

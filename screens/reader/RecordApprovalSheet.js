@@ -2,11 +2,11 @@ import Button from "../../components/Button.js";
 import MoneyField from "../../components/MoneyField.js";
 import Notice from "../../components/Notice.js";
 import Sheet from "../../components/Sheet.js";
-import { parseAboveZero } from "../../domain/cart/amounts.js";
+import { parseAboveZero } from "../../domain/checkout/cart/amounts.js";
 import { amountText } from "../../domain/money/currency.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
-import { cardDesk } from "../../store/cards.js";
+import { cardDesk } from "../../store/cards/cards.js";
 import ApprovalFields, { approvalParsers, emptyApproval } from "./ApprovalFields.js";
 
 function ApprovalForm({ attempt, onSaved }) {

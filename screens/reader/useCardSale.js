@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import { saleDetails } from "../../domain/checkout/queries.js";
+import { saleDetails } from "../../domain/checkout/sale/queries.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { cardDesk } from "../../store/cards.js";
+import { cardDesk } from "../../store/cards/cards.js";
 import { phone } from "../../store/phone.js";
 
 /** The sales whose card screen is open. An outcome for any other is announced in a toast. */

@@ -1,4 +1,4 @@
-import { compareApproval } from "../../domain/checkout/cardAmounts.js";
+import { compareApproval } from "../../domain/checkout/payment/cardAmounts.js";
 
 const CHECK_READER = {
   ...{ icon: "help-circle-outline", tone: "warning", title: "Check the reader" },

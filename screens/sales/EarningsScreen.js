@@ -9,11 +9,11 @@ import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import PeriodPicker from "../../components/PeriodPicker.js";
 import { periodAround } from "../../domain/analytics/periods.js";
-import { earningsReport } from "../../domain/checkout/earnings.js";
-import { firstDayOnPhone } from "../../domain/checkout/history.js";
+import { earningsReport } from "../../domain/checkout/books/earnings.js";
+import { firstDayOnPhone } from "../../domain/checkout/sale/history.js";
 import { useMe, useMoney } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { useServerFallback } from "../../hooks/useServerFallback.js";
 import Awaited from "./Awaited.js";
@@ -60,10 +60,10 @@ function EarningsCards({ report: { members, total, isEmpty } }) {
 export default function EarningsScreen() {
   const today = useToday();
   const me = useMe();
-  const isOwner = useIsOwner();
+  const seesEveryone = useMay("seePay");
   const [period, setPeriod] = useState(() => ({ unit: "week", ...periodAround("week", today) }));
   const range = { from: period.from, to: period.to };
-  const onPhone = useQuery(earningsReport, range, isOwner ? null : me.id);
+  const onPhone = useQuery(earningsReport, range, seesEveryone ? null : me.id);
   const { data, error, retry } = useServerFallback(
     range.from >= firstDayOnPhone(today) ? onPhone : null,
     "/earnings",
@@ -71,7 +71,7 @@ export default function EarningsScreen() {
   );
 
   return (
-    <Page title={isOwner ? "Earnings" : "My earnings"}>
+    <Page title={seesEveryone ? "Earnings" : "My earnings"}>
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       {data ? <EarningsCards report={data} /> : <Awaited title="No figures yet" error={error} retry={retry} />}
     </Page>

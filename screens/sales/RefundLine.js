@@ -3,7 +3,7 @@ import { View } from "react-native";
 import ListRow from "../../components/ListRow.js";
 import Stepper from "../../components/Stepper.js";
 import SwitchRow from "../../components/SwitchRow.js";
-import { planLine, refundableQty } from "../../domain/checkout/refundPlan.js";
+import { planLine, refundableQty } from "../../domain/checkout/refund/refundPlan.js";
 import { countOf } from "../../domain/core/words.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { LINE_KINDS } from "../checkout/cart/lineKinds.js";

@@ -10,7 +10,7 @@ import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import SwitchRow from "../../components/SwitchRow.js";
-import { canRefund, canRefundTip, planRefund, refundableQty } from "../../domain/checkout/refundPlan.js";
+import { canRefund, canRefundTip, planRefund, refundableQty } from "../../domain/checkout/refund/refundPlan.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";

@@ -5,10 +5,10 @@ import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import Notice from "../../components/Notice.js";
 import Text from "../../components/Text.js";
-import { planReturns } from "../../domain/checkout/refundPlan.js";
+import { planReturns } from "../../domain/checkout/refund/refundPlan.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { colors } from "../../theme/index.js";
@@ -20,7 +20,7 @@ export default function ReviewCard({ details }) {
   const { sale } = details;
   const money = useMoney();
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const mayReview = useMay("refund");
 
   const review = { id: sale.id, expectedCents: sale.overpaidCents };
 
@@ -46,8 +46,8 @@ export default function ReviewCard({ details }) {
         tone="warning"
         message={sale.needsReview ? sale.reviewReasons.join("\n") : `${money(sale.overpaidCents)} too much was kept.`}
       />
-      {!isOwner && <Text color={colors.secondary}>The owner has been told. No payment was lost.</Text>}
-      {isOwner && sale.overpaidCents > 0 && (
+      {!mayReview && <Text color={colors.secondary}>The owner has been told. No payment was lost.</Text>}
+      {mayReview && sale.overpaidCents > 0 && (
         <Button
           compact
           title={`Refund the extra ${money(sale.overpaidCents)}`}
@@ -55,10 +55,10 @@ export default function ReviewCard({ details }) {
           onPress={refundExcess}
         />
       )}
-      {isOwner && sale.needsReview && (
+      {mayReview && sale.needsReview && (
         <Button compact variant="secondary" title="Mark as reviewed" busy={marking} onPress={markReviewed} />
       )}
-      {isOwner && sale.linkedSaleId && (
+      {mayReview && sale.linkedSaleId && (
         <Button
           compact
           variant="plain"

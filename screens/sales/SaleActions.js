@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
-import { canRefund } from "../../domain/checkout/refundPlan.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { canRefund } from "../../domain/checkout/refund/refundPlan.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useVoidSale } from "./useVoidSale.js";
 
 export default function SaleActions({ details }) {
   const { sale, pending } = details;
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const mayRefund = useMay("refund");
   const open = (route) => () => navigation.navigate(route, { saleId: sale.id });
   const [askToVoid, voiding] = useVoidSale(sale.id);
 
@@ -23,7 +23,7 @@ export default function SaleActions({ details }) {
   }
   return (
     <Row even>
-      {isOwner && canRefund(details) && <Button variant="secondary" title="Refund" onPress={open("Refund")} />}
+      {mayRefund && canRefund(details) && <Button variant="secondary" title="Refund" onPress={open("Refund")} />}
       <Button title="Receipt" onPress={open("Receipt")} />
     </Row>
   );

@@ -1,6 +1,6 @@
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
-import { paymentTitle } from "../../domain/receipts/figures.js";
+import { paymentTitle } from "../../domain/checkout/receipts/figures.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { dotted, METHOD_ICONS } from "./saleWords.js";

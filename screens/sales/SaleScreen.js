@@ -1,7 +1,7 @@
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
-import { openCardReturns } from "../../domain/checkout/refundPlan.js";
-import { saleTitle } from "../../domain/checkout/Scrutiny.js";
+import { openCardReturns } from "../../domain/checkout/refund/refundPlan.js";
+import { saleTitle } from "../../domain/checkout/sale/Scrutiny.js";
 import { useSaleDetails } from "../../hooks/useSaleDetails.js";
 import Awaited from "./Awaited.js";
 import CardReturn from "./CardReturn.js";

@@ -4,7 +4,7 @@ import Card from "../../components/Card.js";
 import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { datedAt } from "../../domain/checkout/history.js";
+import { datedAt } from "../../domain/checkout/sale/history.js";
 import { formatDay, formatTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useRecord } from "../../hooks/useRecords.js";

@@ -8,7 +8,7 @@ import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
 import Page from "../../components/Page.js";
 import SearchField from "../../components/SearchField.js";
-import { saleHistory } from "../../domain/checkout/history.js";
+import { saleHistory } from "../../domain/checkout/sale/history.js";
 import { limits } from "../../domain/core/limits.js";
 import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";

@@ -8,7 +8,7 @@ import Field from "../../components/Field.js";
 import MoneyField from "../../components/MoneyField.js";
 import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
-import { countTill } from "../../domain/checkout/till.js";
+import { countTill } from "../../domain/checkout/books/till.js";
 import { soFar } from "../../domain/core/soFar.js";
 import { amountText } from "../../domain/money/currency.js";
 import { parseAmount } from "../../domain/money/typedNumbers.js";

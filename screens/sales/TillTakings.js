@@ -3,7 +3,7 @@ import Card from "../../components/Card.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import RowGroup from "../../components/RowGroup.js";
-import { METHOD_NAMES } from "../../domain/checkout/paymentInput.js";
+import { METHOD_NAMES } from "../../domain/checkout/payment/paymentInput.js";
 import { countOf } from "../../domain/core/words.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { dotted, METHOD_ICONS } from "./saleWords.js";

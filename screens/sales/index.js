@@ -1,4 +1,4 @@
-import { ownerOnly } from "../../components/ownerOnly.js";
+import { onlyFor } from "../../components/onlyFor.js";
 import EarningsScreen from "./EarningsScreen.js";
 import RefundScreen from "./RefundScreen.js";
 import SaleScreen from "./SaleScreen.js";
@@ -8,7 +8,7 @@ import TillScreen from "./TillScreen.js";
 export const salesScreens = {
   Sales: SalesScreen,
   Sale: SaleScreen,
-  Refund: ownerOnly(RefundScreen),
-  Till: ownerOnly(TillScreen),
+  Refund: onlyFor("refund", RefundScreen),
+  Till: onlyFor("runTill", TillScreen),
   Earnings: EarningsScreen,
 };

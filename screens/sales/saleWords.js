@@ -1,4 +1,4 @@
-import { paymentTitle } from "../../domain/receipts/figures.js";
+import { paymentTitle } from "../../domain/checkout/receipts/figures.js";
 
 export const METHOD_ICONS = {
   cash: "cash-outline",

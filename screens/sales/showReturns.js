@@ -1,4 +1,4 @@
-import { returnsByReader } from "../../domain/checkout/refundPlan.js";
+import { returnsByReader } from "../../domain/checkout/refund/refundPlan.js";
 
 /** Opens the sale, and over it the reader when one of `returns` still has to go back to a card. */
 export function showReturns(navigation, saleId, returns) {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { firstDayOnPhone } from "../../domain/checkout/history.js";
+import { firstDayOnPhone } from "../../domain/checkout/sale/history.js";
 import { toIso } from "../../domain/time/units.js";
 import { instantAt } from "../../domain/time/zone.js";
 import { useAction } from "../../hooks/useAction.js";

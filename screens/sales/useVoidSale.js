@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { toast } from "sonner-native";
 
-import { isCard } from "../../domain/checkout/paymentInput.js";
-import { saleDetails } from "../../domain/checkout/queries.js";
-import { planReturns } from "../../domain/checkout/refundPlan.js";
+import { isCard } from "../../domain/checkout/payment/paymentInput.js";
+import { saleDetails } from "../../domain/checkout/sale/queries.js";
+import { planReturns } from "../../domain/checkout/refund/refundPlan.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { confirm } from "../../store/confirm.js";

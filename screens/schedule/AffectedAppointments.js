@@ -8,10 +8,10 @@ import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import RowGroup from "../../components/RowGroup.js";
 import Sheet from "../../components/Sheet.js";
-import { colleaguesFor } from "../../domain/agenda/colleagues.js";
+import { colleaguesFor } from "../../domain/schedule/agenda/colleagues.js";
 import { countOf } from "../../domain/core/words.js";
 import { useNow } from "../../hooks/useNow.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import MoveSheet from "../booking/MoveSheet.js";
 import EntryCard from "./EntryCard.js";
@@ -43,7 +43,7 @@ function ReassignSheet({ entry, onPick, onClose }) {
 /** The appointments under time off or calendar blocks. Each leaves the list as it is reassigned, moved or cancelled. */
 export default function AffectedAppointments({ entries }) {
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const mayReassign = useMay("allSchedules");
   const { cancel, sheet } = useStatusActions();
   const [move, setMove] = useState(null);
   const [reassigning, setReassigning] = useState(null);
@@ -73,7 +73,7 @@ export default function AffectedAppointments({ entries }) {
       {entries.slice(0, shown).map((entry) => (
         <EntryCard key={entry.id} dated entry={entry}>
           <Row wrap>
-            {isOwner && action("Reassign", entry, () => setReassigning(entry))}
+            {mayReassign && action("Reassign", entry, () => setReassigning(entry))}
             {action("Move", entry, () => navigation.navigate("Reschedule", { id: entry.id }))}
             {action("Cancel", entry, () => cancel(entry), "dangerPlain")}
           </Row>

@@ -4,7 +4,7 @@ import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
-import { entryWithVisit } from "../../domain/agenda/entries.js";
+import { entryWithVisit } from "../../domain/schedule/agenda/entries.js";
 import { holdsTime } from "../../domain/schedule/heldTime.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
 import FailedNotice from "../marketing/FailedNotice.js";

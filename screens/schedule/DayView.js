@@ -5,7 +5,7 @@ import Avatar from "../../components/Avatar.js";
 import Icon from "../../components/Icon.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { pageOfDay } from "../../domain/agenda/columns.js";
+import { pageOfDay } from "../../domain/schedule/agenda/columns.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { colors, layout, radii, space } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";

@@ -7,7 +7,7 @@ import Row from "../../components/Row.js";
 import Sheet from "../../components/Sheet.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { monthAfter, weeksAheadOption, weeksOfMonth } from "../../domain/agenda/periods.js";
+import { monthAfter, weeksAheadOption, weeksOfMonth } from "../../domain/schedule/agenda/periods.js";
 import { formatDate } from "../../domain/time/format.js";
 import { colors, layout, radii } from "../../theme/index.js";
 

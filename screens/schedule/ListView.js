@@ -7,7 +7,7 @@ import Chip from "../../components/Chip.js";
 import EmptyState from "../../components/EmptyState.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
-import { dayList } from "../../domain/agenda/entries.js";
+import { dayList } from "../../domain/schedule/agenda/entries.js";
 import { byStart } from "../../domain/schedule/heldTime.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { layout, space } from "../../theme/index.js";

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { columnsOn } from "../../domain/agenda/columns.js";
+import { columnsOn } from "../../domain/schedule/agenda/columns.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import NothingBooked from "./NothingBooked.js";
 import Timeline from "./timeline/Timeline.js";

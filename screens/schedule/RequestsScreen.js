@@ -1,7 +1,7 @@
 import EmptyState from "../../components/EmptyState.js";
 import List from "../../components/List.js";
 import Page from "../../components/Page.js";
-import { pendingEntries } from "../../domain/agenda/entries.js";
+import { pendingEntries } from "../../domain/schedule/agenda/entries.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import RequestCard from "./RequestCard.js";
 import { useStatusActions } from "./useStatusActions.js";

@@ -7,8 +7,9 @@ import KeptView from "../../components/KeptView.js";
 import Notice from "../../components/Notice.js";
 import OptionList from "../../components/OptionList.js";
 import Sheet from "../../components/Sheet.js";
-import { visibleTeam } from "../../domain/agenda/entries.js";
-import { describeDate, describeWeek, weekAround, weeksAfter } from "../../domain/agenda/periods.js";
+import { may } from "../../domain/core/capabilities.js";
+import { visibleTeam } from "../../domain/schedule/agenda/entries.js";
+import { describeDate, describeWeek, weekAround, weeksAfter } from "../../domain/schedule/agenda/periods.js";
 import { addDays, startOfWeek } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { useMe } from "../../hooks/useBusiness.js";
@@ -40,7 +41,7 @@ export default function ScheduleScreen(props) {
   const me = useMe();
   const team = useQuery(visibleTeam, me?.id);
   const filtered = team.length > 1 ? team.find(({ id }) => id === filter) : null;
-  const staffId = me?.role === "owner" ? (filtered?.id ?? null) : me?.id;
+  const staffId = may(me, "allSchedules") ? (filtered?.id ?? null) : me?.id;
   const weekOf = staffId ?? (team.length === 1 ? team[0].id : null);
 
   const weekStart = startOfWeek(date);

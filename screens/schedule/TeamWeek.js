@@ -6,7 +6,7 @@ import Icon from "../../components/Icon.js";
 import OutOfSight from "../../components/OutOfSight.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { teamWeek } from "../../domain/agenda/teamWeek.js";
+import { teamWeek } from "../../domain/schedule/agenda/teamWeek.js";
 import { countOf } from "../../domain/core/words.js";
 import { formatTimeOfDay, formatDate } from "../../domain/time/format.js";
 import { useQuery } from "../../hooks/useRecords.js";

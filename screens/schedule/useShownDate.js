@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
-import { isDate } from "../../domain/agenda/periods.js";
+import { isDate } from "../../domain/schedule/agenda/periods.js";
 import { shownDate } from "../../store/shownDate.js";
 import { afterPaint } from "../../utils/afterPaint.js";
 

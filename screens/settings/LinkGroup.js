@@ -2,18 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { usePhoneState } from "../../hooks/usePhoneState.js";
 
-/** Rows that each open a `screen`. For staff, a link's `staff` makes it "hidden", or "readOnly" with nothing to tap. */
+/** Rows that each open a `screen`. Without the capability that it `needs`, a link is hidden, unless it is `readable`. */
 export default function LinkGroup({ title, links }) {
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const role = usePhoneState((state) => state.role);
+  const mayOpen = (needs = "member") => may({ role }, needs);
   return (
     <RowGroup title={title}>
       {links
-        .filter(({ staff }) => isOwner || staff !== "hidden")
-        .map(({ screen, staff, ...row }) => (
-          <ListRow key={screen} onPress={isOwner || !staff ? () => navigation.navigate(screen) : null} {...row} />
+        .filter(({ needs, readable }) => readable || mayOpen(needs))
+        .map(({ screen, needs, readable, ...row }) => (
+          <ListRow key={screen} onPress={mayOpen(needs) ? () => navigation.navigate(screen) : null} {...row} />
         ))}
     </RowGroup>
   );

@@ -2,6 +2,7 @@ import Avatar from "../../components/Avatar.js";
 import Button from "../../components/Button.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
+import { ROLE_NAMES } from "../../domain/core/capabilities.js";
 import { countOf } from "../../domain/core/words.js";
 import { lowStockCount } from "../../domain/inventory/queries.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -11,18 +12,17 @@ import { useQuery } from "../../hooks/useRecords.js";
 import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
 import { askToSignOut } from "./exits.js";
 import LinkGroup from "./LinkGroup.js";
-import { ROLE_NAMES } from "./roles.js";
 
 const TAKINGS = [
   { screen: "Sales", icon: "receipt-outline", title: "Sales" },
-  { screen: "Till", icon: "cash-outline", title: "Till", staff: "hidden" },
+  { screen: "Till", icon: "cash-outline", title: "Till", needs: "runTill" },
   { screen: "Earnings", icon: "wallet-outline", title: "Earnings" },
-  { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", staff: "hidden" },
+  { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", needs: "seeReports" },
 ];
 const INVENTORY = { screen: "Inventory", icon: "cube-outline", title: "Inventory" };
 const GROWTH = [
-  { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", staff: "hidden" },
-  { screen: "Presence", icon: "globe-outline", title: "Web presence", staff: "hidden" },
+  { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", needs: "market" },
+  { screen: "Presence", icon: "globe-outline", title: "Web presence", needs: "market" },
 ];
 const ATTENTION = { screen: "NeedsAttention", icon: "alert-circle-outline", title: "Needs attention" };
 

@@ -6,7 +6,7 @@ import RowGroup from "../../components/RowGroup.js";
 import { byName } from "../../domain/business/queries.js";
 import { formatDuration } from "../../domain/time/format.js";
 import { useMoney } from "../../hooks/useBusiness.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
 
 const timingOf = ({ durationMin, gapMin, bufferMin }) =>
@@ -16,7 +16,7 @@ const timingOf = ({ durationMin, gapMin, bufferMin }) =>
 
 export default function ServiceListScreen({ navigation }) {
   const money = useMoney();
-  const isOwner = useIsOwner();
+  const mayEdit = useMay("manageBusiness");
   const services = [...useRecords("services")].sort(byName);
 
   const rowOf = (service) => (
@@ -26,14 +26,14 @@ export default function ServiceListScreen({ navigation }) {
       title={service.name}
       subtitle={timingOf(service)}
       value={money(service.priceCents)}
-      onPress={isOwner ? () => navigation.navigate("ServiceForm", { id: service.id }) : null}
+      onPress={mayEdit ? () => navigation.navigate("ServiceForm", { id: service.id }) : null}
     />
   );
 
   return (
     <Page
       title="Services"
-      footer={isOwner && <Button icon="add" title="Add a service" onPress={() => navigation.navigate("ServiceForm")} />}
+      footer={mayEdit && <Button icon="add" title="Add a service" onPress={() => navigation.navigate("ServiceForm")} />}
     >
       <RowGroup>{services.filter(({ active }) => active).map(rowOf)}</RowGroup>
       <RowGroup title="No longer offered">{services.filter(({ active }) => !active).map(rowOf)}</RowGroup>

@@ -30,7 +30,7 @@ export default function SettingsScreen() {
     <Page title="Settings">
       <LinkGroup
         title="Business"
-        links={[...linksOf(business).map((link) => ({ ...link, staff: "readOnly" })), TEAM]}
+        links={[...linksOf(business).map((link) => ({ ...link, needs: "manageBusiness", readable: true })), TEAM]}
       />
       <LinkGroup title="What you sell" links={OFFERS} />
       <LinkGroup title="You and this phone" links={[...YOURS, ...THIS_PHONE]} />

@@ -8,16 +8,17 @@ import RowGroup from "../../components/RowGroup.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import Text from "../../components/Text.js";
 import { activeServices } from "../../domain/business/queries.js";
+import { ROLE_NAMES } from "../../domain/core/capabilities.js";
 import { parsePercent } from "../../domain/money/typedNumbers.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { orWhenEmpty } from "../../hooks/useForm.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
-import { ROLE_NAMES } from "./roles.js";
 
 const ROLES = Object.entries(ROLE_NAMES).map(([value, title]) => ({ value, title }));
 const ROLE_HINTS = {
   staff: "Sees their own schedule, sales and earnings, and runs checkout.",
+  desk: "Handles everyone's schedule, messages and sales, and the till. Sees no pay or reports.",
   owner: "Sees and changes everything, prices and compensation included.",
 };
 

@@ -5,9 +5,9 @@ import Page from "../../components/Page.js";
 import Pill from "../../components/Pill.js";
 import RowGroup from "../../components/RowGroup.js";
 import { byName } from "../../domain/business/queries.js";
-import { useIsOwner } from "../../hooks/usePhoneState.js";
+import { ROLE_NAMES } from "../../domain/core/capabilities.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import { ROLE_NAMES } from "./roles.js";
 
 // Staff are sent no colleague's rate.
 const summaryOf = ({ role, commissionPct, hours }) =>
@@ -18,7 +18,7 @@ const summaryOf = ({ role, commissionPct, hours }) =>
 const isInvited = ({ active, email, userId }) => active && email && !userId;
 
 export default function TeamScreen({ navigation }) {
-  const isOwner = useIsOwner();
+  const mayEdit = useMay("manageBusiness");
   const team = [...useRecords("staff")].sort(byName);
 
   const rowOf = (member) => (
@@ -28,17 +28,17 @@ export default function TeamScreen({ navigation }) {
       title={member.name}
       subtitle={summaryOf(member)}
       trailing={isInvited(member) ? <Pill tone="warning" title="Invited" /> : undefined}
-      onPress={isOwner ? () => navigation.navigate("StaffForm", { id: member.id }) : null}
+      onPress={mayEdit ? () => navigation.navigate("StaffForm", { id: member.id }) : null}
     />
   );
 
   return (
     <Page
       title="Staff"
-      footer={isOwner && <Button icon="add" title="Add staff" onPress={() => navigation.navigate("StaffForm")} />}
+      footer={mayEdit && <Button icon="add" title="Add staff" onPress={() => navigation.navigate("StaffForm")} />}
     >
       <RowGroup>{team.filter(({ active }) => active).map(rowOf)}</RowGroup>
-      {isOwner && <RowGroup title="Former staff">{team.filter(({ active }) => !active).map(rowOf)}</RowGroup>}
+      {mayEdit && <RowGroup title="Former staff">{team.filter(({ active }) => !active).map(rowOf)}</RowGroup>}
     </Page>
   );
 }

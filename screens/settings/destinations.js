@@ -1,8 +1,8 @@
 /** The rows that both More and Settings show, for LinkGroup. */
 export const OFFERS = [
   { screen: "Services", icon: "cut-outline", title: "Services" },
-  { screen: "Packages", icon: "albums-outline", title: "Packages", staff: "hidden" },
-  { screen: "Coupons", icon: "pricetag-outline", title: "Coupons", staff: "hidden" },
+  { screen: "Packages", icon: "albums-outline", title: "Packages", needs: "manageBusiness" },
+  { screen: "Coupons", icon: "pricetag-outline", title: "Coupons", needs: "manageBusiness" },
 ];
 
 export const THIS_PHONE = [

@@ -1,4 +1,4 @@
-import { ownerOnly } from "../../components/ownerOnly.js";
+import { onlyFor } from "../../components/onlyFor.js";
 import BusinessDetailsScreen from "./BusinessDetailsScreen.js";
 import DemoRequestScreen from "./DemoRequestScreen.js";
 import OpeningHoursScreen from "./OpeningHoursScreen.js";
@@ -13,13 +13,13 @@ import TeamScreen from "./TeamScreen.js";
 
 export const settingsScreens = {
   Settings: SettingsScreen,
-  BusinessDetails: ownerOnly(BusinessDetailsScreen),
-  OpeningHours: ownerOnly(OpeningHoursScreen),
-  Tax: ownerOnly(TaxScreen),
+  BusinessDetails: onlyFor("manageBusiness", BusinessDetailsScreen),
+  OpeningHours: onlyFor("manageBusiness", OpeningHoursScreen),
+  Tax: onlyFor("manageBusiness", TaxScreen),
   Team: TeamScreen,
-  StaffForm: ownerOnly(StaffFormScreen),
+  StaffForm: onlyFor("manageBusiness", StaffFormScreen),
   Services: ServiceListScreen,
-  ServiceForm: ownerOnly(ServiceFormScreen),
+  ServiceForm: onlyFor("manageBusiness", ServiceFormScreen),
   Passkeys: PasskeysScreen,
   DemoRequest: DemoRequestScreen,
   Feedback: SendFeedbackScreen,

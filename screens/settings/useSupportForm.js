@@ -2,7 +2,7 @@ import { useState } from "react";
 import { toast } from "sonner-native";
 
 import { parseInput } from "../../domain/core/fields.js";
-import { supportRequest } from "../../domain/support/supportRequest.js";
+import { supportRequest } from "../../domain/business/supportRequest.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { businessBasics, ownerName } from "../../domain/business/businessChanges.js";
+import { businessBasics, ownerName } from "../../domain/administration/businessChanges.js";
 import { usualHours } from "../../domain/business/hours.js";
-import { serviceFields } from "../../domain/business/serviceChanges.js";
-import { checkInvitations } from "../../domain/business/staffChanges.js";
+import { serviceFields } from "../../domain/administration/serviceChanges.js";
+import { checkInvitations } from "../../domain/administration/staffChanges.js";
 import { parseInput } from "../../domain/core/fields.js";
 import { deriveId } from "../../domain/core/ids.js";
 import { parseAmount, parsePercent, parseWholeNumber } from "../../domain/money/typedNumbers.js";

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { clearable, id, localDate, parseInput } from "../../domain/core/fields.js";
 import { limits } from "../../domain/core/limits.js";
-import { bookingRequest, requestBooking } from "../../domain/schedule/outsideBooking.js";
+import { bookingRequest, requestBooking } from "../../domain/presence/outsideBooking.js";
 import { daysBetween } from "../../domain/time/dates.js";
 import { createSlotFinder } from "./createSlotFinder.js";
 import { requirePublicBusiness } from "./publicBusiness.js";

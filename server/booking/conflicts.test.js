@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
 import { appointmentsUnder } from "../../domain/schedule/conflicts.js";
-import { reviewProposal } from "../../domain/schedule/proposals.js";
+import { reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { openSchedule } from "../testing/openSchedule.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { proposeVisit } from "../../domain/schedule/drafts.js";
-import { reviewProposal, skipping, waysRound } from "../../domain/schedule/proposals.js";
+import { proposeVisit } from "../../domain/schedule/booking/drafts.js";
+import { reviewProposal, skipping, waysRound } from "../../domain/schedule/booking/proposals.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { openSchedule } from "../testing/openSchedule.js";
 import { startTestServer } from "../testing/startTestServer.js";

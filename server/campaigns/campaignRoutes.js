@@ -14,7 +14,7 @@ async function reachesAnyone({ db, now }, businessId, order) {
 }
 
 export function campaignRoutes(app, services) {
-  app.post("/campaigns", { config: { access: "owner", perMinute: 20 } }, async ({ actor, body }, reply) => {
+  app.post("/campaigns", { config: { access: "market", perMinute: 20 } }, async ({ actor, body }, reply) => {
     const order = parseInput(campaignOrder, body);
     const reachesNobody = !order.sendAt && !(await reachesAnyone(services, actor.businessId, order));
     const campaign = await services.records.write(actor.businessId, (ctx) =>

@@ -2,7 +2,7 @@ const LISTED = 100;
 
 /** The latest emails and texts, and how each stands. Their text holds clients' links, so it stays here. */
 export function deliveryRoutes(app, { db }) {
-  app.get("/deliveries", { config: { access: "owner" } }, async ({ actor }) => ({
+  app.get("/deliveries", { config: { access: "market" } }, async ({ actor }) => ({
     deliveries: await db
       .selectFrom("deliveries")
       .select(["id", "channel", "recipient", "subject", "state", "error", "queuedAt"])

@@ -1,3 +1,4 @@
+import { capabilities, may } from "../../domain/core/capabilities.js";
 import { forbidden } from "../../domain/core/refusal.js";
 import { findActor, signedOut } from "../auth/sessions.js";
 
@@ -7,11 +8,10 @@ import { findActor, signedOut } from "../auth/sessions.js";
  *   link     anyone; the route itself checks a client's signed link
  *   changes  any session, a former member's included; each change checks its own actor
  *   user     anyone signed in, with or without a business
- *   member   an active owner or staff member
- *   owner    an active owner
+ *   or a capability, such as "member", that an active member must have
  */
 const OPEN = ["public", "link"];
-const LEVELS = [...OPEN, "changes", "user", "member", "owner"];
+const LEVELS = [...OPEN, "changes", "user", ...Object.keys(capabilities)];
 
 /** Guards every route, and gives the list of them. */
 export function guardRoutes(app, services) {
@@ -30,8 +30,9 @@ export function guardRoutes(app, services) {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const actor = token && (await findActor(services, token));
     if (!actor || (!actor.active && access !== "changes")) throw signedOut();
-    if (access === "member" && !actor.businessId) throw forbidden("Set up your business first.");
-    if (access === "owner" && actor.role !== "owner") throw forbidden();
+    if (access in capabilities && !may(actor, access)) {
+      throw actor.businessId ? forbidden() : forbidden("Set up your business first.");
+    }
     request.actor = actor;
   }
 

@@ -1,4 +1,5 @@
 import { activeStaff } from "../../domain/business/queries.js";
+import { may } from "../../domain/core/capabilities.js";
 import { deriveId } from "../../domain/core/ids.js";
 import { notify } from "../../domain/notifications/notify.js";
 import { wantsKind } from "../../domain/notifications/queries.js";
@@ -36,7 +37,7 @@ export async function alertMerchant(transaction) {
 export const merchantEmailJob = {
   async isNeeded({ records, realtime }, { businessId, refId }) {
     const { staffId } = await records.read(businessId, (db) => db.need("appointments", refId));
-    const phones = await realtime.io.in(realtime.audienceOf(businessId, staffId)).fetchSockets();
+    const phones = await realtime.io.in(realtime.audienceOf(businessId, "appointments", staffId)).fetchSockets();
     return phones.length === 0;
   },
 
@@ -47,7 +48,7 @@ export const merchantEmailJob = {
     const { text } = await run(db.need("notifications", notificationIdOf("new_booking", id)));
     const concerned = (await run(activeStaff(db))).filter(
       (member) =>
-        (member.role === "owner" || member.id === staffId) && member.userId && wantsKind(member, "new_booking"),
+        (may(member, "allSchedules") || member.id === staffId) && member.userId && wantsKind(member, "new_booking"),
     );
     await queueDeliveries(
       transaction,

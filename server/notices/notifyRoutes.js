@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { id, parseInput } from "../../domain/core/fields.js";
 import { deriveId } from "../../domain/core/ids.js";
+import { maySee } from "../../domain/core/kinds.js";
 import { RecordReader } from "../../domain/core/RecordReader.js";
 import { clash, invalid, notFound } from "../../domain/core/refusal.js";
 import { holdsTime } from "../../domain/schedule/heldTime.js";
@@ -14,7 +15,7 @@ const noticeRequest = z.object({ id: id.default(randomUUID), appointmentId: id }
 
 function* noticeFor(db, actor, appointmentId) {
   const appointment = yield* db.get("appointments", appointmentId);
-  if (!appointment || (actor.role !== "owner" && appointment.staffId !== actor.staffId)) {
+  if (!appointment || !maySee(actor, "appointments", appointment)) {
     throw notFound("That appointment could not be found.");
   }
   if (!holdsTime(appointment) && appointment.status !== "cancelled")

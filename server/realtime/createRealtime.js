@@ -1,6 +1,8 @@
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 
+import { ROLES } from "../../domain/core/capabilities.js";
+import { seesAll } from "../../domain/core/kinds.js";
 import { findActor, signedOut } from "../auth/sessions.js";
 import { eventsByKind } from "./events.js";
 
@@ -8,16 +10,17 @@ const MESSAGE_BYTES = 64 * 1024;
 
 const rooms = {
   business: (businessId) => `business:${businessId}`,
-  owners: (businessId) => `owners:${businessId}`,
+  role: (businessId, role) => `role:${businessId}:${role}`,
   member: (businessId, staffId) => `member:${businessId}:${staffId}`,
   session: (tokenHash) => `session:${tokenHash}`,
 };
 
 /** The rooms of everyone who may see a record, from its row's `viewers`. */
-function audienceOf(businessId, viewers) {
+function audienceOf(businessId, kind, viewers) {
   if (viewers === null) return [rooms.business(businessId)];
   const members = viewers.split(" ").filter(Boolean);
-  return [rooms.owners(businessId), ...members.map((staffId) => rooms.member(businessId, staffId))];
+  const overseers = ROLES.filter((role) => seesAll({ role }, kind));
+  return [...overseers.map((role) => rooms.role(businessId, role)), ...members.map((staffId) => rooms.member(businessId, staffId))];
 }
 
 const changesAccess = ({ kind, before, after }) =>
@@ -43,8 +46,7 @@ export function createRealtime(httpServer, services) {
     const { businessId, staffId, role, tokenHash } = socket.data.actor;
     socket.join(rooms.session(tokenHash));
     if (!businessId) return;
-    socket.join([rooms.business(businessId), rooms.member(businessId, staffId)]);
-    if (role === "owner") socket.join(rooms.owners(businessId));
+    socket.join([rooms.business(businessId), rooms.member(businessId, staffId), rooms.role(businessId, role)]);
   });
 
   return {
@@ -58,7 +60,7 @@ export function createRealtime(httpServer, services) {
       for (const { id } of writes.filter(changesAccess)) io.in(rooms.member(businessId, id)).disconnectSockets(true);
       for (const write of writes) {
         const event = write.after && eventsByKind[write.kind]?.(write);
-        if (event) io.to(audienceOf(businessId, write.viewers)).emit(...event);
+        if (event) io.to(audienceOf(businessId, write.kind, write.viewers)).emit(...event);
       }
       io.to(rooms.business(businessId)).emit("sync", { until: clock });
     },

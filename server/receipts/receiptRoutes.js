@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { z } from "zod";
 
-import { mayHandle } from "../../domain/checkout/Scrutiny.js";
+import { mayHandle } from "../../domain/checkout/sale/Scrutiny.js";
 import { parsePhoneNumber } from "../../domain/clients/phoneNumber.js";
 import { email, id, optionalText, parseInput } from "../../domain/core/fields.js";
 import { deriveId } from "../../domain/core/ids.js";
 import { clash, invalid, notFound } from "../../domain/core/refusal.js";
-import { receiptEmail, receiptText } from "../../domain/receipts/formats.js";
-import { receiptOf } from "../../domain/receipts/receipt.js";
+import { receiptEmail, receiptText } from "../../domain/checkout/receipts/formats.js";
+import { receiptOf } from "../../domain/checkout/receipts/receipt.js";
 import { queueDelivery } from "../delivery/deliveryQueue.js";
 
 const receiptRequest = z.object({

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { receiptPage } from "../../domain/receipts/formats.js";
+import { receiptPage } from "../../domain/checkout/receipts/formats.js";
 import { sellUntaxed } from "../testing/checkoutFixtures.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { reportRange } from "../../domain/analytics/periods.js";
-import { codeText } from "../../domain/checkout/coupons.js";
-import { earningsReport } from "../../domain/checkout/earnings.js";
-import { spendableGiftCard } from "../../domain/checkout/giftCards.js";
-import { saleDetails } from "../../domain/checkout/queries.js";
-import { mayHandle } from "../../domain/checkout/Scrutiny.js";
-import { tillReport } from "../../domain/checkout/till.js";
+import { codeText } from "../../domain/checkout/sale/coupons.js";
+import { earningsReport } from "../../domain/checkout/books/earnings.js";
+import { spendableGiftCard } from "../../domain/checkout/sale/giftCards.js";
+import { saleDetails } from "../../domain/checkout/sale/queries.js";
+import { mayHandle } from "../../domain/checkout/sale/Scrutiny.js";
+import { tillReport } from "../../domain/checkout/books/till.js";
+import { may } from "../../domain/core/capabilities.js";
 import { id, instant, localDate, optionalText, parseInput } from "../../domain/core/fields.js";
 import { redactFor } from "../../domain/core/kinds.js";
 import { limits } from "../../domain/core/limits.js";
@@ -43,11 +44,11 @@ export function salesRoutes(app, { db, records }) {
   });
 
   app.get("/earnings", forMembers, ({ actor, query }) => {
-    const onlyStaffId = actor.role === "owner" ? null : actor.staffId;
+    const onlyStaffId = may(actor, "seePay") ? null : actor.staffId;
     return records.read(actor.businessId, earningsReport, parseInput(earningsQuery, query), onlyStaffId);
   });
 
-  app.get("/till", { config: { access: "owner" } }, ({ actor, query }) =>
+  app.get("/till", { config: { access: "runTill" } }, ({ actor, query }) =>
     records.read(actor.businessId, tillReport, parseInput(tillQuery, query).date),
   );
 }

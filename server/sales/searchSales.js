@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
-import { searchWordsOf } from "../../domain/checkout/history.js";
+import { searchWordsOf } from "../../domain/checkout/sale/history.js";
+import { may } from "../../domain/core/capabilities.js";
 import { redactFor } from "../../domain/core/kinds.js";
 import { limits } from "../../domain/core/limits.js";
 import { keyColumn } from "../records/lookups.js";
@@ -19,7 +20,7 @@ export async function searchSales(db, actor, { q, before, afterId }) {
       .where("startsAt", "<=", time)
       .where((row) => row.or([row("startsAt", "<", time), row("id", ">", afterId ?? "")]));
   }
-  if (actor.role !== "owner") rows = rows.where("viewers", "like", `%${actor.staffId}%`);
+  if (!may(actor, "allSales")) rows = rows.where("viewers", "like", `%${actor.staffId}%`);
   // Folding has removed every character that LIKE treats specially.
   for (const word of searchWordsOf(q)) rows = rows.where(searchText, "like", `% ${word}%`);
 

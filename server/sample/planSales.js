@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { saleTotals, tipChoices } from "../../domain/checkout/totals.js";
+import { saleTotals, tipChoices } from "../../domain/checkout/sale/totals.js";
 import { DAY } from "../../domain/time/units.js";
 
 const WAYS_TO_PAY = [

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { z } from "zod";
 
-import { businessBasics } from "../../domain/business/businessChanges.js";
+import { businessBasics } from "../../domain/administration/businessChanges.js";
 import { parseInput } from "../../domain/core/fields.js";
-import { requestBooking } from "../../domain/schedule/outsideBooking.js";
+import { requestBooking } from "../../domain/presence/outsideBooking.js";
 import { toIso } from "../../domain/time/units.js";
 import { findActor, startSession, userOf } from "../auth/sessions.js";
 import { applyChanges } from "../sync/applyChanges.js";

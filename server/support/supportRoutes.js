@@ -1,6 +1,6 @@
 import { parseInput } from "../../domain/core/fields.js";
 import { deriveId } from "../../domain/core/ids.js";
-import { supportRequest } from "../../domain/support/supportRequest.js";
+import { supportRequest } from "../../domain/business/supportRequest.js";
 import { queueDelivery } from "../delivery/deliveryQueue.js";
 
 const SUBJECTS = { demo: "Demo request", feedback: "Feedback" };

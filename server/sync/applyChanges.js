@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { applyChange, definitionOf, openChange } from "../../domain/core/applyChange.js";
+import { applyChange, definitionOf, openChange } from "../../domain/applyChange.js";
 import { id, parseInput } from "../../domain/core/fields.js";
 import { clash, forbidden, Refusal } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";

@@ -1,8 +1,9 @@
-import { kinds, redactFor } from "../../domain/core/kinds.js";
+import { kinds, redactFor, seesAll } from "../../domain/core/kinds.js";
 import { limits } from "../../domain/core/limits.js";
 import { DAY } from "../../domain/time/units.js";
 
 const PAGE_ROWS = 2000;
+const KINDS = Object.keys(kinds);
 
 /**
  * What changed for `actor` after `since`, as one snapshot. With `trimTo`, history written up to
@@ -57,14 +58,15 @@ export async function firstSyncSize({ db, now }, actor) {
 
 function rowsFor(db, actor, trimTo, now) {
   const oldest = now - limits.historyDaysOnPhone * DAY;
+  const overseen = KINDS.filter((kind) => seesAll(actor, kind));
   return db
     .selectFrom("records")
     .where("businessId", "=", actor.businessId)
     .$if(Boolean(trimTo), (rows) =>
       rows.where((eb) => eb.or([eb("agesAt", "is", null), eb("agesAt", ">=", oldest), eb("clock", ">", trimTo)])),
     )
-    .$if(actor.role !== "owner", (rows) =>
-      rows.where((eb) => eb.or([eb("pastViewers", "is", null), eb("pastViewers", "like", `%${actor.staffId}%`)])),
+    .$if(overseen.length < KINDS.length, (rows) =>
+      rows.where((eb) => eb.or([eb("pastViewers", "is", null), eb("pastViewers", "like", `%${actor.staffId}%`), ...overseen.map((kind) => eb("kind", "=", kind))])),
     );
 }
 
@@ -73,7 +75,7 @@ function sortRows(rows, actor) {
   const removed = {};
   for (const { kind, id, viewers, body } of rows) {
     if (kinds[kind].serverOnly) continue;
-    const visible = actor.role === "owner" || viewers === null || viewers.includes(actor.staffId);
+    const visible = seesAll(actor, kind) || viewers === null || viewers.includes(actor.staffId);
     if (body && visible) (records[kind] ??= []).push(redactFor(actor, kind, JSON.parse(body)));
     else (removed[kind] ??= []).push(id);
   }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { missingAmong, REBUILT_KINDS } from "../../domain/checkout/rebuildSales.js";
 import { id, parseInput } from "../../domain/core/fields.js";
 import { limits } from "../../domain/core/limits.js";
-import { todayAtAGlance } from "../../domain/schedule/todayAtAGlance.js";
+import { todayAtAGlance } from "../../domain/schedule/agenda/todayAtAGlance.js";
 import { applyChanges } from "./applyChanges.js";
 import { firstSyncSize, readSyncPage } from "./readSyncPage.js";
 

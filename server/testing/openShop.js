@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { saleTotals } from "../../domain/checkout/totals.js";
+import { saleTotals } from "../../domain/checkout/sale/totals.js";
 import { newId } from "./testClient.js";
 
 /** Checks that `attempt` was refused with this status and, if given, these words. */

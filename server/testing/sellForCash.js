@@ -1,4 +1,4 @@
-import { saleTotals } from "../../domain/checkout/totals.js";
+import { saleTotals } from "../../domain/checkout/sale/totals.js";
 import { newId } from "./testClient.js";
 
 /** Rings up `lines` as a test client's user and takes cash for them, at the instant `at` if given. Gives the sale's data. */

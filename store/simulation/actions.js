@@ -1,5 +1,5 @@
-import { saleDetails } from "../../domain/checkout/queries.js";
-import { saleTotals } from "../../domain/checkout/totals.js";
+import { saleDetails } from "../../domain/checkout/sale/queries.js";
+import { saleTotals } from "../../domain/checkout/sale/totals.js";
 import { HOUR, MINUTE, toIso } from "../../domain/time/units.js";
 
 // What people do on a phone. Each takes `{ phone, random, world }`, and may throw the Refusal that they would see.

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { carriesMoney } from "../../domain/core/applyChange.js";
+import { carriesMoney } from "../../domain/applyChange.js";
 import { kinds } from "../../domain/core/kinds.js";
 import { sum } from "../../domain/money/arithmetic.js";
 import { heldRanges, holdsTime } from "../../domain/schedule/heldTime.js";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 
 import { AxiosError } from "axios";
 
-import { carriesMoney } from "../../domain/core/applyChange.js";
+import { carriesMoney } from "../../domain/applyChange.js";
 import { Refusal } from "../../domain/core/refusal.js";
 import { DAY, HOUR } from "../../domain/time/units.js";
 import { backUpInMemory } from "../../server/testing/backUpInMemory.js";

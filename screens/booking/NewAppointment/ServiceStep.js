@@ -2,7 +2,7 @@ import Button from "../../../components/Button.js";
 import EmptyState from "../../../components/EmptyState.js";
 import OptionList from "../../../components/OptionList.js";
 import Text from "../../../components/Text.js";
-import { serviceMenu } from "../../../domain/schedule/drafts.js";
+import { serviceMenu } from "../../../domain/schedule/booking/drafts.js";
 import { formatDuration } from "../../../domain/time/format.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { useQuery } from "../../../hooks/useRecords.js";

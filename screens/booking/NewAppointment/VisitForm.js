@@ -2,7 +2,7 @@ import Button from "../../../components/Button.js";
 import OutOfSight from "../../../components/OutOfSight.js";
 import Page from "../../../components/Page.js";
 import { limits } from "../../../domain/core/limits.js";
-import { proposeVisit } from "../../../domain/schedule/drafts.js";
+import { proposeVisit } from "../../../domain/schedule/booking/drafts.js";
 import { formatTime } from "../../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import MemberChoice from "../MemberChoice.js";

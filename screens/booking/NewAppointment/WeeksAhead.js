@@ -1,5 +1,5 @@
 import ChipChoice from "../../../components/ChipChoice.js";
-import { weeksAheadOption } from "../../../domain/agenda/periods.js";
+import { weeksAheadOption } from "../../../domain/schedule/agenda/periods.js";
 import { useToday } from "../../../hooks/useNow.js";
 
 const USUAL_WEEKS = [2, 4, 6, 8];

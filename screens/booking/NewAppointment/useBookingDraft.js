@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { nextVisitDate, startingPoint } from "../../../domain/booking/startingPoint.js";
+import { nextVisitDate, startingPoint } from "../../../domain/schedule/booking/startingPoint.js";
 import { instant, localDate } from "../../../domain/core/fields.js";
-import { serviceMenu, whenOf } from "../../../domain/schedule/drafts.js";
+import { serviceMenu, whenOf } from "../../../domain/schedule/booking/drafts.js";
 import { useBusiness, useMe } from "../../../hooks/useBusiness.js";
 import { useToday } from "../../../hooks/useNow.js";
 import { useRecord } from "../../../hooks/useRecords.js";

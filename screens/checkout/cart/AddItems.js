@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import Chip from "../../../components/Chip.js";
 import Sheet from "../../../components/Sheet.js";
-import { shortcuts } from "../../../domain/cart/shelves.js";
+import { shortcuts } from "../../../domain/checkout/cart/shelves.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { useQuery } from "../../../hooks/useRecords.js";
 import { space } from "../../../theme/index.js";

@@ -8,7 +8,7 @@ import RowGroup from "../../../components/RowGroup.js";
 import Sheet from "../../../components/Sheet.js";
 import Stepper from "../../../components/Stepper.js";
 import Text from "../../../components/Text.js";
-import { changeLine, setQuantity } from "../../../domain/cart/edits.js";
+import { changeLine, setQuantity } from "../../../domain/checkout/cart/edits.js";
 import { countOf } from "../../../domain/core/words.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { space } from "../../../theme/index.js";

@@ -10,13 +10,13 @@ import Notice from "../../../components/Notice.js";
 import Row from "../../../components/Row.js";
 import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
-import { couponWorth } from "../../../domain/cart/couponTerms.js";
-import { usableCoupon } from "../../../domain/checkout/coupons.js";
+import { couponWorth } from "../../../domain/checkout/cart/couponTerms.js";
+import { usableCoupon } from "../../../domain/checkout/sale/coupons.js";
 import { symbolOf } from "../../../domain/money/currency.js";
 import { toIso } from "../../../domain/time/units.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
-import { useIsOwner } from "../../../hooks/usePhoneState.js";
+import { useMay } from "../../../hooks/usePhoneState.js";
 import { phone } from "../../../store/phone.js";
 import { colors, fonts, layout, radii, space } from "../../../theme/index.js";
 
@@ -38,7 +38,7 @@ export default function DiscountRow({ counter: { cart, bill, set } }) {
   const [entering, setEntering] = useState(false);
   const { discount } = cart;
   const { coupon } = bill.sale;
-  const isOwner = useIsOwner();
+  const setsPrices = useMay("setPrices");
   const types = [
     { type: "amount", title: symbolOf(currency), label: "Amount off" },
     { type: "percent", title: "%", label: "Percent off" },
@@ -92,7 +92,7 @@ export default function DiscountRow({ counter: { cart, bill, set } }) {
           onPress={() => set({ couponId: null })}
         />
       )}
-      {!isOwner && bill.discountsGiftCard && (
+      {!setsPrices && bill.discountsGiftCard && (
         <Notice tone="warning" message="Only the owner can discount a gift card. Sell the gift card on its own." />
       )}
       {entering && (

@@ -3,7 +3,7 @@ import { toast } from "sonner-native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { useAction } from "../../../hooks/useAction.js";
-import { carts } from "../../../store/carts.js";
+import { carts } from "../../../store/checkout/carts.js";
 import { confirm } from "../../../store/confirm.js";
 import { useVoidSale } from "../../sales/useVoidSale.js";
 

@@ -7,21 +7,22 @@ import Row from "../../../components/Row.js";
 import SelectField from "../../../components/SelectField.js";
 import SwitchRow from "../../../components/SwitchRow.js";
 import { activeServices, activeStaff } from "../../../domain/business/queries.js";
-import { parseAboveZero } from "../../../domain/cart/amounts.js";
-import { changeLine, parseQuantity, removeLine, swapService } from "../../../domain/cart/edits.js";
-import { codeText } from "../../../domain/checkout/coupons.js";
+import { parseAboveZero } from "../../../domain/checkout/cart/amounts.js";
+import { changeLine, parseQuantity, removeLine, swapService } from "../../../domain/checkout/cart/edits.js";
+import { codeText } from "../../../domain/checkout/sale/coupons.js";
 import { parseInput } from "../../../domain/core/fields.js";
 import { amountText } from "../../../domain/money/currency.js";
 import { parseAmount } from "../../../domain/money/typedNumbers.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { orWhenEmpty, useForm } from "../../../hooks/useForm.js";
-import { useIsOwner } from "../../../hooks/usePhoneState.js";
+import { useMay } from "../../../hooks/usePhoneState.js";
 import { useQuery } from "../../../hooks/useRecords.js";
 
 /** One line's service, quantity, price, staff member and package session. Only the owner sets a price. */
 export default function LineForm({ line, edit, onDone }) {
   const { currency } = useBusiness();
-  const isOwner = useIsOwner();
+  const setsPrices = useMay("setPrices");
+  const sellsForOthers = useMay("allSales");
   const staff = useQuery(activeStaff);
   const services = useQuery(activeServices);
   const isGiftCard = line.kind === "giftcard";
@@ -57,7 +58,7 @@ export default function LineForm({ line, edit, onDone }) {
       )}
       <Row even>
         {!isGiftCard && !line.appointmentId && <Field label="Quantity" kind="number" {...form.field("qty")} />}
-        {(isOwner || isGiftCard) && !clientPackageId && (
+        {(setsPrices || isGiftCard) && !clientPackageId && (
           <MoneyField label={isGiftCard ? "Amount" : "Price"} currency={currency} {...form.field("unitCents")} />
         )}
       </Row>
@@ -69,7 +70,7 @@ export default function LineForm({ line, edit, onDone }) {
           {...form.field("code")}
         />
       )}
-      {line.kind === "service" && isOwner && staff.length > 1 && (
+      {line.kind === "service" && sellsForOthers && staff.length > 1 && (
         <FieldFrame label="Done by">
           <ChipChoice
             label="Done by"

@@ -1,5 +1,5 @@
 import AmountRow from "../../../components/AmountRow.js";
-import { paymentRows } from "../../../domain/receipts/figures.js";
+import { paymentRows } from "../../../domain/checkout/receipts/figures.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { tones } from "../../../theme/index.js";
 

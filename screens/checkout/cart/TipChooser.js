@@ -7,7 +7,7 @@ import Row from "../../../components/Row.js";
 import Sheet from "../../../components/Sheet.js";
 import Text from "../../../components/Text.js";
 import Tile from "../../../components/Tile.js";
-import { tipFromShares } from "../../../domain/cart/amounts.js";
+import { tipFromShares } from "../../../domain/checkout/cart/amounts.js";
 import { amountText } from "../../../domain/money/currency.js";
 import { parseAmount } from "../../../domain/money/typedNumbers.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";

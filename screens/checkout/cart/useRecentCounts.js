@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { recentCounts } from "../../../domain/cart/shelves.js";
+import { recentCounts } from "../../../domain/checkout/cart/shelves.js";
 import { useToday } from "../../../hooks/useNow.js";
 import { phone } from "../../../store/phone.js";
 

@@ -3,7 +3,7 @@ import Field from "../../../components/Field.js";
 import MoneyField from "../../../components/MoneyField.js";
 import Notice from "../../../components/Notice.js";
 import Row from "../../../components/Row.js";
-import { parsePart } from "../../../domain/cart/amounts.js";
+import { parsePart } from "../../../domain/checkout/cart/amounts.js";
 import { parseInput, text } from "../../../domain/core/fields.js";
 import { limits } from "../../../domain/core/limits.js";
 import { amountText } from "../../../domain/money/currency.js";

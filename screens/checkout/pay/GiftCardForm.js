@@ -4,12 +4,12 @@ import Button from "../../../components/Button.js";
 import Field from "../../../components/Field.js";
 import ListRow from "../../../components/ListRow.js";
 import Notice from "../../../components/Notice.js";
-import { giftCardPart } from "../../../domain/cart/amounts.js";
-import { codeText } from "../../../domain/checkout/coupons.js";
+import { giftCardPart } from "../../../domain/checkout/cart/amounts.js";
+import { codeText } from "../../../domain/checkout/sale/coupons.js";
 import { parseInput } from "../../../domain/core/fields.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
-import { carts } from "../../../store/carts.js";
+import { carts } from "../../../store/checkout/carts.js";
 
 /** Shows a card's balance first, then spends as much of it as is needed. With nothing asked, it only shows. */
 export default function GiftCardForm({ askedCents, onTake }) {

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import Row from "../../../components/Row.js";
 import Tile from "../../../components/Tile.js";
-import { METHOD_NAMES } from "../../../domain/checkout/paymentInput.js";
+import { METHOD_NAMES } from "../../../domain/checkout/payment/paymentInput.js";
 import { space } from "../../../theme/index.js";
 import { METHOD_ICONS } from "../../sales/saleWords.js";
 

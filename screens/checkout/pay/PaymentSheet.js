@@ -4,7 +4,7 @@ import Button from "../../../components/Button.js";
 import Sheet from "../../../components/Sheet.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
-import { carts } from "../../../store/carts.js";
+import { carts } from "../../../store/checkout/carts.js";
 import CashForm from "./CashForm.js";
 import CheckForm from "./CheckForm.js";
 import GiftCardForm from "./GiftCardForm.js";

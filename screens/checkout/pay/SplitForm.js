@@ -5,7 +5,7 @@ import MoneyField from "../../../components/MoneyField.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import Tile from "../../../components/Tile.js";
-import { evenShares, parsePart } from "../../../domain/cart/amounts.js";
+import { evenShares, parsePart } from "../../../domain/checkout/cart/amounts.js";
 import { amountText } from "../../../domain/money/currency.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";

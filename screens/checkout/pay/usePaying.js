@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { isCard } from "../../../domain/checkout/paymentInput.js";
+import { isCard } from "../../../domain/checkout/payment/paymentInput.js";
 import { useAction } from "../../../hooks/useAction.js";
-import { carts } from "../../../store/carts.js";
+import { carts } from "../../../store/checkout/carts.js";
 import { confirm } from "../../../store/confirm.js";
 import { phone } from "../../../store/phone.js";
 import { stockWarning } from "../cart/stockWarning.js";

@@ -8,15 +8,15 @@ import Sheet from "../../../components/Sheet.js";
 import Tile from "../../../components/Tile.js";
 import { formatPhoneNumber, parsePhoneNumber } from "../../../domain/clients/phoneNumber.js";
 import { email, parseInput } from "../../../domain/core/fields.js";
-import { receiptPage } from "../../../domain/receipts/formats.js";
+import { receiptPage } from "../../../domain/checkout/receipts/formats.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
 import { useLocal } from "../../../hooks/usePhoneState.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { UNSENT_RECEIPTS } from "../../../store/createReceiptSender.js";
+import { UNSENT_RECEIPTS } from "../../../store/checkout/createReceiptSender.js";
 import { phone } from "../../../store/phone.js";
-import { sendReceipt } from "../../../store/receipts.js";
+import { sendReceipt } from "../../../store/checkout/receipts.js";
 import { shareAsPdf } from "../../../utils/receiptPdf";
 
 const CHANNELS = {

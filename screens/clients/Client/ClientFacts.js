@@ -4,7 +4,7 @@ import { priceListOf } from "../../../domain/clients/customPrice.js";
 import { formatPhoneNumber } from "../../../domain/clients/phoneNumber.js";
 import { countOf } from "../../../domain/core/words.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
-import { useIsOwner } from "../../../hooks/usePhoneState.js";
+import { useMay } from "../../../hooks/usePhoneState.js";
 import { useQuery, useRecordsBy } from "../../../hooks/useRecords.js";
 import { useCall } from "../useCall.js";
 
@@ -13,7 +13,7 @@ export default function ClientFacts({ client, onEdit, onOpenPrices }) {
   const business = useBusiness();
   const money = useMoney();
   const call = useCall(phone);
-  const isOwner = useIsOwner();
+  const setsPrices = useMay("setPrices");
   const prices = useQuery(priceListOf, id).filter(({ custom }) => custom);
   const packages = useRecordsBy("clientPackages", "clientId", id).filter(({ remaining }) => remaining > 0);
 
@@ -55,7 +55,7 @@ export default function ClientFacts({ client, onEdit, onOpenPrices }) {
             value={money(custom.priceCents)}
           />
         ))}
-        {isOwner && (
+        {setsPrices && (
           <ListRow
             icon="pricetag-outline"
             title={prices.length ? "Edit custom prices" : "Set a custom price"}

@@ -1,5 +1,5 @@
 import Button from "../../../components/Button.js";
-import { tiesOf } from "../../../domain/clients/deleteClient.js";
+import { tiesOf } from "../../../domain/clientRemoval/deleteClient.js";
 import { countOf } from "../../../domain/core/words.js";
 import { toIso } from "../../../domain/time/units.js";
 import { useAction } from "../../../hooks/useAction.js";

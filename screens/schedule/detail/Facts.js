@@ -1,7 +1,7 @@
 import ListRow from "../../../components/ListRow.js";
 import RowGroup from "../../../components/RowGroup.js";
-import { SOURCE_NAMES } from "../../../domain/agenda/entries.js";
-import { describeDate } from "../../../domain/agenda/periods.js";
+import { SOURCE_NAMES } from "../../../domain/schedule/agenda/entries.js";
+import { describeDate } from "../../../domain/schedule/agenda/periods.js";
 import { formatDayAndTime, formatDuration } from "../../../domain/time/format.js";
 import { minutesBetween } from "../../../domain/time/units.js";
 import { dateOf } from "../../../domain/time/zone.js";

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { slotAround } from "../../../domain/agenda/gridPositions.js";
+import { slotAround } from "../../../domain/schedule/agenda/gridPositions.js";
 import { formatTimeOfDay, formatDate } from "../../../domain/time/format.js";
 import { colors } from "../../../theme/index.js";
 import { band, SCALE } from "./metrics.js";

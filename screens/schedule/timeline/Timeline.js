@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { firstMinuteToShow, scrolledToShow, startOfSlot } from "../../../domain/agenda/gridPositions.js";
+import { firstMinuteToShow, scrolledToShow, startOfSlot } from "../../../domain/schedule/agenda/gridPositions.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useLatest } from "../../../hooks/useLatest.js";
 import { phone } from "../../../store/phone.js";

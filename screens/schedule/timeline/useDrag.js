@@ -3,8 +3,8 @@ import { Gesture } from "react-native-gesture-handler";
 import { toast } from "sonner-native";
 import { createStore, useStore } from "zustand";
 
-import { dropTarget, grabAt, within } from "../../../domain/agenda/gridPositions.js";
-import { judgeDrop } from "../../../domain/agenda/judgeDrop.js";
+import { dropTarget, grabAt, within } from "../../../domain/schedule/agenda/gridPositions.js";
+import { judgeDrop } from "../../../domain/schedule/agenda/judgeDrop.js";
 import { useLatest } from "../../../hooks/useLatest.js";
 import { phone } from "../../../store/phone.js";
 import { swallowClick, useScrollLock } from "../gestureGuards";

@@ -6,7 +6,7 @@ import { deriveId } from "../../../domain/core/ids.js";
 import { invalid, notFound, Refusal } from "../../../domain/core/refusal.js";
 import { offersFor } from "../../../domain/presence/offers.js";
 import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
-import { bookingRequest, requestBooking } from "../../../domain/schedule/outsideBooking.js";
+import { bookingRequest, requestBooking } from "../../../domain/presence/outsideBooking.js";
 import { noSuchImage, sendImage } from "../../images/imageStore.js";
 import { describeAppointment } from "../../notices/noticeText.js";
 import { sendPage, servePages } from "../layout.js";

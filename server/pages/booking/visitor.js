@@ -1,6 +1,6 @@
 import { notFound } from "../../../domain/core/refusal.js";
 import { channelOf } from "../../../domain/presence/channels.js";
-import { OUTSIDE_SOURCES } from "../../../domain/schedule/outsideBooking.js";
+import { OUTSIDE_SOURCES } from "../../../domain/presence/outsideBooking.js";
 import { requirePublicBusiness } from "../../booking/publicBusiness.js";
 import { openClientLink } from "../clientLink.js";
 

@@ -1,0 +1,54 @@
+import { z } from "zod";
+
+import { clearable, id, optionalText, percent, text } from "../core/fields.js";
+import { clash } from "../core/refusal.js";
+import { saveFields } from "../core/saveFields.js";
+import { currencyCodes } from "../money/currency.js";
+import { isTimeZone } from "../time/zone.js";
+import { weeklyHours } from "../business/hours.js";
+
+export const businessBasics = z.object({
+  name: text("The business name"),
+  timeZone: z.string().max(64).refine(isTimeZone, "Choose a time zone, such as America/New_York."),
+  currency: z.string().toUpperCase().pipe(z.enum(currencyCodes, "Choose a currency, such as USD.")),
+  taxRatePct: percent("The tax rate"),
+  hours: weeklyHours,
+  country: clearable(z.string().regex(/^[A-Z]{2}$/, "The country must be a code such as US.")).optional(),
+});
+
+export const ownerName = text("Your name");
+
+const editable = businessBasics.extend({
+  address: optionalText("The address", 300),
+});
+
+export const businessChanges = {
+  "business.setup": {
+    who: "manageBusiness",
+    input: businessBasics.extend({ id, ownerStaffId: id, ownerName }),
+    describe: ({ name }) => `Set up ${name}`,
+    *apply(ctx, { ownerStaffId, ownerName, ...business }) {
+      if (yield* ctx.get("businesses", ctx.businessId)) {
+        throw clash("already_set_up", "This account already has a business.");
+      }
+      yield* saveFields(ctx, "businesses", business, { defaults: { marketplaceListed: true } });
+      const { userId, email } = ctx.actor;
+      const owner = { userId, email, role: "owner", commissionPct: 0, active: true };
+      yield* saveFields(ctx, "staff", { id: ownerStaffId, name: ownerName }, { defaults: owner });
+    },
+  },
+
+  "business.save": {
+    who: "manageBusiness",
+    refusal: "Only the owner can change the business's details and tax.",
+    input: editable.partial(),
+    describe: (data) => ("taxRatePct" in data ? `Change the tax rate to ${data.taxRatePct}%` : "Edit business details"),
+    *apply(ctx, fields) {
+      const business = yield* ctx.business();
+      if (fields.currency && fields.currency !== business.currency && business.lastSaleNumber) {
+        throw clash("currency_in_use", "The currency cannot change once there are sales.", { field: "currency" });
+      }
+      yield* saveFields(ctx, "businesses", { ...fields, id: business.id });
+    },
+  },
+};

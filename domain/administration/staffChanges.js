@@ -1,0 +1,82 @@
+import { z } from "zod";
+
+import { may, ROLES } from "../core/capabilities.js";
+import { clearable, email, id, parseInput, percent, text } from "../core/fields.js";
+import { clash, invalid } from "../core/refusal.js";
+import { saveFields } from "../core/saveFields.js";
+import { weeklyHours } from "../business/hours.js";
+
+const isActiveOwner = (member) => may(member, "manageBusiness") && member.active;
+
+function* checkEmail(ctx, existing, address) {
+  if (address === undefined || address === existing?.email) return;
+  if (existing?.userId) {
+    throw clash("email_in_use", `${existing.name} signs in with their address, so it cannot change.`, {
+      field: "email",
+    });
+  }
+  const [holder] = yield* ctx.find("staff", "email", address);
+  if (holder) throw clash("email_in_use", `${holder.name} already has that email address.`, { field: "email" });
+}
+
+/** An owner who has not signed in yet could not let anyone back in. */
+function* checkAnOwnerRemains(ctx) {
+  const team = yield* ctx.all("staff");
+  if (!team.some((member) => isActiveOwner(member) && member.userId)) {
+    throw clash("last_owner", "A business needs an owner. Make someone else an owner first.");
+  }
+}
+
+const invitation = z.object({ email, name: text("Each person's name") });
+
+/** The filled-in rows of a list of people to invite, checked. */
+export function checkInvitations(rows, ownEmail) {
+  const filled = rows.filter((row) => row.name.trim() || row.email.trim()).map((row) => parseInput(invitation, row));
+  const addresses = [ownEmail, ...filled.map((row) => row.email)];
+  const repeated = addresses.find((address, index) => addresses.indexOf(address) < index);
+  if (repeated) throw invalid(`${repeated} is already on the team.`);
+  return filled;
+}
+
+export const staffChanges = {
+  "staff.save": {
+    who: "manageBusiness",
+    refusal: "Only the owner can change staff and their compensation.",
+    input: z
+      .object({
+        name: text("The name"),
+        email: clearable(email),
+        role: z.enum(ROLES, "The role must be owner, desk or staff."),
+        commissionPct: percent("Commission"),
+        active: z.boolean(),
+        // Null means the business's hours, and every service.
+        hours: weeklyHours.nullable(),
+        serviceIds: z.array(id).max(1000).nullable(),
+      })
+      .partial()
+      .extend({ id }),
+    describe: ({ name }) => (name ? `Save staff member ${name}` : "Edit a staff member"),
+    *apply(ctx, fields) {
+      const existing = yield* ctx.get("staff", fields.id);
+      yield* checkEmail(ctx, existing, fields.email);
+      for (const serviceId of fields.serviceIds ?? []) yield* ctx.need("services", serviceId);
+      const member = yield* saveFields(ctx, "staff", fields, {
+        required: ["name"],
+        defaults: { userId: null, email: null, role: "staff", commissionPct: 0, active: true },
+      });
+      if (existing?.active && !member.active) ctx.put("staff", { ...member, deactivatedAt: ctx.now });
+      if (existing && isActiveOwner(existing)) yield* checkAnOwnerRemains(ctx);
+    },
+  },
+
+  "staff.leave": {
+    who: "member",
+    input: z.object({}),
+    describe: () => "Leave the business",
+    *apply(ctx) {
+      const member = yield* ctx.need("staff", ctx.actor.staffId);
+      ctx.put("staff", { ...member, active: false, deactivatedAt: ctx.now });
+      if (isActiveOwner(member)) yield* checkAnOwnerRemains(ctx);
+    },
+  },
+};

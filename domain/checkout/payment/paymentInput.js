@@ -1,0 +1,83 @@
+import { z } from "zod";
+
+import { cents, id, optionalText, text } from "../../core/fields.js";
+import { codeText } from "../sale/coupons.js";
+
+export const METHOD_NAMES = {
+  cash: "Cash",
+  check: "Check",
+  card_reader: "Card reader",
+  card_manual: "Manual card",
+  gift_card: "Gift card",
+};
+
+export const isCard = ({ method }) => method === "card_reader" || method === "card_manual";
+
+export const isReturnedGiftSpending = ({ method, giftCardId, alreadyTaken }) =>
+  method === "gift_card" && Boolean(giftCardId) && alreadyTaken === true;
+
+const LAST_FOUR = "Enter the card's last four digits.";
+
+const STORED_AS = { unknown: "pending", cancelled: "failed" };
+
+export const cardStatus = z
+  .enum(["pending", "succeeded", "failed", "unknown", "cancelled"], "The status is pending, succeeded or failed.")
+  .transform((status) => STORED_AS[status] ?? status);
+
+/** What a reader or terminal reports. A card's number has no place here. */
+export const cardDetails = {
+  processorRef: text("The processor's reference", 200).nullish(),
+  approvalCode: optionalText("The approval code", 40).nullish(),
+  declineReason: optionalText("The reason", 500).nullish(),
+  reader: z
+    .object({
+      id: text("The reader's id", 200),
+      serviceId: optionalText("The reader's service id", 40).nullish(),
+      timestamp: optionalText("The reader's timestamp", 60).nullish(),
+    })
+    .nullish(),
+};
+
+export const paymentInput = z
+  .object({
+    id,
+    saleId: id,
+    method: z.enum(Object.keys(METHOD_NAMES), "Pay by card_reader, card_manual, cash, check or gift_card."),
+    amountCents: cents("The amount"),
+    status: cardStatus,
+    tenderedCents: cents("The cash handed over").nullish(),
+    checkNumber: optionalText("The check number", 40).nullish(),
+    giftCardCode: codeText("The gift card's code").nullish(),
+    // In place of the code, for spending that a phone returns to a restored server.
+    giftCardId: id.nullish(),
+    brand: optionalText("The card's brand", 40).nullish(),
+    last4: z.string(LAST_FOUR).max(4, LAST_FOUR).nullish(),
+    ...cardDetails,
+    practice: z.boolean().optional(),
+    alreadyTaken: z.boolean().optional(),
+  })
+  .refine((data) => isCard(data) || data.status === "succeeded", {
+    path: ["status"],
+    error: "Only a card payment can be pending or failed.",
+  })
+  .refine((data) => isCard(data) || isReturnedGiftSpending(data) || !data.practice, {
+    path: ["practice"],
+    error: "Only a card payment can be for practice.",
+  })
+  // A gift card's code may end in letters.
+  .refine((data) => data.method === "gift_card" || /^\d{4}$/.test(data.last4 ?? "0000"), {
+    path: ["last4"],
+    error: LAST_FOUR,
+  })
+  .refine((data) => data.amountCents > 0 || data.method === "cash" || data.status === "failed", {
+    path: ["amountCents"],
+    error: "Enter an amount above 0.",
+  })
+  .refine((data) => (data.tenderedCents ?? data.amountCents) >= data.amountCents, {
+    path: ["tenderedCents"],
+    error: "The cash handed over cannot be less than the payment.",
+  })
+  .refine((data) => data.method !== "gift_card" || data.giftCardCode || isReturnedGiftSpending(data), {
+    path: ["giftCardCode"],
+    error: "Enter the gift card's code.",
+  });

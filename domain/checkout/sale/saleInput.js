@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+import { cents, id, percent, text, wholeNumber } from "../../core/fields.js";
+import { limits } from "../../core/limits.js";
+import { codeKey } from "../../core/codes.js";
+import { codeText, couponType } from "./coupons.js";
+
+export const quantity = wholeNumber("The quantity", 1, limits.lineQuantity);
+
+/** Whether no two items share a value of `keyOf`. Items without one do not count. */
+export const distinctBy = (keyOf) => (items) => {
+  const keys = items.map(keyOf).filter(Boolean);
+  return new Set(keys).size === keys.length;
+};
+
+const line = z
+  .object({
+    id,
+    kind: z.enum(["service", "product", "giftcard", "package"], "A line is a service, product, giftcard or package."),
+    refId: id,
+    qty: quantity,
+    unitCents: cents("The price"),
+    taxable: z.boolean().optional(),
+    staffId: id.nullish(),
+    appointmentId: id.nullish(),
+    clientPackageId: id.nullish(),
+    code: codeText("The gift card's code").nullish(),
+    // Used only when the item has gone from the catalogue.
+    name: text("The item's name").nullish(),
+  })
+  .refine(
+    ({ kind, appointmentId, clientPackageId }) => kind === "service" || !(appointmentId || clientPackageId),
+    "Only a service can have an appointment or use a package session.",
+  )
+  .refine(({ kind, unitCents }) => kind !== "giftcard" || unitCents > 0, "A gift card needs an amount.");
+
+const isGiftCard = ({ kind }) => kind === "giftcard";
+
+export const saleInput = z.object({
+  id,
+  clientId: id.nullish(),
+  staffId: id,
+  taxRatePct: percent("The tax rate"),
+  discountType: z.enum(["none", "amount", "percent"], "A discount is none, amount or percent.").default("none"),
+  discountValue: z.number("The discount must be a number.").default(0),
+  coupon: z.object({ id, type: couponType, value: z.number("The coupon's value must be a number.") }).nullish(),
+  tipCents: cents("The tip").default(0),
+  tipSplit: z
+    .array(z.object({ staffId: id, cents: cents("A share of the tip") }))
+    .max(limits.linesPerSale)
+    .refine(
+      distinctBy(({ staffId }) => staffId),
+      "Each staff member has one share of the tip.",
+    )
+    .nullish(),
+  lines: z
+    .array(line)
+    .min(1, "Add something to the sale first.")
+    .max(limits.linesPerSale, `A sale can have at most ${limits.linesPerSale} lines.`)
+    .refine(
+      distinctBy((item) => item.id),
+      "Each line needs an id of its own.",
+    )
+    .refine(
+      distinctBy((item) => item.appointmentId),
+      "An appointment can be in a sale only once.",
+    )
+    .refine(
+      (lines) =>
+        distinctBy(({ refId }) => refId)(lines.filter(isGiftCard)) &&
+        distinctBy(({ code }) => code && codeKey(code))(lines.filter(isGiftCard)),
+      "Each gift card needs an id and a code of its own.",
+    ),
+  alreadyTaken: z.boolean().optional(),
+});

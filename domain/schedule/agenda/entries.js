@@ -1,0 +1,139 @@
+import { activeStaff } from "../../business/queries.js";
+import { may } from "../../core/capabilities.js";
+import { storedBlocks } from "../../deviceCalendar/busyTimes.js";
+import { kinds } from "../../core/kinds.js";
+import { appointmentsUnder } from "../conflicts.js";
+import { byStart, heldRanges, holdsTime } from "../heldTime.js";
+import { rangeOf, sharedTime } from "../ranges.js";
+import { formatTimeRange } from "../../time/format.js";
+import { toMs } from "../../time/units.js";
+import { rangeOfDates } from "../../time/zone.js";
+
+// An entry is an appointment with the words that the schedule shows for it.
+
+export const SOURCE_NAMES = {
+  manual: "Booked by the team",
+  marketplace: "Marketplace",
+  search: "Web search",
+  social: "Social media",
+  web: "Website",
+};
+
+export const BLOCK_NAMES = { timeOff: "Time off", calendarBlocks: "Busy" };
+
+/** The members whose schedules this member may see. */
+export function* visibleTeam(db, staffId) {
+  const team = yield* activeStaff(db);
+  return may(yield* db.get("staff", staffId), "allSchedules") ? team : team.filter(({ id }) => id === staffId);
+}
+
+/** Time off and calendar blocks in [from, to), each with its `kind`. */
+export function* blocksDuring(db, from, to) {
+  const blocks = [];
+  for (const kind of Object.keys(BLOCK_NAMES)) {
+    for (const record of yield* db.during(kind, from, to)) blocks.push({ ...record, kind });
+  }
+  return blocks;
+}
+
+function namesOf(appointment, client) {
+  if (!client) {
+    const name = appointment.clientId ? "Deleted client" : "Walk-in";
+    return { clientName: name, shortName: name, firstName: name };
+  }
+  const [firstName, ...others] = client.name.split(/\s+/);
+  const shortName = others.length ? `${firstName} ${[...others.at(-1)][0]}.` : firstName;
+  return { clientName: client.name, shortName, firstName };
+}
+
+function remarkOn({ saleId, status, source, override, repeatWeeks }, blocked) {
+  if (blocked) return "To be moved";
+  if (saleId) return "Paid";
+  if (status === "completed") return "Not paid";
+  if (status === "requested") return SOURCE_NAMES[source];
+  if (status !== "confirmed") return null;
+  if (override) return "Double-booked";
+  return repeatWeeks ? `Every ${repeatWeeks} wk` : null;
+}
+
+/** `blocks` are those that may lie over it. One that the owner chose to double-book is not marked again. */
+export function* entryOf(db, appointment, timeZone, blocks = []) {
+  const own = blocks.filter(({ staffId }) => staffId === appointment.staffId);
+  const blocked =
+    own.length > 0 &&
+    holdsTime(appointment) &&
+    own.some(
+      (block) => !wasOverridden(appointment, block) && sharedTime(heldRanges(appointment), [rangeOf(block)]) > 0,
+    );
+  return {
+    ...appointment,
+    ...namesOf(appointment, yield* db.get("clients", appointment.clientId)),
+    serviceName: (yield* db.get("services", appointment.serviceId))?.name ?? "Service",
+    staffName: (yield* db.get("staff", appointment.staffId))?.name ?? "A former member",
+    times: formatTimeRange(appointment.start, appointment.end, timeZone),
+    remark: remarkOn(appointment, blocked),
+    blocked,
+  };
+}
+
+const wasOverridden = (appointment, block) => appointment.override && block.updatedAt <= appointment.timeSetAt;
+
+function* entriesOf(db, appointments) {
+  if (!appointments.length) return [];
+  const { timeZone } = yield* db.business();
+  const sorted = [...appointments].sort(byStart);
+  const blocks = yield* blocksDuring(db, toMs(sorted[0].start), toMs(sorted.at(-1).start) + kinds.appointments.longest);
+  const entries = [];
+  for (const appointment of sorted) entries.push(yield* entryOf(db, appointment, timeZone, blocks));
+  return entries;
+}
+
+/** One appointment with the others of its visit, or null. */
+export function* entryWithVisit(db, id) {
+  const appointment = yield* db.get("appointments", id);
+  if (!appointment) return null;
+  const [entry] = yield* entriesOf(db, [appointment]);
+  const visit = yield* entriesOf(db, yield* db.find("appointments", "visitId", appointment.visitId));
+  return { ...entry, restOfVisit: visit.filter((other) => other.id !== id) };
+}
+
+export function* pendingEntries(db) {
+  return yield* entriesOf(db, yield* db.find("appointments", "pending", "yes"));
+}
+
+export function* entriesUnder(db, block) {
+  return block.start && block.start < block.end ? yield* entriesOf(db, yield* appointmentsUnder(db, block)) : [];
+}
+
+/** A day as a list in time order: its `entries` and its `blocks`, for one member or for everyone. */
+export function* dayList(db, date, staffId) {
+  const { timeZone } = yield* db.business();
+  const range = rangeOfDates(date, date, timeZone);
+  const shown = (record) => (!staffId || record.staffId === staffId) && sharedTime([rangeOf(record)], [range]) > 0;
+  const blocks = [];
+  for (const block of (yield* blocksDuring(db, ...range)).filter(shown)) {
+    const staffName = (yield* db.get("staff", block.staffId))?.name;
+    blocks.push({ ...block, staffName, title: BLOCK_NAMES[block.kind], times: timesWithin(block, range, timeZone) });
+  }
+  return { entries: yield* entriesOf(db, (yield* db.during("appointments", ...range)).filter(shown)), blocks };
+}
+
+/** The part of a block that falls in one day's range, in words. */
+export function timesWithin(block, [dayStart, dayEnd], timeZone) {
+  const [start, end] = rangeOf(block);
+  if (start <= dayStart && end >= dayEnd) return "All day";
+  return formatTimeRange(Math.max(start, dayStart), Math.min(end, dayEnd), timeZone);
+}
+
+/** How many calendar blocks a member has in a range, and the `entries` that lie under them. */
+export function* calendarSummary(db, staffId, range) {
+  const blocks = yield* storedBlocks(db, staffId, range);
+  const under = new Map();
+  for (const block of blocks) {
+    for (const appointment of yield* appointmentsUnder(db, block)) under.set(appointment.id, appointment);
+  }
+  return {
+    count: blocks.length,
+    entries: (yield* entriesOf(db, [...under.values()])).filter(({ blocked }) => blocked),
+  };
+}

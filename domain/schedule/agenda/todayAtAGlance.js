@@ -1,0 +1,15 @@
+import { may } from "../../core/capabilities.js";
+import { dayList } from "./entries.js";
+import { dateOf } from "../../time/zone.js";
+
+/** Today's appointments that `actor` may see, in words, for a phone that does not hold its records yet. */
+export function* todayAtAGlance(db, actor, now) {
+  const date = dateOf(now, (yield* db.business()).timeZone);
+  const { entries } = yield* dayList(db, date, may(actor, "allSchedules") ? null : actor.staffId);
+  const appointments = entries
+    .filter(({ status }) => status !== "cancelled")
+    .map(({ id, start, end, status, times, clientName, serviceName, staffName }) => ({
+      ...{ id, start, end, status, times, clientName, serviceName, staffName },
+    }));
+  return { date, appointments };
+}

@@ -1,1 +1,0 @@
-export const ROLE_NAMES = { staff: "Staff", owner: "Owner" };

@@ -1,0 +1,219 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { addLine, changeLine, setQuantity, swapService } from "../../domain/checkout/cart/edits.js";
+import { appointmentsToAdd, unpaidCount } from "../../domain/checkout/cart/findCart.js";
+import { priceCart } from "../../domain/checkout/cart/priceCart.js";
+import { HOUR, toIso, toMs } from "../../domain/time/units.js";
+import { recentCounts, shelf } from "../../domain/checkout/cart/shelves.js";
+import { dateOf } from "../../domain/time/zone.js";
+import { addShampoo, bookTomorrow, sellUntaxed } from "../../server/testing/checkoutFixtures.js";
+import { startTestServer } from "../../server/testing/startTestServer.js";
+import { newId } from "../../server/testing/testClient.js";
+import { createCartStore, KEPT_CARTS } from "./cartStore.js";
+import { createTestPhone } from "../testing/createTestPhone.js";
+
+const server = await startTestServer();
+after(() => server.close());
+
+async function openCounter(options, from = {}) {
+  const phone = await createTestPhone(server, options);
+  const carts = createCartStore(phone);
+  const opened = carts.find(from);
+  await carts.edit(opened, (cart) => cart);
+  const bill = () => phone.read(priceCart, carts.find(from), Date.now());
+  const edit = (change, ...args) => carts.edit(opened, (cart) => change(cart, ...args));
+  return {
+    ...{ phone, carts, bill, edit },
+    add: (kind, refId, fields) => edit(addLine, { id: newId(), kind, refId, ...fields }),
+    set: (fields) => edit((cart) => ({ ...cart, ...fields })),
+    payCash: (amountCents = bill().dueCents) => carts.takeByHand(bill(), { id: newId(), method: "cash", amountCents }),
+  };
+}
+
+test("a cart survives closing the app, and is gone once it is paid", async () => {
+  const salon = await server.createSalon();
+  const { id: productId } = await addShampoo(salon);
+  const before = await openCounter({ session: salon.owner });
+  await before.add("product", productId);
+  await before.add("product", productId);
+  await before.set({ tip: { percent: 15 } });
+  await before.phone.close();
+
+  const { bill, payCash } = await openCounter({ disk: before.phone.disk });
+  assert.deepEqual([bill().lines.length, bill().lines[0].qty, bill().totalCents], [1, 2, 4920]);
+  await payCash();
+  assert.deepEqual(bill().lines, []);
+});
+
+test("a cart follows a price change until its first payment, and not after", async () => {
+  const { owner, service } = await server.createSalon({ taxRatePct: 0 });
+  const { phone, add, bill, payCash } = await openCounter({ session: owner });
+  await add("service", service.id);
+  await phone.dispatch("service.save", { id: service.id, priceCents: 6000 });
+  await payCash(2000);
+  await phone.dispatch("service.save", { id: service.id, priceCents: 9000 });
+  assert.deepEqual([bill().totalCents, bill().dueCents], [6000, 4000]);
+
+  await payCash();
+  await phone.sync();
+  const sales = await owner.records("sales");
+  assert.deepEqual(
+    sales.map(({ status, needsReview }) => [status, needsReview]),
+    [["paid", false]],
+  );
+});
+
+test("what the server would refuse is refused before cash is taken", async () => {
+  const salon = await server.createSalon();
+  const { phone, add, set, edit, bill, payCash } = await openCounter({ session: await salon.addStaff() });
+  await add("giftcard", newId(), { unitCents: 5000 });
+  assert.throws(() => edit(setQuantity, bill().lines[0].id, -1), /quantity must be a whole number from 1/);
+  for (const [type, typed, refusal] of [
+    ["percent", "101", /between 0 and 100/],
+    ["amount", "50.01", /more than the subtotal/],
+    ["percent", "10", /Only the owner can discount a gift card/],
+  ]) {
+    await set({ discount: { type, typed } });
+    await assert.rejects(payCash(), refusal);
+  }
+  assert.equal(bill().discountsGiftCard, true);
+  assert.deepEqual(phone.state.getState().queue, []);
+});
+
+test("a repeated payment is taken once", async () => {
+  const { owner, service } = await server.createSalon();
+  const { phone, carts, add, bill } = await openCounter({ session: owner });
+  await add("service", service.id);
+  const [shown, payment] = [bill(), { id: newId(), method: "check", amountCents: 2000, checkNumber: "7" }];
+  await Promise.all([carts.takeByHand(shown, payment), carts.takeByHand(shown, payment)]);
+  await phone.sync();
+  assert.deepEqual(
+    (await owner.records("payments")).map(({ amountCents }) => amountCents),
+    [2000],
+  );
+});
+
+test("a package session needs a connection, and a total of 0 closes as cash of 0", async () => {
+  const salon = await server.createSalon();
+  const { owner, service } = salon;
+  const { id: clientId } = await salon.addClient();
+  const offer = { id: newId(), name: "Two cuts", serviceId: service.id, sessions: 2, priceCents: 8000 };
+  await owner.change("package.save", offer);
+  await sellUntaxed(salon, { kind: "package", refId: offer.id, unitCents: 8000 }, { clientId });
+  const { id: appointmentId } = await bookTomorrow(salon, { clientId });
+  const { phone, edit, bill, payCash } = await openCounter({ session: owner }, { appointmentId });
+  const [line] = bill().lines;
+  await edit(changeLine, line.id, { clientPackageId: line.offer.id });
+
+  phone.link.down = true;
+  await phone.refresh();
+  await assert.rejects(payCash(0), { code: "connection_needed" });
+  phone.link.down = false;
+  await phone.refresh();
+  await payCash(0);
+  assert.equal(bill().status, "paid");
+  assert.equal((await owner.records("clientPackages"))[0].remaining, 1);
+});
+
+test("a sale that was set aside resumes on another phone with the same figures", async () => {
+  const { owner, service } = await server.createSalon();
+  const first = await openCounter({ session: owner });
+  await first.add("service", service.id);
+  await first.set({ discount: { type: "amount", typed: "12,50" }, tip: { percent: 18 } });
+  const shown = first.bill();
+  await first.carts.setAside(shown);
+  await first.phone.sync();
+  assert.deepEqual(first.bill().lines, []);
+
+  const second = await openCounter({ session: owner }, { saleId: shown.sale.id });
+  assert.deepEqual(second.bill().figures, shown.figures);
+  assert.equal(second.bill().totalCents, 4950);
+});
+
+test("the most sold product is offered first", async () => {
+  const salon = await server.createSalon();
+  await addShampoo(salon);
+  const wax = await addShampoo(salon, { name: "Wax", barcode: "WAX" });
+  await sellUntaxed(salon, { kind: "product", refId: wax.id, unitCents: 2000 });
+  const { phone } = await openCounter({ session: salon.owner });
+  const counts = phone.read(recentCounts, dateOf(Date.now(), salon.business.timeZone));
+  const namesFor = (typed) => phone.read(shelf, "product", { counts, typed, limit: 5 }).items.map(({ name }) => name);
+  assert.deepEqual(namesFor("poo"), ["Shampoo"]);
+  assert.deepEqual(namesFor(""), ["Wax", "Shampoo"]);
+});
+
+test("cash is refused when less is due than the sheet was opened for", async () => {
+  const { owner, service } = await server.createSalon();
+  const { carts, add, bill, payCash } = await openCounter({ session: owner });
+  await add("service", service.id);
+  const shownEarlier = bill();
+  await payCash(2000);
+  await assert.rejects(payCash(5400), { code: "due_changed" });
+  const cash = { id: newId(), method: "cash", amountCents: 5400 };
+  await assert.rejects(carts.takeByHand(shownEarlier, cash), { code: "due_changed" });
+});
+
+test("a link that drops unnoticed never says that a payment will be sent later", async () => {
+  const { owner, service } = await server.createSalon();
+  const { phone, carts, add, bill } = await openCounter({ session: owner });
+  await add("service", service.id);
+  phone.link.down = true;
+  await assert.rejects(carts.saveOnline(bill()), { code: "connection_needed" });
+});
+
+test("a kept cart follows its appointment to a colleague, and another service takes its own price", async () => {
+  const salon = await server.createSalon();
+  const { staffId } = (await salon.addStaff()).user;
+  const colour = await salon.owner.change("service.save", {
+    id: newId(),
+    name: "Colour",
+    durationMin: 90,
+    priceCents: 9500,
+  });
+  const { id, start } = await bookTomorrow(salon);
+  const { phone, edit, set, bill } = await openCounter({ session: salon.owner }, { appointmentId: id });
+  await set({ tip: { cents: 500 } });
+  await phone.dispatch("appointment.move", { id, start, staffId });
+  assert.deepEqual(bill().tips, [{ staffId, cents: 500 }]);
+
+  await edit(changeLine, bill().lines[0].id, { unitCents: 4500 });
+  await edit(swapService, bill().lines[0].id, colour.id);
+  assert.deepEqual([bill().lines[0].unitCents, bill().lines[0].appointmentId], [9500, id]);
+});
+
+test("the unpaid appointments that end nearest to now are offered first, and counted once over", async () => {
+  const salon = await server.createSalon();
+  const morning = await bookTomorrow(salon);
+  const after = (hours) => toMs(morning.start) + hours * HOUR;
+  const noon = await bookTomorrow(salon, { start: toIso(after(2)) });
+  const late = await bookTomorrow(salon, { start: toIso(after(3)) });
+  const { phone } = await openCounter({ session: salon.owner });
+  assert.deepEqual(
+    phone.read(appointmentsToAdd, [], after(3)).map(({ id }) => id),
+    [noon.id, late.id, morning.id],
+  );
+  assert.equal(phone.read(unpaidCount, dateOf(morning.start, salon.business.timeZone), after(3)), 2);
+});
+
+test("an appointment that another phone is taking money for is not charged again", async () => {
+  const salon = await server.createSalon();
+  const { id: appointmentId } = await bookTomorrow(salon);
+  const counterFor = () => openCounter({ session: salon.owner }, { appointmentId });
+  const [first, second] = [await counterFor(), await counterFor()];
+  const shownOn = ({ phone }) => phone.read(priceCart, phone.getLocal(KEPT_CARTS)[0], Date.now());
+  const payOn = (counter, amountCents) =>
+    counter.carts.takeByHand(shownOn(counter), { id: newId(), method: "cash", amountCents });
+  async function syncBoth() {
+    for (const { phone } of [first, second, first]) await phone.sync();
+  }
+
+  await payOn(first, 2000);
+  await syncBoth();
+  await assert.rejects(payOn(second, 5400), /being paid for in another sale/);
+
+  // Paid in full where this phone could not see, the rest is not taken either.
+  await sellUntaxed(salon, { kind: "service", refId: salon.service.id, unitCents: 5000, appointmentId });
+  await syncBoth();
+  await assert.rejects(payOn(first, 3400), /has been paid for in another sale/);
+});

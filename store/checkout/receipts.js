@@ -1,0 +1,4 @@
+import { createReceiptSender } from "./createReceiptSender.js";
+import { phone } from "../phone.js";
+
+export const sendReceipt = createReceiptSender(phone);

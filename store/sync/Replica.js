@@ -1,0 +1,236 @@
+import { applyChange, carriesMoney, definitionOf, openChange } from "../../domain/applyChange.js";
+import { ChangeContext } from "../../domain/core/ChangeContext.js";
+import { isPartialOnPhone } from "../../domain/core/kinds.js";
+import { RecordReader, runSync } from "../../domain/core/RecordReader.js";
+import { Refusal } from "../../domain/core/refusal.js";
+import { DAY, toIso } from "../../domain/time/units.js";
+import { agedRecords } from "./agedRecords.js";
+import { ChangeQueue } from "./ChangeQueue.js";
+import { readForSchedule } from "./readForSchedule.js";
+import { RecordCache } from "./RecordCache.js";
+import { Tables } from "./Tables.js";
+
+const storageFull = () =>
+  new Refusal(507, "storage_full", "This could not be saved on the phone. Free some space and try again.");
+
+const needsServerData = (error) =>
+  error.code === "not_found" && error.details?.kind && isPartialOnPhone(error.details.kind);
+
+/** One member's copy of their business: the confirmed records, with their queued changes replayed on top. */
+export class Replica {
+  tables = new Tables();
+  /** Set when a shard turns out to be unreadable; the next sync starts afresh. */
+  damaged = false;
+  #saving = new Set();
+  #rest = null;
+  #droppedAt = 0;
+
+  constructor({ storage, prefix, user, now, newId, isLocalMode, onChange }) {
+    Object.assign(this, { user, now, newId, isLocalMode, onChange });
+    this.cache = new RecordCache(storage, prefix);
+    this.queue = new ChangeQueue(storage, prefix);
+    this.reader = new RecordReader(user.businessId);
+  }
+
+  /** Reads enough for today's schedule, or everything when there is a queue to replay. `loadRest` must follow. */
+  async load(keys) {
+    const { tables } = this;
+    const opened = await this.cache.open(tables, keys, {
+      // After a fresh start, the warm-up may still be unpacking the old tables, whose text is gone.
+      onDamage: () => (this.damaged ||= tables === this.tables),
+      // React waits for a thrown promise, and then draws the screen again.
+      onUnread: () => {
+        throw this.loadRest();
+      },
+    });
+    await this.queue.load(keys, this.cache.position.settled);
+    const inPart = this.cache.position.complete && !this.queue.entries.length;
+    if (!opened || !(await (inPart ? readForSchedule(this) : this.cache.read()))) await this.startAfresh();
+    this.#replay();
+  }
+
+  loadRest() {
+    return (this.#rest ??= this.cache.read().then((whole) => (whole ? this.onChange() : this.startAfresh())));
+  }
+
+  get actor() {
+    const { id: userId, email, staffId, role } = this.user;
+    return { userId, email, staffId, role: this.tables.confirmed("staff", staffId)?.role ?? role, active: true };
+  }
+
+  read(query, args, answer = this.tables.answer) {
+    return runSync(query(this.reader, ...args), answer);
+  }
+
+  /** Runs a query on what the server has confirmed, without the queue. */
+  readConfirmed(query, args) {
+    this.tables.uncover();
+    const result = this.read(query, args);
+    this.#replay();
+    return result;
+  }
+
+  /** Puts finished changes at the head of the queue, in order. */
+  async queueFirst(changes) {
+    const entries = changes.map((change, order) => ({ change, order, creates: [] }));
+    await this.queue.store(entries);
+    this.queue.put(entries);
+  }
+
+  /** The writes that a change would make now. Throws its Refusal, and changes nothing. */
+  preview(change) {
+    const now = toIso(this.now());
+    const ctx = new ChangeContext({
+      ...{ businessId: this.user.businessId, actor: this.actor, onServer: false, localMode: this.isLocalMode() },
+      ...{ changeId: change.id, at: openChange(change, now).at, now },
+    });
+    try {
+      runSync(applyChange(ctx, change), this.tables.answer);
+    } catch (error) {
+      if (needsServerData(error)) return [];
+      throw error;
+    }
+    return ctx.writes;
+  }
+
+  /**
+   * Shows changes at once and resolves when they are on disk, all or none. With `replacing`, they
+   * take that refused entry's place in the queue.
+   */
+  async add(drafts, { serverDecides = false, replacing } = {}) {
+    const entries = this.#enter(drafts, { serverDecides, replacing });
+    const obsolete = [...(replacing ? [replacing] : []), ...this.#supersededBy(entries)];
+    this.queue.drop(obsolete);
+    this.queue.put(entries);
+    for (const entry of entries) this.#saving.add(entry);
+    if (obsolete.length || serverDecides) this.#replay();
+    else this.onChange();
+
+    try {
+      await this.queue.store(entries);
+    } catch {
+      this.queue.drop(entries);
+      this.queue.put(obsolete);
+      this.#replay();
+      throw storageFull();
+    } finally {
+      for (const entry of entries) this.#saving.delete(entry);
+    }
+    await this.queue.erase(obsolete);
+    return entries;
+  }
+
+  /** What to send next: the live entries in order, up to the first that is not on disk yet. */
+  unsent() {
+    const entries = this.queue.live().filter((entry) => !entry.clock);
+    const firstUnsaved = entries.findIndex((entry) => this.#saving.has(entry));
+    return firstUnsaved < 0 ? entries : entries.slice(0, firstUnsaved);
+  }
+
+  /** Takes the server's answer to a batch. An applied change stays on top until a sync reflects it. */
+  async acknowledge({ applied, clocks, refused, error }) {
+    const marks = applied.map((id, index) => [id, { clock: clocks[index] }]);
+    if (refused) marks.push([refused, { error }]);
+    const marked = marks.flatMap(([id, mark]) => (this.queue.find(id) ? [{ ...this.queue.find(id), ...mark }] : []));
+    this.queue.put(marked);
+    if (refused) this.#replay();
+    else this.onChange();
+    // Should this write fail, the changes are sent again and get the same answer.
+    await this.queue.store(marked).catch(console.warn);
+  }
+
+  /** Drops a refused change, and those that were waiting on it. */
+  async discard(entry) {
+    const entries = [entry, ...this.queue.waitingOn(entry)];
+    await this.queue.erase(entries);
+    this.queue.drop(entries);
+    this.#replay();
+  }
+
+  /** Takes a page from /sync, and drops from the queue what the records now reflect. */
+  async accept(page) {
+    const { position } = this.cache;
+    if (position.complete && page.until === position.cursor) return;
+    const reflected = new Set(page.appliedChanges);
+    const settled = this.queue.entries.filter(({ change, clock }) => reflected.has(change.id) || clock <= page.until);
+
+    this.tables.uncover();
+    this.cache.accept(this.tables, page);
+    this.queue.drop(settled);
+    this.cache.position = {
+      ...{ cursor: page.until, epoch: page.epoch, trimTo: position.trimTo ?? page.clock },
+      complete: position.complete || !page.more,
+      settled: [...position.settled, ...settled.map(({ change }) => change.id)],
+    };
+    this.#replay();
+    // Each page touches most shards, so a long sync is written once, at its end.
+    if (!page.more) await this.#saveCache().catch(console.warn);
+  }
+
+  /**
+   * Once a day, drops what has become history; the next sync writes that to disk. It goes by the
+   * server's clock, since the phone's may be years out, and waits until nothing is queued.
+   */
+  dropHistory() {
+    const { cursor, complete } = this.cache.position;
+    if (!complete || this.queue.entries.length || cursor < this.#droppedAt + DAY) return;
+    this.#droppedAt = cursor;
+    this.cache.accept(this.tables, { records: {}, removed: this.read(agedRecords, [cursor]) });
+    this.onChange();
+  }
+
+  /** Forgets the confirmed records. The queue stays, and what the server had applied is sent again. */
+  async startAfresh() {
+    this.tables = new Tables();
+    this.damaged = false;
+    await this.cache.clear();
+    this.queue.put(this.queue.entries.map((entry) => ({ ...entry, clock: undefined })));
+    this.onChange();
+  }
+
+  async #saveCache() {
+    const { settled } = this.cache.position;
+    await this.cache.save(this.tables);
+    await this.queue.erase(settled.map((id) => ({ change: { id } })));
+    this.cache.position = { ...this.cache.position, settled: [] };
+  }
+
+  #enter(drafts, { serverDecides, replacing }) {
+    const last = this.queue.entries.at(-1)?.order ?? 0;
+    try {
+      return drafts.map(({ type, data, updatedAt = toIso(this.now()) }, index) => {
+        const change = JSON.parse(JSON.stringify({ id: this.newId(), type, updatedAt, data }));
+        const writes = this.preview(change);
+        this.tables.cover(writes);
+        const creates = writes.filter(({ before }) => !before).map(({ id }) => id);
+        const order = replacing ? replacing.order + index / 1000 : Math.max(last + 1, this.now()) + index;
+        return { change, order, creates, serverDecides };
+      });
+    } catch (error) {
+      if (drafts.length > 1) this.#replay();
+      throw error;
+    }
+  }
+
+  #supersededBy(entries) {
+    return this.queue.entries.filter(
+      (earlier) =>
+        !earlier.clock &&
+        (earlier.error || !carriesMoney(earlier.change)) &&
+        entries.some(({ change }) => definitionOf(change.type).supersedes?.(change.data, earlier.change)),
+    );
+  }
+
+  #replay() {
+    this.tables.uncover();
+    for (const { change, serverDecides } of this.queue.live()) {
+      try {
+        if (!serverDecides) this.tables.cover(this.preview(change));
+      } catch (error) {
+        // It no longer fits what the phone knows. The server has the last word on it.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    this.onChange();
+  }
+}
