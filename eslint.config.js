@@ -40,7 +40,10 @@ export default [
       "require-yield": "off",
       "no-restricted-syntax": [
         "error",
-        { selector: "ObjectExpression > SpreadElement > ObjectExpression", message: "Write these as plain properties." },
+        {
+          selector: "ObjectExpression > SpreadElement > ObjectExpression",
+          message: "Write these as plain properties.",
+        },
       ],
     },
   },

@@ -15,8 +15,11 @@ journey(
     const zoe = await addClient({ name: "Zoë Featherstonehaugh-Cholmondeley", phone: "212 555 0100", tags: ["VIP"] });
     const book = (client, days) =>
       owner.change("appointment.book", {
-        ...{ id: newId(), clientId: client.id, serviceId: service.id },
-        ...{ staffId: owner.user.staffId, start: toIso(Date.now() + days * DAY) },
+        id: newId(),
+        clientId: client.id,
+        serviceId: service.id,
+        staffId: owner.user.staffId,
+        start: toIso(Date.now() + days * DAY),
       });
     await book(jo, 2);
     await owner.change("appointment.setStatus", { id: (await book(zoe, -200)).id, status: "completed" });

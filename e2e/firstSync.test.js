@@ -13,8 +13,11 @@ journey("a new phone shows today and its progress at once, and resumes after a r
   const { owner, service, addClient } = await server.createSalon({ timeZone });
   const book = async (name, minutes) =>
     owner.change("appointment.book", {
-      ...{ id: newId(), clientId: (await addClient({ name })).id, serviceId: service.id },
-      ...{ staffId: owner.user.staffId, start: toIso(Date.now() + minutes * 60_000) },
+      id: newId(),
+      clientId: (await addClient({ name })).id,
+      serviceId: service.id,
+      staffId: owner.user.staffId,
+      start: toIso(Date.now() + minutes * 60_000),
     });
   await addManyClients(owner, 2200);
   // Written last, so that it is on the sync's last page.

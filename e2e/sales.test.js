@@ -9,7 +9,9 @@ journey("the owner finds a sale, refunds part of it, then the rest to its card",
   const shop = await openShop(server);
   await shop.sell([shop.cut()], { clientId: null });
   const sale = await shop.open([shop.cut({ unitCents: 8000 }), shop.shampoo({ qty: 2 })], {
-    ...{ discountType: "percent", discountValue: 10, tipCents: 1200 },
+    discountType: "percent",
+    discountValue: 10,
+    tipCents: 1200,
   });
   await shop.pay(sale, { amountCents: 2864, tenderedCents: 3000 });
   await shop.pay(sale, { method: "card_manual", amountCents: 10000, brand: "Visa", last4: "4242" });

@@ -15,7 +15,10 @@ export function useReaderState() {
   const denied = Boolean(useLocal(BLUETOOTH_DENIED));
   const canPractise = useCanPractise();
   return {
-    ...{ paired, battery, denied, connectingId },
+    paired,
+    battery,
+    denied,
+    connectingId,
     offered: denied ? Boolean(paired?.practice) : readerLink.hasBluetooth || canPractise,
     connected: Boolean(paired) && connectedId === paired.id,
     connecting: Boolean(paired) && connectingId === paired.id,

@@ -43,7 +43,13 @@ export function useForm(initial, { parsers = {}, onSubmit }) {
   }
 
   return {
-    ...{ values, errors, set, submit, busy, error: errors.form, dirty: changedNames.length > 0 },
+    values,
+    errors,
+    set,
+    submit,
+    busy,
+    error: errors.form,
+    dirty: changedNames.length > 0,
     /** The props of the Field, SwitchRow or picker that edits one value. */
     field: (name) => ({ value: values[name], onChange: (value) => set(name, value), error: errors[name] }),
   };

@@ -14,5 +14,7 @@ export function chooseNetworkAddress(interfaces) {
 /** Local mode, opened to the network: its own data, and rate limits on. */
 export const phoneSettings = (env, networkHost) => ({
   ...readSettings({ ...env, PUBLIC_URL: "", DATABASE_URL: "", DATA_DIR: "data-phone" }),
-  ...{ host: "0.0.0.0", networkHost, rateLimits: true },
+  host: "0.0.0.0",
+  networkHost,
+  rateLimits: true,
 });

@@ -72,9 +72,7 @@ test("each client page refuses a link that was not signed for it", async () => {
 
 test("no route shows another business's owner a record of ours", async () => {
   const ours = Object.values(records).map(([first]) => first.id);
-  for (const { url } of server.routes.filter(
-    ({ method, access }) => method === "GET" && access in capabilities,
-  )) {
+  for (const { url } of server.routes.filter(({ method, access }) => method === "GET" && access in capabilities)) {
     for (const id of url.includes(":") ? ours : [""]) {
       const body = JSON.stringify((await rival.get(url.replace(/:\w+/g, id))).body);
       assert.ok(!body.includes(owner.user.businessId) || id === owner.user.businessId, url);

@@ -73,7 +73,9 @@ test("input past a limit gets a clear refusal", async () => {
   });
   assert.equal(tooLong.body.error.message, "Notes can have at most 5000 characters.");
   const tooLarge = await server.app.inject({
-    ...{ method: "POST", url: "/changes", headers: { authorization: `Bearer ${owner.token}` } },
+    method: "POST",
+    url: "/changes",
+    headers: { authorization: `Bearer ${owner.token}` },
     payload: { changes: ["x".repeat(limits.bodyBytes)] },
   });
   assert.equal(tooLarge.json().error.message, "That is too large to send. The limit is 2 MB.");

@@ -31,7 +31,9 @@ export function createPhone(device) {
   };
 
   const api = createApi({
-    ...{ baseURL: device.serverUrl, adapter: device.adapter, getToken: () => session?.token },
+    baseURL: device.serverUrl,
+    adapter: device.adapter,
+    getToken: () => session?.token,
     onLink: (link) => state.setState(link),
     // A sync first hands over any money that a former member still holds, and then signs out.
     onUnauthorized: (route) => (workspace ? route !== "/sync" && route !== "/changes" && workspace.sync() : leave()),

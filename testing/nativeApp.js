@@ -37,7 +37,9 @@ export async function openApp({ as } = {}) {
   render(<App />);
 
   return {
-    ...{ phone, screen, control },
+    phone,
+    screen,
+    control,
     async tap(name) {
       const target = await control(name);
       // The handler's promise is dropped: it may be waiting for the answer to a question.

@@ -12,8 +12,13 @@ const ranked = (totals) => [...totals].filter(([, value]) => value > 0).sort(([,
  */
 export class Tally {
   #totals = {
-    ...{ byKind: new Map(), byService: new Map(), byClient: new Map(), byStaff: new Map() },
-    ...{ bySource: new Map(), byStatus: new Map(), practice: new Map() },
+    byKind: new Map(),
+    byService: new Map(),
+    byClient: new Map(),
+    byStaff: new Map(),
+    bySource: new Map(),
+    byStatus: new Map(),
+    practice: new Map(),
   };
 
   /** Revenue leaves out tax, tips and gift card sales. A refund counts against the day of its sale. */
@@ -72,7 +77,9 @@ export class Tally {
       topClients: yield* named("clients", "clientId", ranked(byClient).slice(0, TOP)),
       topStaff: yield* named("staff", "staffId", ranked(byStaff).slice(0, TOP)),
       bookingsBySource: sources.map(([source, count], index) => ({ source, count, percent: percents[index] })),
-      ...{ appointments: sum(counts), cancelled, noShows },
+      appointments: sum(counts),
+      cancelled,
+      noShows,
       noShowRatePct: noShows && Math.round((1000 * noShows) / (noShows + completed)) / 10,
     };
   }

@@ -5,7 +5,8 @@ import { limits } from "../core/limits.js";
 
 export const supportRequest = z.discriminatedUnion("kind", [
   z.object({
-    ...{ id, kind: z.literal("demo") },
+    id,
+    kind: z.literal("demo"),
     preferredTime: text("A time that suits you"),
     phone: optionalText("The phone number", 40).default(""),
     text: optionalText("The message").default(""),

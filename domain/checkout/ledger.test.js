@@ -64,10 +64,15 @@ function openBooks(currency, { localMode = true } = {}) {
 
   const refIds = { service, product, package: offer };
   return {
-    ...{ all, attempt, change },
+    all,
+    attempt,
+    change,
     detailsOf: ({ id }) => runSync(saleDetails(new RecordReader(businessId), id), answer),
     saleFrom: ({ lines, ...terms }) => ({
-      ...{ id: randomUUID(), clientId, staffId, ...terms },
+      id: randomUUID(),
+      clientId,
+      staffId,
+      ...terms,
       lines: lines.map((line) => ({ id: randomUUID(), refId: refIds[line.kind] ?? randomUUID(), ...line })),
     }),
   };
@@ -94,7 +99,10 @@ const cartsUpTo = (dearest) =>
       }),
       { minLength: 1, maxLength: 5 },
     ),
-    ...{ discountType: fc.constant("percent"), discountValue: rate, taxRatePct: rate, tipCents: fc.nat(dearest) },
+    discountType: fc.constant("percent"),
+    discountValue: rate,
+    taxRatePct: rate,
+    tipCents: fc.nat(dearest),
   });
 
 const CURRENCIES = { USD: 50_000, JPY: 30_000, KWD: 900_000 };
@@ -175,7 +183,9 @@ for (const [currency, dearest] of Object.entries(CURRENCIES)) {
             },
             refund: () =>
               books.attempt("sale.refund", {
-                ...{ id: randomUUID(), saleId: sale.id, refundTip: pick % 2 === 0 },
+                id: randomUUID(),
+                saleId: sale.id,
+                refundTip: pick % 2 === 0,
                 lines: [{ lineId: oneOf(lines).id, qty: 1 + (pick % (refundableQty(oneOf(lines)) + 1)) }],
               }),
             void: () => books.attempt("sale.void", { id: sale.id }),

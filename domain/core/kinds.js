@@ -186,7 +186,8 @@ export const isPartialOnPhone = (kind) => {
 };
 
 /** Whether `actor` sees every record of a kind, whoever its viewers are. */
-export const seesAll = (actor, kind) => may(actor, kinds[kinds[kind].parent?.kind ?? kind].overseer ?? "manageBusiness");
+export const seesAll = (actor, kind) =>
+  may(actor, kinds[kinds[kind].parent?.kind ?? kind].overseer ?? "manageBusiness");
 
 /** Whether `actor` sees a record of a kind that has no parent. */
 export const maySee = (actor, kind, record) =>

@@ -5,7 +5,8 @@ import { isLow } from "./stock.js";
 /** Things that are sold, by name. */
 export const catalogueListing = (kind, includes = ({ active }) => active) =>
   new Listing({
-    ...{ kind, includes },
+    kind,
+    includes,
     rankOf: ({ name }) => fold(name),
     textOf: ({ name, barcode }) => fold(`${name} ${barcode ?? ""}`),
   });

@@ -20,7 +20,8 @@ function checkContent({ text, imageId }) {
 
 // A phone holds only recent appointments, so it leaves this to the server.
 function requireOwnThread(ctx, thread) {
-  if (ctx.onServer && !ctx.may("allThreads") && !thread.staffIds.includes(ctx.actor.staffId)) throw forbidden(NOT_THEIR_CLIENT);
+  if (ctx.onServer && !ctx.may("allThreads") && !thread.staffIds.includes(ctx.actor.staffId))
+    throw forbidden(NOT_THEIR_CLIENT);
 }
 
 export const messageChanges = {

@@ -19,7 +19,10 @@ export const OUTSIDE_SOURCES = ["marketplace", "search", "social", "web"];
 
 /** Without `staffId`, the first member who is free takes it. */
 export const bookingRequest = z.object({
-  ...{ id, serviceId: id, staffId: clearable(id).optional(), start: instant("The start") },
+  id,
+  serviceId: id,
+  staffId: clearable(id).optional(),
+  start: instant("The start"),
   name: text("Your name"),
   email: clearable(email).optional(),
   phone: clearable(optionalText("The phone number", 40)).optional(),
@@ -81,7 +84,10 @@ export function* requestBooking(ctx, request, { clientId } = {}) {
   return ctx.put("appointments", {
     ...newAppointmentDefaults,
     ...placeService(service, { id, ...slot, clientId: client.id }),
-    ...{ priceCents: yield* priceFor(ctx, client.id, service), source, status: "requested" },
-    ...{ createdAt: ctx.at, timeSetAt: ctx.at },
+    priceCents: yield* priceFor(ctx, client.id, service),
+    source,
+    status: "requested",
+    createdAt: ctx.at,
+    timeSetAt: ctx.at,
   });
 }

@@ -11,7 +11,6 @@ const ownersOnly = { who: "market", refusal: "Only the owner can change the busi
 
 export const profilePhotosOf = (business) => business.photoIds ?? [];
 
-
 export const presenceChanges = {
   "profile.save": {
     ...ownersOnly,

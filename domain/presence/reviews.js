@@ -28,8 +28,14 @@ export function* leaveReview(ctx, clientId, fields) {
   if (!client.lastVisitAt) throw forbidden("You can leave a review after your first visit.");
   const earlier = yield* reviewBy(ctx, clientId);
   ctx.put("reviews", {
-    ...{ id: reviewIdOf(clientId), clientId, reply: null, source: "marketplace", ...earlier, ...fields },
-    ...{ author: publicName(client.name), createdAt: ctx.now },
+    id: reviewIdOf(clientId),
+    clientId,
+    reply: null,
+    source: "marketplace",
+    ...earlier,
+    ...fields,
+    author: publicName(client.name),
+    createdAt: ctx.now,
   });
   const business = yield* ctx.business();
   const { count = 0, total = 0 } = business.ratings ?? {};

@@ -28,8 +28,15 @@ const repeat = z.object({
 });
 
 export const newAppointmentDefaults = {
-  ...{ source: "manual", status: "confirmed", cancelReason: null, saleId: null, override: false },
-  ...{ visitId: null, seriesId: null, repeatWeeks: null, occurrence: 0 },
+  source: "manual",
+  status: "confirmed",
+  cancelReason: null,
+  saleId: null,
+  override: false,
+  visitId: null,
+  seriesId: null,
+  repeatWeeks: null,
+  occurrence: 0,
 };
 
 function* checkMember(ctx, { staffId, serviceId }) {
@@ -102,7 +109,10 @@ export const appointmentChanges = {
   "visit.book": {
     who: "member",
     input: z.object({
-      ...{ id, clientId: id.nullish(), repeat: repeat.nullish(), override },
+      id,
+      clientId: id.nullish(),
+      repeat: repeat.nullish(),
+      override,
       items: z
         .array(item)
         .min(1, "Choose a service.")
@@ -140,7 +150,9 @@ export const appointmentChanges = {
   "appointment.setStatus": {
     who: "member",
     input: z.object({
-      ...{ id, scope, cancelReason: clearable(optionalText("The reason", 500)).optional() },
+      id,
+      scope,
+      cancelReason: clearable(optionalText("The reason", 500)).optional(),
       status: z.enum(Object.keys(STATUS_WORDS), "That is not an appointment status."),
     }),
     describe: ({ status }) => STATUS_ACTIONS[status] ?? "Change an appointment's status",

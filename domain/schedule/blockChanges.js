@@ -46,7 +46,9 @@ export const blockChanges = {
     who: "member",
     input: z
       .object({
-        ...{ staffId: id, from: instant("The start"), to: instant("The end") },
+        staffId: id,
+        from: instant("The start"),
+        to: instant("The end"),
         blocks: z.array(deviceEvent).max(limits.calendarBlocks, `Send at most ${limits.calendarBlocks} events.`),
       })
       .refine(({ from, to }) => from < to, backwards("to")),

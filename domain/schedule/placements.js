@@ -60,7 +60,9 @@ export function* planVisit(db, { id, clientId = null, items, repeat }) {
         ...(occurrence ? shiftedOnClock(placement, occurrence * repeat.everyWeeks * 7, 0, timeZone) : placement),
         id: occurrence ? deriveId(placement.id, occurrence) : placement.id,
         visitId: items.length > 1 ? deriveId(id, "visit", occurrence) : null,
-        ...{ seriesId: repeat ? id : null, repeatWeeks: repeat?.everyWeeks ?? null, occurrence },
+        seriesId: repeat ? id : null,
+        repeatWeeks: repeat?.everyWeeks ?? null,
+        occurrence,
       })),
     );
 }

@@ -54,8 +54,14 @@ function openBusiness() {
   const run = (steps) => runSync(steps, ({ op }) => (op === "get" ? null : []));
   const change = (type, data) => run(applyChange(ctx, { type, data }));
   change("business.setup", {
-    ...{ id: ctx.businessId, name: "Salon", timeZone: "America/New_York", currency: "USD", taxRatePct: 0 },
-    ...{ hours: { tue: [["09:00", "17:00"]] }, ownerStaffId: TEAM[0], ownerName: "Ana" },
+    id: ctx.businessId,
+    name: "Salon",
+    timeZone: "America/New_York",
+    currency: "USD",
+    taxRatePct: 0,
+    hours: { tue: [["09:00", "17:00"]] },
+    ownerStaffId: TEAM[0],
+    ownerName: "Ana",
   });
   change("staff.save", { id: TEAM[1], name: "Ben" });
   for (const service of SERVICES) change("service.save", service);

@@ -21,7 +21,10 @@ export function drive(page) {
   const field = (label) => shown(page.getByLabel(label, { exact: true }).and(page.locator("input, textarea"))).last();
 
   return {
-    ...{ page, control, field, text },
+    page,
+    control,
+    field,
+    text,
     async tap(name) {
       // A sheet opens a moment after the tap that asked for it, and its controls come first.
       await page.waitForFunction(untilIdle);

@@ -12,13 +12,18 @@ export const MOVE_MONEY = ["CardPayment", "CardRefund", "ManualCard"];
 
 /** What each screen is opened on, by its name. */
 export const paramsFor = ({ appointment: { id, clientId, serviceId }, saleId, productId, staffId }) => ({
-  ...{
-    Appointment: { id },
-    Reschedule: { id },
-    NewAppointment: { clientId, serviceId },
-    Checkout: { appointmentId: id },
-  },
-  ...{ Client: { id: clientId }, ClientForm: { id: clientId }, CustomPrices: { clientId }, Thread: { clientId } },
-  ...{ Sale: { id: saleId }, Receipt: { saleId }, Refund: { saleId } },
-  ...{ ProductForm: { id: productId }, ServiceForm: { id: serviceId }, StaffForm: { id: staffId } },
+  Appointment: { id },
+  Reschedule: { id },
+  NewAppointment: { clientId, serviceId },
+  Checkout: { appointmentId: id },
+  Client: { id: clientId },
+  ClientForm: { id: clientId },
+  CustomPrices: { clientId },
+  Thread: { clientId },
+  Sale: { id: saleId },
+  Receipt: { saleId },
+  Refund: { saleId },
+  ProductForm: { id: productId },
+  ServiceForm: { id: serviceId },
+  StaffForm: { id: staffId },
 });

@@ -58,16 +58,21 @@ export async function createWordySalon(server) {
     paramsOf: {
       Schedule: { date },
       ...paramsFor({ appointment: { id, clientId, serviceId }, saleId, productId: product.id, staffId }),
-      ...{ CardPayment: unpaid, ManualCard: unpaid, CardRefund: { saleId: await refundToCard(salon) } },
-      ...{ CouponForm: { id: couponId }, PackageForm: { id: packageId }, Campaign: { id: campaignId } },
+      CardPayment: unpaid,
+      ManualCard: unpaid,
+      CardRefund: { saleId: await refundToCard(salon) },
+      CouponForm: { id: couponId },
+      PackageForm: { id: packageId },
+      Campaign: { id: campaignId },
     },
     publicPages: {
-      ...{
-        marketplace: "/marketplace",
-        business: booking,
-        time: `${booking}/time?serviceId=${serviceId}&date=${date}`,
-      },
-      ...{ home, messages: `${home}/messages`, review: `${home}/review`, cancel: `${home}/cancel/${id}` },
+      marketplace: "/marketplace",
+      business: booking,
+      time: `${booking}/time?serviceId=${serviceId}&date=${date}`,
+      home,
+      messages: `${home}/messages`,
+      review: `${home}/review`,
+      cancel: `${home}/cancel/${id}`,
     },
   };
 }

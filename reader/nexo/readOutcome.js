@@ -22,8 +22,15 @@ const BANK_REASONS = [
 ];
 const BRANDS = new Map(
   Object.entries({
-    ...{ visa: "Visa", mc: "Mastercard", mastercard: "Mastercard", maestro: "Maestro" },
-    ...{ amex: "American Express", discover: "Discover", diners: "Diners Club", jcb: "JCB", cup: "UnionPay" },
+    visa: "Visa",
+    mc: "Mastercard",
+    mastercard: "Mastercard",
+    maestro: "Maestro",
+    amex: "American Express",
+    discover: "Discover",
+    diners: "Diners Club",
+    jcb: "JCB",
+    cup: "UnionPay",
   }),
 );
 

@@ -62,8 +62,11 @@ const header = (fields) => ({ ProtocolVersion: "3.0", SaleID: SALE_ID, ...fields
 export const envelope = ({ category, body }, { serviceId, poiId }) => ({
   SaleToPOIRequest: {
     MessageHeader: header({
-      ...{ MessageClass: "Service", MessageCategory: category, MessageType: "Request" },
-      ...{ ServiceID: serviceId, POIID: poiId },
+      MessageClass: "Service",
+      MessageCategory: category,
+      MessageType: "Request",
+      ServiceID: serviceId,
+      POIID: poiId,
     }),
     [`${category}Request`]: body,
   },
@@ -73,8 +76,12 @@ export const envelope = ({ category, body }, { serviceId, poiId }) => ({
 export const displayAnswer = ({ serviceId, deviceId, toAnswer }, poiId) => ({
   SaleToPOIResponse: {
     MessageHeader: header({
-      ...{ MessageClass: "Device", MessageCategory: "Display", MessageType: "Response" },
-      ...{ ServiceID: serviceId?.slice(0, ID_LENGTH), DeviceID: deviceId?.slice(0, ID_LENGTH), POIID: poiId },
+      MessageClass: "Device",
+      MessageCategory: "Display",
+      MessageType: "Response",
+      ServiceID: serviceId?.slice(0, ID_LENGTH),
+      DeviceID: deviceId?.slice(0, ID_LENGTH),
+      POIID: poiId,
     }),
     DisplayResponse: { OutputResult: toAnswer.map((output) => ({ ...output, Response: { Result: "Success" } })) },
   },

@@ -114,7 +114,8 @@ export class SimulatedReader {
     this.#transactions.set(`${header.SaleID}/${header.ServiceID}`, transaction);
     const DisplayOutput = [
       {
-        ...{ Device: "CashierDisplay", InfoQualify: "Status" },
+        Device: "CashierDisplay",
+        InfoQualify: "Status",
         OutputContent: { OutputFormat: "Text", OutputText: [{ Text: "Présentez la carte" }] },
       },
     ];

@@ -49,7 +49,9 @@ export async function openTill(server, { session, disk = createDisk(), network =
   const desk = createCardDesk({ phone, link: readerLink, timing });
 
   return Object.assign(till, {
-    ...{ phone, readerLink, desk },
+    phone,
+    readerLink,
+    desk,
     viewOf: (saleId) => desk.state.getState()[saleId],
     kill() {
       till.alive = false;

@@ -23,7 +23,11 @@ import StockPill from "./StockPill.js";
 const BLANK = { name: "", priceCents: "", costCents: "", stock: "", lowStockAt: "", taxable: true };
 
 const valuesOf = ({ name, barcode, priceCents, costCents = 0, lowStockAt, taxable, active }, currency) => ({
-  ...{ name, barcode: barcode ?? "", lowStockAt: String(lowStockAt), taxable, active },
+  name,
+  barcode: barcode ?? "",
+  lowStockAt: String(lowStockAt),
+  taxable,
+  active,
   priceCents: amountText(priceCents, currency),
   costCents: amountText(costCents, currency),
 });
@@ -33,7 +37,9 @@ function useProductForm(product, barcode) {
   const amount = (typed) => parseAmount(typed, currency);
   const count = orWhenEmpty(0, parseWholeNumber);
   return useRecordForm("product.save", product, product ? valuesOf(product, currency) : { ...BLANK, barcode }, {
-    ...{ priceCents: amount, costCents: orWhenEmpty(0, amount), lowStockAt: count },
+    priceCents: amount,
+    costCents: orWhenEmpty(0, amount),
+    lowStockAt: count,
     ...(!product && { stock: count }),
   });
 }

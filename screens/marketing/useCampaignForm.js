@@ -18,7 +18,10 @@ import { phone } from "../../store/phone.js";
 
 function startingValues({ name = "", channel = "email", body = "", audience }, sendAt, timeZone) {
   return {
-    ...{ name, channel, body, audience: { type: "all", tag: "", ...audience, days: String(audience?.days ?? 60) } },
+    name,
+    channel,
+    body,
+    audience: { type: "all", tag: "", ...audience, days: String(audience?.days ?? 60) },
     later: Boolean(sendAt),
     date: sendAt ? dateOf(sendAt, timeZone) : addDays(dateOf(phone.now(), timeZone), 1),
     time: sendAt ? clockOfMinutes(minutesOf(sendAt, timeZone)) : "10:00",

@@ -48,7 +48,9 @@ function Conversation({ client, navigation }) {
   const openClient = (screen) => () => navigation.navigate(screen, { id: client.id });
   const footer = (
     <>
-      {!may(me, "allThreads") && !thread.staffIds.includes(me.id) && <Notice tone="warning" message={NOT_THEIR_CLIENT} />}
+      {!may(me, "allThreads") && !thread.staffIds.includes(me.id) && (
+        <Notice tone="warning" message={NOT_THEIR_CLIENT} />
+      )}
       {!client.email && !client.phone && (
         <Notice
           tone="warning"

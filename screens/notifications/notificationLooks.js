@@ -11,12 +11,18 @@ function threadOf(threadId) {
 export const notificationLooks = {
   new_booking: { title: "New booking", choice: "New bookings", icon: "calendar-outline", route: byId("Appointment") },
   cancel: {
-    ...{ title: "Cancelled", choice: "Cancellations", icon: "close-circle-outline", tone: "danger" },
+    title: "Cancelled",
+    choice: "Cancellations",
+    icon: "close-circle-outline",
+    tone: "danger",
     route: byId("Appointment"),
   },
   message: { title: "Message", choice: "Messages", icon: "chatbubble-outline", route: threadOf },
   low_stock: {
-    ...{ title: "Low stock", choice: "Low stock", icon: "cube-outline", tone: "warning" },
+    title: "Low stock",
+    choice: "Low stock",
+    icon: "cube-outline",
+    tone: "warning",
     route: byId("ProductForm"),
   },
   review_sale: { title: "Sale to review", icon: "receipt-outline", tone: "warning", route: byId("Sale") },

@@ -1,12 +1,16 @@
 import { compareApproval } from "../../domain/checkout/payment/cardAmounts.js";
 
 const CHECK_READER = {
-  ...{ icon: "help-circle-outline", tone: "warning", title: "Check the reader" },
+  icon: "help-circle-outline",
+  tone: "warning",
+  title: "Check the reader",
   detail: "It gave no answer. Look at its screen or its last receipt, and record what it shows.",
 };
 
 export const ON_ANOTHER_PHONE = {
-  ...{ icon: "phone-portrait-outline", tone: "warning", title: "In progress on another phone" },
+  icon: "phone-portrait-outline",
+  tone: "warning",
+  title: "In progress on another phone",
   detail: "Finish it there. If that phone can't, look at the reader and record what it shows.",
 };
 

@@ -44,8 +44,10 @@ function RefundForm({ details, navigation, onSending }) {
 
   async function onSubmit({ reason }) {
     const agreed = await confirm({
-      ...{ title: `Refund ${money(plan.amountCents)}?`, message: describeReturns(details, plan.returns, money) },
-      ...{ confirmLabel: "Give refund", icon: "return-down-back-outline" },
+      title: `Refund ${money(plan.amountCents)}?`,
+      message: describeReturns(details, plan.returns, money),
+      confirmLabel: "Give refund",
+      icon: "return-down-back-outline",
     });
     if (!agreed) return;
     onSending(details);

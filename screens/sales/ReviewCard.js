@@ -31,8 +31,10 @@ export default function ReviewCard({ details }) {
   const [refundExcess, refunding] = useAction(async () => {
     const returns = planReturns(details, sale.overpaidCents, { latestFirst: true });
     const agreed = await confirm({
-      ...{ title: `Refund ${money(sale.overpaidCents)}?`, message: describeReturns(details, returns, money) },
-      ...{ confirmLabel: "Give refund", icon: "return-down-back-outline" },
+      title: `Refund ${money(sale.overpaidCents)}?`,
+      message: describeReturns(details, returns, money),
+      confirmLabel: "Give refund",
+      icon: "return-down-back-outline",
     });
     if (!agreed) return;
     await phone.dispatchOnline([{ type: "sale.review", data: { ...review, refundExcess: true } }]);

@@ -20,7 +20,10 @@ export function useVoidSale(saleId) {
     const details = phone.read(saleDetails, saleId);
     const returns = planReturns(details, details.paidCents, { latestFirst: true });
     const agreed = await confirm({
-      ...{ title: "Void this sale?", confirmLabel: "Void sale", cancelLabel: "Keep it open", danger: true },
+      title: "Void this sale?",
+      confirmLabel: "Void sale",
+      cancelLabel: "Keep it open",
+      danger: true,
       message: describeReturns(details, returns, money) || "Nothing has been paid for it.",
     });
     if (!agreed) return;

@@ -26,7 +26,8 @@ export default function TimeOffForm({ id, saved, date, onSaved }) {
 
   const form = useForm(
     {
-      ...{ staffId: saved?.staffId ?? me.id, note: saved?.note ?? "" },
+      staffId: saved?.staffId ?? me.id,
+      note: saved?.note ?? "",
       ...(saved ? timesOfPeriod(saved, timeZone) : wholeDay(isDate(date) ? date : today)),
     },
     {

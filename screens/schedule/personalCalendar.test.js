@@ -24,7 +24,11 @@ test("acceptance 10, calendar block: a personal event shows grey, and booking ov
   const date = addDays(today, 28);
   const at = (hour) => toIso(instantAt(date, hour * 60, ZONE));
   const event = (id, hour, attendees = []) => ({
-    ...{ id, calendarId: "home", title: "Dentist", startDate: at(hour), endDate: at(hour + 1) },
+    id,
+    calendarId: "home",
+    title: "Dentist",
+    startDate: at(hour),
+    endDate: at(hour + 1),
     getAttendees: async () => attendees,
   });
   requestCalendarPermissions.mockResolvedValue({ granted: true });

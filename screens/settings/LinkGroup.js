@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
+import { may } from "../../domain/core/capabilities.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 
 /** Rows that each open a `screen`. Without the capability that it `needs`, a link is hidden, unless it is `readable`. */

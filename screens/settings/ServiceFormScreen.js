@@ -19,7 +19,9 @@ const minutesText = (minutes) => (minutes ? String(minutes) : "");
 function valuesOf(service, currency) {
   const { name = "", durationMin = 60, gapStartMin, gapMin, bufferMin, taxable = true, active = true } = service ?? {};
   return {
-    ...{ name, taxable, active },
+    name,
+    taxable,
+    active,
     priceCents: service ? amountText(service.priceCents, currency) : "",
     durationMin: minutesText(durationMin),
     gapStartMin: minutesText(gapStartMin),
@@ -36,7 +38,9 @@ export default function ServiceFormScreen({ route }) {
   const form = useRecordForm("service.save", service, valuesOf(service, currency), {
     durationMin: parseWholeNumber,
     priceCents: (typed) => parseAmount(typed, currency),
-    ...{ gapStartMin: optionalMinutes, gapMin: optionalMinutes, bufferMin: optionalMinutes },
+    gapStartMin: optionalMinutes,
+    gapMin: optionalMinutes,
+    bufferMin: optionalMinutes,
   });
 
   return (

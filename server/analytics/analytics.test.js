@@ -52,7 +52,12 @@ test("cancellations are counted apart, and the no-show rate is of visits that we
     await owner.change("appointment.setStatus", { id, status, cancelReason: "Ill" });
   }
   await server.request("POST", `/public/businesses/${business.id}/bookings`, {
-    ...{ ...slot, id: newId(), start: "2027-03-22T15:00:00Z", name: "Gus", email: "gus@example.com", source: "social" },
+    ...slot,
+    id: newId(),
+    start: "2027-03-22T15:00:00Z",
+    name: "Gus",
+    email: "gus@example.com",
+    source: "social",
   });
 
   const { appointments, cancelled, noShowRatePct, bookingsBySource } = await reportOf(owner);
@@ -82,7 +87,10 @@ test("a report that was asked for before follows later sales, refunds and moves"
 
   const sale = await sell("2027-03-10T15:00:00Z");
   const { id } = await owner.change("appointment.book", {
-    ...{ id: newId(), clientId: null, serviceId: service.id, staffId: owner.user.staffId },
+    id: newId(),
+    clientId: null,
+    serviceId: service.id,
+    staffId: owner.user.staffId,
     start: "2027-03-25T15:00:00Z",
   });
   assert.deepEqual(await figures(), [5000, 1]);

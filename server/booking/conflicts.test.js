@@ -153,8 +153,10 @@ test("calendar blocks keep each occurrence and no title, and are replaced only i
   const salon = await open();
   const ben = await salon.addMember("Ben");
   const on = (day) => ({
-    ...{ deviceEventId: "weekly", title: "Therapy" },
-    ...{ start: salon.at("14:00", `2027-06-${day}`), end: salon.at("15:00", `2027-06-${day}`) },
+    deviceEventId: "weekly",
+    title: "Therapy",
+    start: salon.at("14:00", `2027-06-${day}`),
+    end: salon.at("15:00", `2027-06-${day}`),
   });
   const replace = (staffId, first, last, blocks) =>
     salon.owner.change("calendarBlocks.replace", { staffId, from: on(first).start, to: on(last).end, blocks });

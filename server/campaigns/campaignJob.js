@@ -25,7 +25,10 @@ function* notePage(ctx, id, { recipients, next }) {
   const campaign = yield* ctx.need("campaigns", id);
   const total = (campaign.recipients ?? 0) + recipients.length;
   ctx.put("campaigns", {
-    ...{ ...campaign, startedAt: campaign.startedAt ?? ctx.now, recipients: total, queuedUpTo: next },
+    ...campaign,
+    startedAt: campaign.startedAt ?? ctx.now,
+    recipients: total,
+    queuedUpTo: next,
     ...(!next && !total && { state: "failed", error: NOBODY_TO_REACH }),
   });
   return total;
@@ -40,9 +43,13 @@ export const campaignJob = {
     const page = await audiencePage(trx, business.id, campaign, startedAt, campaign.queuedUpTo);
     const messages = page.recipients.map((client, index) => ({
       id: deriveId(business.id, "campaign", id, client.id),
-      ...{ businessId: business.id, channel, to: addressOn(channel, client), subject: name },
+      businessId: business.id,
+      channel,
+      to: addressOn(channel, client),
+      subject: name,
       text: campaignText(campaign, business, `${clientLink(services, client)}/unsubscribe`),
-      ...{ about: { kind: "campaigns", id }, delay: Math.floor((earlier + index) / WAVE_SIZE) * WAVE_INTERVAL },
+      about: { kind: "campaigns", id },
+      delay: Math.floor((earlier + index) / WAVE_SIZE) * WAVE_INTERVAL,
     }));
     await queueDeliveries(transaction, messages);
     const { result: total } = await transaction.commit((ctx) => notePage(ctx, id, page));

@@ -16,8 +16,11 @@ async function salonWithClient() {
   const client = await salon.addClient({ email: `${newId()}@example.com` });
   const book = (days, { user } = salon.owner) =>
     salon.owner.change("appointment.book", {
-      ...{ id: newId(), clientId: client.id, serviceId: salon.service.id },
-      ...{ staffId: user.staffId, start: toIso(Date.now() + days * DAY) },
+      id: newId(),
+      clientId: client.id,
+      serviceId: salon.service.id,
+      staffId: user.staffId,
+      start: toIso(Date.now() + days * DAY),
     });
   return { ...salon, client, book };
 }

@@ -4,8 +4,17 @@ const ROWS_PER_STATEMENT = 200;
 
 function rowOf({ id = randomUUID(), businessId, channel, to, subject = null, text, about, delay = 0 }, queuedAt) {
   return {
-    ...{ id, businessId, channel, recipient: to, subject, text, queuedAt },
-    ...{ aboutKind: about?.kind ?? null, aboutId: about?.id ?? null, state: "queued", dueAt: queuedAt + delay },
+    id,
+    businessId,
+    channel,
+    recipient: to,
+    subject,
+    text,
+    queuedAt,
+    aboutKind: about?.kind ?? null,
+    aboutId: about?.id ?? null,
+    state: "queued",
+    dueAt: queuedAt + delay,
   };
 }
 

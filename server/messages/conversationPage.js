@@ -31,11 +31,17 @@ export function* conversationPage(db, visitor, { text, refusal } = {}) {
       ${refusal && !errorIn("text") && !errorIn("image") && notice(refusal.message, "danger")}
       <input type="hidden" name="id" value="${randomUUID()}" />
       ${field({
-        ...{ name: "text", label: "Your message", value: text, error: errorIn("text"), multiline: true },
+        name: "text",
+        label: "Your message",
+        value: text,
+        error: errorIn("text"),
+        multiline: true,
         attributes: html`maxlength="${limits.messageLength}"`,
       })}
       ${field({
-        ...{ name: "image", label: "Photo (optional)", error: errorIn("image") },
+        name: "image",
+        label: "Photo (optional)",
+        error: errorIn("image"),
         attributes: html`type="file" accept="image/jpeg,image/png,image/webp"`,
       })}
       <button class="button">Send</button>

@@ -53,7 +53,10 @@ export const merchantEmailJob = {
     await queueDeliveries(
       transaction,
       concerned.map(({ email }) => ({
-        ...{ businessId, channel: "email", to: email, subject: "New booking request" },
+        businessId,
+        channel: "email",
+        to: email,
+        subject: "New booking request",
         text: `${text}.\n\nAccept or decline it: ${services.origin()}/app/Requests`,
       })),
     );

@@ -17,7 +17,9 @@ async function openSalon(t, business) {
   const home = `/book/${salon.business.id}`;
   const post = (path, fields) => request("POST", path, new URLSearchParams(fields));
   return Object.assign(salon, {
-    ...{ home, post, get: (path) => request("GET", path) },
+    home,
+    post,
+    get: (path) => request("GET", path),
     linkOf: (client) => new URL(clientLink(services, { ...client, businessId: salon.business.id })).pathname,
     ask: (fields, { base = home, source = "marketplace" } = {}) =>
       post(`${base}/time?serviceId=${salon.service.id}&date=2027-06-04&source=${source}`, {

@@ -49,7 +49,10 @@ export async function beginAdding(services, { userId, email }) {
     throw clash("too_many_passkeys", `You can have at most ${limits.passkeysPerUser} passkeys. Remove one first.`);
   }
   const options = await generateRegistrationOptions({
-    ...{ rpName: "Chairside", rpID: domainOf(services), userName: email, userDisplayName: email },
+    rpName: "Chairside",
+    rpID: domainOf(services),
+    userName: email,
+    userDisplayName: email,
     userID: new TextEncoder().encode(userId),
     timeout: CHALLENGE_LIFETIME,
     supportedAlgorithmIDs: ALGORITHMS,
@@ -69,7 +72,12 @@ export async function finishAdding(services, { userId }, { credential: response,
   const added = await services.db
     .insertInto("passkeys")
     .values({
-      ...{ id: randomUUID(), credentialId, userId, name, counter, createdAt: toIso(services.now()) },
+      id: randomUUID(),
+      credentialId,
+      userId,
+      name,
+      counter,
+      createdAt: toIso(services.now()),
       publicKey: Buffer.from(publicKey).toString("base64url"),
     })
     .onConflict((conflict) => conflict.doNothing())

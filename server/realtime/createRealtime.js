@@ -20,7 +20,10 @@ function audienceOf(businessId, kind, viewers) {
   if (viewers === null) return [rooms.business(businessId)];
   const members = viewers.split(" ").filter(Boolean);
   const overseers = ROLES.filter((role) => seesAll({ role }, kind));
-  return [...overseers.map((role) => rooms.role(businessId, role)), ...members.map((staffId) => rooms.member(businessId, staffId))];
+  return [
+    ...overseers.map((role) => rooms.role(businessId, role)),
+    ...members.map((staffId) => rooms.member(businessId, staffId)),
+  ];
 }
 
 const changesAccess = ({ kind, before, after }) =>

@@ -49,8 +49,13 @@ export function createRecordStore(services) {
       async function commit(rule, { actor = SYSTEM, change } = {}) {
         const time = toIso(now());
         const ctx = new ChangeContext({
-          ...{ businessId, actor, now: time, onServer: true, localMode: settings.localMode },
-          ...{ changeId: change?.id ?? randomUUID(), at: change?.at ?? time },
+          businessId,
+          actor,
+          now: time,
+          onServer: true,
+          localMode: settings.localMode,
+          changeId: change?.id ?? randomUUID(),
+          at: change?.at ?? time,
         });
         const result = await run(rule(ctx));
         for (const react of reactions) await react({ ctx, change, trx, run, afterCommit, services });

@@ -33,8 +33,16 @@ function rowOf({ kind, id, after, viewers, agesAt }) {
   const [key0, key1, key2, key3] = Object.values(keys).map((keyOf) => after && keyOf(after));
   const [startsAt, endsAt] = (after && span?.(after)) ?? [null, null];
   return {
-    ...{ kind, id, viewers, pastViewers: viewers, startsAt, endsAt },
-    ...{ key0: key0 || null, key1: key1 || null, key2: key2 || null, key3: key3 || null },
+    kind,
+    id,
+    viewers,
+    pastViewers: viewers,
+    startsAt,
+    endsAt,
+    key0: key0 || null,
+    key1: key1 || null,
+    key2: key2 || null,
+    key3: key3 || null,
     // A removal is history from the start: a phone's first sync has no use for it.
     agesAt: after ? agesAt : 0,
     body: after && JSON.stringify(after),

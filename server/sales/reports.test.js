@@ -41,8 +41,14 @@ test("the till counts offline sales on their own day, and keeps practice and fai
   const tillOn = async (date) => (await shop.owner.get(`/till?date=${date}`)).body;
   assertFields(await tillOn("2027-03-13"), { saleCount: 1, cashCents: 5400 });
   assertFields(await tillOn(TODAY), {
-    ...{ saleCount: 1, takenCents: 8560, refundedCents: 2160, netCents: 6400, cashCents: 6400 },
-    ...{ taxCents: 400, tipCents: 1000, practiceCents: 5900 },
+    saleCount: 1,
+    takenCents: 8560,
+    refundedCents: 2160,
+    netCents: 6400,
+    cashCents: 6400,
+    taxCents: 400,
+    tipCents: 1000,
+    practiceCents: 5900,
   });
   const { total } = (await shop.owner.get(`/earnings?from=${TODAY}&to=${TODAY}`)).body;
   assertFields(total, { serviceCents: 5000, tipCents: 1000, practiceCents: 500 });

@@ -22,7 +22,10 @@ export function planAppointments({ now, timeZone, team, services, clients }) {
   const timeAt = (day, clock) => instantAt(addDays(today, day), minutesOfClock(clock), timeZone);
   const serviceNamed = (name) => services.find((service) => service.name === name);
   const itemAt = (day, clock, member, name) => ({
-    ...{ id: randomUUID(), serviceId: serviceNamed(name).id, staffId: member.id, start: toIso(timeAt(day, clock)) },
+    id: randomUUID(),
+    serviceId: serviceNamed(name).id,
+    staffId: member.id,
+    start: toIso(timeAt(day, clock)),
   });
   const changes = [];
   const completed = [];

@@ -13,5 +13,11 @@ const PRODUCTS = [
 /** The `data` of the sample salon's product.save changes. */
 export const planProducts = () =>
   PRODUCTS.map(([name, barcode, priceCents, costCents, stock, lowStockAt]) => ({
-    ...{ id: randomUUID(), name, barcode, priceCents, costCents, stock, lowStockAt },
+    id: randomUUID(),
+    name,
+    barcode,
+    priceCents,
+    costCents,
+    stock,
+    lowStockAt,
   }));

@@ -12,7 +12,13 @@ const WAYS_TO_PAY = [
 ];
 
 const lineOf = (kind, { id, priceCents }, fields) => ({
-  ...{ id: randomUUID(), kind, refId: id, qty: 1, unitCents: priceCents, taxable: true, ...fields },
+  id: randomUUID(),
+  kind,
+  refId: id,
+  qty: 1,
+  unitCents: priceCents,
+  taxable: true,
+  ...fields,
 });
 
 /** The sample salon's coupon and package, and a paid sale for each `completed` visit but the latest. */

@@ -38,9 +38,14 @@ export function planSampleSalon({ now, timeZone }) {
     }),
   );
   const business = withId({
-    ...{ name: "Sample Salon", timeZone, currency: "USD", country: "US", taxRatePct: 8 },
+    name: "Sample Salon",
+    timeZone,
+    currency: "USD",
+    country: "US",
+    taxRatePct: 8,
     hours: Object.fromEntries(WEEKDAYS.map((day) => [day, [["09:00", "18:00"]]])),
-    ...{ ownerStaffId: owner.id, ownerName: owner.name },
+    ownerStaffId: owner.id,
+    ownerName: owner.name,
   });
 
   const opened = now - 60 * DAY;

@@ -24,7 +24,10 @@ export function sampleRoutes(app, services) {
     const now = services.now();
     const plan = planSampleSalon({ now, timeZone });
     const changes = plan.changes.map(({ type, data, at = now }) => ({
-      ...{ id: randomUUID(), type, updatedAt: toIso(at), data },
+      id: randomUUID(),
+      type,
+      updatedAt: toIso(at),
+      data,
     }));
     const { refusal } = await applyChanges(services, await findActor(services, token), changes, { sample: true });
     if (refusal) throw new Error(`The sample salon was refused: ${refusal.message}`);

@@ -17,7 +17,9 @@ function* storeRequest(ctx, request, { staffId, email }) {
 function emailOf({ id, businessId, businessName, kind, name, email, phone, preferredTime, text }) {
   const lines = [`From: ${name} <${email}>`, phone && `Phone: ${phone}`, preferredTime && `When: ${preferredTime}`];
   return {
-    ...{ id: deriveId("support", businessId, id), businessId, channel: "email" },
+    id: deriveId("support", businessId, id),
+    businessId,
+    channel: "email",
     subject: `${SUBJECTS[kind]} from ${businessName}`,
     text: `${lines.filter(Boolean).join("\n")}\n\n${text}`.trim(),
   };

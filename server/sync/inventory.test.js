@@ -11,8 +11,14 @@ const server = await startTestServer();
 after(() => server.close());
 
 const shampoo = (fields) => ({
-  ...{ id: newId(), name: "Shampoo", barcode: "036000291452" },
-  ...{ priceCents: 2000, costCents: 900, stock: 5, lowStockAt: 2, ...fields },
+  id: newId(),
+  name: "Shampoo",
+  barcode: "036000291452",
+  priceCents: 2000,
+  costCents: 900,
+  stock: 5,
+  lowStockAt: 2,
+  ...fields,
 });
 
 test("another form of a barcode is refused until its product gives it up, and an edit cannot set stock", async () => {

@@ -66,7 +66,13 @@ function rowsFor(db, actor, trimTo, now) {
       rows.where((eb) => eb.or([eb("agesAt", "is", null), eb("agesAt", ">=", oldest), eb("clock", ">", trimTo)])),
     )
     .$if(overseen.length < KINDS.length, (rows) =>
-      rows.where((eb) => eb.or([eb("pastViewers", "is", null), eb("pastViewers", "like", `%${actor.staffId}%`), ...overseen.map((kind) => eb("kind", "=", kind))])),
+      rows.where((eb) =>
+        eb.or([
+          eb("pastViewers", "is", null),
+          eb("pastViewers", "like", `%${actor.staffId}%`),
+          ...overseen.map((kind) => eb("kind", "=", kind)),
+        ]),
+      ),
     );
 }
 

@@ -32,7 +32,9 @@ export async function createBusySalon(server) {
 /** Enough clients to fill a page of a sync, or a wave of a campaign. `fieldsOf(index)` adds to each. */
 export async function addManyClients(owner, count, fieldsOf = () => ({})) {
   const changes = Array.from({ length: count }, (_, index) => ({
-    ...{ id: newId(), type: "client.save", updatedAt: "2027-01-01T00:00:00Z" },
+    id: newId(),
+    type: "client.save",
+    updatedAt: "2027-01-01T00:00:00Z",
     data: { id: newId(), name: `Client ${index}`, ...fieldsOf(index) },
   }));
   while (changes.length) await owner.post("/changes", { changes: changes.splice(0, limits.changesPerBatch) });

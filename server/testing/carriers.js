@@ -14,7 +14,9 @@ export async function startCarriers(t) {
   const carriers = { received: [], down: false };
 
   const mail = new SMTPServer({
-    ...{ authOptional: true, disabledCommands: ["STARTTLS"], disableReverseLookup: true },
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
     onConnect: (session, answer) =>
       answer(carriers.down ? Object.assign(new Error("Mail is down"), { responseCode: 421 }) : null),
     async onData(stream, { envelope }, answer) {

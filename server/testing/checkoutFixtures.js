@@ -8,8 +8,14 @@ import { newId } from "./testClient.js";
 
 export const addShampoo = ({ owner }, fields) =>
   owner.change("product.save", {
-    ...{ id: newId(), name: "Shampoo", barcode: "036000291452" },
-    ...{ priceCents: 2000, costCents: 800, stock: 5, lowStockAt: 1, ...fields },
+    id: newId(),
+    name: "Shampoo",
+    barcode: "036000291452",
+    priceCents: 2000,
+    costCents: 800,
+    stock: 5,
+    lowStockAt: 1,
+    ...fields,
   });
 
 /** The salon's cut with its owner, at 10:00 tomorrow. */

@@ -10,12 +10,21 @@ export async function openSchedule(server, date, overrides) {
   const ana = business.ownerStaffId;
   const at = (clock, on = date) => toIso(instantAt(on, minutesOfClock(clock), business.timeZone));
   const booking = (clock, fields) => ({
-    ...{ id: newId(), clientId: null, serviceId: service.id, staffId: ana, start: at(clock), ...fields },
+    id: newId(),
+    clientId: null,
+    serviceId: service.id,
+    staffId: ana,
+    start: at(clock),
+    ...fields,
   });
   const publicRoute = `/public/businesses/${business.id}`;
 
   return {
-    ...{ ...salon, date, ana, at, booking },
+    ...salon,
+    date,
+    ana,
+    at,
+    booking,
     book: (clock, fields) => owner.change("appointment.book", booking(clock, fields)),
     addMember: async (name, fields) => (await owner.change("staff.save", { id: newId(), name, ...fields })).id,
     addService: (fields) =>
@@ -30,8 +39,13 @@ export async function openSchedule(server, date, overrides) {
     },
     askToBook: (clock, fields) =>
       server.request("POST", `${publicRoute}/bookings`, {
-        ...{ id: newId(), serviceId: service.id, staffId: ana, start: at(clock) },
-        ...{ name: "Mina Park", source: "marketplace", ...fields },
+        id: newId(),
+        serviceId: service.id,
+        staffId: ana,
+        start: at(clock),
+        name: "Mina Park",
+        source: "marketplace",
+        ...fields,
       }),
   };
 }

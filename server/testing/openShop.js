@@ -16,36 +16,54 @@ export async function openShop(server, business) {
   const { owner, service } = salon;
   const client = await salon.addClient();
   const product = await owner.change("product.save", {
-    ...{
-      id: newId(),
-      name: "Shampoo",
-      barcode: "036000291452",
-      priceCents: 2000,
-      costCents: 900,
-      stock: 5,
-      lowStockAt: 1,
-    },
+    id: newId(),
+    name: "Shampoo",
+    barcode: "036000291452",
+    priceCents: 2000,
+    costCents: 900,
+    stock: 5,
+    lowStockAt: 1,
   });
   const lineOf = (kind, refId, unitCents, fields) => ({
-    ...{ id: newId(), kind, refId, qty: 1, unitCents, taxable: true, ...fields },
+    id: newId(),
+    kind,
+    refId,
+    qty: 1,
+    unitCents,
+    taxable: true,
+    ...fields,
   });
 
   const shop = {
-    ...{ ...salon, client, product, lineOf },
+    ...salon,
+    client,
+    product,
+    lineOf,
     cut: (fields) => lineOf("service", service.id, 5000, fields),
     shampoo: (fields) => lineOf("product", product.id, 2000, fields),
     giftCard: (unitCents, fields) => lineOf("giftcard", newId(), unitCents, fields),
 
     /** The data of a `sale.save`. */
     cart: (lines, fields, seller = owner) => ({
-      ...{ id: newId(), clientId: client.id, staffId: seller.user.staffId, taxRatePct: salon.business.taxRatePct },
-      ...{ discountType: "none", discountValue: 0, tipCents: 0, lines, ...fields },
+      id: newId(),
+      clientId: client.id,
+      staffId: seller.user.staffId,
+      taxRatePct: salon.business.taxRatePct,
+      discountType: "none",
+      discountValue: 0,
+      tipCents: 0,
+      lines,
+      ...fields,
     }),
 
     /** The data of a `payment.record`: the whole total in cash, unless `fields` say otherwise. */
     payment: (sale, fields) => ({
-      ...{ id: newId(), saleId: sale.id, method: "cash", amountCents: saleTotals(sale).totalCents },
-      ...{ status: "succeeded", ...fields },
+      id: newId(),
+      saleId: sale.id,
+      method: "cash",
+      amountCents: saleTotals(sale).totalCents,
+      status: "succeeded",
+      ...fields,
     }),
 
     open: (lines, fields, seller = owner) => seller.change("sale.save", shop.cart(lines, fields, seller)),
@@ -59,7 +77,10 @@ export async function openShop(server, business) {
 
     /** The data of a `sale.refund`, for one unit of each of `lines` unless `each` says otherwise. */
     refundOf: (sale, lines, each, fields) => ({
-      ...{ id: newId(), saleId: sale.id, lines: lines.map(({ id }) => ({ lineId: id, qty: 1, ...each })), ...fields },
+      id: newId(),
+      saleId: sale.id,
+      lines: lines.map(({ id }) => ({ lineId: id, qty: 1, ...each })),
+      ...fields,
     }),
 
     async refund(...args) {
@@ -68,8 +89,12 @@ export async function openShop(server, business) {
 
     book: (fields) =>
       owner.change("appointment.book", {
-        ...{ id: newId(), clientId: client.id, serviceId: service.id, staffId: owner.user.staffId },
-        ...{ start: "2027-06-01T14:00:00Z", ...fields },
+        id: newId(),
+        clientId: client.id,
+        serviceId: service.id,
+        staffId: owner.user.staffId,
+        start: "2027-06-01T14:00:00Z",
+        ...fields,
       }),
 
     stored: ({ id }) => owner.record("sales", id),

@@ -41,7 +41,10 @@ export async function spawnServer(env = {}) {
   await start();
   return {
     ...connectTo({ url: `http://localhost:${port}`, dataDir }),
-    ...{ start, stop, output: () => output, pid: () => child.pid },
+    start,
+    stop,
+    output: () => output,
+    pid: () => child.pid,
     async close() {
       await stop();
       if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });

@@ -29,13 +29,11 @@ export async function startSalonOnClock(t, business) {
     addClient: (fields) => world.owner.change("client.save", { id: newId(), name: "Jo Walker", ...fields }),
     book: (client, start) =>
       world.owner.change("appointment.book", {
-        ...{
-          id: newId(),
-          clientId: client.id,
-          serviceId: salon.service.id,
-          staffId: salon.business.ownerStaffId,
-          start,
-        },
+        id: newId(),
+        clientId: client.id,
+        serviceId: salon.service.id,
+        staffId: salon.business.ownerStaffId,
+        start,
       }),
     setStatus: ({ id }, status) => world.owner.change("appointment.setStatus", { id, status }),
 

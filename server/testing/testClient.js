@@ -15,7 +15,13 @@ export function connectTo({ url, dataDir, now = Date.now }) {
   async function request(method, route, body, { token, ...options } = {}) {
     const headers = { ...(token && { authorization: `Bearer ${token}` }), ...options.headers };
     const response = await axios({
-      ...{ method, url: url + route, data: body, validateStatus: null, proxy: false, ...options, headers },
+      method,
+      url: url + route,
+      data: body,
+      validateStatus: null,
+      proxy: false,
+      ...options,
+      headers,
     });
     return { status: response.status, body: response.data, headers: response.headers };
   }
@@ -39,7 +45,11 @@ export function connectTo({ url, dataDir, now = Date.now }) {
       post("/changes", { changes: [{ id: newId(), type, updatedAt, data }] });
 
     return {
-      ...{ token, user, get, post, attempt },
+      token,
+      user,
+      get,
+      post,
+      attempt,
 
       /** Makes a change that must succeed, and gives its data. */
       async change(type, data, updatedAt) {
@@ -74,15 +84,23 @@ export function connectTo({ url, dataDir, now = Date.now }) {
   async function createSalon(overrides = {}) {
     const founder = await signIn();
     const business = await founder.change("business.setup", {
-      ...{ id: newId(), name: "Test Salon", timeZone: "America/New_York", currency: "USD", taxRatePct: 8 },
+      id: newId(),
+      name: "Test Salon",
+      timeZone: "America/New_York",
+      currency: "USD",
+      taxRatePct: 8,
       hours: Object.fromEntries(WEEKDAYS.map((day) => [day, [["09:00", "17:00"]]])),
-      ...{ ownerStaffId: newId(), ownerName: "Ana", ...overrides },
+      ownerStaffId: newId(),
+      ownerName: "Ana",
+      ...overrides,
     });
     const owner = actAs({ token: founder.token, user: (await founder.get("/auth/me")).body.user });
     const service = await owner.change("service.save", { id: newId(), name: "Cut", durationMin: 60, priceCents: 5000 });
 
     return {
-      ...{ business, owner, service },
+      business,
+      owner,
+      service,
       addClient: (fields) => owner.change("client.save", { id: newId(), name: "Jo Walker", ...fields }),
       /** Invites a member and signs them in. */
       async addStaff(fields) {

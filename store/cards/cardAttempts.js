@@ -18,7 +18,9 @@ export function changeFor({ id, saleId, method, amountCents, readerId, refund },
   const succeeded = outcome.status === "succeeded";
   const shared = {
     status: succeeded || outcome.status === "pending" ? outcome.status : "failed",
-    ...{ processorRef: outcome.processorRef, approvalCode: outcome.approvalCode, declineReason: outcome.reason },
+    processorRef: outcome.processorRef,
+    approvalCode: outcome.approvalCode,
+    declineReason: outcome.reason,
     reader: readerId && { id: readerId, serviceId: id && serviceIdOf(id), timestamp: outcome.timestamp },
     practice: readerId === PRACTICE_READER.id,
     alreadyTaken: succeeded,
@@ -34,8 +36,10 @@ export function changeFor({ id, saleId, method, amountCents, readerId, refund },
 
 /** What a CardReader is told of an attempt. */
 export const requestFor = ({ id, currency, refund }) => ({
-  ...{ paymentId: id, currency },
-  ...{ original: refund?.original, reverse: refund?.reverse },
+  paymentId: id,
+  currency,
+  original: refund?.original,
+  reverse: refund?.reverse,
 });
 
 /**
@@ -55,6 +59,7 @@ export const attemptOfPayment = ({ id, saleId, method, amountCents }) => ({ id, 
 
 /** The same for one of `openCardReturns`. */
 export const attemptOfReturn = ({ refundId, payment, amountCents }) => ({
-  ...{ saleId: payment.saleId, amountCents },
+  saleId: payment.saleId,
+  amountCents,
   refund: { id: refundId, paymentId: payment.id },
 });

@@ -167,7 +167,8 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
   link.state.subscribe((now, before) => now.connectedId && !before.connectedId && lookAtConnected());
 
   return {
-    ...{ state, dismiss },
+    state,
+    dismiss,
 
     /** Charges the paired reader, or a typed `card`. Resolves when it has ended or needs the cashier. */
     charge: ({ saleId, amountCents, card }) =>

@@ -59,7 +59,11 @@ export function createReaderLink({ phone, bluetooth, local }) {
   }
 
   return {
-    ...{ state, connect, disconnect, driverFor, hasBluetooth: Boolean(bluetooth) },
+    state,
+    connect,
+    disconnect,
+    driverFor,
+    hasBluetooth: Boolean(bluetooth),
 
     scan: (onFound) =>
       noting(async () => {

@@ -2,6 +2,7 @@ import { findCart, unfinishedCarts } from "../../domain/checkout/cart/findCart.j
 import { saleDetails } from "../../domain/checkout/sale/queries.js";
 import { clash, invalid } from "../../domain/core/refusal.js";
 import { connectionNeeded } from "../../utils/api.js";
+import { may } from "../../domain/core/capabilities.js";
 
 export const KEPT_CARTS = "carts";
 const MOST_KEPT = 30;
@@ -38,11 +39,18 @@ export function createCartStore(phone) {
   }
 
   return {
-    ...{ check, forget, saveOnline },
+    check,
+    forget,
+    saveOnline,
 
     find(from) {
       const { user, role } = phone.state.getState();
-      const here = { kept: kept(), newId: phone.newId(), staffId: user.staffId, setsPrices: may({ role }, "setPrices") };
+      const here = {
+        kept: kept(),
+        newId: phone.newId(),
+        staffId: user.staffId,
+        setsPrices: may({ role }, "setPrices"),
+      };
       return phone.read(findCart, from, here);
     },
 

@@ -24,7 +24,10 @@ async function openCounter(options, from = {}) {
   const bill = () => phone.read(priceCart, carts.find(from), Date.now());
   const edit = (change, ...args) => carts.edit(opened, (cart) => change(cart, ...args));
   return {
-    ...{ phone, carts, bill, edit },
+    phone,
+    carts,
+    bill,
+    edit,
     add: (kind, refId, fields) => edit(addLine, { id: newId(), kind, refId, ...fields }),
     set: (fields) => edit((cart) => ({ ...cart, ...fields })),
     payCash: (amountCents = bill().dueCents) => carts.takeByHand(bill(), { id: newId(), method: "cash", amountCents }),

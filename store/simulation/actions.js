@@ -17,15 +17,13 @@ function newSale(turn, lines, clientId = anyOf(turn, "clients").id) {
   const { phone } = turn;
   const { taxRatePct } = phone.read((db) => db.business());
   return {
-    ...{
-      id: phone.newId(),
-      clientId,
-      staffId: me(phone),
-      taxRatePct,
-      discountType: "none",
-      discountValue: 0,
-      tipCents: 0,
-    },
+    id: phone.newId(),
+    clientId,
+    staffId: me(phone),
+    taxRatePct,
+    discountType: "none",
+    discountValue: 0,
+    tipCents: 0,
     lines: lines.map((line) => ({ id: phone.newId(), qty: 1, taxable: line.kind !== "giftcard", ...line })),
   };
 }
@@ -53,12 +51,12 @@ const lineFor = (kind, item, qty = 1) => ({ kind, refId: item.id, unitCents: ite
 export const actions = {
   book: (turn) =>
     turn.phone.dispatch("appointment.book", {
-      ...{ id: turn.phone.newId(), clientId: anyOf(turn, "clients").id, serviceId: anyOf(turn, "services").id },
-      ...{
-        staffId: someMember(turn),
-        start: someTime(turn.random),
-        override: isOwner(turn.phone) && turn.random.chance(10),
-      },
+      id: turn.phone.newId(),
+      clientId: anyOf(turn, "clients").id,
+      serviceId: anyOf(turn, "services").id,
+      staffId: someMember(turn),
+      start: someTime(turn.random),
+      override: isOwner(turn.phone) && turn.random.chance(10),
     }),
 
   move: (turn) =>
@@ -111,7 +109,8 @@ export const actions = {
 
   spendGiftCard: (turn) =>
     spendOnline(turn.phone, newSale(turn, [lineFor("product", anyOf(turn, "products"))]), {
-      ...{ method: "gift_card", giftCardCode: turn.random.pick(turn.world.giftCodes) },
+      method: "gift_card",
+      giftCardCode: turn.random.pick(turn.world.giftCodes),
     }),
 
   async useSession(turn) {

@@ -79,8 +79,14 @@ export async function simulate(seed) {
   const random = seededRandom(seed);
   let time = Date.parse("2030-12-01T15:00:00Z");
   const world = {
-    ...{ openingStock: 8, taken: new Map(), giftCodes: [], delayed: [], calm: true },
-    ...{ applied: new Set(), refused: new Set(), shownOffline: new Set() },
+    openingStock: 8,
+    taken: new Map(),
+    giftCodes: [],
+    delayed: [],
+    calm: true,
+    applied: new Set(),
+    refused: new Set(),
+    shownOffline: new Set(),
   };
   const server = await startTestServer({ now: () => (time += 1) });
   const seats = [];

@@ -81,8 +81,13 @@ export class Replica {
   preview(change) {
     const now = toIso(this.now());
     const ctx = new ChangeContext({
-      ...{ businessId: this.user.businessId, actor: this.actor, onServer: false, localMode: this.isLocalMode() },
-      ...{ changeId: change.id, at: openChange(change, now).at, now },
+      businessId: this.user.businessId,
+      actor: this.actor,
+      onServer: false,
+      localMode: this.isLocalMode(),
+      changeId: change.id,
+      at: openChange(change, now).at,
+      now,
     });
     try {
       runSync(applyChange(ctx, change), this.tables.answer);
@@ -158,7 +163,9 @@ export class Replica {
     this.cache.accept(this.tables, page);
     this.queue.drop(settled);
     this.cache.position = {
-      ...{ cursor: page.until, epoch: page.epoch, trimTo: position.trimTo ?? page.clock },
+      cursor: page.until,
+      epoch: page.epoch,
+      trimTo: position.trimTo ?? page.clock,
       complete: position.complete || !page.more,
       settled: [...position.settled, ...settled.map(({ change }) => change.id)],
     };

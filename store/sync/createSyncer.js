@@ -61,7 +61,8 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
       for (let more = true; more && !stopped;) {
         const { cursor, epoch, complete, trimTo } = replica.cache.position;
         const page = await api.get("/sync", {
-          ...{ since: cursor, epoch },
+          since: cursor,
+          epoch,
           trimTo: complete ? undefined : (trimTo ?? Number.MAX_SAFE_INTEGER),
         });
         if (stopped) break;

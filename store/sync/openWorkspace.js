@@ -41,7 +41,11 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
   await Promise.all([replica.load(keys), local.load(keys)]);
 
   const syncer = createSyncer({
-    ...{ api, replica, onSignedOut, autoRetry: Boolean(openSocket), onServerTime: clock.adjust },
+    api,
+    replica,
+    onSignedOut,
+    autoRetry: Boolean(openSocket),
+    onServerTime: clock.adjust,
     onProgress: ({ more, records }) => {
       const count = Object.values(records).reduce((total, list) => total + list.length, 0);
       state.setState(({ recordsFetched }) => ({ recordsFetched: more ? recordsFetched + count : 0 }));
@@ -59,7 +63,10 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
   }
 
   return {
-    ...{ replica, local, dispatchAll, sync },
+    replica,
+    local,
+    dispatchAll,
+    sync,
 
     /** Shows what has been read so far, and resolves when the rest has been. */
     async start() {

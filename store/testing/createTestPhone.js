@@ -58,7 +58,8 @@ export async function createTestPhone({ url }, { session, disk = createDisk(), l
   if (session) await phone.signIn({ token: session.token, user: session.user });
   await phone.refresh();
   return Object.assign(phone, {
-    ...{ disk, link },
+    disk,
+    link,
     all: (kind) => phone.read((db) => db.all(kind)),
     get: (kind, id) => phone.read((db) => db.get(kind, id)),
     refused: () => phone.state.getState().queue.filter((entry) => entry.error),

@@ -6,7 +6,10 @@ function addUp(entries) {
   const total = (field) => sum(entries, (entry) => (entry.practice ? 0 : entry[field]));
   const [commissionCents, tipCents] = [total("amountCents"), total("tipCents")];
   return {
-    ...{ serviceCount: total("serviceCount"), serviceCents: total("serviceCents"), commissionCents, tipCents },
+    serviceCount: total("serviceCount"),
+    serviceCents: total("serviceCents"),
+    commissionCents,
+    tipCents,
     earnedCents: commissionCents + tipCents,
     practiceCents: sum(entries, (entry) => (entry.practice ? entry.amountCents + entry.tipCents : 0)),
   };

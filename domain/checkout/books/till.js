@@ -37,9 +37,15 @@ export function* tillReport(db, date) {
   });
   const net = (field) => total(sales, field) - total(realRefunds, field);
   return {
-    ...{ date, methods, saleCount: sales.length, till: yield* db.get("tills", tillIdOf(db, date)) },
-    ...{ takenCents: total(methods, "takenCents"), refundedCents: total(methods, "refundedCents") },
-    ...{ netCents: total(methods, "netCents"), taxCents: net("taxCents"), tipCents: net("tipCents") },
+    date,
+    methods,
+    saleCount: sales.length,
+    till: yield* db.get("tills", tillIdOf(db, date)),
+    takenCents: total(methods, "takenCents"),
+    refundedCents: total(methods, "refundedCents"),
+    netCents: total(methods, "netCents"),
+    taxCents: net("taxCents"),
+    tipCents: net("tipCents"),
     cashCents: methods.find(({ method }) => method === "cash").netCents,
     refundDueCents: total(returns.filter((part) => isReal(part) && !succeeded(part))),
     practiceCents: total(payments.filter(({ practice }) => practice)),

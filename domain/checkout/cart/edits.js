@@ -15,8 +15,15 @@ import { parseWholeNumber } from "../../money/typedNumbers.js";
  *   tip       `{ percent }`, `{ cents }` or null
  */
 export const emptyCart = ({ id, slot, staffId, clientId = null }) => ({
-  ...{ id, slot, staffId, clientId, lines: [] },
-  ...{ discount: { type: "percent", typed: "" }, couponId: null, tip: null, tipSplit: null },
+  id,
+  slot,
+  staffId,
+  clientId,
+  lines: [],
+  discount: { type: "percent", typed: "" },
+  couponId: null,
+  tip: null,
+  tipSplit: null,
 });
 
 export const parseQuantity = (typed) => parseInput(quantity, parseWholeNumber(typed));
@@ -52,6 +59,7 @@ export function addAppointment(cart, lineId, { id, serviceId, clientId }) {
 
 /** Sessions of the earlier client's packages go back, except on that client's own appointments. */
 export const chooseClient = (cart, clientId) => ({
-  ...{ ...cart, clientId },
+  ...cart,
+  clientId,
   lines: cart.lines.map((line) => (line.appointmentId ? line : { ...line, clientPackageId: null })),
 });

@@ -18,9 +18,18 @@ function* cartOfSale(db, saleId, setsPrices) {
   return {
     ...emptyCart({ ...sale, slot: sale.id }),
     ...(type !== "none" && { discount: { type, typed: type === "amount" ? amountText(value, currency) : `${value}` } }),
-    ...{ couponId: sale.couponId, tip: sale.tipCents ? { cents: sale.tipCents } : null, tipSplit: sale.tipSplit },
+    couponId: sale.couponId,
+    tip: sale.tipCents ? { cents: sale.tipCents } : null,
+    tipSplit: sale.tipSplit,
     lines: lines.map(({ id, kind, refId, qty, staffId, appointmentId, clientPackageId, code, unitCents }) => ({
-      ...{ id, kind, refId, qty, staffId, appointmentId, clientPackageId, code },
+      id,
+      kind,
+      refId,
+      qty,
+      staffId,
+      appointmentId,
+      clientPackageId,
+      code,
       ...((kind === "giftcard" || (setsPrices && !clientPackageId)) && { unitCents }),
     })),
   };

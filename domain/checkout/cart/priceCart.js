@@ -21,8 +21,11 @@ function* priceLine(db, cart, line) {
   const listed =
     item && line.kind === "service" ? yield* servicePrice(db, item, cart.clientId, booked) : item?.priceCents;
   return {
-    ...{ ...line, name: item?.name ?? `Unknown ${line.kind}`, taxable: item?.taxable ?? true },
-    ...{ unitCents: line.unitCents ?? listed ?? 0, sessionCents: held?.sessionCents },
+    ...line,
+    name: item?.name ?? `Unknown ${line.kind}`,
+    taxable: item?.taxable ?? true,
+    unitCents: line.unitCents ?? listed ?? 0,
+    sessionCents: held?.sessionCents,
     staffId: line.staffId ?? appointment?.staffId,
   };
 }
@@ -98,7 +101,9 @@ function* describeLine(db, sale, line) {
   const clientId = appointment ? appointment.clientId : sale.clientId;
   const staffId = line.staffId ?? sale.staffId;
   return {
-    ...{ ...shown, staffId, staffName: (yield* db.get("staff", staffId))?.name },
+    ...shown,
+    staffId,
+    staffName: (yield* db.get("staff", staffId))?.name,
     clientName: (yield* db.get("clients", clientId))?.name,
     hasCustomPrice: (yield* customPriceOf(db, clientId, line.refId))?.priceCents === line.unitCents,
     paidElsewhere: yield* paidElsewhere(db, sale.id, appointment),
@@ -119,8 +124,14 @@ export function* priceCart(db, cart, now) {
   for (const line of totals.lines) lines.push(yield* describeLine(db, sale, line));
   const payments = saved?.payments ?? [];
   return {
-    ...{ ...terms, ...balanceOf(totals.totalCents, payments), lines, payments, status: saved?.sale.status ?? null },
-    ...{ totalCents: totals.totalCents, tips: totals.tips, tipChoices: tipChoices(totals) },
+    ...terms,
+    ...balanceOf(totals.totalCents, payments),
+    lines,
+    payments,
+    status: saved?.sale.status ?? null,
+    totalCents: totals.totalCents,
+    tips: totals.tips,
+    tipChoices: tipChoices(totals),
     discountsGiftCard: lines.some((line) => line.kind === "giftcard" && line.netCents < line.valueCents),
     figures: yield* figureRows(db, { ...sale, ...totals }),
   };

@@ -90,8 +90,11 @@ function* addPayment(ctx, data) {
   const linked = moneyTaken ? yield* ctx.get("sales", named.diversions[ctx.actor.userId]) : null;
   let sale = linked ?? named;
   const payment = {
-    ...{ practice: false, ...withoutBlanks(fields), saleId: sale.id },
-    ...{ createdAt: ctx.at, createdBy: ctx.actor.staffId },
+    practice: false,
+    ...withoutBlanks(fields),
+    saleId: sale.id,
+    createdAt: ctx.at,
+    createdBy: ctx.actor.staffId,
   };
   if (payment.status === "failed") {
     if (!mayHandle(ctx.actor, sale)) throw notTheirSale();
@@ -138,7 +141,10 @@ function* settlePayment(ctx, earlier, { alreadyTaken, giftCardCode: _code, giftC
 
   const reader = fields.reader && { ...earlier.reader, ...withoutBlanks(fields.reader) };
   const payment = ctx.put("payments", {
-    ...{ ...earlier, declineReason: undefined, ...withoutBlanks({ ...fields, reader }), saleId: sale.id },
+    ...earlier,
+    declineReason: undefined,
+    ...withoutBlanks({ ...fields, reader }),
+    saleId: sale.id,
     practice: earlier.practice || Boolean(fields.practice),
   });
   if (payment.status !== "succeeded") return;

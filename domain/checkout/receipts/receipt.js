@@ -31,7 +31,11 @@ export function* receiptOf(db, saleId) {
   const firstService = lines.find(({ kind }) => kind === "service");
 
   return {
-    ...{ saleId, businessName: name, address: address || null, practice: sale.practice, delivery: sale.delivery },
+    saleId,
+    businessName: name,
+    address: address || null,
+    practice: sale.practice,
+    delivery: sale.delivery,
     title: sale.number ? `Receipt ${sale.number}` : "Receipt",
     practiceNote: sale.practice ? practiceNoteOf(payments) : null,
     numbered: Boolean(sale.number),
@@ -40,7 +44,9 @@ export function* receiptOf(db, saleId) {
     clientId: sale.clientId,
     clientName: (yield* db.get("clients", sale.clientId))?.name ?? null,
     items: lines.map((line) => ({
-      ...{ label: line.name, value: money(lineValue(line)), note: noteOn(line, money) },
+      label: line.name,
+      value: money(lineValue(line)),
+      note: noteOn(line, money),
       isGiftCard: line.kind === "giftcard",
     })),
     figures: (yield* figureRows(db, sale)).map(inWords),

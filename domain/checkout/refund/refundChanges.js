@@ -44,8 +44,15 @@ function* unlockedDetails(ctx, saleId) {
 /** Stores a refund of kind "items", "void" or "excess", and gives the sale with what cards are still owed. */
 export function* payBack(ctx, { sale, payments }, fields) {
   const { returns } = ctx.put("refunds", {
-    ...{ saleId: sale.id, lines: [], netCents: 0, taxCents: 0, tipCents: 0, ...fields },
-    ...{ practice: sale.practice, createdAt: ctx.at, createdBy: ctx.actor.staffId },
+    saleId: sale.id,
+    lines: [],
+    netCents: 0,
+    taxCents: 0,
+    tipCents: 0,
+    ...fields,
+    practice: sale.practice,
+    createdAt: ctx.at,
+    createdBy: ctx.actor.staffId,
   });
   for (const { paymentId, amountCents } of returns) {
     const { giftCardId } = payments.find((payment) => payment.id === paymentId);
@@ -63,7 +70,9 @@ export function* refundItems(ctx, details, refund) {
 
   const allBack = (yield* linesOf(ctx, sale.id)).every(({ qty, refundedQty }) => refundedQty === qty);
   ctx.put("sales", {
-    ...{ ...sale, status: allBack ? "refunded" : "paid", refundedCents: sale.refundedCents + refund.amountCents },
+    ...sale,
+    status: allBack ? "refunded" : "paid",
+    refundedCents: sale.refundedCents + refund.amountCents,
     tipRefunded: sale.tipRefunded || refund.tipCents > 0,
   });
 }
@@ -93,7 +102,11 @@ export const refundChanges = {
     who: "refund",
     refusal: "Only the owner can give refunds.",
     input: z.object({
-      ...{ id, saleId: id, reason, expectedCents, refundTip: z.boolean().optional() },
+      id,
+      saleId: id,
+      reason,
+      expectedCents,
+      refundTip: z.boolean().optional(),
       lines: z
         .array(z.object({ lineId: id, qty: quantity, damaged: z.boolean().optional() }))
         .max(limits.linesPerSale)
@@ -119,8 +132,12 @@ export const refundChanges = {
   "refund.settle": {
     who: "member",
     input: z.object({
-      ...{ refundId: id, paymentId: id, status: cardStatus, ...cardDetails },
-      ...{ practice: z.boolean().optional(), alreadyTaken: z.boolean().optional() },
+      refundId: id,
+      paymentId: id,
+      status: cardStatus,
+      ...cardDetails,
+      practice: z.boolean().optional(),
+      alreadyTaken: z.boolean().optional(),
     }),
     describe: () => "Record a card refund",
     carriesMoney: ({ alreadyTaken, status }) => alreadyTaken === true && status === "succeeded",

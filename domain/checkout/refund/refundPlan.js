@@ -35,8 +35,14 @@ export function planLine(line, { qty, damaged = false }) {
   const taxCents = shareOf(line.taxCents);
   const amountCents = shareOf(line.netCents + line.taxCents);
   return {
-    ...{ lineId: line.id, name: line.name, qty, damaged, takenBack: line.unused ? left : 0 },
-    ...{ amountCents, taxCents, netCents: amountCents - taxCents },
+    lineId: line.id,
+    name: line.name,
+    qty,
+    damaged,
+    takenBack: line.unused ? left : 0,
+    amountCents,
+    taxCents,
+    netCents: amountCents - taxCents,
   };
 }
 

@@ -24,7 +24,10 @@ const listOf = (fields, key) =>
     );
 
 const refundRecord = z.object({
-  ...{ id, saleId: id, kind: z.enum(["items", "void", "excess"]), reason: optionalText("The reason", 500).optional() },
+  id,
+  saleId: id,
+  kind: z.enum(["items", "void", "excess"]),
+  reason: optionalText("The reason", 500).optional(),
   tipCents: amount,
   lines: listOf(
     { lineId: id, qty: quantity, damaged: z.boolean(), takenBack: amount, netCents: amount, taxCents: amount },

@@ -8,8 +8,10 @@ import { commissionBases, serviceValueByStaff } from "../sale/totals.js";
 function* takeBack(ctx, { lineId, qty, damaged, netCents, taxCents, takenBack }) {
   const before = yield* ctx.need("saleLines", lineId);
   const line = ctx.put("saleLines", {
-    ...{ ...before, refundedQty: before.refundedQty + qty },
-    ...{ refundedNetCents: before.refundedNetCents + netCents, refundedTaxCents: before.refundedTaxCents + taxCents },
+    ...before,
+    refundedQty: before.refundedQty + qty,
+    refundedNetCents: before.refundedNetCents + netCents,
+    refundedTaxCents: before.refundedTaxCents + taxCents,
   });
 
   if (line.kind === "product" && !damaged) yield* moveStock(ctx, line.refId, qty);
@@ -40,10 +42,17 @@ function* reverseEarnings(ctx, sale, refund, returnedLines) {
     const baseBack = bases.get(staffId) ?? 0;
     const kept = percentOf(sum(theirs, (entry) => entry.serviceCents) - baseBack, commissionPct);
     ctx.put("commissions", {
-      ...{ id: deriveId("commission", refund.id, staffId), staffId, saleId: sale.id, refundId: refund.id },
-      ...{ serviceCents: 0 - baseBack, serviceCount: 0 - (counts.get(staffId) ?? 0), tipCents: 0 - tipBack },
+      id: deriveId("commission", refund.id, staffId),
+      staffId,
+      saleId: sale.id,
+      refundId: refund.id,
+      serviceCents: 0 - baseBack,
+      serviceCount: 0 - (counts.get(staffId) ?? 0),
+      tipCents: 0 - tipBack,
       amountCents: kept - sum(theirs, (entry) => entry.amountCents),
-      ...{ commissionPct, practice: sale.practice, createdAt: ctx.at },
+      commissionPct,
+      practice: sale.practice,
+      createdAt: ctx.at,
     });
   }
 }

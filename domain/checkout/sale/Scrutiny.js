@@ -48,7 +48,9 @@ export class Scrutiny {
     const reviewReasons = [...new Set([...(sale.needsReview ? sale.reviewReasons : []), ...this.#reasons])];
     if (!sale.needsReview && ctx.onServer) {
       yield* notify(ctx, {
-        ...{ id: deriveId("review_sale", ctx.changeId, sale.id), kind: "review_sale", refId: sale.id },
+        id: deriveId("review_sale", ctx.changeId, sale.id),
+        kind: "review_sale",
+        refId: sale.id,
         text: `${saleTitle(sale)} needs review. ${reviewReasons[0]}`,
       });
     }

@@ -41,9 +41,17 @@ function* creditStaff(ctx, sale, lines) {
     if (commissionPct === undefined) continue;
     const serviceCents = bases.get(staffId) ?? 0;
     ctx.put("commissions", {
-      ...{ id: deriveId("commission", sale.id, staffId), staffId, saleId: sale.id, refundId: null, commissionPct },
-      ...{ serviceCents, serviceCount: counts.get(staffId) ?? 0, tipCents: tips.get(staffId) ?? 0 },
-      ...{ amountCents: percentOf(serviceCents, commissionPct), practice: sale.practice, createdAt: ctx.at },
+      id: deriveId("commission", sale.id, staffId),
+      staffId,
+      saleId: sale.id,
+      refundId: null,
+      commissionPct,
+      serviceCents,
+      serviceCount: counts.get(staffId) ?? 0,
+      tipCents: tips.get(staffId) ?? 0,
+      amountCents: percentOf(serviceCents, commissionPct),
+      practice: sale.practice,
+      createdAt: ctx.at,
     });
   }
 }

@@ -28,8 +28,13 @@ export function* issueGiftCard(ctx, sale, line) {
   const spareId = deriveId("giftCard", line.id);
   const issued = (yield* isIssued(ctx, line)) ? { ...line, refId: spareId, code: giftCodeOf(spareId) } : line;
   ctx.put("giftCards", {
-    ...{ id: issued.refId, code: issued.code, purchasedSaleId: sale.id, createdAt: ctx.at },
-    ...{ faceCents: lineValue(line), balanceCents: lineValue(line), practice: sale.practice },
+    id: issued.refId,
+    code: issued.code,
+    purchasedSaleId: sale.id,
+    createdAt: ctx.at,
+    faceCents: lineValue(line),
+    balanceCents: lineValue(line),
+    practice: sale.practice,
   });
   yield* moveGiftBalance(ctx, issued.refId, 0);
   return issued;

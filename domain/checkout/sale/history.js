@@ -16,7 +16,8 @@ const MOST_SALES = 9e9;
 
 const listingOf = (includes) =>
   new Listing({
-    ...{ kind: "sales", includes },
+    kind: "sales",
+    includes,
     rankOf: (sale) => `${latestFirst(datedAt(sale))} ${MOST_SALES - (sale.number ?? 0)}`,
     textOf: (sale) => ` ${kinds.sales.keys.search(sale)}`,
   });

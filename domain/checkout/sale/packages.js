@@ -20,8 +20,14 @@ export function* issuePackage(ctx, sale, line) {
   if (!offer || !sale.clientId) return;
   const sessions = offer.sessions * line.qty;
   ctx.put("clientPackages", {
-    ...{ id: clientPackageIdOf(line), clientId: sale.clientId, packageId: offer.id, purchasedSaleId: sale.id },
-    ...{ name: offer.name, serviceId: offer.serviceId, sessions, remaining: sessions },
+    id: clientPackageIdOf(line),
+    clientId: sale.clientId,
+    packageId: offer.id,
+    purchasedSaleId: sale.id,
+    name: offer.name,
+    serviceId: offer.serviceId,
+    sessions,
+    remaining: sessions,
     sessionCents: fractionOf(line.unitCents, 1, offer.sessions),
     createdAt: ctx.at,
   });

@@ -45,9 +45,19 @@ function* newSale(ctx, id, linkedSaleId = null) {
     ctx.put("businesses", { ...business, lastSaleNumber: number });
   }
   return {
-    ...{ id, number, linkedSaleId, createdAt: ctx.at, createdBy: ctx.actor.staffId },
-    ...{ needsReview: false, reviewReasons: [], practice: false, diversions: {} },
-    ...{ overpaidCents: 0, refundedCents: 0, refundDueCents: 0, tipRefunded: false },
+    id,
+    number,
+    linkedSaleId,
+    createdAt: ctx.at,
+    createdBy: ctx.actor.staffId,
+    needsReview: false,
+    reviewReasons: [],
+    practice: false,
+    diversions: {},
+    overpaidCents: 0,
+    refundedCents: 0,
+    refundDueCents: 0,
+    tipRefunded: false,
   };
 }
 
@@ -65,16 +75,29 @@ function* ringUp(ctx, scrutiny, base, input) {
   const { lines, tips, ...totals } = saleTotals({ ...input, staffId, tipSplit, lines: resolved });
 
   // A staff member's made-up coupon is a matter of what they may do, not of what exists.
-  const offer = ctx.may("setPrices") ? yield* scrutiny.lookUp("coupons", coupon?.id) : yield* ctx.get("coupons", coupon?.id);
+  const offer = ctx.may("setPrices")
+    ? yield* scrutiny.lookUp("coupons", coupon?.id)
+    : yield* ctx.get("coupons", coupon?.id);
   if (!ctx.may("setPrices")) yield* checkStaffTerms(ctx, scrutiny, input, offer, lines);
   yield* checkStillAvailable(ctx, scrutiny, base.id, lines);
 
   yield* replaceLines(ctx, base.id, lines);
   if (client && !client.hasSales) ctx.put("clients", { ...client, hasSales: true });
   yield* scrutiny.store({
-    ...{ ...base, ...people, ...totals, taxRatePct, discountType, discountValue, tips, tipSplit },
-    ...{ couponId: coupon?.id ?? null, coupon: coupon && { ...coupon, code: offer?.code ?? null } },
-    ...{ status: "open", closedAt: null, clientName: client?.name ?? null, itemNames: lines.map(({ name }) => name) },
+    ...base,
+    ...people,
+    ...totals,
+    taxRatePct,
+    discountType,
+    discountValue,
+    tips,
+    tipSplit,
+    couponId: coupon?.id ?? null,
+    coupon: coupon && { ...coupon, code: offer?.code ?? null },
+    status: "open",
+    closedAt: null,
+    clientName: client?.name ?? null,
+    itemNames: lines.map(({ name }) => name),
   });
 }
 

@@ -61,7 +61,11 @@ export function saleTotals(sale) {
 
   const tipped = lines.some(isService) ? lines.filter(isService) : lines.filter(({ kind }) => kind !== "giftcard");
   return {
-    ...{ subtotalCents, discountCents, couponCents, taxCents, tipCents },
+    subtotalCents,
+    discountCents,
+    couponCents,
+    taxCents,
+    tipCents,
     totalCents: remaining - couponCents + taxCents + tipCents,
     lines: lines.map((line, index) => ({ ...line, netCents: nets[index], taxCents: taxes[index] })),
     tipBaseCents: sum(tipped, workValue),
@@ -96,7 +100,9 @@ export function balanceOf(totalCents, payments) {
   const paidCents = sum(succeeded, ({ amountCents }) => amountCents);
   const pending = payments.find(({ status }) => status === "pending") ?? null;
   return {
-    ...{ paidCents, dueCents: Math.max(0, totalCents - paidCents), pending },
+    paidCents,
+    dueCents: Math.max(0, totalCents - paidCents),
+    pending,
     frozen: Boolean(pending) || succeeded.length > 0,
   };
 }

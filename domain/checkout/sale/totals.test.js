@@ -16,7 +16,11 @@ carts.forEach(({ cart, expected }, index) => {
     const { lines, subtotalCents, discountCents, couponCents, taxCents, totalCents } = saleTotals(cart);
     assert.deepEqual(
       {
-        ...{ subtotalCents, discountCents, couponCents, taxCents, totalCents },
+        subtotalCents,
+        discountCents,
+        couponCents,
+        taxCents,
+        totalCents,
         commissionCents: percentOf(commissionBases(lines, "ana").get("ana") ?? 0, cart.commissionPct),
         lineNetCents: lines.map(({ netCents }) => netCents),
         lineTaxCents: lines.map((each) => each.taxCents),

@@ -39,7 +39,9 @@ function salon() {
   add("services", { id: "cut", name: "Cut" });
   const read = (query, ...args) => runSync(query(new RecordReader("b"), ...args), tables.answer);
   return {
-    ...{ add, read, column: (date = DATE, staffId = "ana") => read(columnsOn, [date], staffId)[0] },
+    add,
+    read,
+    column: (date = DATE, staffId = "ana") => read(columnsOn, [date], staffId)[0],
     book: (id, start, end, more) =>
       add("appointments", { id, start, end, staffId: "ana", serviceId: "cut", status: "confirmed", ...more }),
   };
@@ -150,7 +152,10 @@ test("a drag snaps to five minutes and keeps the length, and a resize never ends
   const body = grabAt(column(), 0.5, 610);
   assert.equal(dropTarget(body, column(), 612).changed, false);
   assert.deepEqual(dropTarget(body, column("2027-06-03", "ben"), 644).move, {
-    ...{ id: "a", staffId: "ben", start: june(3, "10:35"), end: june(3, "11:35") },
+    id: "a",
+    staffId: "ben",
+    start: june(3, "10:35"),
+    end: june(3, "11:35"),
   });
   const edge = grabAt(column(), 0.5, 656);
   assert.equal(dropTarget(edge, column(), 687).move.end, june(1, "11:30"));

@@ -90,14 +90,22 @@ function columnOf(business, { member, entries, blocks: records }, date) {
     const place = onGrid(rangeOf(block));
     if (!place) return [];
     return {
-      ...{ ...place, id: block.id, kind: block.kind, title: BLOCK_NAMES[block.kind] },
+      ...place,
+      id: block.id,
+      kind: block.kind,
+      title: BLOCK_NAMES[block.kind],
       note: block.kind === "timeOff" ? block.note : "Calendar",
       times: timesWithin(block, rangeOfDates(date, date, timeZone), timeZone),
       labelAt: clearMinuteIn(place, working[0]?.[0] ?? USUAL_OPENING, cards),
     };
   });
   return {
-    ...{ member, date, timeZone, working, blocks, closed: closedAround(working) },
+    member,
+    date,
+    timeZone,
+    working,
+    blocks,
+    closed: closedAround(working),
     interludes: entries.flatMap((entry) => interludesOf(entry, onGrid)),
     cards: arrange(cards, blocks),
   };

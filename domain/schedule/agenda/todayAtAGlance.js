@@ -9,7 +9,14 @@ export function* todayAtAGlance(db, actor, now) {
   const appointments = entries
     .filter(({ status }) => status !== "cancelled")
     .map(({ id, start, end, status, times, clientName, serviceName, staffName }) => ({
-      ...{ id, start, end, status, times, clientName, serviceName, staffName },
+      id,
+      start,
+      end,
+      status,
+      times,
+      clientName,
+      serviceName,
+      staffName,
     }));
   return { date, appointments };
 }

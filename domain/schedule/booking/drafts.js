@@ -21,7 +21,10 @@ export const minutesUntil = ({ clock }, endClock) =>
   (minutesOfClock(endClock) || MINUTES_PER_DAY) - minutesOfClock(clock);
 
 export const draftOfMove = ({ start, end, staffId }, timeZone) => ({
-  ...{ when: whenOf(start, timeZone), minutes: minutesBetween(start, end), staffId, scope: "one" },
+  when: whenOf(start, timeZone),
+  minutes: minutesBetween(start, end),
+  staffId,
+  scope: "one",
 });
 
 export function proposeMove(id, { when, minutes, staffId, scope }, timeZone) {

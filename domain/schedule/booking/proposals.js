@@ -35,7 +35,9 @@ function* unlessRefused(steps, orElse) {
 export function atOpening(proposal, lead, opening) {
   const minutes = minutesBetween(lead.start, opening.start);
   const shift = (item) => ({
-    ...{ ...item, start: addMinutes(item.start, minutes), end: item.end && addMinutes(item.end, minutes) },
+    ...item,
+    start: addMinutes(item.start, minutes),
+    end: item.end && addMinutes(item.end, minutes),
     staffId: (item.staffId ?? lead.staffId) === lead.staffId ? opening.staffId : item.staffId,
   });
   const { type, data } = proposal;
@@ -80,8 +82,13 @@ function* review(db, proposal, now) {
   const ofThisVisit = checks.filter(({ placement }) => visit.includes(placement));
   const firstClash = checks.find(hasConflict);
   return {
-    ...{ lead, visit, clashes, dates: datesOf(checks), title: yield* titleOf(db, lead) },
-    ...{ headline: firstClash?.headline, busyMember: firstClash?.member },
+    lead,
+    visit,
+    clashes,
+    dates: datesOf(checks),
+    title: yield* titleOf(db, lead),
+    headline: firstClash?.headline,
+    busyMember: firstClash?.member,
     cautions: [...new Set(ofThisVisit.flatMap(({ cautions }) => cautions.map(({ message }) => message)))],
     totalCents: visit.reduce((sum, { priceCents }) => sum + priceCents, 0),
   };

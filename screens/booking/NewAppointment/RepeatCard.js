@@ -39,7 +39,9 @@ export default function RepeatCard({ repeat, onChange, dates }) {
           <ListRow
             title="Every"
             trailing={stepperFor("everyWeeks", {
-              ...{ label: "weeks", min: 1, max: limits.weeksBetweenRepeats },
+              label: "weeks",
+              min: 1,
+              max: limits.weeksBetweenRepeats,
               format: (weeks) => countOf(weeks, "week"),
             })}
           />
@@ -48,7 +50,9 @@ export default function RepeatCard({ repeat, onChange, dates }) {
           <ListRow
             title="In all"
             trailing={stepperFor("count", {
-              ...{ label: "times", min: 2, max: limits.timesInSeries },
+              label: "times",
+              min: 2,
+              max: limits.timesInSeries,
               format: (count) => countOf(count, "time"),
             })}
           />

@@ -25,7 +25,10 @@ export default function ServiceStep({ clientId, staffId, onPick, onCancel }) {
       priceCents !== service.priceCents && "custom price",
     ];
     return {
-      ...{ value: service.id, icon: "cut-outline", title: service.name, subtitle: notes.filter(Boolean).join(" · ") },
+      value: service.id,
+      icon: "cut-outline",
+      title: service.name,
+      subtitle: notes.filter(Boolean).join(" · "),
       label: `${service.name}, ${money(priceCents)}`,
       trailing: <Text variant="rowTitle">{money(priceCents)}</Text>,
     };

@@ -51,12 +51,10 @@ export function useBookingDraft(params) {
   const { parts } = draft;
 
   return {
-    ...{
-      draft,
-      change,
-      isNextVisit: Boolean(params.nextVisit),
-      staffId: parts.at(-1)?.staffId ?? params.staffId ?? me.id,
-    },
+    draft,
+    change,
+    isNextVisit: Boolean(params.nextVisit),
+    staffId: parts.at(-1)?.staffId ?? params.staffId ?? me.id,
     addPart: (offer) => change({ parts: [...parts, partFor(offer)] }),
     removePart: (id) => change({ parts: parts.filter((part) => part.id !== id) }),
     changePart: (id, fields) =>

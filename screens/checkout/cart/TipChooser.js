@@ -47,7 +47,8 @@ export default function TipChooser({ counter: { cart, bill, set } }) {
     bill.lines.filter(({ kind }) => kind === "service").map((line) => [line.staffId, line.staffName]),
   );
   const shares = [...servers].map(([staffId, name]) => ({
-    ...{ name: staffId, label: `Tip for ${name}` },
+    name: staffId,
+    label: `Tip for ${name}`,
     cents: bill.tips.find((share) => share.staffId === staffId)?.cents,
   }));
   const close = () => setSheet(null);

@@ -65,7 +65,8 @@ export default function WhoPays({ counter: { cart, edit } }) {
         <Sheet title="Add an appointment" message="Each keeps its own price and staff member." onClose={close}>
           <OptionList
             options={others.map(({ id, clientName, serviceName, staffName, start }) => ({
-              ...{ value: id, title: `${clientName} · ${serviceName}` },
+              value: id,
+              title: `${clientName} · ${serviceName}`,
               subtitle: `${formatDayAndTime(start, timeZone)} · ${staffName}`,
             }))}
             onChange={(id) => include(others.find((other) => other.id === id))}

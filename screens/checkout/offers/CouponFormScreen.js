@@ -23,7 +23,9 @@ const TYPES = [
 ];
 
 const valuesOf = (coupon, { currency, timeZone }) => ({
-  ...{ code: coupon.code, type: coupon.type, active: coupon.active },
+  code: coupon.code,
+  type: coupon.type,
+  active: coupon.active,
   value: coupon.type === "amount" ? amountText(coupon.value, currency) : String(coupon.value),
   expiresAt: coupon.expiresAt && lastDayOf(coupon, timeZone),
 });

@@ -17,8 +17,12 @@ import { useQuery, useRecord } from "../../../hooks/useRecords.js";
 const BLANK = { name: "", serviceId: null, sessions: "", priceCents: "", taxable: true, active: true };
 
 const valuesOf = ({ name, serviceId, sessions, priceCents, taxable, active }, currency) => ({
-  ...{ name, serviceId, taxable, active },
-  ...{ sessions: String(sessions), priceCents: amountText(priceCents, currency) },
+  name,
+  serviceId,
+  taxable,
+  active,
+  sessions: String(sessions),
+  priceCents: amountText(priceCents, currency),
 });
 
 function chosenService(serviceId) {
@@ -32,7 +36,8 @@ export default function PackageFormScreen({ route }) {
   const money = useMoney();
   const services = useQuery(activeServices);
   const form = useRecordForm("package.save", offer, offer ? valuesOf(offer, currency) : BLANK, {
-    ...{ serviceId: chosenService, sessions: parseWholeNumber },
+    serviceId: chosenService,
+    sessions: parseWholeNumber,
     priceCents: (typed) => parseAmount(typed, currency),
   });
 

@@ -21,12 +21,20 @@ import { shareAsPdf } from "../../../utils/receiptPdf";
 
 const CHANNELS = {
   email: {
-    ...{ title: "Email", icon: "mail-outline", label: "Email address", kind: "email" },
-    ...{ show: (address) => address, parse: (typed) => parseInput(email, typed) },
+    title: "Email",
+    icon: "mail-outline",
+    label: "Email address",
+    kind: "email",
+    show: (address) => address,
+    parse: (typed) => parseInput(email, typed),
   },
   sms: {
-    ...{ title: "Text", icon: "chatbubble-outline", label: "Phone number", kind: "phone" },
-    ...{ show: formatPhoneNumber, parse: parsePhoneNumber },
+    title: "Text",
+    icon: "chatbubble-outline",
+    label: "Phone number",
+    kind: "phone",
+    show: formatPhoneNumber,
+    parse: parsePhoneNumber,
   },
 };
 

@@ -37,7 +37,8 @@ export function NextStep({ entry, client, actions }) {
   const unpaid = !entry.saleId && (status === "confirmed" || status === "completed");
   const bookAgain = () =>
     navigation.navigate("NewAppointment", {
-      ...{ staffId, serviceId },
+      staffId,
+      serviceId,
       ...(client && { clientId: client.id }),
       ...(client && status === "completed" && { nextVisit: "yes" }),
     });

@@ -16,7 +16,11 @@ export function sharingData({ origin, business, source, offers, photos }) {
   const schema = {
     "@context": "https://schema.org",
     "@type": "HealthAndBeautyBusiness",
-    ...{ name, description, url, image: images, address: address || undefined },
+    name,
+    description,
+    url,
+    image: images,
+    address: address || undefined,
     openingHoursSpecification: Object.entries(business.hours).flatMap(([day, ranges]) =>
       ranges.map(([opens, closes]) => ({
         "@type": "OpeningHoursSpecification",

@@ -23,7 +23,9 @@ export async function publicVisitor(services, { params, query }) {
   });
   const browsing = source === "marketplace";
   return {
-    ...{ business, source, link: linkUnder(`/book/${business.id}`, browsing ? {} : { source }) },
+    business,
+    source,
+    link: linkUnder(`/book/${business.id}`, browsing ? {} : { source }),
     // A business's own link does not lead to its competitors.
     home: browsing ? { href: "/marketplace", label: "Marketplace" } : null,
   };

@@ -14,7 +14,9 @@ import { homePage, outcomeNotice } from "./homePage.js";
 
 /** Mail scanners open links, so each action is a page that asks, and only its button changes anything. */
 const askingPage = ({ path }, { title, content, button, status }) => ({
-  ...{ title, status, back: path && { href: path, label: "Your appointments" } },
+  title,
+  status,
+  back: path && { href: path, label: "Your appointments" },
   body: html`<h1>${title}</h1>
     <form class="card" method="post">${content} <button class="button">${button}</button></form>`,
 });
