@@ -1,7 +1,7 @@
 import { saleDetails } from "../domain/checkout/sale/queries.js";
 import { useQuery } from "./useRecords.js";
-import { useServerFallback } from "./useServerFallback.js";
+import { useServerQuery } from "./useServerQuery.js";
 
 /** Gives `{ data, error, retry }` with a sale's details, from the server when it is older than the phone keeps. */
 export const useSaleDetails = (saleId) =>
-  useServerFallback(useQuery(saleDetails, saleId), `/sales/${encodeURIComponent(saleId)}`);
+  useServerQuery(`/sales/${encodeURIComponent(saleId)}`, {}, { local: useQuery(saleDetails, saleId) });

@@ -7,7 +7,7 @@ import { fold } from "./search.js";
  * Every kind of record, and how it is found and shared.
  *
  *   label      what a person calls one
- *   keys       up to four look-ups for `find`; their order is part of the database format
+ *   keys       up to eight look-ups for `find`; a change to them, or to `span`, needs a `reindex` migration
  *   span       [from, to) in milliseconds, for `during`; `longest` bounds its length
  *   viewers    the members who see it in any case; without it, everyone does
  *   overseer   the capability that sees all of them besides; "manageBusiness" unless given

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppointmentStatus from "../../components/AppointmentStatus.js";
@@ -12,25 +12,17 @@ import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { formatDate } from "../../domain/time/format.js";
 import { useOnline, usePhoneState } from "../../hooks/usePhoneState.js";
-import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { phone } from "../../store/phone.js";
 import { colors, radii, space } from "../../theme/index.js";
 import { stopAll } from "../../utils/stopAll.js";
 
 const TITLE = "Getting your business";
 
-/** The server's latest answer to `route`, which stays on screen when the connection drops. */
-function useLastAnswer(route) {
-  const { data, retry } = useServerFallback(null, route);
-  const [last, setLast] = useState(null);
-  if (data && data !== last) setLast(data);
-  return [last, retry];
-}
-
 function SyncProgress() {
   const online = useOnline();
   const fetched = usePhoneState((state) => state.recordsFetched);
-  const [size] = useLastAnswer("/sync/size");
+  const { data: size } = useServerQuery("/sync/size");
   // The size is an estimate, so the bar waits short of its end.
   const percent = size ? Math.min(99, Math.floor((100 * fetched) / size.records)) : 0;
 
@@ -74,7 +66,7 @@ const glanceRow = ({ clientName, times, serviceName, staffName, status }) => (
 /** Today is worded by the server and only for reading, so that no rule ever runs on half of the records. */
 export default function FirstSyncScreen() {
   const online = useOnline();
-  const [today, retry] = useLastAnswer("/sync/today");
+  const { data: today, retry } = useServerQuery("/sync/today");
   useEffect(() => {
     return stopAll(["booking.requested", "appointment.updated"].map((event) => phone.on(event, retry)));
   }, [retry]);

@@ -9,7 +9,7 @@ import Text from "../../components/Text.js";
 import { receiptOf } from "../../domain/checkout/receipts/receipt.js";
 import { useOnline } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { colors, radii, space, tones } from "../../theme/index.js";
 import Awaited from "../sales/Awaited.js";
 import ReceiptPaper from "./receipt/ReceiptPaper.js";
@@ -40,7 +40,11 @@ function Outcome({ receipt: { refunded, total, lastChange } }) {
 export default function ReceiptScreen({ route, navigation }) {
   const saleId = route.params?.saleId;
   const held = useQuery(receiptOf, saleId);
-  const { data: receipt, error, retry } = useServerFallback(held, `/receipts/${encodeURIComponent(saleId)}`);
+  const {
+    data: receipt,
+    error,
+    retry,
+  } = useServerQuery(`/receipts/${encodeURIComponent(saleId)}`, {}, { local: held });
   const online = useOnline();
   if (!receipt) {
     return (

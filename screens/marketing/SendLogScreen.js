@@ -12,13 +12,13 @@ import Spinner from "../../components/Spinner.js";
 import Text from "../../components/Text.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
-import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { space } from "../../theme/index.js";
 import { SEND_STATES } from "./sendLooks.js";
 
 export default function SendLogScreen() {
   const { timeZone } = useBusiness();
-  const { data, error, retry } = useServerFallback(null, "/deliveries");
+  const { data, error, retry } = useServerQuery("/deliveries");
   const empty = data ? (
     <EmptyState
       icon="paper-plane-outline"

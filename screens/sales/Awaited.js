@@ -2,7 +2,7 @@ import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import Spinner from "../../components/Spinner.js";
 
-/** Stands in for what `useServerFallback` has not fetched yet. */
+/** Stands in for what `useServerQuery` has not fetched yet. */
 export default function Awaited({ title, error, retry }) {
   if (!error) return <Spinner size="large" />;
   return (

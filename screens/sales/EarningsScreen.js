@@ -15,7 +15,7 @@ import { useMe, useMoney } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
 import Awaited from "./Awaited.js";
 
 function EarningsCard({ figures, ...heading }) {
@@ -64,11 +64,9 @@ export default function EarningsScreen() {
   const [period, setPeriod] = useState(() => ({ unit: "week", ...periodAround("week", today) }));
   const range = { from: period.from, to: period.to };
   const onPhone = useQuery(earningsReport, range, seesEveryone ? null : me.id);
-  const { data, error, retry } = useServerFallback(
-    range.from >= firstDayOnPhone(today) ? onPhone : null,
-    "/earnings",
-    range,
-  );
+  const { data, error, retry } = useServerQuery("/earnings", range, {
+    local: range.from >= firstDayOnPhone(today) ? onPhone : null,
+  });
 
   return (
     <Page title={seesEveryone ? "Earnings" : "My earnings"}>

@@ -15,7 +15,7 @@ import { formatDate } from "../../domain/time/format.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { useNow, useToday } from "../../hooks/useNow.js";
 import { useQuery, useRecordsBy } from "../../hooks/useRecords.js";
-import { useServerFallback } from "../../hooks/useServerFallback.js";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { confirm } from "../../store/confirm.js";
 import Awaited from "./Awaited.js";
 import TillCount from "./TillCount.js";
@@ -31,7 +31,7 @@ export default function TillScreen({ navigation }) {
     data: report,
     error,
     retry,
-  } = useServerFallback(date >= firstDayOnPhone(today) ? onPhone : null, "/till", { date });
+  } = useServerQuery("/till", { date }, { local: date >= firstDayOnPhone(today) ? onPhone : null });
   const openSales = useRecordsBy("sales", "attention", "open");
 
   const unpaid = useQuery(unpaidCount, date, useNow());

@@ -5,9 +5,21 @@ import { RecordReader, runAsync } from "../../domain/core/RecordReader.js";
 import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
 
-export const KEY_COLUMNS = ["key0", "key1", "key2", "key3"];
+export const KEY_COLUMNS = ["key0", "key1", "key2", "key3", "key4", "key5", "key6", "key7"];
 
 export const keyColumn = (kind, key) => KEY_COLUMNS[Object.keys(kinds[kind].keys).indexOf(key)];
+
+/** The columns by which a record is found. A removed one, null, is found by none. */
+export function lookupColumnsOf(kind, record) {
+  const { keys = {}, span } = kinds[kind];
+  const values = record ? Object.values(keys).map((keyOf) => keyOf(record)) : [];
+  const [startsAt, endsAt] = (record && span?.(record)) ?? [null, null];
+  return {
+    startsAt,
+    endsAt,
+    ...Object.fromEntries(KEY_COLUMNS.map((column, index) => [column, values[index] || null])),
+  };
+}
 
 // Part of the definition of an index.
 const LONG_SPAN = 2 * DAY;

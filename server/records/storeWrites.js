@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { kinds } from "../../domain/core/kinds.js";
 import { precompiled } from "../database/precompiled.js";
 import { stampDays } from "./days.js";
-import { KEY_COLUMNS, keyColumn } from "./lookups.js";
+import { KEY_COLUMNS, keyColumn, lookupColumnsOf } from "./lookups.js";
 
 const REPLACED = ["clock", "viewers", "agesAt", "startsAt", "endsAt", ...KEY_COLUMNS, "body"];
 
@@ -29,20 +29,12 @@ export function* withReach(ctx, writes) {
 }
 
 function rowOf({ kind, id, after, viewers, agesAt }) {
-  const { keys = {}, span } = kinds[kind];
-  const [key0, key1, key2, key3] = Object.values(keys).map((keyOf) => after && keyOf(after));
-  const [startsAt, endsAt] = (after && span?.(after)) ?? [null, null];
   return {
     kind,
     id,
     viewers,
     pastViewers: viewers,
-    startsAt,
-    endsAt,
-    key0: key0 || null,
-    key1: key1 || null,
-    key2: key2 || null,
-    key3: key3 || null,
+    ...lookupColumnsOf(kind, after),
     // A removal is history from the start: a phone's first sync has no use for it.
     agesAt: after ? agesAt : 0,
     body: after && JSON.stringify(after),

@@ -6,6 +6,7 @@ import { createJobs } from "./jobs.js";
 import { dateReviews, indexLongSpans, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
+import { addKeyColumns } from "./reindex.js";
 
 /** Applied in name order. A released migration never changes; add another. */
 export function migrations(engine) {
@@ -22,6 +23,7 @@ export function migrations(engine) {
     "010-review-dates": dateReviews,
     "011-unused-images": scheduleUnusedImages,
     "012-long-spans": indexLongSpans,
+    "013-key-columns": addKeyColumns,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
