@@ -2,7 +2,8 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { describeDay, usualDay, withBreak } from "../domain/business/hours.js";
-import { WEEKDAY_NAMES, WEEKDAYS } from "../domain/time/dates.js";
+import { WEEKDAY_NAMES, weekdaysOf } from "../domain/time/dates.js";
+import { useRegion } from "../hooks/useBusiness.js";
 import { space } from "../theme/index.js";
 import Button from "./Button.js";
 import DateTimeField from "./DateTimeField";
@@ -53,6 +54,7 @@ function DayEditor({ initial, onDone, onCopy }) {
 
 /** A week's working hours, with breaks. */
 export default function HoursEditor({ value: hours, onChange, error }) {
+  const region = useRegion();
   const [editing, setEditing] = useState(null);
 
   function apply(days, ranges) {
@@ -64,11 +66,11 @@ export default function HoursEditor({ value: hours, onChange, error }) {
   return (
     <>
       <RowGroup>
-        {WEEKDAYS.map((day) => (
+        {weekdaysOf(region).map((day) => (
           <ListRow
             key={day}
             title={WEEKDAY_NAMES[day]}
-            subtitle={describeDay(hours[day])}
+            subtitle={describeDay(hours[day], region)}
             onPress={() => setEditing(day)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { useBusiness } from "../hooks/useBusiness.js";
 import Button from "./Button.js";
 import Chip from "./Chip.js";
 import ChipChoice from "./ChipChoice.js";
@@ -27,9 +28,10 @@ function DatesForm({ from, to, onDone }) {
 
 /** Picks `{ unit, from, to }`. Dates chosen by hand have no unit. */
 export default function PeriodPicker({ period, today, onChange }) {
+  const business = useBusiness();
   const [choosing, setChoosing] = useState(false);
   const { unit, from, to } = period;
-  const step = (steps) => onChange({ unit, ...periodAround(unit, from, steps) });
+  const step = (steps) => onChange({ unit, ...periodAround(unit, from, business, steps) });
 
   function choose(range) {
     setChoosing(false);
@@ -42,14 +44,14 @@ export default function PeriodPicker({ period, today, onChange }) {
         label="Period"
         options={UNITS}
         value={unit}
-        onChange={(chosen) => onChange({ unit: chosen, ...periodAround(chosen, today) })}
+        onChange={(chosen) => onChange({ unit: chosen, ...periodAround(chosen, today, business) })}
       />
       <Row>
         {unit && <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => step(-1)} />}
         <Chip
           icon="calendar-outline"
-          title={describePeriod(period)}
-          label={`Choose dates, now ${describePeriod(period)}`}
+          title={describePeriod(period, business)}
+          label={`Choose dates, now ${describePeriod(period, business)}`}
           style={styles.dates}
           onPress={() => setChoosing(true)}
         />

@@ -202,16 +202,16 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.tap("Next members, 9 more");
   await app.see("Vera N.");
   await finger.swipe({ x: 320, y: 600 }, { right: -200 });
-  await app.see(formatDate(addDays(date, 1)));
+  await app.see(formatDate(addDays(date, 1), {}));
   await app.see("No appointments — tap + to add one");
   await app.tap("Today");
   await app.tap("Jump to a date");
   await app.screenshot("schedule-jump");
   if (date.slice(0, 7) !== dateOf(Date.now(), ZONE).slice(0, 7)) await app.tap("Next month");
-  await app.tap(formatDate(date, "D MMMM YYYY"));
+  await app.tap(formatDate(date, {}, "D MMMM YYYY"));
 
   await app.tap("Week");
-  await app.control(`Ben, ${formatDate(date)}, 3 appointments`).waitFor();
+  await app.control(`Ben, ${formatDate(date, {})}, 3 appointments`).waitFor();
   await app.screenshot("schedule-week-team");
   await app.tap("Ana, 2 appointments, open their week");
   await app.control("Eli Moreau").waitFor();
@@ -287,7 +287,7 @@ journey("a view that was left keeps its place, and shows what changed meanwhile"
   const app = await open({ as: owner, path });
   await boxOf(app, "Dana Reyes");
   const place = await boxOf(app, "Eli Moreau");
-  const weekShows = (count) => app.control(`Ben, ${formatDate(date)}, ${count}`).waitFor();
+  const weekShows = (count) => app.control(`Ben, ${formatDate(date, {})}, ${count}`).waitFor();
 
   await app.tap("Week");
   await weekShows("1 appointment");

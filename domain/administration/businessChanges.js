@@ -20,6 +20,7 @@ export const ownerName = text("Your name");
 
 const editable = businessBasics.extend({
   address: optionalText("The address", 300),
+  clock24: z.boolean("The 24-hour clock must be true, false, or null to follow the country.").nullable(),
 });
 
 export const businessChanges = {

@@ -21,19 +21,20 @@ export const reportRange = z
   });
 
 /** The "day", "week", "month" or "year" that holds `date`, or the one `steps` away from it. */
-export function periodAround(unit, date, steps = 0) {
+export function periodAround(unit, date, business, steps = 0) {
   const day = dayjs.utc(date).add(steps, unit);
   if (unit !== "week") return { from: plain(day.startOf(unit)), to: plain(day.endOf(unit)) };
-  const from = startOfWeek(plain(day));
+  const from = startOfWeek(plain(day), business);
   return { from, to: addDays(from, 6) };
 }
 
 /** "January 2027", "2027" or "4 Jan – 10 Jan 2027" */
-export function describePeriod({ from, to }) {
-  const isWhole = (unit) => periodAround(unit, from).from === from && periodAround(unit, from).to === to;
-  if (from === to) return formatDate(from, "ddd D MMM YYYY");
-  if (isWhole("month")) return formatDate(from, "MMMM YYYY");
-  if (isWhole("year")) return formatDate(from, "YYYY");
+export function describePeriod({ from, to }, business) {
+  const isWhole = (unit) =>
+    periodAround(unit, from, business).from === from && periodAround(unit, from, business).to === to;
+  if (from === to) return formatDate(from, business, "ddd D MMM YYYY");
+  if (isWhole("month")) return formatDate(from, business, "MMMM YYYY");
+  if (isWhole("year")) return formatDate(from, business, "YYYY");
   const sameYear = from.slice(0, 4) === to.slice(0, 4);
-  return `${formatDate(from, sameYear ? "D MMM" : "D MMM YYYY")} – ${formatDate(to, "D MMM YYYY")}`;
+  return `${formatDate(from, business, sameYear ? "D MMM" : "D MMM YYYY")} – ${formatDate(to, business, "D MMM YYYY")}`;
 }

@@ -1,3 +1,4 @@
+import { firstWeekday } from "./customs.js";
 import { DAY } from "./units.js";
 
 // Dates here are plain "YYYY-MM-DD" strings, with no zone.
@@ -24,7 +25,14 @@ const daysSinceMonday = (date) => (new Date(date).getUTCDay() + 6) % 7;
 
 export const weekdayOf = (date) => WEEKDAYS[daysSinceMonday(date)];
 
-export const startOfWeek = (date) => addDays(date, -daysSinceMonday(date));
+/** The weekdays in the order of the business's country. */
+export function weekdaysOf(business) {
+  const first = WEEKDAYS.indexOf(firstWeekday(business));
+  return [...WEEKDAYS.slice(first), ...WEEKDAYS.slice(0, first)];
+}
+
+/** The first day of a date's week for the business. Without one, it is the Monday. */
+export const startOfWeek = (date, business = {}) => addDays(date, -weekdaysOf(business).indexOf(weekdayOf(date)));
 
 export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
 

@@ -1,32 +1,45 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
+import { usesClock24, writesMonthFirst } from "./customs.js";
 import { dateOf, minutesOf } from "./zone.js";
 
 dayjs.extend(utc);
 
-/** "Tue 12 January" from a plain date, or any dayjs pattern. */
-export const formatDate = (date, pattern = "ddd D MMMM") => dayjs.utc(date).format(pattern);
+// Each takes the business, for its `timeZone`, `country` and `clock24`.
 
-/** "1:30 pm" from minutes after midnight. */
-export function formatTimeOfDay(minutes) {
+const zoneOf = (business) => (typeof business === "string" ? business : business.timeZone);
+
+const withMonthFirst = (pattern) => pattern.replace(/D (M+)/, "$1 D").replace("D Y", "D, Y");
+
+/** "Tue 12 January" or "Tue January 12" from a plain date. Write any other dayjs pattern with the day first. */
+export const formatDate = (date, business, pattern = "ddd D MMMM") =>
+  dayjs.utc(date).format(writesMonthFirst(business) ? withMonthFirst(pattern) : pattern);
+
+const twoDigits = (number) => String(number).padStart(2, "0");
+
+/** "1:30 pm" or "13:30" from minutes after midnight. */
+export function formatTimeOfDay(minutes, business = {}) {
   const hour = Math.floor(minutes / 60) % 24;
-  return `${hour % 12 || 12}:${String(minutes % 60).padStart(2, "0")} ${hour < 12 ? "am" : "pm"}`;
+  if (usesClock24(business)) return `${twoDigits(hour)}:${twoDigits(minutes % 60)}`;
+  return `${hour % 12 || 12}:${twoDigits(minutes % 60)} ${hour < 12 ? "am" : "pm"}`;
 }
 
-export const formatTime = (instant, timeZone) => formatTimeOfDay(minutesOf(instant, timeZone));
+/** "1 pm", "1:30 pm" or "13:00", where room is short. */
+export const formatHour = (minutes, business) => formatTimeOfDay(minutes, business).replace(":00 ", " ");
 
-export const formatDay = (instant, timeZone, pattern) => formatDate(dateOf(instant, timeZone), pattern);
+export const formatTime = (instant, business) => formatTimeOfDay(minutesOf(instant, zoneOf(business)), business);
+
+export const formatDay = (instant, business, pattern) =>
+  formatDate(dateOf(instant, zoneOf(business)), business, pattern);
 
 /** "Tue 12 January, 1:00 pm" */
-export const formatDayAndTime = (instant, timeZone) =>
-  `${formatDay(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
+export const formatDayAndTime = (instant, business) =>
+  `${formatDay(instant, business)}, ${formatTime(instant, business)}`;
 
-/** "12:30 – 1:30 pm" */
-export function formatTimeRange(start, end, timeZone) {
-  const [from, to] = [formatTime(start, timeZone), formatTime(end, timeZone)];
-  return `${from.slice(-2) === to.slice(-2) ? from.slice(0, -3) : from} – ${to}`;
-}
+/** "12:30 – 1:30 pm" or "12:30 – 13:30" */
+export const formatTimeRange = (start, end, business) =>
+  `${formatTime(start, business)} – ${formatTime(end, business)}`.replace(/ (am|pm)(?= – .* \1)/, "");
 
 /** "45 min", "2 h", "1 h 30 min" */
 export function formatDuration(minutes) {

@@ -6,6 +6,8 @@ const zones = new Map();
 
 function zoneNamed(timeZone) {
   if (!zones.has(timeZone)) {
+    // Intl would quietly use the zone of the machine.
+    if (!timeZone) throw new TypeError("A time zone is needed. Formatters take the business, not its zone.");
     const numeric = "numeric";
     const formatter = new Intl.DateTimeFormat("en-US", {
       timeZone,

@@ -15,8 +15,8 @@ import { useReport } from "./useReport.js";
 
 export default function AnalyticsScreen() {
   const today = useToday();
-  const { timeZone } = useBusiness();
-  const [period, setPeriod] = useState(() => ({ unit: "month", ...periodAround("month", today) }));
+  const business = useBusiness();
+  const [period, setPeriod] = useState(() => ({ unit: "month", ...periodAround("month", today, business) }));
   const { report, isForRange, error, retry } = useReport(period);
 
   return (
@@ -25,7 +25,7 @@ export default function AnalyticsScreen() {
       {error && report && (
         <Notice
           tone="warning"
-          message={`Could not update. Showing ${describePeriod(report)}, as of ${formatDayAndTime(report.madeAt, timeZone)}.`}
+          message={`Could not update. Showing ${describePeriod(report, business)}, as of ${formatDayAndTime(report.madeAt, business)}.`}
           action="Retry"
           onPress={retry}
         />

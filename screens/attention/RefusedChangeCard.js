@@ -20,7 +20,7 @@ const describe = ({ type, data }) => definitionOf(type).describe(data);
 
 export default function RefusedChangeCard({ entry }) {
   const { change, error } = entry;
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const waiting = usePhoneState(
     useShallow(({ queue }) => (queue.length ? phone.waitingOn(entry).map((later) => describe(later.change)) : [])),
   );
@@ -43,7 +43,7 @@ export default function RefusedChangeCard({ entry }) {
         icon="arrow-undo-outline"
         tone="danger"
         title={describe(change)}
-        subtitle={formatDayAndTime(change.updatedAt, timeZone)}
+        subtitle={formatDayAndTime(change.updatedAt, business)}
       />
       <Notice tone="danger" message={error.message} />
       {waiting.length > 0 && <Text variant="caption">Waiting on this: {waiting.join("; ")}</Text>}

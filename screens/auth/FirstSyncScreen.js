@@ -10,7 +10,6 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { formatDate } from "../../domain/time/format.js";
 import { useOnline, usePhoneState } from "../../hooks/usePhoneState.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { phone } from "../../store/phone.js";
@@ -84,7 +83,7 @@ export default function FirstSyncScreen() {
         <List
           items={today.appointments}
           renderItem={glanceRow}
-          header={<Text variant="heading">{`Today, ${formatDate(today.date)}`}</Text>}
+          header={<Text variant="heading">{`Today, ${today.dayName}`}</Text>}
           empty={<EmptyState icon="calendar-outline" title="Nothing booked today" />}
         />
       )}

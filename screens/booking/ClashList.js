@@ -14,7 +14,8 @@ const LOOKS = {
 
 /** What a proposal runs into, and by how much. */
 export default function ClashList({ review: { clashes, lead } }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   return (
     <RowGroup>
       {clashes.slice(0, MOST_SHOWN).map((clash, index) => (
@@ -22,7 +23,7 @@ export default function ClashList({ review: { clashes, lead } }) {
           key={index}
           {...LOOKS[clash.kind]}
           title={clash.title}
-          subtitle={describeOverlap(clash, dateOf(lead.start, timeZone), timeZone)}
+          subtitle={describeOverlap(clash, dateOf(lead.start, timeZone), business)}
         />
       ))}
       {clashes.length > MOST_SHOWN && (

@@ -17,7 +17,7 @@ import { useReview, useSaveProposal } from "./useProposal.js";
  * When the new time clashes, it is the conflict sheet.
  */
 export default function MoveSheet({ move, onClose }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const [scope, setScope] = useState("one");
   const proposal = { type: "appointment.move", data: { ...move, scope } };
   const review = useReview(proposal);
@@ -45,7 +45,7 @@ export default function MoveSheet({ move, onClose }) {
           <ListRow
             icon="time-outline"
             title={review.title}
-            subtitle={`${formatDay(lead.start, timeZone)}, ${formatTimeRange(lead.start, lead.end, timeZone)} · with ${member.name}`}
+            subtitle={`${formatDay(lead.start, business)}, ${formatTimeRange(lead.start, lead.end, business)} · with ${member.name}`}
           />
         </RowGroup>
       )}

@@ -22,7 +22,7 @@ const NARROWEST_CHIP = 80;
 
 /** The first openings from `date`, with the lead's member or with anyone. `onPick` gets `{ start, staffId }`. */
 export default function NextFree({ proposal, lead, date, anyoneFirst = false, onPick, children }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const member = useRecord("staff", lead.staffId);
   const bookable = useBookableStaffIds();
   const hasColleagues = useQuery(membersFor, lead.serviceId, bookable).some(({ id }) => id !== member.id);
@@ -39,7 +39,7 @@ export default function NextFree({ proposal, lead, date, anyoneFirst = false, on
     <Chip
       key={opening.start}
       tone="brand"
-      title={`${timeSeenFrom(date, opening.start, timeZone)}${anyone ? ` · ${opening.memberName}` : ""}`}
+      title={`${timeSeenFrom(date, opening.start, business)}${anyone ? ` · ${opening.memberName}` : ""}`}
       selected={opening.start === lead.start && opening.staffId === lead.staffId}
       onPress={() => onPick(opening)}
     />

@@ -7,7 +7,7 @@ import WaysRound from "./WaysRound.js";
 
 /** In Needs attention: whose booking or move lost its time, and the next free ones. */
 export default function RefusedTimeFix({ entry: { change } }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const proposal = { type: change.type, data: change.data };
   const review = useReview(proposal);
   const [save, busy] = useSaveProposal(null, (corrected) => phone.retry(change.id, corrected));
@@ -19,7 +19,7 @@ export default function RefusedTimeFix({ entry: { change } }) {
       <ListRow
         icon="person-outline"
         title={review.title}
-        subtitle={`${formatDayAndTime(review.lead.start, timeZone)}${untold}`}
+        subtitle={`${formatDayAndTime(review.lead.start, business)}${untold}`}
       />
       {review.clashes.length > 0 && <WaysRound proposal={proposal} review={review} onSave={save} busy={busy} />}
     </>

@@ -20,7 +20,8 @@ import WhenCard from "./WhenCard.js";
 
 function MoveForm({ appointment, onMoved }) {
   const { id, clientId, serviceId, start, end, staffId } = appointment;
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const member = useRecord("staff", staffId);
   const title = useQuery(titleOf, { clientId, serviceId });
   const [draft, setDraft] = useState(() => draftOfMove(appointment, timeZone));
@@ -46,7 +47,7 @@ function MoveForm({ appointment, onMoved }) {
         <ListRow
           icon="calendar-outline"
           title={title}
-          subtitle={`Now ${formatDayAndTime(start, timeZone)} with ${member.name}`}
+          subtitle={`Now ${formatDayAndTime(start, business)} with ${member.name}`}
         />
       </RowGroup>
       <ScopeChoice appointmentId={id} value={draft.scope} onChange={(scope) => change({ scope })} />

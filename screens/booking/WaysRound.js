@@ -17,13 +17,14 @@ const keyOf = ({ start, staffId }) => `${start} ${staffId}`;
 
 /** The ways out of a clash: a free time or colleague, the free dates of a series, or the owner's override. */
 export default function WaysRound({ proposal, review, onSave, busy }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const mayDoubleBook = useMay("doubleBook");
   const ways = useQuery(waysRound, proposal, { staffIds: useBookableStaffIds(), now: useNow() });
   const [chosenKey, setChosenKey] = useState(null);
 
   const chosen = ways.find((way) => keyOf(way) === chosenKey) ?? ways[0];
-  const timeOf = (way) => timeSeenFrom(dateOf(review.lead.start, timeZone), way.start, timeZone);
+  const timeOf = (way) => timeSeenFrom(dateOf(review.lead.start, timeZone), way.start, business);
   const clashing = review.dates.filter(({ clash }) => clash).map(({ occurrence }) => occurrence);
   const freeDates = proposal.data.repeat ? review.dates.length - clashing.length : 0;
 

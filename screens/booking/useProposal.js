@@ -24,13 +24,13 @@ export const useReview = (proposal) => useQuery(reviewProposal, proposal, useNow
 
 /** Gives `[save(proposal), busy]`. `onSaved` gets the lead appointment as it was saved. */
 export function useSaveProposal(onSaved, send = dispatch) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   return useAction(async (proposal) => {
     const { lead, dates } = phone.read(reviewProposal, proposal, phone.now());
     await send(proposal);
     const verb = isMove(proposal) ? "Moved" : "Booked";
     const what = dates.length > 1 ? `${countOf(dates.length, "date")}, from` : isMove(proposal) ? "to" : "for";
     onSaved?.(lead);
-    afterPaint(() => toast.success(`${verb} ${what} ${formatDayAndTime(lead.start, timeZone)}`));
+    afterPaint(() => toast.success(`${verb} ${what} ${formatDayAndTime(lead.start, business)}`));
   });
 }

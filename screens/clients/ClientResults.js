@@ -12,7 +12,7 @@ import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
 function summaryOf({ phone, lastVisitAt }, business) {
-  const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business.timeZone, "D MMM YYYY")}` : "No visits yet";
+  const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business, "D MMM YYYY")}` : "No visits yet";
   return phone ? `${formatPhoneNumber(phone, business)}\n${visit}` : visit;
 }
 

@@ -16,7 +16,7 @@ import { SEND_CHANNELS, SEND_STATES } from "./sendLooks.js";
 
 export default function CampaignReport({ campaign }) {
   const navigation = useNavigation();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const { id, name, channel, audience, startedAt, recipients, results = {}, error } = campaign;
   const footer = (
     <Button title="Use again" variant="secondary" onPress={() => navigation.push("Campaign", { copyOf: id })} />
@@ -29,7 +29,7 @@ export default function CampaignReport({ campaign }) {
         <ListRow
           icon={SEND_CHANNELS[channel].icon}
           title={name}
-          subtitle={formatDay(startedAt, timeZone)}
+          subtitle={formatDay(startedAt, business)}
           trailing={<Pill {...SEND_STATES[progressOf(campaign)]} />}
         />
         <ListRow icon="people-outline" title={describeAudience(audience)} value={countOf(recipients, "client")} />

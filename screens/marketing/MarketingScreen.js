@@ -54,9 +54,7 @@ export default function MarketingScreen({ navigation }) {
             key={campaign.id}
             icon={SEND_CHANNELS[campaign.channel].icon}
             title={campaign.name}
-            subtitle={
-              campaign.sendAt ? formatDay(campaign.sendAt, business.timeZone) : describeAudience(campaign.audience)
-            }
+            subtitle={campaign.sendAt ? formatDay(campaign.sendAt, business) : describeAudience(campaign.audience)}
             trailing={<Pill {...SEND_STATES[progressOf(campaign)]} />}
             onPress={() => navigation.navigate("Campaign", { id: campaign.id })}
           />

@@ -17,7 +17,7 @@ import { space } from "../../theme/index.js";
 import { SEND_STATES } from "./sendLooks.js";
 
 export default function SendLogScreen() {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const { data, error, retry } = useServerQuery("/deliveries");
   const empty = data ? (
     <EmptyState
@@ -43,7 +43,7 @@ export default function SendLogScreen() {
           <ListRow card title={recipient} subtitle={cause ?? subject}>
             <Row wrap style={styles.outcome}>
               <Pill {...SEND_STATES[state]} />
-              <Text variant="caption">{formatDayAndTime(queuedAt, timeZone)}</Text>
+              <Text variant="caption">{formatDayAndTime(queuedAt, business)}</Text>
             </Row>
           </ListRow>
         )}

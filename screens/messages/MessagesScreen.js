@@ -16,7 +16,8 @@ import { useToday } from "../../hooks/useNow.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
 function ThreadRow({ thread: { name, preview, lastSender, lastMessageAt, unreadCount }, today, onPress }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const isToday = dateOf(lastMessageAt, timeZone) === today;
   return (
     <ListRow
@@ -27,7 +28,7 @@ function ThreadRow({ thread: { name, preview, lastSender, lastMessageAt, unreadC
       trailing={
         <SideStack>
           <Text variant="caption">
-            {isToday ? formatTime(lastMessageAt, timeZone) : formatDay(lastMessageAt, timeZone, "D MMM")}
+            {isToday ? formatTime(lastMessageAt, business) : formatDay(lastMessageAt, business, "D MMM")}
           </Text>
           {unreadCount > 0 && <Pill title={`${unreadCount} new`} tone="pink" />}
         </SideStack>

@@ -16,9 +16,9 @@ import { colors, radii } from "../../theme/index.js";
 import { notificationLooks } from "./notificationLooks.js";
 
 function NotificationRow({ notification: { kind, text, read, createdAt }, onPress }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const { title, icon, tone } = notificationLooks[kind];
-  const when = formatDayAndTime(createdAt, timeZone);
+  const when = formatDayAndTime(createdAt, business);
   return (
     <ListRow
       card

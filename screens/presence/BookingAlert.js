@@ -28,7 +28,7 @@ const DROP = { from: -60, duration: 180 };
 
 function DroppedCard({ request, onView, onDone }) {
   const insets = useSafeAreaInsets();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const { id, clientName, serviceName, staffName, start, source, count } = request;
   const title = count > 1 ? `${count} new booking requests` : "New booking request";
   const offset = useSharedValue(DROP.from);
@@ -58,7 +58,7 @@ function DroppedCard({ request, onView, onDone }) {
       </Row>
       <Text variant="rowTitle" numberOfLines={4}>{`${clientName} · ${serviceName} with ${staffName}`}</Text>
       <Row wrap>
-        <Pill tone="warning" icon="time-outline" title={formatDayAndTime(start, timeZone)} />
+        <Pill tone="warning" icon="time-outline" title={formatDayAndTime(start, business)} />
         <Pill icon={CHANNEL_LOOKS[source].icon} title={CHANNEL_LOOKS[source].title} />
       </Row>
       {count > 1 ? (

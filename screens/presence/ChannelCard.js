@@ -19,10 +19,10 @@ import { serverUrl } from "../../utils/serverUrl";
 import { canShareLinks, shareLink } from "../../utils/shareLink";
 import { CHANNEL_LOOKS } from "./channelLooks.js";
 
-function describeState({ enabled, lastBookingAt }, timeZone) {
+function describeState({ enabled, lastBookingAt }, business) {
   if (!enabled) return "Off. The link takes no bookings.";
   return lastBookingAt
-    ? `Last booking received ${formatDayAndTime(lastBookingAt, timeZone)}`
+    ? `Last booking received ${formatDayAndTime(lastBookingAt, business)}`
     : "Link ready. No bookings yet.";
 }
 
@@ -31,7 +31,7 @@ export default function ChannelCard({ source }) {
   const channel = useQuery(channelOf, source);
   const { icon, title, use } = CHANNEL_LOOKS[source];
   const url = serverUrl + bookingPath(business.id, source);
-  const heading = { icon, title, subtitle: describeState(channel, business.timeZone), style: styles.heading };
+  const heading = { icon, title, subtitle: describeState(channel, business), style: styles.heading };
 
   const [setEnabled] = useAction((enabled) => phone.dispatch("channel.save", { source, enabled }));
   const [copy] = useAction(async () => {

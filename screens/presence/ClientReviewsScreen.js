@@ -27,13 +27,14 @@ const Stars = ({ rating }) => (
   </Row>
 );
 
-function ClientReview({ review: { author, createdAt, rating, text, reply }, timeZone, onReply }) {
+function ClientReview({ review: { author, createdAt, rating, text, reply }, onReply }) {
+  const business = useBusiness();
   return (
     <Card>
       <ListRow
         leading={<Avatar name={author} />}
         title={author}
-        subtitle={formatDay(createdAt, timeZone, "D MMMM YYYY")}
+        subtitle={formatDay(createdAt, business, "D MMMM YYYY")}
         trailing={<Stars rating={rating} />}
         style={styles.author}
       />
@@ -54,9 +55,7 @@ export default function ClientReviewsScreen() {
       <List
         items={reviews}
         header={reviews.length ? <Notice icon="star" message={describeScore(business)} /> : null}
-        renderItem={(review) => (
-          <ClientReview review={review} timeZone={business.timeZone} onReply={() => setReplyingTo(review)} />
-        )}
+        renderItem={(review) => <ClientReview review={review} onReply={() => setReplyingTo(review)} />}
         empty={
           <EmptyState
             icon="star-outline"

@@ -11,7 +11,7 @@ import PeriodPicker from "../../components/PeriodPicker.js";
 import { periodAround } from "../../domain/analytics/periods.js";
 import { earningsReport } from "../../domain/checkout/books/earnings.js";
 import { firstDayOnPhone } from "../../domain/checkout/sale/history.js";
-import { useMe, useMoney } from "../../hooks/useBusiness.js";
+import { useBusiness, useMe, useMoney } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -58,10 +58,11 @@ function EarningsCards({ report: { members, total, isEmpty } }) {
 }
 
 export default function EarningsScreen() {
+  const business = useBusiness();
   const today = useToday();
   const me = useMe();
   const seesEveryone = useMay("seePay");
-  const [period, setPeriod] = useState(() => ({ unit: "week", ...periodAround("week", today) }));
+  const [period, setPeriod] = useState(() => ({ unit: "week", ...periodAround("week", today, business) }));
   const range = { from: period.from, to: period.to };
   const onPhone = useQuery(earningsReport, range, seesEveryone ? null : me.id);
   const { data, error, retry } = useServerQuery("/earnings", range, {

@@ -21,8 +21,8 @@ function refundTitle({ kind, lines, tipCents }) {
 /** Every payment and refund of a sale, failed ones included. */
 export default function SaleMoney({ details: { payments, refunds } }) {
   const money = useMoney();
-  const { timeZone } = useBusiness();
-  const when = ({ createdAt }) => formatDayAndTime(createdAt, timeZone);
+  const business = useBusiness();
+  const when = ({ createdAt }) => formatDayAndTime(createdAt, business);
   const destination = ({ paymentId, status }) =>
     paymentTitle(payments.find(({ id }) => id === paymentId)) + (status === "succeeded" ? "" : " (not returned yet)");
 

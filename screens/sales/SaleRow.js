@@ -10,9 +10,9 @@ import { dotted, flagOf, stateOf } from "./saleWords.js";
 
 export default function SaleRow({ sale, onPress }) {
   const money = useMoney();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const { title, tone } = flagOf(sale) ?? stateOf(sale);
-  const when = `${formatDay(datedAt(sale), timeZone, "D MMM YYYY")}, ${formatTime(datedAt(sale), timeZone)}`;
+  const when = `${formatDay(datedAt(sale), business, "D MMM YYYY")}, ${formatTime(datedAt(sale), business)}`;
   return (
     <ListRow
       card

@@ -13,9 +13,9 @@ import { dotted, stateOf } from "./saleWords.js";
 
 export default function SaleSummary({ sale }) {
   const money = useMoney();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const member = useRecord("staff", sale.staffId);
-  const when = `${formatDay(datedAt(sale), timeZone, "ddd D MMMM YYYY")}, ${formatTime(datedAt(sale), timeZone)}`;
+  const when = `${formatDay(datedAt(sale), business, "ddd D MMMM YYYY")}, ${formatTime(datedAt(sale), business)}`;
   return (
     <Card style={styles.card}>
       <Row wrap>

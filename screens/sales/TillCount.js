@@ -24,8 +24,8 @@ function differenceWords(cents, money) {
 
 function ClosedNotice({ report, report: { till } }) {
   const money = useMoney();
-  const { timeZone } = useBusiness();
-  const closed = `Closed ${formatDayAndTime(till.closedAt, timeZone)}: ${differenceWords(till.differenceCents, money)}.`;
+  const business = useBusiness();
+  const closed = `Closed ${formatDayAndTime(till.closedAt, business)}: ${differenceWords(till.differenceCents, money)}.`;
   const movedSince = countTill(report, till.floatCents).expectedCents !== till.expectedCents;
   return (
     <Notice

@@ -12,6 +12,7 @@ import { tillReport } from "../../domain/checkout/books/till.js";
 import { countOf } from "../../domain/core/words.js";
 import { addDays } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { useNow, useToday } from "../../hooks/useNow.js";
 import { useQuery, useRecordsBy } from "../../hooks/useRecords.js";
@@ -22,6 +23,7 @@ import TillCount from "./TillCount.js";
 import TillTakings from "./TillTakings.js";
 
 export default function TillScreen({ navigation }) {
+  const business = useBusiness();
   const today = useToday();
   const [date, setDate] = useState(today);
   const [dirty, setDirty] = useState(false);
@@ -51,7 +53,7 @@ export default function TillScreen({ navigation }) {
       <Row>
         <IconButton icon="chevron-back" label="Previous day" onPress={() => step(-1)} />
         <Text variant="rowTitle" center aria-live="polite" style={styles.date}>
-          {date === today ? `Today, ${formatDate(date, "D MMMM")}` : formatDate(date)}
+          {date === today ? `Today, ${formatDate(date, business, "D MMMM")}` : formatDate(date, business)}
         </Text>
         <IconButton icon="chevron-forward" label="Next day" disabled={date >= today} onPress={() => step(1)} />
       </Row>

@@ -55,10 +55,10 @@ function CancelForm({ id, wording, onClose }) {
 }
 
 export default function CancelSheet({ entry, onClose }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const wording = WORDING[entry.status];
   const told = entry.clientId ? "\nThey will be told, but not the reason." : "";
-  const message = `${entry.clientName}, ${formatDayAndTime(entry.start, timeZone)}.${told}`;
+  const message = `${entry.clientName}, ${formatDayAndTime(entry.start, business)}.${told}`;
   return (
     <Sheet title={wording.title} message={message} icon="close-circle-outline" tone="danger" onClose={onClose}>
       <CancelForm id={entry.id} wording={wording} onClose={onClose} />

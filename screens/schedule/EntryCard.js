@@ -14,12 +14,12 @@ import { colors, radii, space, tones } from "../../theme/index.js";
 /** An appointment in a list. `dated` adds its day, and the children are its buttons. */
 export default function EntryCard({ entry, dated = false, children }) {
   const navigation = useNavigation();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const money = useMoney();
   const isCramped = useIsCramped();
   const [line, words] = isCramped ? [styles.stacked, null] : [null, styles.fill];
   const { title, tone } = statusLooks[entry.status];
-  const when = dated ? `${formatDay(entry.start, timeZone, "ddd D MMM")}, ${entry.times}` : entry.times;
+  const when = dated ? `${formatDay(entry.start, business, "ddd D MMM")}, ${entry.times}` : entry.times;
   const what = `${entry.serviceName} with ${entry.staffName}`;
 
   return (

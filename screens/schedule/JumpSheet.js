@@ -9,43 +9,46 @@ import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { monthAfter, weeksAheadOption, weeksOfMonth } from "../../domain/schedule/agenda/periods.js";
 import { formatDate } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { colors, layout, radii } from "../../theme/index.js";
 
 // The usual gaps between a client's visits.
 const WEEKS_AHEAD = [4, 6, 8];
 
 function MonthDay({ date, selected, isToday, onPick }) {
+  const business = useBusiness();
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      label={formatDate(date, "D MMMM YYYY")}
+      label={formatDate(date, business, "D MMMM YYYY")}
       onPress={() => onPick(date)}
       style={[styles.day, isToday && styles.today, selected && styles.selected]}
     >
       <Text variant={selected || isToday ? "label" : "body"} color={selected ? colors.onPrimary : colors.text}>
-        {formatDate(date, "D")}
+        {formatDate(date, business, "D")}
       </Text>
     </Touchable>
   );
 }
 
 function Month({ date, today, onPick }) {
+  const business = useBusiness();
   const [month, setMonth] = useState(date);
-  const weeks = weeksOfMonth(month);
+  const weeks = weeksOfMonth(month, business);
   return (
     <View>
       <Row>
         <IconButton plain icon="chevron-back" label="Previous month" onPress={() => setMonth(monthAfter(month, -1))} />
         <Text variant="rowTitle" center aria-live="polite" style={styles.fill}>
-          {formatDate(month, "MMMM YYYY")}
+          {formatDate(month, business, "MMMM YYYY")}
         </Text>
         <IconButton plain icon="chevron-forward" label="Next month" onPress={() => setMonth(monthAfter(month, 1))} />
       </Row>
       <View aria-hidden style={styles.week}>
         {weeks[1].map((day) => (
           <Text key={day} variant="caption" center style={styles.fill}>
-            {formatDate(day, "dd")}
+            {formatDate(day, business, "dd")}
           </Text>
         ))}
       </View>

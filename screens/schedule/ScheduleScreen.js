@@ -12,7 +12,7 @@ import { visibleTeam } from "../../domain/schedule/agenda/entries.js";
 import { describeDate, describeWeek, weekAround, weeksAfter } from "../../domain/schedule/agenda/periods.js";
 import { addDays, startOfWeek } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
-import { useMe } from "../../hooks/useBusiness.js";
+import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useLocal } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -30,6 +30,7 @@ import WeekStepper from "./WeekStepper.js";
 import WeekStrip from "./WeekStrip.js";
 
 export default function ScheduleScreen(props) {
+  const business = useBusiness();
   const today = useToday();
   const { date, jump, stepTo, jumpTo } = useShownDate(props, today);
   const [view, setView] = useState("day");
@@ -44,8 +45,8 @@ export default function ScheduleScreen(props) {
   const staffId = may(me, "allSchedules") ? (filtered?.id ?? null) : me?.id;
   const weekOf = staffId ?? (team.length === 1 ? team[0].id : null);
 
-  const weekStart = startOfWeek(date);
-  const dates = useMemo(() => weekAround(weekStart), [weekStart]);
+  const weekStart = startOfWeek(date, business);
+  const dates = useMemo(() => weekAround(weekStart, business), [weekStart, business]);
   const stepDay = (step) => stepTo(addDays(date, step));
   const stepWeek = (step) => stepTo(weeksAfter(date, step));
   const closeSheet = () => setSheet(null);
@@ -63,13 +64,13 @@ export default function ScheduleScreen(props) {
   return (
     <View style={styles.screen}>
       <ScheduleHeader
-        period={view === "week" ? formatDate(date, "MMMM YYYY") : describeDate(date, today)}
+        period={view === "week" ? formatDate(date, business, "MMMM YYYY") : describeDate(date, today, business)}
         onJump={() => setSheet("jump")}
         onToday={date === today ? null : () => jumpTo(today)}
         onFilter={team.length > 1 ? () => setSheet("filter") : null}
       >
         {view === "week" ? (
-          <WeekStepper title={describeWeek(dates)} onStep={stepWeek} />
+          <WeekStepper title={describeWeek(dates, business)} onStep={stepWeek} />
         ) : (
           <WeekStrip dates={dates} selected={date} today={today} onPick={stepTo} onSwipe={stepWeek} />
         )}

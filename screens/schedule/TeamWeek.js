@@ -8,7 +8,8 @@ import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { teamWeek } from "../../domain/schedule/agenda/teamWeek.js";
 import { countOf } from "../../domain/core/words.js";
-import { formatTimeOfDay, formatDate } from "../../domain/time/format.js";
+import { formatHour, formatDate } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { colors, layout, space, tones } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
@@ -66,6 +67,7 @@ function Bars({ days, hours, width }) {
 const whenEmpty = ({ bars }) => (bars.open.length ? (bars.blocked ? "None" : "Free") : "Off");
 
 function MemberRow({ row: { member, days, count }, hours, dayNames, width, onOpenMember, onOpenDay }) {
+  const business = useBusiness();
   return (
     <View style={styles.row}>
       <Touchable
@@ -83,8 +85,8 @@ function MemberRow({ row: { member, days, count }, hours, dayNames, width, onOpe
       </Touchable>
       <View style={styles.days}>
         <View aria-hidden style={styles.hours}>
-          <SmallText>{formatTimeOfDay(hours.from).replace(":00", "")}</SmallText>
-          <SmallText>{formatTimeOfDay(hours.to).replace(":00", "")}</SmallText>
+          <SmallText>{formatHour(hours.from, business)}</SmallText>
+          <SmallText>{formatHour(hours.to, business)}</SmallText>
         </View>
         <Bars days={days} hours={hours} width={width - GUTTER} />
         {days.map((day, index) => (
@@ -118,9 +120,10 @@ function Legend({ statuses }) {
 
 /** The whole team's week at a glance: who is full, and where the gaps are. */
 export default function TeamWeek({ dates, today, onSwipe, onOpenMember, onOpenDay }) {
+  const business = useBusiness();
   const { width, height } = useWindowDimensions();
   const { rows, hours, shown } = useQuery(teamWeek, dates);
-  const dayNames = dates.map((date) => formatDate(date));
+  const dayNames = dates.map((date) => formatDate(date, business));
   const members = rows.map((row) => (
     <MemberRow key={row.member.id} row={row} {...{ hours, dayNames, width, onOpenMember, onOpenDay }} />
   ));

@@ -17,7 +17,7 @@ import AffectedAppointments from "./AffectedAppointments.js";
 import TimeOffForm from "./TimeOffForm.js";
 
 function SavedTimeOff({ timeOff: { id, staffId, start, end, note }, onEdit, onDone }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const { name } = useRecord("staff", staffId);
   const affected = useQuery(entriesUnder, { staffId, start, end });
   const [remove] = useAction(async () => {
@@ -38,7 +38,7 @@ function SavedTimeOff({ timeOff: { id, staffId, start, end, note }, onEdit, onDo
         icon="airplane-outline"
         tone="blocked"
         title={note ? `${name} · ${note}` : name}
-        subtitle={describePeriod({ start, end }, timeZone)}
+        subtitle={describePeriod({ start, end }, business)}
         value="Edit"
         onPress={onEdit}
       />

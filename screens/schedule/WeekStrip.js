@@ -3,25 +3,27 @@ import { StyleSheet } from "react-native";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { formatDate } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { colors, radii } from "../../theme/index.js";
 import Swipeable from "./Swipeable.js";
 import { MOST_TEXT_SCALE } from "./timeline/metrics.js";
 
 function Day({ date, isSelected, isToday, onPick }) {
+  const business = useBusiness();
   const color = isSelected ? colors.pressed : colors.onPrimary;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`${formatDate(date)}${isToday ? ", today" : ""}`}
+      label={`${formatDate(date, business)}${isToday ? ", today" : ""}`}
       onPress={() => onPick(date)}
       style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
     >
       <Text variant="caption" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-        {formatDate(date, "ddd")}
+        {formatDate(date, business, "ddd")}
       </Text>
       <Text variant="rowTitle" color={color} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-        {formatDate(date, "D")}
+        {formatDate(date, business, "D")}
       </Text>
     </Touchable>
   );

@@ -2,24 +2,26 @@ import { StyleSheet, View } from "react-native";
 
 import Touchable from "../../components/Touchable.js";
 import { formatDate } from "../../domain/time/format.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { colors, layout, radii } from "../../theme/index.js";
 import { GUTTER } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
 
 /** The heads of a week's columns. Each opens its day. */
 export default function WeekdayHeadings({ dates, today, onOpenDay }) {
+  const business = useBusiness();
   return (
     <View style={styles.headings}>
       {dates.map((date, index) => (
-        <Touchable key={index} label={formatDate(date)} onPress={() => onOpenDay(date)} style={styles.day}>
-          <SmallText>{formatDate(date, "ddd")}</SmallText>
+        <Touchable key={index} label={formatDate(date, business)} onPress={() => onOpenDay(date)} style={styles.day}>
+          <SmallText>{formatDate(date, business, "ddd")}</SmallText>
           <SmallText
             strong
             center
             color={date === today ? colors.onPrimary : colors.text}
             style={[styles.number, date === today && styles.today]}
           >
-            {formatDate(date, "D")}
+            {formatDate(date, business, "D")}
           </SmallText>
         </Touchable>
       ))}

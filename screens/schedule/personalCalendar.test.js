@@ -57,7 +57,7 @@ test("acceptance 10, calendar block: a personal event shows grey, and booking ov
   expect(stored).toEqual([expect.objectContaining({ start: at(14), end: at(15) })]);
   expect(JSON.stringify(stored)).not.toContain("Dentist");
 
-  const column = `Book with Ana, ${formatDate(date)}`;
+  const column = `Book with Ana, ${formatDate(date, {})}`;
   fireEvent(await app.control(column), "pressIn", { nativeEvent: { locationY: 14.5 * 60 * SCALE + 1 } });
   await app.tap(column);
   await app.tap("Walk-in");

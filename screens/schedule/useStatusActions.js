@@ -18,7 +18,8 @@ const DOUBLE_TAP = 500;
  */
 export function useStatusActions() {
   const [cancelling, setCancelling] = useState(null);
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const today = useToday();
   const [setStatus, busy] = useAction(async ({ id }, status, done) => {
     await phone.dispatch("appointment.setStatus", { id, status });
@@ -32,7 +33,7 @@ export function useStatusActions() {
     cancel: setCancelling,
     async complete(entry) {
       const early = {
-        title: `This is not until ${formatDay(entry.start, timeZone)}`,
+        title: `This is not until ${formatDay(entry.start, business)}`,
         message: "Marking it complete frees the time, and cannot be undone.",
         confirmLabel: "Mark complete",
       };

@@ -6,15 +6,20 @@ import FormPage from "../../components/FormPage.js";
 import Notice from "../../components/Notice.js";
 import RegionFields from "../../components/RegionFields.js";
 import SelectField from "../../components/SelectField.js";
+import SwitchRow from "../../components/SwitchRow.js";
 import { countryOptions } from "../../domain/business/countries.js";
+import { usesClock24 } from "../../domain/time/customs.js";
+import { formatTimeOfDay } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
 
+const AFTERNOON = 14 * 60 + 30;
+
 export default function BusinessDetailsScreen() {
   const business = useBusiness();
-  const { name, address = "", country = null, timeZone, currency } = business;
+  const { name, address = "", country = null, clock24 = null, timeZone, currency } = business;
   const [countries] = useState(() => countryOptions(country));
-  const form = useRecordForm("business.save", business, { name, address, country, timeZone, currency });
+  const form = useRecordForm("business.save", business, { name, address, country, clock24, timeZone, currency });
 
   return (
     <FormPage title="Business details" form={form}>
@@ -24,10 +29,16 @@ export default function BusinessDetailsScreen() {
         <SelectField
           label="Country"
           options={countries}
-          hint="For phone numbers typed without a country code"
+          hint="Sets how dates, weeks and phone numbers are written"
           {...form.field("country")}
         />
         <RegionFields form={form} />
+        <SwitchRow
+          title="24-hour clock"
+          subtitle={`Times look like ${formatTimeOfDay(AFTERNOON, form.values)}`}
+          {...form.field("clock24")}
+          value={usesClock24(form.values)}
+        />
       </Card>
       {form.values.timeZone !== timeZone && (
         <Notice tone="warning" message="Booked appointments keep their moment, so their clock times will shift." />

@@ -22,8 +22,8 @@ const REMOVAL = {
 };
 
 function PasskeyRow({ passkey: { name, createdAt, lastUsedAt }, onRemove }) {
-  const { timeZone } = useBusiness();
-  const day = (instant) => formatDay(instant, timeZone, "D MMM YYYY");
+  const business = useBusiness();
+  const day = (instant) => formatDay(instant, business, "D MMM YYYY");
   return (
     <ListRow
       icon="key-outline"

@@ -13,10 +13,15 @@ const YOURS = [
   { screen: "Passkeys", icon: "key-outline", title: "Passkeys", subtitle: "Sign in without an emailed code" },
 ];
 
-const linksOf = ({ name, hours, taxRatePct }) => [
-  { screen: "BusinessDetails", icon: "storefront-outline", title: "Business details", subtitle: name },
-  { screen: "OpeningHours", icon: "time-outline", title: "Opening hours", subtitle: describeWeek(hours) },
-  { screen: "Tax", icon: "calculator-outline", title: "Sales tax", subtitle: `${taxRatePct}%` },
+const linksOf = (business) => [
+  { screen: "BusinessDetails", icon: "storefront-outline", title: "Business details", subtitle: business.name },
+  {
+    screen: "OpeningHours",
+    icon: "time-outline",
+    title: "Opening hours",
+    subtitle: describeWeek(business.hours, business),
+  },
+  { screen: "Tax", icon: "calculator-outline", title: "Sales tax", subtitle: `${business.taxRatePct}%` },
 ];
 
 const TEAM = { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation, hours" };

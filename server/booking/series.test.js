@@ -14,7 +14,7 @@ after(() => server.close());
 
 const open = () => openSchedule(server, "2027-03-02");
 const read = (salon, query, ...args) => server.services.records.read(salon.business.id, query, ...args);
-const timeOf = ({ start }) => formatDayAndTime(start, "America/New_York");
+const timeOf = ({ start }) => formatDayAndTime(start, { timeZone: "America/New_York" });
 const weekly = (items, count) => ({
   type: "visit.book",
   data: { id: newId(), items, repeat: { everyWeeks: 1, count } },

@@ -39,7 +39,7 @@ test("a series keeps its time on the wall clock across a clock change", async ()
 
 test("a phone in Tokyo shows a booking in the business's zone", () => {
   assert.equal(new Date("2027-06-01T22:00Z").getDate(), 2);
-  assert.equal(formatDayAndTime("2027-06-01T22:00Z", NEW_YORK), "Tue 1 June, 6:00 pm");
+  assert.equal(formatDayAndTime("2027-06-01T22:00Z", { timeZone: NEW_YORK }), "Tue 1 June, 6:00 pm");
 });
 
 test("a Berlin week over the clock change has each date once", async () => {

@@ -12,7 +12,7 @@ function bubble({ business, path }, { sender, text, imageId, sentAt }) {
   const author = sender === "client" ? "You" : business.name;
   return html`<article class="bubble ${sender === "client" && "mine"}">
     ${imageId && html`<img src="${path}/images/${imageId}" alt="Photo from ${author}" loading="lazy" />`} ${typed(text)}
-    <p class="muted">${author} · ${formatDayAndTime(sentAt, business.timeZone)}</p>
+    <p class="muted">${author} · ${formatDayAndTime(sentAt, business)}</p>
   </article>`;
 }
 

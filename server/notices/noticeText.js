@@ -15,7 +15,7 @@ const HEADLINES = {
 /** "Cut with Ana, Tue 12 January, 1:00 pm" */
 export function* describeAppointment(db, { serviceId, staffId, start }) {
   const [service, member] = [yield* db.need("services", serviceId), yield* db.need("staff", staffId)];
-  return `${service.name} with ${member.name}, ${formatDayAndTime(start, (yield* db.business()).timeZone)}`;
+  return `${service.name} with ${member.name}, ${formatDayAndTime(start, yield* db.business())}`;
 }
 
 /** One notice about one client's appointments, as `{ subject, lines, invitation }`. The merchant's reasons stay private. */

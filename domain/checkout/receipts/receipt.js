@@ -24,7 +24,8 @@ export function* receiptOf(db, saleId) {
   const details = yield* saleDetails(db, saleId);
   if (!details?.sale.closedAt) return null;
   const { sale, lines, payments } = details;
-  const { name, address, currency, timeZone } = yield* db.business();
+  const business = yield* db.business();
+  const { name, address, currency } = business;
   const money = (cents) => formatMoney(cents, currency);
   const inWords = ({ label, cents }) => ({ label, value: money(cents) });
   const changeCents = sum(payments, changeOf);
@@ -40,7 +41,7 @@ export function* receiptOf(db, saleId) {
     practiceNote: sale.practice ? practiceNoteOf(payments) : null,
     numbered: Boolean(sale.number),
     refunded: sale.status === "refunded",
-    when: `${formatDay(sale.closedAt, timeZone, "D MMMM YYYY")}, ${formatTime(sale.closedAt, timeZone)}`,
+    when: `${formatDay(sale.closedAt, business, "D MMMM YYYY")}, ${formatTime(sale.closedAt, business)}`,
     clientId: sale.clientId,
     clientName: (yield* db.get("clients", sale.clientId))?.name ?? null,
     items: lines.map((line) => ({

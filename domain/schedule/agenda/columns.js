@@ -95,7 +95,7 @@ function columnOf(business, { member, entries, blocks: records }, date) {
       kind: block.kind,
       title: BLOCK_NAMES[block.kind],
       note: block.kind === "timeOff" ? block.note : "Calendar",
-      times: timesWithin(block, rangeOfDates(date, date, timeZone), timeZone),
+      times: timesWithin(block, rangeOfDates(date, date, timeZone), business),
       labelAt: clearMinuteIn(place, working[0]?.[0] ?? USUAL_OPENING, cards),
     };
   });
@@ -116,7 +116,7 @@ function* columnsOf(db, diaries, dates) {
   const columns = [];
   for (const { member, appointments, blocks } of diaries) {
     const entries = [];
-    for (const appointment of appointments) entries.push(yield* entryOf(db, appointment, business.timeZone, blocks));
+    for (const appointment of appointments) entries.push(yield* entryOf(db, appointment, business, blocks));
     columns.push(...dates.map((date) => columnOf(business, { member, entries, blocks }, date)));
   }
   return columns;

@@ -57,7 +57,7 @@ function remarkOn({ saleId, status, source, override, repeatWeeks }, blocked) {
 }
 
 /** `blocks` are those that may lie over it. One that the owner chose to double-book is not marked again. */
-export function* entryOf(db, appointment, timeZone, blocks = []) {
+export function* entryOf(db, appointment, business, blocks = []) {
   const own = blocks.filter(({ staffId }) => staffId === appointment.staffId);
   const blocked =
     own.length > 0 &&
@@ -70,7 +70,7 @@ export function* entryOf(db, appointment, timeZone, blocks = []) {
     ...namesOf(appointment, yield* db.get("clients", appointment.clientId)),
     serviceName: (yield* db.get("services", appointment.serviceId))?.name ?? "Service",
     staffName: (yield* db.get("staff", appointment.staffId))?.name ?? "A former member",
-    times: formatTimeRange(appointment.start, appointment.end, timeZone),
+    times: formatTimeRange(appointment.start, appointment.end, business),
     remark: remarkOn(appointment, blocked),
     blocked,
   };
@@ -80,11 +80,11 @@ const wasOverridden = (appointment, block) => appointment.override && block.upda
 
 function* entriesOf(db, appointments) {
   if (!appointments.length) return [];
-  const { timeZone } = yield* db.business();
+  const business = yield* db.business();
   const sorted = [...appointments].sort(byStart);
   const blocks = yield* blocksDuring(db, toMs(sorted[0].start), toMs(sorted.at(-1).start) + kinds.appointments.longest);
   const entries = [];
-  for (const appointment of sorted) entries.push(yield* entryOf(db, appointment, timeZone, blocks));
+  for (const appointment of sorted) entries.push(yield* entryOf(db, appointment, business, blocks));
   return entries;
 }
 
@@ -107,22 +107,23 @@ export function* entriesUnder(db, block) {
 
 /** A day as a list in time order: its `entries` and its `blocks`, for one member or for everyone. */
 export function* dayList(db, date, staffId) {
-  const { timeZone } = yield* db.business();
+  const business = yield* db.business();
+  const { timeZone } = business;
   const range = rangeOfDates(date, date, timeZone);
   const shown = (record) => (!staffId || record.staffId === staffId) && sharedTime([rangeOf(record)], [range]) > 0;
   const blocks = [];
   for (const block of (yield* blocksDuring(db, ...range)).filter(shown)) {
     const staffName = (yield* db.get("staff", block.staffId))?.name;
-    blocks.push({ ...block, staffName, title: BLOCK_NAMES[block.kind], times: timesWithin(block, range, timeZone) });
+    blocks.push({ ...block, staffName, title: BLOCK_NAMES[block.kind], times: timesWithin(block, range, business) });
   }
   return { entries: yield* entriesOf(db, (yield* db.during("appointments", ...range)).filter(shown)), blocks };
 }
 
 /** The part of a block that falls in one day's range, in words. */
-export function timesWithin(block, [dayStart, dayEnd], timeZone) {
+export function timesWithin(block, [dayStart, dayEnd], business) {
   const [start, end] = rangeOf(block);
   if (start <= dayStart && end >= dayEnd) return "All day";
-  return formatTimeRange(Math.max(start, dayStart), Math.min(end, dayEnd), timeZone);
+  return formatTimeRange(Math.max(start, dayStart), Math.min(end, dayEnd), business);
 }
 
 /** How many calendar blocks a member has in a range, and the `entries` that lie under them. */

@@ -4,7 +4,7 @@ import { formatDuration, formatTimeRange } from "../../time/format.js";
 
 /** How a drop would go: its `times`, a `level` of free, caution, conflict or impossible, and why in `words`. */
 export function* judgeDrop(db, move, now) {
-  const times = formatTimeRange(move.start, move.end, (yield* db.business()).timeZone);
+  const times = formatTimeRange(move.start, move.end, yield* db.business());
   const appointment = yield* db.get("appointments", move.id);
   if (!appointment) return { times, level: "impossible", words: "No longer on this schedule" };
 

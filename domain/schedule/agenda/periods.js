@@ -6,7 +6,7 @@ const anyDate = localDate("The date");
 
 export const isDate = (value) => anyDate.safeParse(value).success;
 
-export const weekAround = (date) => datesFrom(startOfWeek(date), 7);
+export const weekAround = (date, business) => datesFrom(startOfWeek(date, business), 7);
 
 export const weeksAfter = (date, weeks) => addDays(date, 7 * weeks);
 
@@ -23,16 +23,17 @@ export function monthAfter(date, months) {
   return dateFromUtc(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + months));
 }
 
-/** A month as six weeks from Monday, with null for the days of other months. */
-export function weeksOfMonth(date) {
+/** A month as six weeks, with null for the days of other months. */
+export function weeksOfMonth(date, business) {
   const first = monthAfter(date, 0);
   const inMonth = (day) => (day.slice(0, 7) === first.slice(0, 7) ? day : null);
-  return Array.from({ length: 6 }, (_, week) => weekAround(weeksAfter(first, week)).map(inMonth));
+  return Array.from({ length: 6 }, (_, week) => weekAround(weeksAfter(first, week), business).map(inMonth));
 }
 
 /** "Tue 12 January", with the year when it is not today's. */
-export const describeDate = (date, today) =>
-  formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? undefined : "ddd D MMM YYYY");
+export const describeDate = (date, today, business) =>
+  formatDate(date, business, date.slice(0, 4) === today.slice(0, 4) ? undefined : "ddd D MMM YYYY");
 
 /** "11 Jan – 17 Jan" */
-export const describeWeek = (dates) => `${formatDate(dates[0], "D MMM")} – ${formatDate(dates[6], "D MMM")}`;
+export const describeWeek = (dates, business) =>
+  `${formatDate(dates[0], business, "D MMM")} – ${formatDate(dates[6], business, "D MMM")}`;

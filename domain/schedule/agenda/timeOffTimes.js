@@ -25,12 +25,12 @@ export function periodOfTimes({ allDay, firstDate, lastDate, from, until }, time
 }
 
 /** "Tue 12 January, all day", or with both ends when it runs over several days. */
-export function describePeriod(period, timeZone) {
-  const { allDay, firstDate, lastDate } = timesOfPeriod(period, timeZone);
+export function describePeriod(period, business) {
+  const { allDay, firstDate, lastDate } = timesOfPeriod(period, business.timeZone);
   const { start, end } = period;
   if (firstDate === lastDate) {
-    return `${formatDate(firstDate)}, ${allDay ? "all day" : formatTimeRange(start, end, timeZone)}`;
+    return `${formatDate(firstDate, business)}, ${allDay ? "all day" : formatTimeRange(start, end, business)}`;
   }
-  if (allDay) return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
-  return `${formatDayAndTime(start, timeZone)} – ${formatDayAndTime(end, timeZone)}`;
+  if (allDay) return `${formatDate(firstDate, business)} – ${formatDate(lastDate, business)}`;
+  return `${formatDayAndTime(start, business)} – ${formatDayAndTime(end, business)}`;
 }

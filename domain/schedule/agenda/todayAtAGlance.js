@@ -1,10 +1,12 @@
 import { may } from "../../core/capabilities.js";
+import { formatDate } from "../../time/format.js";
 import { dayList } from "./entries.js";
 import { dateOf } from "../../time/zone.js";
 
 /** Today's appointments that `actor` may see, in words, for a phone that does not hold its records yet. */
 export function* todayAtAGlance(db, actor, now) {
-  const date = dateOf(now, (yield* db.business()).timeZone);
+  const business = yield* db.business();
+  const date = dateOf(now, business.timeZone);
   const { entries } = yield* dayList(db, date, may(actor, "allSchedules") ? null : actor.staffId);
   const appointments = entries
     .filter(({ status }) => status !== "cancelled")
@@ -18,5 +20,5 @@ export function* todayAtAGlance(db, actor, now) {
       serviceName,
       staffName,
     }));
-  return { date, appointments };
+  return { date, dayName: formatDate(date, business), appointments };
 }

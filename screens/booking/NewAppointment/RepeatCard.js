@@ -21,7 +21,7 @@ function DatePill({ clash, caution }) {
 
 /** Makes the visit a series, and lists how each of its `dates` stands. */
 export default function RepeatCard({ repeat, onChange, dates }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const stepperFor = (field, props) => (
     <Stepper value={repeat[field]} onChange={(value) => onChange({ ...repeat, [field]: value })} {...props} />
   );
@@ -63,7 +63,7 @@ export default function RepeatCard({ repeat, onChange, dates }) {
           {dates.map(({ occurrence, start, clash, caution }) => (
             <ListRow
               key={occurrence}
-              title={formatDay(start, timeZone, "ddd D MMM YYYY")}
+              title={formatDay(start, business, "ddd D MMM YYYY")}
               subtitle={clash ?? caution?.message}
               trailing={<DatePill clash={clash} caution={caution} />}
             />

@@ -17,13 +17,14 @@ import WeeksAhead from "./WeeksAhead.js";
 /** The last step: everything is chosen, and any of it can still change. */
 export default function VisitForm({ booking, onAddService, onSaved }) {
   const { draft, change, changePart } = booking;
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const money = useMoney();
   const proposal = proposeVisit(draft, timeZone);
   const review = useReview(proposal);
   const only = draft.parts.length === 1 ? draft.parts[0] : null;
   const total = only ? "" : ` · ${money(review.totalCents ?? 0)} in all`;
-  const timeNote = review.lead && `Until ${formatTime(review.visit.at(-1).end, timeZone)}${total}`;
+  const timeNote = review.lead && `Until ${formatTime(review.visit.at(-1).end, business)}${total}`;
   const title = draft.repeat ? "Save series" : only ? "Save appointment" : "Save visit";
 
   return (

@@ -36,7 +36,7 @@ export default function VisitSummary({ booking, timeNote }) {
       {when && (
         <ListRow
           icon="time-outline"
-          title={describeWhen(when)}
+          title={describeWhen(when, business)}
           subtitle={timeNote ?? (member && `with ${member.name}`)}
         />
       )}

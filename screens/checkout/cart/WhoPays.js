@@ -19,7 +19,7 @@ import ClientStep from "../../booking/NewAppointment/ClientStep.js";
 /** The client who pays, and other appointments that they can pay for. */
 export default function WhoPays({ counter: { cart, edit } }) {
   const [sheet, setSheet] = useState(null);
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const client = useRecord("clients", cart.clientId);
   const inCart = cart.lines.flatMap(({ appointmentId }) => appointmentId ?? []);
   const others = useQuery(appointmentsToAdd, inCart, useNow());
@@ -51,7 +51,7 @@ export default function WhoPays({ counter: { cart, edit } }) {
       {theirs && (
         <Notice
           icon="calendar-outline"
-          message={`Not paid yet: ${theirs.serviceName} at ${formatTime(theirs.start, timeZone)} with ${theirs.staffName}`}
+          message={`Not paid yet: ${theirs.serviceName} at ${formatTime(theirs.start, business)} with ${theirs.staffName}`}
           action="Add"
           onPress={() => include(theirs)}
         />
@@ -67,7 +67,7 @@ export default function WhoPays({ counter: { cart, edit } }) {
             options={others.map(({ id, clientName, serviceName, staffName, start }) => ({
               value: id,
               title: `${clientName} · ${serviceName}`,
-              subtitle: `${formatDayAndTime(start, timeZone)} · ${staffName}`,
+              subtitle: `${formatDayAndTime(start, business)} · ${staffName}`,
             }))}
             onChange={(id) => include(others.find((other) => other.id === id))}
           />

@@ -18,10 +18,12 @@ function stateOf(coupon, now) {
 }
 
 export default function CouponsScreen({ navigation }) {
-  const { currency, timeZone } = useBusiness();
+  const business = useBusiness();
+  const { currency, timeZone } = business;
   const now = useNow();
   const coupons = [...useRecords("coupons")].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-  const until = (coupon) => (coupon.expiresAt ? ` until ${formatDate(lastDayOf(coupon, timeZone), "D MMM YYYY")}` : "");
+  const until = (coupon) =>
+    coupon.expiresAt ? ` until ${formatDate(lastDayOf(coupon, timeZone), business, "D MMM YYYY")}` : "";
 
   return (
     <Page

@@ -13,7 +13,7 @@ import { space } from "../../../theme/index.js";
 
 export default function ClientHeading({ client }) {
   const { name, tags, archived, lastVisitAt, totalSpendCents } = client;
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const money = useMoney();
   const isCramped = useIsCramped();
   return (
@@ -34,7 +34,7 @@ export default function ClientHeading({ client }) {
       </Row>
       <AmountRow
         label="Last visit"
-        value={lastVisitAt ? formatDay(lastVisitAt, timeZone, "D MMMM YYYY") : "None yet"}
+        value={lastVisitAt ? formatDay(lastVisitAt, business, "D MMMM YYYY") : "None yet"}
       />
       <AmountRow strong label="Total spend" value={money(totalSpendCents)} />
     </Card>

@@ -23,12 +23,12 @@ function routeOf({ id, onPhone, saleId }) {
 
 function VisitRow({ visit }) {
   const navigation = useNavigation();
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const route = routeOf(visit);
   return (
     <ListRow
       title={visit.serviceName}
-      subtitle={`${formatDay(visit.start, timeZone, "D MMM YYYY")}, ${formatTime(visit.start, timeZone)} · ${visit.staffName}`}
+      subtitle={`${formatDay(visit.start, business, "D MMM YYYY")}, ${formatTime(visit.start, business)} · ${visit.staffName}`}
       trailing={<AppointmentStatus status={visit.status} />}
       onPress={route && (() => navigation.navigate(...route))}
     />

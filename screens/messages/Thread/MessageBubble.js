@@ -33,7 +33,7 @@ function StateMark({ state, delivery }) {
 
 export default function MessageBubble({ message, onOpenPhoto }) {
   const { id, sender, text, imageId, sentAt, state, delivery } = message;
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
   const [retry] = useAction(() => phone.dispatch("message.retry", { id }));
   const ours = sender === "business";
 
@@ -52,7 +52,7 @@ export default function MessageBubble({ message, onOpenPhoto }) {
         ) : null}
       </View>
       <View style={[styles.details, ours && styles.detailsRight]}>
-        <Text variant="caption">{`${formatDay(sentAt, timeZone, "D MMM")}, ${formatTime(sentAt, timeZone)}`}</Text>
+        <Text variant="caption">{`${formatDay(sentAt, business, "D MMM")}, ${formatTime(sentAt, business)}`}</Text>
         {ours && <StateMark state={state} delivery={delivery} />}
       </View>
       {state === "failed" && (

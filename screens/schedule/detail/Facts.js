@@ -18,9 +18,10 @@ const lengthOf = ({ start, end, gapMin, bufferMin }) =>
     .join(" · ");
 
 export default function Facts({ entry }) {
-  const { timeZone } = useBusiness();
+  const business = useBusiness();
+  const { timeZone } = business;
   const money = useMoney();
-  const date = describeDate(dateOf(entry.start, timeZone), useToday());
+  const date = describeDate(dateOf(entry.start, timeZone), useToday(), business);
   const repeats =
     entry.repeatWeeks && `Repeats every ${entry.repeatWeeks === 1 ? "week" : `${entry.repeatWeeks} weeks`}`;
   return (
@@ -36,7 +37,7 @@ export default function Facts({ entry }) {
       <ListRow
         icon={entry.source === "manual" ? "create-outline" : "globe-outline"}
         title={SOURCE_NAMES[entry.source]}
-        subtitle={entry.createdAt && `On ${formatDayAndTime(entry.createdAt, timeZone)}`}
+        subtitle={entry.createdAt && `On ${formatDayAndTime(entry.createdAt, business)}`}
       />
     </RowGroup>
   );

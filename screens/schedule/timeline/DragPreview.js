@@ -5,6 +5,7 @@ import Icon from "../../../components/Icon.js";
 import Text from "../../../components/Text.js";
 import { formatTimeOfDay, formatDuration } from "../../../domain/time/format.js";
 import { minutesBetween } from "../../../domain/time/units.js";
+import { useBusiness } from "../../../hooks/useBusiness.js";
 import { colors, radii, shadows, space, tones } from "../../../theme/index.js";
 import { band, GUTTER, LINE } from "./metrics.js";
 import SmallText from "./SmallText.js";
@@ -18,6 +19,7 @@ const VERDICTS = {
 
 /** Where a dragged appointment would land. */
 export function DragGhost({ drags, columnWidth }) {
+  const business = useBusiness();
   const drag = useStore(drags);
   if (!drag) return null;
   const { text, fill } = VERDICTS[drag.verdict.level];
@@ -28,7 +30,7 @@ export function DragGhost({ drags, columnWidth }) {
       <SmallText strong color={text}>
         {drag.entry.shortName}
       </SmallText>
-      {place.height > 2.5 * LINE && <SmallText color={text}>{formatTimeOfDay(drag.target.from)}</SmallText>}
+      {place.height > 2.5 * LINE && <SmallText color={text}>{formatTimeOfDay(drag.target.from, business)}</SmallText>}
       {place.height > 3.5 * LINE && <SmallText color={text}>{formatDuration(minutesBetween(start, end))}</SmallText>}
     </View>
   );

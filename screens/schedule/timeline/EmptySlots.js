@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { slotAround } from "../../../domain/schedule/agenda/gridPositions.js";
 import { formatTimeOfDay, formatDate } from "../../../domain/time/format.js";
+import { useBusiness } from "../../../hooks/useBusiness.js";
 import { colors } from "../../../theme/index.js";
 import { band, SCALE } from "./metrics.js";
 import SmallText from "./SmallText.js";
@@ -12,6 +13,7 @@ import SmallText from "./SmallText.js";
  * for each slot would make a day slow to draw. A keyboard or screen reader picks no slot.
  */
 export default function EmptySlots({ column, onPick }) {
+  const business = useBusiness();
   const [pressed, setPressed] = useState(null);
   const slot = useRef(null);
 
@@ -28,7 +30,7 @@ export default function EmptySlots({ column, onPick }) {
   return (
     <Pressable
       role="button"
-      aria-label={`Book with ${column.member.name}, ${formatDate(column.date)}`}
+      aria-label={`Book with ${column.member.name}, ${formatDate(column.date, business)}`}
       onPressIn={pressIn}
       onPressOut={() => setPressed(null)}
       onPress={press}
@@ -37,7 +39,7 @@ export default function EmptySlots({ column, onPick }) {
       {pressed && (
         <View style={[styles.slot, band(pressed)]}>
           <SmallText strong color={colors.onPrimary}>
-            {formatTimeOfDay(pressed.from)}
+            {formatTimeOfDay(pressed.from, business)}
           </SmallText>
         </View>
       )}

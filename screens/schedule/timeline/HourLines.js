@@ -1,22 +1,24 @@
 import { StyleSheet, View } from "react-native";
 
 import Text from "../../../components/Text.js";
-import { formatTimeOfDay } from "../../../domain/time/format.js";
+import { formatHour } from "../../../domain/time/format.js";
+import { useBusiness } from "../../../hooks/useBusiness.js";
 import { colors } from "../../../theme/index.js";
 import { GUTTER, SCALE } from "./metrics.js";
 
-const HOURS = Array.from({ length: 23 }, (_, index) => formatTimeOfDay((index + 1) * 60).replace(":00", ""));
+const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
 const HOUR_HEIGHT = 60 * SCALE;
 
 /** The hours are one text with a line to each, which is quicker to draw than a text for each. */
 export default function HourLines() {
+  const business = useBusiness();
   return (
     <View aria-hidden style={styles.layer}>
       {HOURS.map((hour) => (
         <View key={hour} style={styles.hour} />
       ))}
       <Text variant="caption" allowFontScaling={false} style={styles.names}>
-        {HOURS.join("\n")}
+        {HOURS.map((minutes) => formatHour(minutes, business)).join("\n")}
       </Text>
     </View>
   );

@@ -3,7 +3,7 @@ import { html } from "../../../domain/core/html.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { offersFor } from "../../../domain/presence/offers.js";
 import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
-import { WEEKDAY_NAMES } from "../../../domain/time/dates.js";
+import { WEEKDAY_NAMES, weekdaysOf } from "../../../domain/time/dates.js";
 import { formatDay, formatDuration } from "../../../domain/time/format.js";
 import { latestRecords } from "../../records/lookups.js";
 import { scoreLine, stars, typed } from "../parts.js";
@@ -30,7 +30,7 @@ const reviewArticle = (review, business) =>
     <div class="row">
       <div>
         <h3>${review.author}</h3>
-        <p class="muted">${formatDay(review.createdAt, business.timeZone, "D MMMM YYYY")}</p>
+        <p class="muted">${formatDay(review.createdAt, business, "D MMMM YYYY")}</p>
       </div>
       ${stars(review.rating)}
     </div>
@@ -38,8 +38,10 @@ const reviewArticle = (review, business) =>
     ${review.reply && html`<div class="notice"><strong>${business.name} replied</strong>${typed(review.reply)}</div>`}
   </article>`;
 
-const hoursRow = (hours, [day, name]) =>
-  html`<div class="hours"><span>${name}</span><span class="muted">${describeDay(hours[day])}</span></div>`;
+const hoursRow = (business, day) =>
+  html`<div class="hours">
+    <span>${WEEKDAY_NAMES[day]}</span><span class="muted">${describeDay(business.hours[day], business)}</span>
+  </div>`;
 
 export async function businessPage(services, visitor) {
   const { business, client, source, home } = visitor;
@@ -63,7 +65,7 @@ export async function businessPage(services, visitor) {
       ${offers.length ? offers.map((offer) => offerRow(offer, visitor)) : "Nothing can be booked online just now."}
     </div>
     <h2>Opening hours</h2>
-    <div class="card">${Object.entries(WEEKDAY_NAMES).map((day) => hoursRow(business.hours, day))}</div>
+    <div class="card">${weekdaysOf(business).map((day) => hoursRow(business, day))}</div>
     ${reviews.length > 0 && [html`<h2>Reviews</h2>`, reviews.map((review) => reviewArticle(review, business))]}`;
 
   const head = !client && sharingData({ origin: services.origin(), business, source, offers, photos });

@@ -16,22 +16,22 @@ const CONTACT_FIELDS = [
 const chip = (href, current, words) =>
   html`<a class="chip" href="${href}" aria-current="${String(current)}">${words}</a>`;
 
-function dayChip({ date, starts }, chosen, linkTo) {
-  const words = html`<span>${formatDate(date, "ddd")}</span> <span>${formatDate(date, "D")}</span>`;
+function dayChip({ date, starts }, chosen, linkTo, business) {
+  const words = html`<span>${formatDate(date, business, "ddd")}</span> <span>${formatDate(date, business, "D")}</span>`;
   return starts.length
     ? chip(linkTo({ date }), date === chosen?.date, words)
     : html`<span class="chip">${words}</span>`;
 }
 
-function weekCard({ days, chosen, earlier, later }, linkTo) {
+function weekCard({ days, chosen, earlier, later }, linkTo, business) {
   const step = (date, label, arrow) =>
     date && html`<a class="chip" aria-label="${label}" href="${linkTo({ date })}">${arrow}</a>`;
   return html`<nav class="card" aria-label="Day">
     <div class="row">
-      <h3>${formatDate((chosen ?? days[0]).date, "MMMM YYYY")}</h3>
+      <h3>${formatDate((chosen ?? days[0]).date, business, "MMMM YYYY")}</h3>
       ${step(earlier, "Earlier week", "‹")} ${step(later, "Later week", "›")}
     </div>
-    <div class="week">${days.map((day) => dayChip(day, chosen, linkTo))}</div>
+    <div class="week">${days.map((day) => dayChip(day, chosen, linkTo, business))}</div>
   </nav>`;
 }
 
@@ -39,7 +39,7 @@ function requestForm({ business, client }, { date, starts }, action, { entered, 
   const timeChip = (start) =>
     html`<label class="chip">
       <input type="radio" name="start" value="${start}" required ${start === entered.start && "checked"} />
-      ${formatTime(start, business.timeZone)}
+      ${formatTime(start, business)}
     </label>`;
   const contactField = (spec) =>
     field({ ...spec, value: entered[spec.name], error: refusal?.field === spec.name && refusal.message });
@@ -48,7 +48,7 @@ function requestForm({ business, client }, { date, starts }, action, { entered, 
     <input type="hidden" name="attempt" value="${randomUUID()}" />
     <div class="card">
       <fieldset>
-        <legend>${formatDate(date, "dddd D MMMM")}</legend>
+        <legend>${formatDate(date, business, "dddd D MMMM")}</legend>
         <div class="chips even">${starts.map(timeChip)}</div>
       </fieldset>
       <p class="muted">Times are local to ${business.timeZone.split("/").at(-1).replaceAll("_", " ")}.</p>
@@ -83,7 +83,7 @@ export async function timePage({ records, now }, visitor, { offer, staffId, date
         ${[{ name: "Anyone" }, ...offer.team].map(({ id, name }) => chip(linkTo({ staffId: id }), id === staffId, name))}
       </nav>`
     }
-    ${weekCard(week, linkTo)}
+    ${weekCard(week, linkTo, business)}
     ${week.chosen ? requestForm(visitor, week.chosen, linkTo(), { entered, refusal }) : notice("No time is free in this week. Try a later one.")}`;
   return {
     title: `${offer.name} at ${business.name}`,

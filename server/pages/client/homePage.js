@@ -22,7 +22,7 @@ function* appointmentArticle(db, { business, client, path }, appointment, now) {
   const [tone, status] = appointment.status === "requested" ? ["warning", "Requested"] : ["success", "Confirmed"];
   return html`<article class="card">
     <div class="row">
-      <h3>${formatDayAndTime(appointment.start, business.timeZone)}</h3>
+      <h3>${formatDayAndTime(appointment.start, business)}</h3>
       <span class="pill ${tone}">${status}</span>
     </div>
     <div class="row">
