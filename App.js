@@ -9,6 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import ConfirmSheet from "./components/ConfirmSheet.js";
+import { useAppUpdates } from "./hooks/useAppUpdates.js";
 import { useForeground } from "./hooks/useForeground.js";
 import { usePhoneState } from "./hooks/usePhoneState.js";
 import RootNavigator from "./navigation/RootNavigator.js";
@@ -20,6 +21,7 @@ export default function App() {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
   const started = usePhoneState((state) => state.started);
   useForeground(phone.refresh);
+  useAppUpdates();
   useEffect(() => {
     phone.start();
     return () => void phone.close();

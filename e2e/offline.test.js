@@ -131,3 +131,41 @@ journey("a full disk refuses a save, and keeps what was typed", async ({ server,
   assert.equal(await app.field("Name").inputValue(), "Kim Lee");
   assert.deepEqual(await clientNames(owner), []);
 });
+
+journey("a desk tablet reloads with no server, and an update keeps its cart and queue", async ({ server, open }) => {
+  const { owner } = await server.createSalon();
+  const app = await open({ as: owner, serviceWorkers: "allow" });
+  await app.control("Notifications").waitFor();
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  const bundle = await app.page.locator("script[src]").getAttribute("src");
+  const { headers } = await server.request("HEAD", bundle, undefined, { decompress: false });
+  assert.equal(headers["content-encoding"], "br");
+  assert.match(headers["cache-control"], /immutable/);
+  const devTools = await app.page.context().newCDPSession(app.page);
+  const { errors, data } = await devTools.send("Page.getAppManifest");
+  assert.deepEqual([errors, JSON.parse(data).display], [[], "standalone"]);
+
+  await server.stop();
+  await addClient(app, server, "Kim Lee");
+  await app.page.goto(`${server.url}/app/Checkout`);
+  await app.tap("Add Cut");
+  await app.see("$54.00");
+
+  // Another address for the worker stands in for a new release.
+  const link = await controlLink(app.page.context());
+  link.down = true;
+  await server.start();
+  await app.page.evaluate(() => navigator.serviceWorker.register("/service-worker.js?next").then(() => {}));
+  await app.see("A new version is ready");
+  await Promise.all([app.page.waitForEvent("load"), app.text("Reload").click()]);
+  await app.see("$54.00");
+  assert.deepEqual(await clientNames(owner), []);
+
+  link.down = false;
+  await app.page.reload();
+  while (!(await clientNames(owner)).length) await app.page.waitForTimeout(100);
+  assert.deepEqual(await clientNames(owner), ["Kim Lee"]);
+  await app.page.goto(`${server.url}/marketplace`);
+  assert.equal(await app.page.locator("#root").count(), 0);
+});

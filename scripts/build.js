@@ -1,4 +1,4 @@
 import { buildWebApp } from "./prepare.js";
 
 // npm runs this when it packs the project or installs it from git, so that the web app comes along.
-if (!process.env.SKIP_WEB_BUILD) buildWebApp();
+await buildWebApp();

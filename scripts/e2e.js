@@ -1,10 +1,9 @@
-import { buildWebApp, installDependencies } from "./prepare.js";
+import { prepareAll } from "./prepare.js";
 import { filesUnder, run } from "./run.js";
 
-installDependencies();
-buildWebApp();
+await prepareAll();
 
 // `npm run e2e -- checkout` runs the journeys whose file name has that word.
 const [word = ""] = process.argv.slice(2);
 const journeys = filesUnder("e2e").filter((file) => file.endsWith(".test.js") && file.includes(word));
-run(process.execPath, ["--test", "--test-reporter=spec", "--test-concurrency=3", ...journeys]);
+await run(process.execPath, ["--test", "--test-reporter=spec", "--test-concurrency=3", ...journeys]);

@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
 
 import { chooseNetworkAddress, phoneSettings } from "./networkAddress.js";
-import { installDependencies } from "./prepare.js";
+import { buildSqlite, installDependencies } from "./prepare.js";
 import { EXPO_ENV, ROOT } from "./run.js";
 
 const address = chooseNetworkAddress(networkInterfaces());
@@ -11,7 +11,8 @@ if (!address) {
   process.exit(1);
 }
 
-installDependencies();
+await installDependencies();
+await buildSqlite();
 const { runServer } = await import("../server/runServer.js");
 const settings = phoneSettings(process.env, address);
 const server = await runServer(settings);

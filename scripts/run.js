@@ -1,4 +1,5 @@
-import { spawnSync } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
@@ -11,10 +12,19 @@ export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 /** Runs a command in the project's folder, and ends this process if it fails. */
-export function run(command, args, env = {}) {
+export async function run(command, args, env = {}) {
   const shell = process.platform === "win32" && command === "npm";
-  const { status } = spawnSync(command, args, { cwd: ROOT, stdio: "inherit", shell, env: { ...process.env, ...env } });
+  const child = spawn(command, args, { cwd: ROOT, stdio: "inherit", shell, env: { ...process.env, ...env } });
+  const [status] = await once(child, "exit");
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Says what is about to happen, and afterwards how long it took. */
+export async function step(name, work) {
+  const began = performance.now();
+  console.log(`▸ ${name}…`);
+  await work();
+  console.log(`✓ ${name}: ${Math.round((performance.now() - began) / 1000)} s`);
 }
 
 export const runTool = (tool, args, env) => run("npm", ["exec", "--no", "--", tool, ...args], env);

@@ -1,5 +1,4 @@
-import { buildWebApp, installDependencies } from "./prepare.js";
+import { prepareAll } from "./prepare.js";
 
-installDependencies();
-buildWebApp();
+await prepareAll();
 await import("../server/index.js");

@@ -1,12 +1,12 @@
-import { installDependencies } from "./prepare.js";
-import { filesUnder, run, runTool } from "./run.js";
+import { buildSqlite, installDependencies } from "./prepare.js";
+import { filesUnder, run, runTool, step } from "./run.js";
 
 // Neither UTC nor any test business's zone, and off the whole hour, so that a use of the host's zone shows.
 const env = { TZ: "Asia/Kathmandu" };
 
 function nodeTests(...folders) {
   const files = filesUnder(...folders).filter((file) => file.endsWith(".test.js"));
-  run(process.execPath, ["--test", "--test-reporter=spec", ...files], env);
+  return run(process.execPath, ["--test", "--test-reporter=spec", ...files], env);
 }
 
 // `npm test -- server` runs one part.
@@ -17,6 +17,10 @@ const parts = {
   native: () => runTool("jest", [], env),
 };
 
-installDependencies();
+await installDependencies();
+const sqlite = buildSqlite();
 const chosen = process.argv.slice(2);
-for (const name of chosen.length ? chosen : Object.keys(parts)) parts[name]();
+for (const name of chosen.length ? chosen : Object.keys(parts)) {
+  if (name !== "lint") await sqlite;
+  await step(`Checking ${name}`, parts[name]);
+}

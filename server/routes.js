@@ -4,7 +4,6 @@ import { bookingRoutes } from "./booking/bookingRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
 import { clientRoutes } from "./clients/clientRoutes.js";
 import { deliveryRoutes } from "./delivery/deliveryRoutes.js";
-import { barcodeReaderRoutes } from "./http/barcodeReader.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
 import { messagePages } from "./messages/messagePages.js";
@@ -45,6 +44,5 @@ export const routeGroups = [
   bookingPages,
   clientPages,
   pageAssets,
-  barcodeReaderRoutes,
   webAppRoutes,
 ];

@@ -8,6 +8,7 @@ import { drive } from "./drive.js";
 const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
+  serviceWorkers: "block",
   locale: "en-US",
   timezoneId: "America/New_York",
 };

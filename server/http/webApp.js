@@ -8,7 +8,7 @@ const HASHED_FILES = /^(_expo|assets)\//;
 
 /** Serves the web build, when there is one. Its screens live under /app. */
 export async function webAppRoutes(app) {
-  await app.register(staticFiles, { root: WEB_BUILD, serve: false, suppressWarning: true });
+  await app.register(staticFiles, { root: WEB_BUILD, serve: false, preCompressed: true, suppressWarning: true });
   const open = { config: { access: "public" } };
 
   for (const url of ["/", "/app", "/app/*"]) app.get(url, open, (request, reply) => reply.sendFile("index.html"));
