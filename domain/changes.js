@@ -14,6 +14,8 @@ import { notificationChanges } from "./notifications/notificationChanges.js";
 import { presenceChanges } from "./presence/presenceChanges.js";
 import { appointmentChanges } from "./schedule/appointmentChanges.js";
 import { blockChanges } from "./schedule/blockChanges.js";
+import { roomChanges } from "./schedule/roomChanges.js";
+import { rosterChanges } from "./schedule/rosterChanges.js";
 
 /*
  * Every change, by type. A definition has:
@@ -33,6 +35,8 @@ export const changeDefinitions = {
   ...checkoutChanges,
   ...appointmentChanges,
   ...blockChanges,
+  ...rosterChanges,
+  ...roomChanges,
   ...productChanges,
   ...notificationChanges,
   ...clientChanges,

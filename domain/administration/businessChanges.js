@@ -6,6 +6,7 @@ import { saveFields } from "../core/saveFields.js";
 import { currencyCodes } from "../money/currency.js";
 import { isTimeZone } from "../time/zone.js";
 import { weeklyHours } from "../business/hours.js";
+import { policyFields } from "../business/policy.js";
 
 export const businessBasics = z.object({
   name: text("The business name"),
@@ -19,6 +20,7 @@ export const businessBasics = z.object({
 export const ownerName = text("Your name");
 
 const editable = businessBasics.extend({
+  ...policyFields.shape,
   address: optionalText("The address", 300),
   clock24: z.boolean("The 24-hour clock must be true, false, or null to follow the country.").nullable(),
 });

@@ -4,7 +4,7 @@ import { may, ROLES } from "../core/capabilities.js";
 import { clearable, email, id, parseInput, percent, text } from "../core/fields.js";
 import { clash, invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
-import { weeklyHours } from "../business/hours.js";
+import { rota, weeklyHours } from "../business/hours.js";
 
 const isActiveOwner = (member) => may(member, "manageBusiness") && member.active;
 
@@ -49,6 +49,8 @@ export const staffChanges = {
         role: z.enum(ROLES, "The role must be owner, desk or staff."),
         commissionPct: percent("Commission"),
         active: z.boolean(),
+        bookable: z.boolean(),
+        rota: rota.nullable(),
         // Null means the business's hours, and every service.
         hours: weeklyHours.nullable(),
         serviceIds: z.array(id).max(1000).nullable(),
@@ -60,10 +62,14 @@ export const staffChanges = {
       const existing = yield* ctx.get("staff", fields.id);
       yield* checkEmail(ctx, existing, fields.email);
       for (const serviceId of fields.serviceIds ?? []) yield* ctx.need("services", serviceId);
-      const member = yield* saveFields(ctx, "staff", fields, {
+      const saved = yield* saveFields(ctx, "staff", fields, {
         required: ["name"],
         defaults: { userId: null, email: null, role: "staff", commissionPct: 0, active: true },
       });
+      // Until somebody chooses, it follows the role.
+      const member = saved.stamps.bookable
+        ? saved
+        : ctx.put("staff", { ...saved, bookable: may(saved, "serveClients") });
       if (existing?.active && !member.active) ctx.put("staff", { ...member, deactivatedAt: ctx.now });
       if (existing && isActiveOwner(existing)) yield* checkAnOwnerRemains(ctx);
     },

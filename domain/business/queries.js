@@ -7,9 +7,24 @@ export function* activeStaff(db) {
   return (yield* db.all("staff")).filter((member) => member.active).sort(byJoining);
 }
 
+export const takesAppointments = (member) => member.bookable !== false;
+
+/** The active members who take appointments. */
+export function* bookableStaff(db) {
+  return (yield* activeStaff(db)).filter(takesAppointments);
+}
+
 export function* activeServices(db) {
   return (yield* db.all("services")).filter((service) => service.active).sort(byName);
 }
 
 /** Whether clients see a service on the booking pages. */
 export const isShownOnline = (service) => service.active && service.listed !== false;
+
+/** Items in their own order under each category, as `{ category, items }`. Those with none come last, under null. */
+export function byCategory(items, serviceOf = (item) => item) {
+  const categoryOf = (item) => serviceOf(item).category ?? null;
+  return [...new Set(items.map(categoryOf))]
+    .sort((a, b) => (a && b ? a.localeCompare(b) : Number(!a) - Number(!b)))
+    .map((category) => ({ category, items: items.filter((item) => categoryOf(item) === category) }));
+}

@@ -6,6 +6,8 @@ export const ROLES = Object.keys(ROLE_NAMES);
 export const capabilities = {
   // One's own schedule, threads and sales, the client list and the catalogue.
   member: ROLES,
+  // Takes appointments, until the owner says otherwise.
+  serveClients: ["staff", "owner"],
 
   allSchedules: ["desk", "owner"],
   allThreads: ["desk", "owner"],

@@ -22,6 +22,8 @@ const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (reco
 const nobody = () => [];
 const itsStaff = (record) => [record.staffId];
 const startToEnd = ({ start, end }) => [Date.parse(start), Date.parse(end)];
+// Plain dates are indexed as if they were UTC days, so that a change of zone moves nothing.
+const wholeDates = (first, last) => [Date.parse(first), Date.parse(last) + DAY];
 const timeOf = (field) => (record) => (record[field] ? Date.parse(record[field]) : null);
 const momentOf = (field) => (record) => {
   const time = timeOf(field)(record);
@@ -82,6 +84,26 @@ export const kinds = {
     large: true,
   },
   timeOff: { label: "time off", span: startToEnd, viewers: itsStaff, overseer: "allSchedules", agesAt: timeOf("end") },
+  shifts: { label: "shift", span: ({ date }) => wholeDates(date, date), longest: DAY, agesAt: timeOf("date") },
+  closures: { label: "closure", span: ({ from, to }) => wholeDates(from, to), agesAt: timeOf("to") },
+  resources: { label: "room" },
+  resourceHolds: {
+    label: "room's booking",
+    span: startToEnd,
+    longest: 2 * DAY,
+    wholeFor: "allSchedules",
+    redact: (hold, actor) => (hold.staffId === actor.staffId ? hold : without(hold, "staffId", "appointmentId")),
+    agesAt: timeOf("end"),
+    large: true,
+  },
+  waitlist: {
+    label: "waitlist entry",
+    keys: by("clientId"),
+    span: ({ from, to }) => wholeDates(from, to),
+    viewers: ({ staffId, createdBy }) => [...new Set([staffId, createdBy])].filter(Boolean),
+    overseer: "allSchedules",
+    agesAt: timeOf("to"),
+  },
 
   products: {
     label: "product",

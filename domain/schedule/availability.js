@@ -5,7 +5,7 @@ import { dateOf, rangeOfDates } from "../time/zone.js";
 import { heldRanges, holdsDuring } from "./heldTime.js";
 import { placeService } from "./placements.js";
 import { gapsAround, mergeRanges, rangeOf } from "./ranges.js";
-import { performs, workingRanges } from "./workingHours.js";
+import { performs, readRoster, workingRanges } from "./workingHours.js";
 
 const GRID = 15 * MINUTE;
 const DAYS_PER_LOOK = [2, 4, 8, 48];
@@ -31,11 +31,12 @@ function shiftsOf(business, member, dates) {
 function* readDiaries(db, members, first, last, visit) {
   const business = yield* db.business();
   const dates = datesFrom(first, daysBetween(first, last) + 1);
+  const roster = yield* readRoster(db, first, addDays(last, 1));
   const shiftsByHours = new Map();
   const diaries = new Map();
   for (const member of members) {
-    if (!shiftsByHours.has(member.hours)) shiftsByHours.set(member.hours, shiftsOf(business, member, dates));
-    diaries.set(member.id, { member, ...shiftsByHours.get(member.hours), busy: [] });
+    if (!shiftsByHours.has(member.id)) shiftsByHours.set(member.id, shiftsOf(roster, member, dates));
+    diaries.set(member.id, { member, ...shiftsByHours.get(member.id), busy: [] });
   }
   const [from, to] = rangeOfDates(first, last, business.timeZone);
   const bounds = visit.flatMap(heldRanges).flat();

@@ -1,3 +1,4 @@
+import { policyOf } from "../../domain/business/policy.js";
 import { kinds } from "../../domain/core/kinds.js";
 import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
@@ -11,10 +12,10 @@ const DATED_KINDS = ["appointments", "sales"];
 /** The row for whatever else bears on free times. */
 export const EVERY_DAY = -1_000_000;
 
-const openingOf = (business) => JSON.stringify([business?.hours, business?.timeZone]);
+const openingOf = (business) => business && JSON.stringify([business.hours, business.timeZone, policyOf(business)]);
 
 const bearsOnEveryDay = ({ kind, before, after }) =>
-  ["staff", "services", "timeOff", "calendarBlocks"].includes(kind) ||
+  ["staff", "services", "timeOff", "calendarBlocks", "shifts", "closures", "resources"].includes(kind) ||
   (kind === "businesses" && openingOf(before) !== openingOf(after));
 
 export const dayNumberOf = (time) => Math.floor(time / DAY);

@@ -1,4 +1,5 @@
 import { inviteNewStaff } from "../auth/invitations.js";
+import { shareRoomHolds } from "../booking/shareRoomHolds.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepImageBytes } from "../images/imageStore.js";
 import { watchUnusedImages } from "../images/unusedImages.js";
@@ -20,6 +21,7 @@ export const reactions = [
   watchUnusedImages,
   deliverMessages,
   shareThreads,
+  shareRoomHolds,
   sendClientNotices,
   alertMerchant,
   scheduleAutomations,
