@@ -6,6 +6,12 @@ export const sum = (items, valueOf = (item) => item) => items.reduce((total, ite
 export const percentOf = (cents, percent) =>
   Number((BigInt(cents) * BigInt(Math.round(percent * 10_000)) + 500_000n) / 1_000_000n);
 
+/** The tax within an amount that includes it at this rate. Halves round up. */
+export function percentWithin(cents, percent) {
+  const rate = Math.round(percent * 10_000);
+  return fractionOf(cents, rate, 1_000_000 + rate);
+}
+
 /**
  * Shares an amount out by weight. Each share is rounded down, and the leftover units go by largest
  * remainder, the earlier share first on a tie. With no weight at all, the shares are equal.

@@ -1,9 +1,7 @@
-import { deriveId } from "../../core/ids.js";
 import { moveStock } from "../../inventory/stock.js";
-import { percentOf, sum } from "../../money/arithmetic.js";
+import { reverseEarnings } from "../sale/commissions.js";
 import { moveGiftBalance } from "../sale/giftCards.js";
 import { clientPackageIdOf, moveSessions } from "../sale/packages.js";
-import { commissionBases, serviceValueByStaff } from "../sale/totals.js";
 
 function* takeBack(ctx, { lineId, qty, damaged, netCents, taxCents, takenBack }) {
   const before = yield* ctx.need("saleLines", lineId);
@@ -28,33 +26,6 @@ function* takeBack(ctx, { lineId, qty, damaged, netCents, taxCents, takenBack })
     ctx.put("appointments", { ...appointment, saleId: null });
   }
   return { ...line, qty, netCents };
-}
-
-/** Leaves each member with the commission on what stays sold, at the rate that the sale was paid at. */
-function* reverseEarnings(ctx, sale, refund, returnedLines) {
-  const bases = commissionBases(returnedLines, sale.staffId);
-  const counts = serviceValueByStaff(returnedLines, sale.staffId, ({ qty }) => qty);
-  const entries = yield* ctx.find("commissions", "saleId", sale.id);
-  for (const { staffId, commissionPct, tipCents } of entries.filter(({ refundId }) => !refundId)) {
-    const tipBack = refund.tipCents ? tipCents : 0;
-    if (!bases.has(staffId) && !tipBack) continue;
-    const theirs = entries.filter((entry) => entry.staffId === staffId);
-    const baseBack = bases.get(staffId) ?? 0;
-    const kept = percentOf(sum(theirs, (entry) => entry.serviceCents) - baseBack, commissionPct);
-    ctx.put("commissions", {
-      id: deriveId("commission", refund.id, staffId),
-      staffId,
-      saleId: sale.id,
-      refundId: refund.id,
-      serviceCents: 0 - baseBack,
-      serviceCount: 0 - (counts.get(staffId) ?? 0),
-      tipCents: 0 - tipBack,
-      amountCents: kept - sum(theirs, (entry) => entry.amountCents),
-      commissionPct,
-      practice: sale.practice,
-      createdAt: ctx.at,
-    });
-  }
 }
 
 /** Undoes what paying did, for the lines and tip of a refund. */

@@ -4,7 +4,11 @@ import { isPartialOnPhone, kinds } from "../../core/kinds.js";
 import { forbidden, notFound } from "../../core/refusal.js";
 import { notify } from "../../notifications/notify.js";
 
-export const saleTitle = ({ number }) => (number ? `Sale ${number}` : "New sale");
+/** Only the server numbers a sale. Until then it goes by who it was for, or what it sold. */
+export function saleTitle({ number, clientName, itemNames }) {
+  if (number) return `Sale ${number}`;
+  return clientName ? `Sale to ${clientName}` : `Sale of ${itemNames[0]}`;
+}
 
 export const mayHandle = (actor, sale) =>
   may(actor, "allSales") || sale.staffId === actor.staffId || sale.createdBy === actor.staffId;

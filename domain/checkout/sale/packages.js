@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { cents, id, text, wholeNumber } from "../../core/fields.js";
+import { cents, id, percent, text, wholeNumber } from "../../core/fields.js";
 import { deriveId } from "../../core/ids.js";
 import { limits } from "../../core/limits.js";
 import { saveFields } from "../../core/saveFields.js";
-import { fractionOf } from "../../money/arithmetic.js";
+import { sessionWorth } from "./totals.js";
 
 export const clientPackageIdOf = (line) => deriveId("clientPackage", line.id);
 
@@ -28,7 +28,7 @@ export function* issuePackage(ctx, sale, line) {
     serviceId: offer.serviceId,
     sessions,
     remaining: sessions,
-    sessionCents: fractionOf(line.unitCents, 1, offer.sessions),
+    sessionCents: sessionWorth(line, sessions),
     createdAt: ctx.at,
   });
 }
@@ -53,6 +53,7 @@ export const packageChanges = {
         sessions: wholeNumber("Sessions", 1, limits.packageSessions),
         priceCents: cents("The price"),
         taxable: z.boolean(),
+        taxRatePct: percent("The tax rate").nullable(),
         active: z.boolean(),
       })
       .partial()

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { cents, id, percent, text, wholeNumber } from "../../core/fields.js";
+import { cents, id, optionalText, percent, text, wholeNumber } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { codeKey } from "../../core/codes.js";
 import { codeText, couponType } from "./coupons.js";
@@ -16,17 +16,30 @@ export const distinctBy = (keyOf) => (items) => {
 const line = z
   .object({
     id,
-    kind: z.enum(["service", "product", "giftcard", "package"], "A line is a service, product, giftcard or package."),
-    refId: id,
+    kind: z.enum(
+      ["service", "product", "giftcard", "package", "deposit", "custom"],
+      "A line is a service, product, giftcard, package, deposit or custom.",
+    ),
+    refId: optionalText("The item's id").nullish(),
     qty: quantity,
     unitCents: cents("The price"),
     taxable: z.boolean().optional(),
+    taxRatePct: percent("The item's tax rate").nullish(),
     staffId: id.nullish(),
     appointmentId: id.nullish(),
     clientPackageId: id.nullish(),
     code: codeText("The gift card's code").nullish(),
-    // Used only when the item has gone from the catalogue.
+    // A custom line's own. Any other uses it only when its item has gone from the catalogue.
     name: text("The item's name").nullish(),
+  })
+  .refine(({ kind, refId }) => kind === "custom" || id.safeParse(refId).success, {
+    path: ["refId"],
+    error: 'A line needs the id of what it sells, as "refId".',
+  })
+  .refine(({ kind, name }) => kind !== "custom" || name, { path: ["name"], error: "Say what the amount is for." })
+  .refine(({ kind, unitCents }) => kind !== "deposit" || unitCents > 0, {
+    path: ["unitCents"],
+    error: "A deposit needs an amount.",
   })
   .refine(
     ({ kind, appointmentId, clientPackageId }) => kind === "service" || !(appointmentId || clientPackageId),
@@ -41,6 +54,7 @@ export const saleInput = z.object({
   clientId: id.nullish(),
   staffId: id,
   taxRatePct: percent("The tax rate"),
+  pricesIncludeTax: z.boolean("Whether prices include tax must be true or false.").default(false),
   discountType: z.enum(["none", "amount", "percent"], "A discount is none, amount or percent.").default("none"),
   discountValue: z.number("The discount must be a number.").default(0),
   coupon: z.object({ id, type: couponType, value: z.number("The coupon's value must be a number.") }).nullish(),

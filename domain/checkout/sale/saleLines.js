@@ -3,6 +3,7 @@ import { deriveId } from "../../core/ids.js";
 import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
 import { giftCodeOf, isIssued } from "./giftCards.js";
+import { taxRateOf } from "./totals.js";
 
 export const CATALOGUES = { service: "services", product: "products", package: "packages" };
 
@@ -25,7 +26,7 @@ function* checkPrice(ctx, scrutiny, sale, line, item, appointment) {
       `${item.name} was not sold at its current price.`,
     );
   }
-  if (line.taxable !== (item.taxable ?? true)) {
+  if (line.taxable !== (item.taxable ?? true) || taxRateOf(sale, line) !== taxRateOf(sale, item)) {
     scrutiny.object(
       forbidden(`Only the owner can change the tax on ${item.name}.`),
       `${item.name} was not taxed as it is now.`,
@@ -41,6 +42,20 @@ function* sessionFields(scrutiny, clientIds, { clientPackageId, refId }) {
   return { clientPackageId, sessionCents: held?.sessionCents ?? 0, unitCents: 0 };
 }
 
+function* customFields(ctx, scrutiny, sale, { id, refId, name, taxable = true, taxRatePct = null, staffId }) {
+  if (!ctx.may("setPrices") && (taxRatePct ?? sale.taxRatePct) !== sale.taxRatePct) {
+    scrutiny.object(forbidden(`Only the owner can change the tax on ${name}.`), `${name} has a tax rate of its own.`);
+  }
+  const member = yield* scrutiny.lookUp("staff", staffId);
+  return { refId: refId || id, name, taxable, taxRatePct, staffId: member?.id ?? sale.staffId };
+}
+
+/** Money taken with no rate on its line was worked out at the sale's. */
+function ownRate(scrutiny, { taxRatePct }, item) {
+  if (taxRatePct !== undefined) return taxRatePct;
+  return scrutiny.moneyTaken ? null : (item?.taxRatePct ?? null);
+}
+
 /** A line as it is stored: checked against the catalogue, and with its name and staff member filled in. */
 export function* resolveLine(ctx, scrutiny, sale, input) {
   const { id, kind, refId, qty, unitCents } = input;
@@ -48,6 +63,8 @@ export function* resolveLine(ctx, scrutiny, sale, input) {
   if (kind === "giftcard") {
     return { ...common, name: "Gift card", taxable: false, code: input.code ?? giftCodeOf(refId) };
   }
+  if (kind === "deposit") return { ...common, name: "Deposit", taxable: false };
+  if (kind === "custom") return { ...common, ...(yield* customFields(ctx, scrutiny, sale, input)) };
 
   const item = yield* scrutiny.lookUp(CATALOGUES[kind], refId);
   const appointment = yield* scrutiny.lookUp("appointments", input.appointmentId);
@@ -56,6 +73,7 @@ export function* resolveLine(ctx, scrutiny, sale, input) {
     ...common,
     name: item?.name ?? input.name ?? `Unknown ${kind}`,
     taxable: input.taxable ?? item?.taxable ?? true,
+    taxRatePct: ownRate(scrutiny, input, item),
     staffId: member?.id ?? sale.staffId,
     appointmentId: input.appointmentId ?? null,
   };

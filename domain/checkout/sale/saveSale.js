@@ -15,16 +15,25 @@ export const notOpen = ({ status }) => clash("sale_closed", `This sale has alrea
 /** What freezes with the first payment, as one string. */
 function termsOf({ taxRatePct, discountType, discountValue, coupon, tipCents }, lines) {
   const items = lines.map((line) =>
-    line.kind === "giftcard"
-      ? [line.kind, line.refId, line.qty, line.unitCents].join()
+    line.kind === "custom"
+      ? [line.kind, line.name, line.qty, line.unitCents].join()
       : [line.kind, line.refId, line.qty, lineValue(line), line.appointmentId, line.clientPackageId].join(),
   );
   const discount = discountType === "none" || !discountValue ? null : [discountType, discountValue];
   return JSON.stringify([taxRatePct, discount, coupon?.type, coupon?.value, tipCents, items.sort()]);
 }
 
-function* checkStaffTerms(ctx, scrutiny, { taxRatePct, coupon }, offer, lines) {
-  if (taxRatePct !== (yield* ctx.business()).taxRatePct) {
+function isUnchanged(input, sale, stored) {
+  const rates = new Map(stored.map(({ id, taxRatePct }) => [id, taxRatePct]));
+  const lines = input.lines.map((line) => ({ taxRatePct: rates.get(line.id), ...line }));
+  return (
+    saleTotals({ ...input, lines }).totalCents === sale.totalCents && termsOf(input, lines) === termsOf(sale, stored)
+  );
+}
+
+function* checkStaffTerms(ctx, scrutiny, { taxRatePct, pricesIncludeTax, coupon }, offer, lines) {
+  const business = yield* ctx.business();
+  if (taxRatePct !== business.taxRatePct || pricesIncludeTax !== Boolean(business.pricesIncludeTax)) {
     scrutiny.object(forbidden("Only the owner can change the tax rate."), "Its tax rate is not the current one.");
   }
   if (coupon && (offer?.type !== coupon.type || offer.value !== coupon.value)) {
@@ -69,9 +78,9 @@ function* ringUp(ctx, scrutiny, base, input) {
   let tipSplit = input.tipSplit ?? null;
   for (const share of input.tipSplit ?? []) if (!(yield* scrutiny.lookUp("staff", share.staffId))) tipSplit = null;
 
+  const { taxRatePct, pricesIncludeTax, discountType, discountValue, coupon = null } = input;
   const resolved = [];
-  for (const line of input.lines) resolved.push(yield* resolveLine(ctx, scrutiny, people, line));
-  const { taxRatePct, discountType, discountValue, coupon = null } = input;
+  for (const line of input.lines) resolved.push(yield* resolveLine(ctx, scrutiny, { ...people, taxRatePct }, line));
   const { lines, tips, ...totals } = saleTotals({ ...input, staffId, tipSplit, lines: resolved });
 
   // A staff member's made-up coupon is a matter of what they may do, not of what exists.
@@ -88,6 +97,7 @@ function* ringUp(ctx, scrutiny, base, input) {
     ...people,
     ...totals,
     taxRatePct,
+    pricesIncludeTax,
     discountType,
     discountValue,
     tips,
@@ -113,7 +123,7 @@ function* ringUpBeside(ctx, scrutiny, sale, input, why) {
   const id = deriveId("linkedSale", sale.id, ctx.actor.userId, termsOf(input, input.lines));
   divertPayments(ctx, sale, id);
   if (yield* ctx.get("sales", id)) return;
-  scrutiny.note(`It was first rung up as ${saleTitle(sale).toLowerCase()}, ${why}.`);
+  scrutiny.note(`It was first rung up as ${saleTitle(sale).replace("Sale", "sale")}, ${why}.`);
   yield* ringUp(ctx, scrutiny, yield* newSale(ctx, id, sale.id), input);
 }
 
@@ -151,9 +161,7 @@ function* saveSale(ctx, data) {
   }
   if (sale.status === "voided") return yield* ringUpBeside(ctx, scrutiny, sale, input, "which was voided");
 
-  const unchanged =
-    totalCents === sale.totalCents && termsOf(input, input.lines) === termsOf(sale, yield* linesOf(ctx, sale.id));
-  if (unchanged) return divertPayments(ctx, sale, null);
+  if (isUnchanged(input, sale, yield* linesOf(ctx, sale.id))) return divertPayments(ctx, sale, null);
   if (moneyTaken) return yield* ringUpBeside(ctx, scrutiny, sale, input, "which had a payment and other items");
   if (pending) throw cardInProgress();
   throw clash("sale_frozen", "This sale has a payment, so its items and tip cannot change. Void it to start again.");

@@ -1,15 +1,27 @@
 import { invalid } from "../../core/refusal.js";
-import { percentOf, spread, sum } from "../../money/arithmetic.js";
+import { fractionOf, percentOf, percentWithin, spread, sum } from "../../money/arithmetic.js";
 
 const TIP_PERCENTS = [15, 18, 20];
 
 const isService = (line) => line.kind === "service";
 
+/** Gift cards and deposits are money held for later: never taxed, and never revenue. */
+export const isPrepaid = ({ kind }) => kind === "giftcard" || kind === "deposit";
+
+/** The rate that a line is taxed at, or null when it is not taxed. */
+export const taxRateOf = (sale, line) =>
+  isPrepaid(line) || line.taxable === false ? null : (line.taxRatePct ?? sale.taxRatePct);
+
 /** A line's price before discounts. A package session costs nothing. */
 export const lineValue = (line) => (line.clientPackageId ? 0 : line.qty * line.unitCents);
 
+const discountableValue = (line) => (line.kind === "deposit" ? 0 : lineValue(line));
+
+/** What one of the `sessions` that a package line buys is worth: its share of what was paid, without tax. */
+export const sessionWorth = ({ netCents }, sessions) => fractionOf(netCents, 1, sessions);
+
 /** What a line's package sessions count as for tips and commission. */
-const sessionValue = (line) => (line.clientPackageId ? line.qty * (line.sessionCents ?? 0) : 0);
+export const sessionValue = (line) => (line.clientPackageId ? line.qty * (line.sessionCents ?? 0) : 0);
 
 const workValue = (line) => lineValue(line) + sessionValue(line);
 
@@ -38,35 +50,54 @@ function shareTip({ lines, staffId, tipCents = 0, tipSplit }) {
     .filter(({ cents }) => cents > 0);
 }
 
+function ratesOf(sale, lines) {
+  const rates = new Set(lines.map((line) => taxRateOf(sale, line)));
+  return [...rates].filter((rate) => rate !== null).sort((a, b) => b - a);
+}
+
+/** Each line's tax. It is rounded once for each rate, then spread over that rate's lines. */
+function taxLines(sale, charges) {
+  const taxOn = sale.pricesIncludeTax ? percentWithin : percentOf;
+  const byRate = ratesOf(sale, sale.lines).map((rate) => {
+    const taxed = charges.map((cents, index) => (taxRateOf(sale, sale.lines[index]) === rate ? cents : 0));
+    return spread(taxOn(sum(taxed), rate), taxed);
+  });
+  return charges.map((_, index) => sum(byRate, (shares) => shares[index]));
+}
+
+/** `{ ratePct, netCents, taxCents }` for each rate, highest first, from lines that have their figures. */
+export const taxesOf = (sale, lines) =>
+  ratesOf(sale, lines).map((ratePct) => {
+    const taxed = lines.filter((line) => taxRateOf(sale, line) === ratePct);
+    return { ratePct, netCents: sum(taxed, (line) => line.netCents), taxCents: sum(taxed, (line) => line.taxCents) };
+  });
+
 /**
  * Every figure of a sale, from the data of `sale.save`. `lines` come back in order with their
- * `netCents` (after discount and coupon) and `taxCents`. A discount above the subtotal is cut to
- * it, so that a cart can always be drawn; `checkFigures` is what refuses it.
+ * `netCents` (after discount and coupon, and always without tax) and `taxCents`. A discount above
+ * the subtotal is cut to it, so that a cart can always be drawn; `checkFigures` is what refuses it.
  */
 export function saleTotals(sale) {
-  const { lines, discountType, discountValue, coupon, taxRatePct, tipCents = 0 } = sale;
-  const values = lines.map(lineValue);
-  const subtotalCents = sum(values);
-  const discountCents = Math.min(subtotalCents, amountOff(subtotalCents, discountType, discountValue));
-  const remaining = subtotalCents - discountCents;
+  const { lines, discountType, discountValue, coupon, pricesIncludeTax, tipCents = 0 } = sale;
+  const discountable = lines.map(discountableValue);
+  const base = sum(discountable);
+  const discountCents = Math.min(base, amountOff(base, discountType, discountValue));
+  const remaining = base - discountCents;
   const couponCents = Math.min(remaining, amountOff(remaining, coupon?.type, coupon?.value));
 
-  const reductions = spread(discountCents + couponCents, values);
-  const nets = values.map((value, index) => value - reductions[index]);
-  const taxableNets = nets.map((net, index) =>
-    lines[index].kind === "giftcard" || lines[index].taxable === false ? 0 : net,
-  );
-  const taxCents = percentOf(sum(taxableNets), taxRatePct);
-  const taxes = spread(taxCents, taxableNets);
+  const reductions = spread(discountCents + couponCents, discountable);
+  const charges = lines.map((line, index) => lineValue(line) - reductions[index]);
+  const taxes = taxLines(sale, charges);
+  const nets = pricesIncludeTax ? charges.map((cents, index) => cents - taxes[index]) : charges;
 
-  const tipped = lines.some(isService) ? lines.filter(isService) : lines.filter(({ kind }) => kind !== "giftcard");
+  const tipped = lines.some(isService) ? lines.filter(isService) : lines.filter((line) => !isPrepaid(line));
   return {
-    subtotalCents,
+    subtotalCents: sum(lines, lineValue),
     discountCents,
     couponCents,
-    taxCents,
+    taxCents: sum(taxes),
     tipCents,
-    totalCents: remaining - couponCents + taxCents + tipCents,
+    totalCents: sum(nets) + sum(taxes) + tipCents,
     lines: lines.map((line, index) => ({ ...line, netCents: nets[index], taxCents: taxes[index] })),
     tipBaseCents: sum(tipped, workValue),
     tips: shareTip(sale),
@@ -82,7 +113,7 @@ export function checkFigures({ lines, discountType, discountValue, tipCents = 0,
   if (discountType === "percent" && discountValue > 100) {
     throw invalid("A percent discount must be between 0 and 100.", "discountValue");
   }
-  if (discountType === "amount" && discountValue > sum(lines, lineValue)) {
+  if (discountType === "amount" && discountValue > sum(lines, discountableValue)) {
     throw invalid("The discount cannot be more than the subtotal.", "discountValue");
   }
   if (tipSplit && sum(tipSplit, ({ cents }) => cents) !== tipCents) {

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
-import { percentOf } from "../../money/arithmetic.js";
-import { commissionBases, saleTotals, takeCash, tipChoices } from "./totals.js";
+import { percentOf, sum } from "../../money/arithmetic.js";
+import { commissionBase } from "./commissions.js";
+import { checkFigures, saleTotals, takeCash, taxesOf, tipChoices } from "./totals.js";
 
 const carts = JSON.parse(readFileSync(new URL("carts.fixture.json", import.meta.url), "utf8"));
 
@@ -14,6 +15,7 @@ const tenPercentOff = { discountType: "percent", discountValue: 10 };
 carts.forEach(({ cart, expected }, index) => {
   test(`cart ${index + 1} is right to the cent`, () => {
     const { lines, subtotalCents, discountCents, couponCents, taxCents, totalCents } = saleTotals(cart);
+    const services = lines.filter(({ kind }) => kind === "service");
     assert.deepEqual(
       {
         subtotalCents,
@@ -21,7 +23,7 @@ carts.forEach(({ cart, expected }, index) => {
         couponCents,
         taxCents,
         totalCents,
-        commissionCents: percentOf(commissionBases(lines, "ana").get("ana") ?? 0, cart.commissionPct),
+        commissionCents: percentOf(sum(services, commissionBase), cart.commissionPct),
         lineNetCents: lines.map(({ netCents }) => netCents),
         lineTaxCents: lines.map((each) => each.taxCents),
       },
@@ -69,4 +71,36 @@ test("the tip is shared by service value, or goes to the sale's staff member", (
 test("cash above what is due becomes change", () => {
   assert.deepEqual(takeCash(3200, 5000), { amountCents: 3200, tenderedCents: 5000, changeCents: 1800 });
   assert.deepEqual(takeCash(3200, 1000), { amountCents: 1000, tenderedCents: 1000, changeCents: 0 });
+});
+
+test("prices that include tax: 50.00 at 19% and 10.70 at 7% are 60.70", () => {
+  const sale = { taxRatePct: 19, pricesIncludeTax: true };
+  const { totalCents, lines } = totalsOf([line("service", 5000), line("product", 1070, { taxRatePct: 7 })], sale);
+  assert.equal(totalCents, 6070);
+  assert.deepEqual(taxesOf(sale, lines), [
+    { ratePct: 19, netCents: 4202, taxCents: 798 },
+    { ratePct: 7, netCents: 1000, taxCents: 70 },
+  ]);
+  assert.equal(percentOf(commissionBase(lines[0]), 40), 1681);
+});
+
+test("tax is rounded once for each rate, and a rate of 0 is not the sale's", () => {
+  const own = (taxRatePct) => line("product", 105, { taxRatePct });
+  const { lines, totalCents } = totalsOf([own(5), own(null), own(5), own(8), own(0)]);
+  assert.deepEqual(
+    lines.map(({ taxCents }) => taxCents),
+    [6, 9, 5, 8, 0],
+  );
+  assert.equal(totalCents, 553);
+});
+
+test("a deposit takes no part in discounts, tax or tips", () => {
+  const lines = [line("deposit", 3000), line("custom", 2000)];
+  const totals = totalsOf(lines, { ...tenPercentOff, coupon: { type: "amount", value: 800 } });
+  assert.deepEqual(
+    [totals.discountCents, totals.taxCents, totals.tipBaseCents, totals.totalCents],
+    [200, 80, 2000, 4080],
+  );
+  assert.equal(totalsOf(lines, { coupon: { type: "amount", value: 9000 } }).totalCents, 3000);
+  assert.throws(() => checkFigures({ lines, discountType: "amount", discountValue: 2001 }), /more than the subtotal/);
 });
