@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { localDate } from "../core/fields.js";
 import { limits } from "../core/limits.js";
-import { clockOfMinutes, minutesOfClock, WEEKDAY_NAMES, weekdayOf, WEEKDAYS } from "../time/dates.js";
+import { clockOfMinutes, minutesOfClock, WEEKDAY_NAMES, weekdayOf, weekdaysOf, WEEKDAYS } from "../time/dates.js";
 import { formatTimeOfDay } from "../time/format.js";
 import { MINUTES_PER_DAY } from "../time/units.js";
 
@@ -28,17 +28,25 @@ function isPeriod([opens, closes]) {
   );
 }
 
-export const dayRanges = z
-  .array(z.tuple([clock, clock]).refine(isPeriod, "Closing must be after opening, or early the next morning."))
-  .max(limits.rangesPerDay, `A day can have at most ${limits.rangesPerDay} working periods.`)
-  .transform((ranges) => [...ranges].sort(([a], [b]) => a.localeCompare(b)))
-  .refine(
-    (ranges) => ranges.map(minutesOfPeriod).every(([opens], index, all) => index === 0 || all[index - 1][1] <= opens),
-    "Working periods on one day cannot overlap.",
-  );
+function periodsOf(day) {
+  return z
+    .array(
+      z.tuple([clock, clock]).refine(isPeriod, `Closing on ${day} must be after opening, or early the next morning.`),
+    )
+    .max(limits.rangesPerDay, `There can be at most ${limits.rangesPerDay} working periods on ${day}.`)
+    .transform((ranges) => [...ranges].sort(([a], [b]) => a.localeCompare(b)))
+    .refine(
+      (ranges) => ranges.map(minutesOfPeriod).every(([opens], index, all) => index === 0 || all[index - 1][1] <= opens),
+      `Working periods on ${day} cannot overlap.`,
+    );
+}
+
+export const dayRanges = periodsOf("this day");
 
 /** `{ mon: [["09:00", "17:00"]] }`. A missing day is closed, and a gap between ranges is a break. */
-export const weeklyHours = z.partialRecord(z.enum(WEEKDAYS), dayRanges);
+export const weeklyHours = z.strictObject(
+  Object.fromEntries(WEEKDAYS.map((day) => [day, periodsOf(WEEKDAY_NAMES[day]).optional()])),
+);
 
 const rotaLength = `A rota has from 1 to ${limits.rotaWeeks} weeks.`;
 
@@ -61,8 +69,8 @@ export function describeDay(ranges = [], business) {
 }
 
 /** "Mon, Tue, Fri", "Every day" or "Closed". */
-export function describeWeek(hours) {
-  const open = WEEKDAYS.filter((day) => hours[day]?.length);
+export function describeWeek(hours, business) {
+  const open = weekdaysOf(business).filter((day) => hours[day]?.length);
   if (open.length === WEEKDAYS.length) return "Every day";
   return open.map((day) => WEEKDAY_NAMES[day].slice(0, 3)).join(", ") || "Closed";
 }

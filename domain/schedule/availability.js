@@ -1,13 +1,12 @@
-import { activeStaff, isShownOnline } from "../business/queries.js";
-import { addDays, datesFrom, daysBetween } from "../time/dates.js";
-import { MINUTE, toIso, toMs } from "../time/units.js";
-import { dateOf, rangeOfDates } from "../time/zone.js";
-import { heldRanges, holdsDuring } from "./heldTime.js";
+import { bookingWindow } from "../business/policy.js";
+import { bookableStaff, isShownOnline } from "../business/queries.js";
+import { addDays } from "../time/dates.js";
+import { toIso, toMs } from "../time/units.js";
+import { dateOf } from "../time/zone.js";
+import { barredStarts, isBarred, needsOf, offeredStarts, readObstacles, roomsSuffice } from "./freeTime.js";
 import { placeService } from "./placements.js";
-import { gapsAround, mergeRanges, rangeOf } from "./ranges.js";
-import { performs, readRoster, workingRanges } from "./workingHours.js";
+import { performs } from "./workingHours.js";
 
-const GRID = 15 * MINUTE;
 const DAYS_PER_LOOK = [2, 4, 8, 48];
 
 const TEXTS_KEPT = 20_000;
@@ -20,94 +19,52 @@ function textOf(time) {
   return texts.get(time);
 }
 
-/** A member's working `periods` on some dates, and the time that they are `away` until the day after has ended. */
-function shiftsOf(business, member, dates) {
-  const periods = dates.flatMap((date) => workingRanges(business, member, date));
-  const dayAfter = workingRanges(business, member, addDays(dates.at(-1), 1));
-  return { periods, away: gapsAround(mergeRanges([...periods, ...dayAfter])) };
-}
-
-/** The members' working and busy time between two dates, and as far beyond as the visit could run. */
-function* readDiaries(db, members, first, last, visit) {
-  const business = yield* db.business();
-  const dates = datesFrom(first, daysBetween(first, last) + 1);
-  const roster = yield* readRoster(db, first, addDays(last, 1));
-  const shiftsByHours = new Map();
-  const diaries = new Map();
-  for (const member of members) {
-    if (!shiftsByHours.has(member.id)) shiftsByHours.set(member.id, shiftsOf(roster, member, dates));
-    diaries.set(member.id, { member, ...shiftsByHours.get(member.id), busy: [] });
+/** For each member who could take the lead, by id, what the visit then needs. */
+function* needsByLead(db, team, { visit, lead = visit[0], staffIds, visitWith }) {
+  const handedTo = (staffId) => visit.map((part) => (part.staffId === lead.staffId ? { ...part, staffId } : part));
+  const isPerformed = ({ staffId, serviceId }) =>
+    team.some((member) => member.id === staffId && performs(member, serviceId));
+  const byLead = new Map();
+  for (const { id } of team.filter((member) => !staffIds || staffIds.includes(member.id))) {
+    const placements = visitWith ? yield* visitWith(id) : handedTo(id);
+    if (!placements.every(isPerformed)) continue;
+    byLead.set(id, []);
+    for (const placement of placements) byLead.get(id).push(yield* needsOf(db, placement, toMs(lead.start)));
   }
-  const [from, to] = rangeOfDates(first, last, business.timeZone);
-  const bounds = visit.flatMap(heldRanges).flat();
-  const length = Math.max(...bounds) - Math.min(...bounds);
-  for (const hold of yield* holdsDuring(
-    db,
-    from,
-    to + length,
-    visit.map(({ id }) => id),
-  )) {
-    const busy = diaries.get(hold.record.staffId)?.busy;
-    if (busy) for (const range of hold.ranges) busy.push(range);
-  }
-  return diaries;
+  return byLead;
 }
 
 /**
- * The times at which the visit cannot begin with `staffId` in place of its lead member, as merged
- * ranges. Gives null when someone in it does not perform their part.
- */
-function barredStarts(diaries, visit, lead, staffId) {
-  const origin = toMs(lead.start);
-  const barred = [];
-  function bar([from, to], obstacles) {
-    for (const range of obstacles) barred.push([range[0] - (to - origin) + 1, range[1] - (from - origin)]);
-  }
-  for (const placement of visit) {
-    const diary = diaries.get(placement.staffId === lead.staffId ? staffId : placement.staffId);
-    if (!diary || !performs(diary.member, placement.serviceId)) return null;
-    bar(rangeOf(placement), diary.away);
-    for (const held of heldRanges(placement)) bar(held, diary.busy);
-  }
-  return mergeRanges(barred);
-}
-
-/** The starts on each period's grid that are after `earliest` and not barred. The last barred range is endless. */
-function gridStarts(periods, barred, earliest) {
-  const starts = [];
-  let next = 0;
-  for (const [opens, closes] of periods) {
-    for (let start = opens; start < closes;) {
-      while (barred[next][1] <= start) next += 1;
-      if (start >= barred[next][0]) start += Math.ceil((barred[next][1] - start) / GRID) * GRID;
-      else {
-        if (start > earliest) starts.push(start);
-        start += GRID;
-      }
-    }
-  }
-  return starts;
-}
-
-/**
- * The free, future starts on the grid between two inclusive dates, as `{ start, staffId }` in order.
+ * The free starts from `earliest` on between two inclusive dates, as `{ start, staffId }` in order.
  * `visit` is the placements that must fit, which move together with `lead`. Without `staffIds`, anyone
- * may take the lead. `alsoAt` is one more start to try, on the grid or off it.
+ * may take the lead; where that changes a length, the generator `visitWith(staffId)` gives their visit.
+ * `alsoAt` is one more start to try, on the grid or off it.
  */
-function* openingsBetween(db, { visit, lead = visit[0], staffIds, from, to, now, alsoAt }) {
-  const takesPart = ({ id }) => !staffIds || staffIds.includes(id) || visit.some(({ staffId }) => staffId === id);
-  const diaries = yield* readDiaries(db, (yield* activeStaff(db)).filter(takesPart), from, to, visit);
+function* openingsBetween(db, { from, to, now, earliest = toMs(now) + 1, alsoAt, ...search }) {
+  const staff = yield* bookableStaff(db);
+  const byLead = yield* needsByLead(db, staff, search);
+  const needs = [...byLead.values()].flat();
+  const members = staff.filter(({ id }) => needs.some(({ staffId }) => staffId === id));
+  const ignoredIds = search.visit.map(({ id }) => id);
+  const obstacles = yield* readObstacles(db, { members, first: from, last: to, needs, ignoredIds });
   const extra = alsoAt && toMs(alsoAt);
   const origin = Date.parse(from);
-  const team = [...diaries.keys()];
+  const team = [...byLead.keys()];
   // A start and a member as one number, since numbers sort far faster than pairs.
   const codes = [];
   for (const [index, staffId] of team.entries()) {
-    const barred = (!staffIds || staffIds.includes(staffId)) && barredStarts(diaries, visit, lead, staffId);
-    if (!barred) continue;
-    const starts = gridStarts(diaries.get(staffId).periods, barred, toMs(now));
-    if (extra && !starts.includes(extra)) starts.push(...gridStarts([[extra, extra + 1]], barred, -Infinity));
-    for (const start of starts) codes.push((start - origin) * team.length + index);
+    const own = byLead.get(staffId);
+    const barred = barredStarts(obstacles, own);
+    const starts = offeredStarts(obstacles, staffId, barred, earliest);
+    const triesExtra = extra && obstacles.from <= extra && extra < obstacles.to && !starts.includes(extra);
+    if (triesExtra && !isBarred(barred, extra)) starts.push(extra);
+    const isHoused = (start) =>
+      roomsSuffice(
+        obstacles,
+        own.map((need) => ({ need, start })),
+      );
+    for (const start of own.length > 1 ? starts.filter(isHoused) : starts)
+      codes.push((start - origin) * team.length + index);
   }
 
   const sorted = new Float64Array(codes).sort();
@@ -120,13 +77,25 @@ function* openingsBetween(db, { visit, lead = visit[0], staffIds, from, to, now,
   return openings;
 }
 
+/** The openings that the booking policy leaves a client. */
+export function* openingsForClients(db, { from, to, now, ...search }) {
+  const { earliest, lastDate } = bookingWindow(yield* db.business(), now);
+  return from > lastDate
+    ? []
+    : yield* openingsBetween(db, { ...search, from, to: to < lastDate ? to : lastDate, earliest });
+}
+
 /** What a client may book from outside: `{ start, staffId }` between two inclusive dates. */
 export function* freeSlots(db, { serviceId, staffId, from, to, now }) {
   const service = yield* db.need("services", serviceId);
   if (staffId) yield* db.need("staff", staffId);
   if (!isShownOnline(service)) return [];
-  const visit = [placeService(service, { start: toIso(now) })];
-  return yield* openingsBetween(db, { visit, staffIds: staffId && [staffId], from, to, now });
+  const start = toIso(now);
+  function* visitWith(memberId) {
+    return [placeService(service, { staffId: memberId, start })];
+  }
+  const search = { visit: yield* visitWith(staffId), visitWith, staffIds: staffId && [staffId] };
+  return yield* openingsForClients(db, { ...search, from, to, now });
 }
 
 /** The first `count` openings from a date onwards, one member for each time. It looks two months ahead. */

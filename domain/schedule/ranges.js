@@ -26,4 +26,8 @@ export function mergeRanges(ranges) {
 export const gapsAround = (merged) =>
   [...merged, [Infinity]].map((range, index) => [merged[index - 1]?.[1] ?? -Infinity, range[0]]);
 
+/** The time that several lists of merged ranges all cover, which is all time when there are none. */
+export const commonRanges = (lists) =>
+  gapsAround(mergeRanges(lists.flatMap(gapsAround))).filter(([from, to]) => from < to);
+
 export const liesWithin = (merged, from, to) => merged.some((range) => range[0] <= from && to <= range[1]);

@@ -6,7 +6,7 @@ import { clash, invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { toMs } from "../time/units.js";
 import { byStart, holdsTime } from "./heldTime.js";
-import { findRoom, lacksRoom, roomsOfService } from "./rooms.js";
+import { findRoom, lacksRoom, roomsFor } from "./rooms.js";
 import { requireOwnSchedule } from "./scheduleAccess.js";
 
 /** After rooms or a service's need of them change: gives a free room to each appointment to come that lacks one. */
@@ -15,7 +15,7 @@ export function* rehouseAppointments(ctx) {
   const roomless = [];
   for (const appointment of upcoming.filter(holdsTime).sort(byStart)) {
     const lacks = yield* lacksRoom(ctx, appointment);
-    const needsNone = !(yield* roomsOfService(ctx, appointment.serviceId)).length;
+    const needsNone = !(yield* roomsFor(ctx, appointment)).length;
     if (appointment.resourceId && (lacks || needsNone)) ctx.put("appointments", { ...appointment, resourceId: null });
     if (lacks) roomless.push(appointment);
   }

@@ -14,12 +14,13 @@ export function* activeRooms(db) {
   return (yield* db.all("resources")).filter(({ active }) => active).sort(byName);
 }
 
-/** The rooms that a service may use, in the owner's order and in use or not. None when it needs none. */
-export function* roomsOfService(db, serviceId) {
+/** The rooms that a placement's service may use, in use or not, with the one that it has first. None when it needs none. */
+export function* roomsFor(db, { serviceId, resourceId }) {
   const rooms = [];
-  for (const id of (yield* db.get("services", serviceId))?.resourceIds ?? [])
+  for (const id of (yield* db.get("services", serviceId))?.resourceIds ?? []) {
     rooms.push(yield* db.need("resources", id));
-  return rooms;
+  }
+  return rooms.sort((a, b) => Number(b.id === resourceId) - Number(a.id === resourceId));
 }
 
 /** What stands for an appointment on the phones that may not see it, or null when it holds no room. */
@@ -62,9 +63,7 @@ function headlineFor(usable, rooms) {
  * saved with it. With none free, `conflicts` lists what is in each, as `{ kind, record, resource, overlapMin }`.
  */
 export function* findRoom(db, placement, { earlier = [], ignoredIds = [placement.id], onlyId } = {}) {
-  const rooms = (yield* roomsOfService(db, placement.serviceId))
-    .filter(({ id }) => !onlyId || id === onlyId)
-    .sort((a, b) => Number(b.id === placement.resourceId) - Number(a.id === placement.resourceId));
+  const rooms = (yield* roomsFor(db, placement)).filter(({ id }) => !onlyId || id === onlyId);
   if (!rooms.length) return { resourceId: null, conflicts: [], headline: null };
 
   const range = roomRangeOf(placement);
@@ -94,6 +93,6 @@ export function* findRoom(db, placement, { earlier = [], ignoredIds = [placement
 
 /** Whether a saved appointment needs a room, and has none that its service may use. */
 export function* lacksRoom(db, { serviceId, resourceId }) {
-  const rooms = yield* roomsOfService(db, serviceId);
+  const rooms = yield* roomsFor(db, { serviceId });
   return rooms.length > 0 && !rooms.some(({ id, active }) => active && id === resourceId);
 }

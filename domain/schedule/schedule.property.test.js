@@ -129,7 +129,8 @@ test("random bookings, moves, cancellations and blocks agree with a minute-by-mi
       const busy = busyMinutes(model, staffId);
       for (const service of SERVICES) {
         const expected = [];
-        for (let start = OPENS; start + service.durationMin <= CLOSES; start += 15) {
+        for (let start = OPENS; start + service.durationMin <= CLOSES; start += 5) {
+          if (start % 15 && !busy.has(start - 1)) continue;
           if (isFree(model, { start, length: service.durationMin, service }, busy))
             expected.push({ start: at(start), staffId });
         }

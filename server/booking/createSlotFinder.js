@@ -56,10 +56,11 @@ export function createSlotFinder(db) {
       return found;
     }
 
-    return runAsync(freeSlots(new RecordReader(businessId), input), (lookup) =>
-      lookup.kind === "appointments"
-        ? appointmentsDuring(lookup)
-        : remembered(JSON.stringify(lookup), EVERY_DAY, () => answerFrom(db, businessId)(lookup)),
-    );
+    return runAsync(freeSlots(new RecordReader(businessId), input), (lookup) => {
+      if (lookup.kind === "appointments") return appointmentsDuring(lookup);
+      // These only stand in for appointments that a phone lacks.
+      if (lookup.kind === "resourceHolds") return [];
+      return remembered(JSON.stringify(lookup), EVERY_DAY, () => answerFrom(db, businessId)(lookup));
+    });
   };
 }

@@ -16,6 +16,7 @@ const open = (overrides) => openSchedule(server, "2027-01-12", overrides);
 test("slots are free, future and inside hours, on a 15-minute grid from opening time", async () => {
   const salon = await openSchedule(server, "2027-01-11", { hours: { mon: [["09:10", "13:00"]] } });
   await salon.book("11:55", { end: salon.at("12:10") });
+  await salon.owner.change("business.save", { minNoticeMin: 0 });
   assert.deepEqual(
     await salon.freeStarts({ to: "2027-01-12" }),
     ["10:25", "10:40", "10:55"].map((clock) => salon.at(clock)),
