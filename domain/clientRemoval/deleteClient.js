@@ -4,7 +4,7 @@ import { id } from "../core/fields.js";
 import { clash, forbidden } from "../core/refusal.js";
 import { dropImage } from "../images/imageChanges.js";
 import { removeThread } from "../messages/threads.js";
-import { holdsTime } from "../schedule/heldTime.js";
+import { isOpen } from "../schedule/heldTime.js";
 import { mayManage } from "../schedule/scheduleAccess.js";
 
 /** What stands in the way of deleting a client: whether they have sales, and their appointments still to come. */
@@ -14,7 +14,7 @@ export function* tiesOf(db, clientId, now) {
   const appointments = yield* db.find("appointments", "clientId", clientId);
   return {
     hasSales: client?.hasSales || sales.some(({ status }) => status !== "voided"),
-    upcoming: appointments.filter((appointment) => holdsTime(appointment) && appointment.end > now),
+    upcoming: appointments.filter((appointment) => isOpen(appointment) && appointment.end > now),
   };
 }
 

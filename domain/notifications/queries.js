@@ -2,13 +2,16 @@ import { limits } from "../core/limits.js";
 
 export const wantsKind = (member, kind) => !member?.mutedKinds?.includes(kind);
 
+// The desk sees every arrival on the schedule already.
+const concerns = ({ kind, staffIds }, staffId) => kind !== "arrived" || staffIds.includes(staffId);
+
 const newestFirst = (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
 
 /** A member's latest notifications, newest first. Each member has their own `read`. */
 export function* notificationsOf(db, staffId) {
   const member = yield* db.get("staff", staffId);
   return (yield* db.all("notifications"))
-    .filter(({ kind }) => wantsKind(member, kind))
+    .filter((notification) => wantsKind(member, notification.kind) && concerns(notification, staffId))
     .sort(newestFirst)
     .slice(0, limits.notificationsListed)
     .map((notification) => ({ ...notification, read: notification.readBy.includes(staffId) }));

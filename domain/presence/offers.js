@@ -1,5 +1,5 @@
 import { activeServices, activeStaff, isShownOnline } from "../business/queries.js";
-import { priceFor } from "../schedule/placements.js";
+import { priceFor } from "../schedule/prices.js";
 import { performs } from "../schedule/workingHours.js";
 
 /** The services that can be booked online, each with its `team`. With `clientId`, at that client's own prices. */

@@ -1,12 +1,14 @@
 import { clash, notFound } from "../core/refusal.js";
-import { byStart, holdsTime } from "../schedule/heldTime.js";
+import { byStart, isExpected, isOpen } from "../schedule/heldTime.js";
 import { toMs } from "../time/units.js";
 
 // What a client can do with their own appointments, through their link.
 
 export function* appointmentsAhead(db, clientId, now) {
   const appointments = yield* db.find("appointments", "clientId", clientId);
-  return appointments.filter((appointment) => holdsTime(appointment) && toMs(appointment.end) > now).sort(byStart);
+  return appointments
+    .filter((appointment) => isExpected(appointment, now) && toMs(appointment.end) > now)
+    .sort(byStart);
 }
 
 export function* ownAppointment(db, clientId, appointmentId) {
@@ -15,7 +17,7 @@ export function* ownAppointment(db, clientId, appointmentId) {
   return appointment;
 }
 
-export const clientMayCancel = (appointment, now) => holdsTime(appointment) && toMs(appointment.start) > now;
+export const clientMayCancel = (appointment, now) => isOpen(appointment) && toMs(appointment.start) > now;
 
 export function* cancelOwnAppointment(ctx, clientId, appointmentId) {
   const appointment = yield* ownAppointment(ctx, clientId, appointmentId);

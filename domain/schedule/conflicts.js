@@ -1,8 +1,9 @@
 import { formatDayAndTime } from "../time/format.js";
 import { MINUTE, toMs } from "../time/units.js";
-import { byStart, heldRanges, holdOf, holdsDuring, holdsTime } from "./heldTime.js";
+import { byStart, heldRanges, holdOf, holdsDuring, isOpen } from "./heldTime.js";
 import { rangeOf, sharedTime } from "./ranges.js";
-import { isWorkingTime } from "./workingHours.js";
+import { findRoom, roomRangeOf } from "./rooms.js";
+import { isWorkingTime, rosterAround } from "./workingHours.js";
 
 // A placement is an appointment, saved or not:
 // { id, staffId, clientId, serviceId, start, end, bufferMin, gapStartMin, gapMin }.
@@ -29,39 +30,75 @@ function conflictsAmong(holds, placement) {
     .sort((a, b) => byStart(a.record, b.record));
 }
 
-function cautionsFor(placement, { business, member, holds, now }) {
-  const withSameClient = ({ record }) =>
-    placement.clientId &&
-    record.clientId === placement.clientId &&
-    record.staffId !== placement.staffId &&
-    sharedTime([rangeOf(record)], [rangeOf(placement)]) > 0;
+/** A finished visit may have ended early, so the team may book over what is left of it. */
+const isFinished = ({ record }, now) => record.status === "completed" && toMs(record.start) <= toMs(now);
+
+/** A staff member's phone knows a colleague's part of the visit only from `colleagueParts`. */
+function isClientBooked(placement, holds, staffInSight) {
+  const own = holds
+    .map(({ record }) => record)
+    .filter(({ clientId, visitId }) =>
+      clientId ? clientId === placement.clientId : visitId && visitId === placement.visitId,
+    );
+  const unseen = (placement.colleagueParts ?? []).filter(({ staffId }) => !staffInSight.has(staffId));
+  return [...own, ...unseen].some(
+    (other) => other.staffId !== placement.staffId && sharedTime([rangeOf(other)], [rangeOf(placement)]) > 0,
+  );
+}
+
+/** The members whose parts of a placement's visit `db` holds itself. */
+function* membersInSight(db, { visitId, colleagueParts }) {
+  const parts = colleagueParts?.length ? yield* db.find("appointments", "visitId", visitId) : [];
+  return new Set(parts.map(({ staffId }) => staffId));
+}
+
+function* cautionsFor(db, placement, { member, holds, overlaps, now }) {
   return [
-    !isWorkingTime(business, member, placement) && {
+    !isWorkingTime(yield* rosterAround(db, placement), member, placement) && {
       code: "outside_hours",
       message: `This is outside ${member.name}'s working hours.`,
     },
     toMs(placement.start) < toMs(now) - GRACE && { code: "past", message: "This time has already passed." },
-    holds.some(withSameClient) && { code: "client_booked", message: "The client has another appointment then." },
+    isClientBooked(placement, holds, yield* membersInSight(db, placement)) && {
+      code: "client_booked",
+      message: "The client has another appointment then.",
+    },
+    overlaps.some((overlap) => isFinished(overlap, now)) && {
+      code: "completed",
+      message: "This overlaps a completed appointment.",
+    },
   ].filter(Boolean);
 }
 
 /**
- * Checks placements that are to be saved together, against the schedule and each other. Each gives
- * `{ placement, member, conflicts: [{ kind, record, overlapMin }], cautions: [{ code, message }], headline }`.
+ * Checks placements that are to be saved together, against the schedule and each other, and gives each its room:
+ * `{ placement, member, conflicts: [{ kind, record, overlapMin, headline }], cautions: [{ code, message }], headline }`.
  */
 export function* checkPlacements(db, placements, now) {
-  const business = yield* db.business();
   const ignoredIds = placements.map(({ id }) => id);
   const checked = [];
   const earlier = [];
-  for (const placement of placements) {
-    const member = yield* db.need("staff", placement.staffId);
-    const [from, to] = rangeOf(placement);
-    const holds = yield* holdsDuring(db, from, to + (placement.bufferMin ?? 0) * MINUTE, ignoredIds);
-    const conflicts = conflictsAmong([...holds, ...earlier], placement);
-    const headline = conflicts.length ? HEADLINES[conflicts[0].kind](member.name) : null;
-    const cautions = cautionsFor(placement, { business, member, holds, now });
-    checked.push({ placement, member, conflicts, cautions, headline });
+  for (const wanted of placements) {
+    const member = yield* db.need("staff", wanted.staffId);
+    const [from, to] = rangeOf(wanted);
+    const holds = yield* holdsDuring(db, from, to + (wanted.bufferMin ?? 0) * MINUTE, ignoredIds);
+    const room = yield* findRoom(db, wanted, { earlier: earlier.map(({ record }) => record), ignoredIds });
+    const placement = { ...wanted, resourceId: room.resourceId };
+    const overlaps = [
+      ...conflictsAmong([...holds, ...earlier], placement).map((found) => ({
+        ...found,
+        headline: HEADLINES[found.kind](member.name),
+      })),
+      ...room.conflicts.map((found) => ({ ...found, headline: room.headline })),
+    ];
+    // One room that only finished visits are in is enough.
+    const vacated = room.conflicts.find(({ resource }) =>
+      room.conflicts.every((other) => other.resource !== resource || isFinished(other, now)),
+    );
+    if (vacated) placement.resourceId = vacated.resource.id;
+    const conflicts = overlaps.filter((overlap) => !isFinished(overlap, now) && !(vacated && overlap.resource));
+    const cautions = yield* cautionsFor(db, placement, { member, holds, overlaps, now });
+    checked.push({ placement, member, conflicts, cautions, headline: conflicts[0]?.headline ?? null });
     earlier.push(holdOf(placement));
   }
   return checked;
@@ -73,16 +110,22 @@ export function* checkPlacement(db, placement, now) {
 
 export const hasConflict = ({ conflicts }) => conflicts.length > 0;
 
+/** Whether the clash that the owner overrode is still there. */
+export function* isDoubleBooked(db, appointment) {
+  if (!appointment.override || !isOpen(appointment)) return false;
+  const holds = yield* holdsDuring(db, ...roomRangeOf(appointment), [appointment.id]);
+  if (conflictsAmong(holds, appointment).length) return true;
+  return hasConflict(yield* findRoom(db, appointment, { onlyId: appointment.resourceId }));
+}
+
 /** "Ana is already booked on Tue 12 January, 1:00 pm." */
-export const describeClash = ({ headline, placement }, timeZone) =>
-  `${headline} on ${formatDayAndTime(placement.start, timeZone)}.`;
+export const describeClash = ({ headline, placement }, business) =>
+  `${headline} on ${formatDayAndTime(placement.start, business)}.`;
 
 /** The appointments that time off or a calendar block, `{ staffId, start, end }`, lies over. */
 export function* appointmentsUnder(db, block) {
   const range = rangeOf(block);
   return (yield* db.during("appointments", ...range))
-    .filter(
-      (other) => other.staffId === block.staffId && holdsTime(other) && sharedTime(heldRanges(other), [range]) > 0,
-    )
+    .filter((other) => other.staffId === block.staffId && isOpen(other) && sharedTime(heldRanges(other), [range]) > 0)
     .sort(byStart);
 }

@@ -1,8 +1,22 @@
-import { MINUTE } from "../time/units.js";
+import { MINUTE, toMs } from "../time/units.js";
 import { rangeOf } from "./ranges.js";
 
-/** Cancelled, completed and no-show appointments hold no time. */
-export const holdsTime = ({ status }) => status === "requested" || status === "confirmed";
+/** Later than any date that can be entered. */
+export const END_OF_TIME = Date.parse("2201-01-01");
+
+/** Still to be served, cancelled or missed. */
+export const isOpen = ({ status }) => status === "requested" || status === "confirmed";
+
+/** A completed appointment keeps its time, since people pay early. Cancelled ones and no-shows hold none. */
+export const holdsTime = ({ status }) => status === "confirmed" || status === "completed" || status === "requested";
+
+/** Whether the client is still to come: it is open, or was paid for early and has not begun. */
+export const isExpected = (appointment, now) =>
+  isOpen(appointment) || Boolean(holdsTime(appointment) && appointment.saleId && toMs(appointment.start) > toMs(now));
+
+/** Whether the owner chose to put an appointment over a block. Those stored without `overrideIds` go by which came last. */
+export const wasOverridden = ({ override, overrideIds, timeSetAt }, block) =>
+  Boolean(override) && (overrideIds ? overrideIds.includes(block.id) : block.updatedAt <= timeSetAt);
 
 export const byStart = (a, b) => Date.parse(a.start) - Date.parse(b.start);
 

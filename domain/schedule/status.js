@@ -1,4 +1,8 @@
 import { clash } from "../core/refusal.js";
+import { toMs } from "../time/units.js";
+import { isOpen } from "./heldTime.js";
+import { priceOf } from "./prices.js";
+import { putVisit } from "./visits.js";
 
 export const STATUS_WORDS = {
   requested: "requested",
@@ -12,17 +16,36 @@ const NEXT = { requested: ["confirmed", "cancelled"], confirmed: ["completed", "
 
 export const canBecome = (appointment, status) => NEXT[appointment.status]?.includes(status) ?? false;
 
-export function checkStatusMove(appointment, status) {
-  if (canBecome(appointment, status)) return;
-  const message = `This appointment is ${STATUS_WORDS[appointment.status]}, so it cannot become ${STATUS_WORDS[status]}.`;
-  throw clash("wrong_status", message, { field: "status" });
+export const hasBegun = ({ start }, now) => toMs(start) <= toMs(now);
+
+export function checkStatusMove(appointment, status, now) {
+  if (!canBecome(appointment, status)) {
+    const message = `This appointment is ${STATUS_WORDS[appointment.status]}, so it cannot become ${STATUS_WORDS[status]}.`;
+    throw clash("wrong_status", message, { field: "status" });
+  }
+  if (status === "no_show" && !hasBegun(appointment, now)) {
+    throw clash("too_early", "This appointment has not begun, so it cannot be a no-show yet.", { field: "status" });
+  }
 }
 
-/** Marks an appointment completed, with any further `fields` such as `saleId`, and notes the client's visit. */
+/** Whether all that was paid for an appointment has been given back. */
+export function* isRefunded(db, { id, saleId }) {
+  if (!saleId) return false;
+  const lines = (yield* db.find("saleLines", "appointmentId", id)).filter((line) => line.saleId === saleId);
+  return lines.length > 0 && lines.every(({ qty, refundedQty }) => refundedQty >= qty);
+}
+
+/** A cancelled, missed or completed appointment can return to confirmed, unless it stands paid. */
+export function* canReinstate(db, appointment) {
+  return !isOpen(appointment) && (!appointment.saleId || (yield* isRefunded(db, appointment)));
+}
+
+/** Marks an appointment completed and counts the visit. With a `saleId` in `fields`, its price is settled too. */
 export function* completeAppointment(ctx, appointment, fields = {}) {
-  const client = yield* ctx.get("clients", appointment.clientId);
-  if (client && !(client.lastVisitAt >= appointment.start)) {
-    ctx.put("clients", { ...client, lastVisitAt: appointment.start });
-  }
-  return ctx.put("appointments", { ...appointment, ...fields, status: "completed" });
+  const priceCents =
+    (fields.saleId ?? appointment.saleId)
+      ? yield* priceOf(ctx, { ...appointment, saleId: null })
+      : appointment.priceCents;
+  const completedAt = appointment.completedAt ?? ctx.at;
+  return yield* putVisit(ctx, { ...appointment, priceCents, ...fields, completedAt, status: "completed" });
 }

@@ -6,7 +6,7 @@ import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import Text from "../../components/Text.js";
 import { draftOfMove, proposeMove, whenOf } from "../../domain/schedule/booking/drafts.js";
-import { holdsTime } from "../../domain/schedule/heldTime.js";
+import { isOpen } from "../../domain/schedule/heldTime.js";
 import { titleOf } from "../../domain/schedule/booking/proposals.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
@@ -71,7 +71,7 @@ function MoveForm({ appointment, onMoved }) {
 
 export default function RescheduleScreen({ route, navigation }) {
   const appointment = useRecord("appointments", route.params?.id);
-  if (appointment && holdsTime(appointment)) {
+  if (appointment && isOpen(appointment)) {
     return <MoveForm key={appointment.id} appointment={appointment} onMoved={() => navigation.goBack()} />;
   }
   return (

@@ -61,7 +61,7 @@ export default function WaysRound({ proposal, review, onSave, busy }) {
         <Button
           variant="secondary"
           title={`Override and double-book ${review.busyMember.name}`}
-          onPress={() => onSave(overridden(proposal))}
+          onPress={() => onSave(overridden(proposal, review))}
         />
       ) : (
         <Text variant="caption" center>

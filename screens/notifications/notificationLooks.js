@@ -17,6 +17,8 @@ export const notificationLooks = {
     tone: "danger",
     route: byId("Appointment"),
   },
+  arrived: { title: "Arrived", choice: "Arrivals", icon: "enter-outline", route: byId("Appointment") },
+  to_move: { title: "To be moved", icon: "swap-horizontal-outline", tone: "warning", route: () => ["ToMove"] },
   message: { title: "Message", choice: "Messages", icon: "chatbubble-outline", route: threadOf },
   low_stock: {
     title: "Low stock",

@@ -5,7 +5,7 @@ import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import { entryWithVisit } from "../../domain/schedule/agenda/entries.js";
-import { holdsTime } from "../../domain/schedule/heldTime.js";
+import { isOpen } from "../../domain/schedule/heldTime.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
 import FailedNotice from "../marketing/FailedNotice.js";
 import { ActionTiles, NextStep } from "./detail/Actions.js";
@@ -43,7 +43,7 @@ export default function AppointmentScreen({ route, navigation }) {
           onPress={() => navigation.navigate("Reschedule", { id: entry.id })}
         />
       )}
-      {entry.override && holdsTime(entry) && <Notice tone="warning" message="The owner chose to double-book this." />}
+      {entry.override && isOpen(entry) && <Notice tone="warning" message="The owner chose to double-book this." />}
       <FailedNotice appointmentId={entry.id} />
       <ClientCard entry={entry} client={client} />
       <Facts entry={entry} />

@@ -1,6 +1,6 @@
 import { clip } from "../../domain/core/words.js";
 import { staffOfClient, threadIdOf } from "../../domain/messages/threads.js";
-import { contactOf } from "../delivery/contact.js";
+import { contactOf } from "../../domain/clients/contact.js";
 import { tellClient } from "../notices/tellClient.js";
 
 const QUOTED_IN_A_TEXT = 160;

@@ -3,7 +3,7 @@ import { hasUnsubscribed } from "../../domain/marketing/consent.js";
 import { isAutomated } from "../../domain/marketing/marketingChanges.js";
 import { appointmentsAhead } from "../../domain/presence/ownAppointments.js";
 import { reviewBy } from "../../domain/presence/reviews.js";
-import { byStart, holdsTime } from "../../domain/schedule/heldTime.js";
+import { byStart, isOpen } from "../../domain/schedule/heldTime.js";
 import { DAY, HOUR, toMs } from "../../domain/time/units.js";
 import { dateOf } from "../../domain/time/zone.js";
 import { withdrawDelivery } from "../delivery/deliveryQueue.js";
@@ -15,7 +15,10 @@ const REVIEW_REQUEST_AFTER = 2 * HOUR;
 const REVIEW_REQUEST_WITHIN = 3 * DAY;
 
 const reminderIdOf = ({ businessId, id, start }) => deriveId(businessId, "reminder", id, start);
-const heldStart = (appointment) => (appointment?.clientId && holdsTime(appointment) ? appointment.start : null);
+// Someone who has paid early is reminded too.
+const isAwaited = (appointment) =>
+  isOpen(appointment) || Boolean(appointment.status === "completed" && appointment.saleId);
+const heldStart = (appointment) => (appointment?.clientId && isAwaited(appointment) ? appointment.start : null);
 const rebookingTime = (client) =>
   client?.lastVisitAt && client.rebookAfterDays ? toMs(client.lastVisitAt) + client.rebookAfterDays * DAY : null;
 
@@ -35,11 +38,20 @@ export async function scheduleAutomations(transaction) {
     if (kind !== "clients") continue;
     if (rebookingTime(before) !== rebookingTime(after))
       await scheduleJob(transaction, "rebooking", id, rebookingTime(after));
-    const visited = after?.lastVisitAt && after.lastVisitAt !== before?.lastVisitAt;
-    if (visited && now - toMs(after.lastVisitAt) < REVIEW_REQUEST_WITHIN) {
-      await scheduleJob(transaction, "reviewRequest", id, now + REVIEW_REQUEST_AFTER);
+    if (after && (after.lastVisitAt ?? null) !== (before?.lastVisitAt ?? null)) {
+      await scheduleJob(transaction, "reviewRequest", id, reviewTime(ctx, before, after));
     }
   }
+}
+
+/** When to ask for a review: after a visit that was paid for early has ended, and never for one that was undone. */
+function reviewTime(ctx, before, client) {
+  const now = toMs(ctx.now);
+  const isNewVisit = client.lastVisitAt && !(client.lastVisitAt < before?.lastVisitAt);
+  if (!isNewVisit || now - toMs(client.lastVisitAt) >= REVIEW_REQUEST_WITHIN) return null;
+  const visit = upcomingWrites(ctx).filter(({ after }) => after.clientId === client.id && after.status === "completed");
+  const ahead = visit.filter(({ after }) => after.start > ctx.now);
+  return Math.max(now, ...ahead.map(({ after }) => toMs(after.end))) + REVIEW_REQUEST_AFTER;
 }
 
 /** The appointments to remind of. The first of a visit speaks for the rest of that day's. */
@@ -47,7 +59,7 @@ function* toRemindOf(db, appointment, { timeZone }) {
   if (!appointment.visitId) return [appointment];
   const date = dateOf(appointment.start, timeZone);
   const visit = (yield* db.find("appointments", "visitId", appointment.visitId))
-    .filter((part) => holdsTime(part) && dateOf(part.start, timeZone) === date)
+    .filter((part) => isAwaited(part) && dateOf(part.start, timeZone) === date)
     .sort((a, b) => byStart(a, b) || a.id.localeCompare(b.id));
   return visit[0]?.id === appointment.id ? visit : [];
 }
@@ -66,7 +78,7 @@ export const reminderJob = {
       id: reminderIdOf(appointment),
       event: "reminder",
       client,
-      appointments,
+      writes: appointments.map((after) => ({ after })),
     });
   },
 };
@@ -76,7 +88,8 @@ const afterVisitJob = (automation, isPointless, noticeFor) => ({
   async perform(transaction, clientId) {
     const { db, run, services } = transaction;
     const [business, client] = [await run(db.business()), await run(db.get("clients", clientId))];
-    if (!isAutomated(business, automation) || !client || client.archived || hasUnsubscribed(client)) return;
+    if (!isAutomated(business, automation) || !client?.lastVisitAt || client.archived || hasUnsubscribed(client))
+      return;
     if (await run(isPointless(db, client, services.now()))) return;
     const id = deriveId(business.id, automation, clientId, dateOf(client.lastVisitAt, business.timeZone));
     await tellClient(transaction, client, { id, ...noticeFor(business) });

@@ -7,8 +7,8 @@ import { deriveId } from "../../domain/core/ids.js";
 import { maySee } from "../../domain/core/kinds.js";
 import { RecordReader } from "../../domain/core/RecordReader.js";
 import { clash, invalid, notFound } from "../../domain/core/refusal.js";
-import { holdsTime } from "../../domain/schedule/heldTime.js";
-import { contactOf } from "../delivery/contact.js";
+import { isOpen } from "../../domain/schedule/heldTime.js";
+import { contactOf } from "../../domain/clients/contact.js";
 import { tellAboutAppointments } from "./tellClient.js";
 
 const noticeRequest = z.object({ id: id.default(randomUUID), appointmentId: id });
@@ -18,11 +18,11 @@ function* noticeFor(db, actor, appointmentId) {
   if (!appointment || !maySee(actor, "appointments", appointment)) {
     throw notFound("That appointment could not be found.");
   }
-  if (!holdsTime(appointment) && appointment.status !== "cancelled")
+  if (!isOpen(appointment) && appointment.status !== "cancelled")
     throw clash("wrong_status", "This appointment is over.");
   const client = yield* db.get("clients", appointment.clientId);
   if (!client || !contactOf(client)) throw invalid("This client has no email address or phone number.");
-  return { client, event: appointment.status, appointments: [appointment] };
+  return { client, event: appointment.cancelledAs ?? appointment.status, writes: [{ after: appointment }] };
 }
 
 /** Tells a client again how an appointment stands, as after a failed send. A repeated `id` sends once. */

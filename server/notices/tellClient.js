@@ -1,4 +1,4 @@
-import { contactOf } from "../delivery/contact.js";
+import { contactOf } from "../../domain/clients/contact.js";
 import { queueDelivery } from "../delivery/deliveryQueue.js";
 import { clientLink } from "../pages/clientLink.js";
 import { appointmentNotice } from "./noticeText.js";
@@ -13,9 +13,9 @@ export async function tellClient(transaction, client, { id, about, subject, line
   await queueDelivery(transaction, { id, businessId, about, subject, text, ...contact });
 }
 
-/** Tells a client of an `event` that befell some of their appointments. */
-export async function tellAboutAppointments(transaction, db, { client, event, appointments, ...overrides }) {
-  const notice = await transaction.run(appointmentNotice(db, event, appointments));
-  const about = { kind: "appointments", id: appointments[0].id };
+/** Tells a client of an `event` that befell some of their appointments, each given as `{ before, after }`. */
+export async function tellAboutAppointments(transaction, db, { client, event, writes, ...overrides }) {
+  const notice = await transaction.run(appointmentNotice(db, event, writes));
+  const about = { kind: "appointments", id: writes[0].after.id };
   await tellClient(transaction, client, { ...notice, about, ...overrides });
 }

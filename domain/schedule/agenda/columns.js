@@ -1,4 +1,4 @@
-import { gapOf, holdsTime } from "../heldTime.js";
+import { gapOf, isOpen } from "../heldTime.js";
 import { rangeOf } from "../ranges.js";
 import { workingMinutes } from "../workingHours.js";
 import { MINUTE, MINUTES_PER_DAY } from "../../time/units.js";
@@ -39,7 +39,7 @@ function cardsOf(entry, onGrid) {
     const place = onGrid(part);
     if (!place) return [];
     const to = Math.max(place.to, place.from + SHORTEST_CARD);
-    const resizable = holdsTime(entry) && part[1] === end && onGrid([end - 1, end]) !== null;
+    const resizable = isOpen(entry) && part[1] === end && onGrid([end - 1, end]) !== null;
     return { entry, from: place.from, to, isFinish: index > 0, resizable };
   });
 }
@@ -49,8 +49,8 @@ function interludesOf(entry, onGrid) {
   const [, end] = rangeOf(entry);
   const gap = gapOf(entry);
   return [
-    [gap, holdsTime(entry) ? ["Processing", "free to book"] : ["Processing"]],
-    [holdsTime(entry) && [end, end + (entry.bufferMin ?? 0) * MINUTE], ["Clean-up"]],
+    [gap, isOpen(entry) ? ["Processing", "free to book"] : ["Processing"]],
+    [isOpen(entry) && [end, end + (entry.bufferMin ?? 0) * MINUTE], ["Clean-up"]],
   ].flatMap(([range, words]) => {
     const place = range && onGrid(range);
     return place ? { ...place, words } : [];

@@ -2,9 +2,11 @@ import { activeStaff } from "../../business/queries.js";
 import { may } from "../../core/capabilities.js";
 import { storedBlocks } from "../../deviceCalendar/busyTimes.js";
 import { kinds } from "../../core/kinds.js";
-import { appointmentsUnder } from "../conflicts.js";
-import { byStart, heldRanges, holdsTime } from "../heldTime.js";
+import { appointmentsUnder, isDoubleBooked } from "../conflicts.js";
+import { byStart, END_OF_TIME, isOpen } from "../heldTime.js";
+import { priceOf } from "../prices.js";
 import { rangeOf, sharedTime } from "../ranges.js";
+import { blocksDuring, expectedAppointments, whyStranded } from "../stranded.js";
 import { formatTimeRange } from "../../time/format.js";
 import { toMs } from "../../time/units.js";
 import { rangeOfDates } from "../../time/zone.js";
@@ -27,15 +29,6 @@ export function* visibleTeam(db, staffId) {
   return may(yield* db.get("staff", staffId), "allSchedules") ? team : team.filter(({ id }) => id === staffId);
 }
 
-/** Time off and calendar blocks in [from, to), each with its `kind`. */
-export function* blocksDuring(db, from, to) {
-  const blocks = [];
-  for (const kind of Object.keys(BLOCK_NAMES)) {
-    for (const record of yield* db.during(kind, from, to)) blocks.push({ ...record, kind });
-  }
-  return blocks;
-}
-
 function namesOf(appointment, client) {
   if (!client) {
     const name = appointment.clientId ? "Deleted client" : "Walk-in";
@@ -46,45 +39,48 @@ function namesOf(appointment, client) {
   return { clientName: client.name, shortName, firstName };
 }
 
-function remarkOn({ saleId, status, source, override, repeatWeeks }, blocked) {
+function remarkOn({ saleId, status, source, repeatWeeks }, { blocked, doubleBooked }) {
   if (blocked) return "To be moved";
   if (saleId) return "Paid";
   if (status === "completed") return "Not paid";
   if (status === "requested") return SOURCE_NAMES[source];
   if (status !== "confirmed") return null;
-  if (override) return "Double-booked";
+  if (doubleBooked) return "Double-booked";
   return repeatWeeks ? `Every ${repeatWeeks} wk` : null;
 }
 
 /** `blocks` are those that may lie over it. One that the owner chose to double-book is not marked again. */
 export function* entryOf(db, appointment, business, blocks = []) {
-  const own = blocks.filter(({ staffId }) => staffId === appointment.staffId);
-  const blocked =
-    own.length > 0 &&
-    holdsTime(appointment) &&
-    own.some(
-      (block) => !wasOverridden(appointment, block) && sharedTime(heldRanges(appointment), [rangeOf(block)]) > 0,
-    );
+  const client = yield* db.get("clients", appointment.clientId);
+  const whyBlocked = yield* whyStranded(db, appointment, blocks);
+  const marks = { blocked: whyBlocked !== null, doubleBooked: yield* isDoubleBooked(db, appointment) };
   return {
     ...appointment,
-    ...namesOf(appointment, yield* db.get("clients", appointment.clientId)),
+    ...namesOf(appointment, client),
+    ...marks,
     serviceName: (yield* db.get("services", appointment.serviceId))?.name ?? "Service",
     staffName: (yield* db.get("staff", appointment.staffId))?.name ?? "A former member",
     times: formatTimeRange(appointment.start, appointment.end, business),
-    remark: remarkOn(appointment, blocked),
-    blocked,
+    remark: remarkOn(appointment, marks),
+    whyBlocked,
+    alert: client?.alert ?? null,
+    noShowCount: client?.noShowCount ?? 0,
+    isNew: Boolean(client && !client.lastVisitAt && isOpen(appointment)),
   };
 }
 
-const wasOverridden = (appointment, block) => appointment.override && block.updatedAt <= appointment.timeSetAt;
-
-function* entriesOf(db, appointments) {
+export function* entriesOf(db, appointments) {
   if (!appointments.length) return [];
   const business = yield* db.business();
   const sorted = [...appointments].sort(byStart);
   const blocks = yield* blocksDuring(db, toMs(sorted[0].start), toMs(sorted.at(-1).start) + kinds.appointments.longest);
   const entries = [];
-  for (const appointment of sorted) entries.push(yield* entryOf(db, appointment, business, blocks));
+  for (const appointment of sorted) {
+    entries.push({
+      ...(yield* entryOf(db, appointment, business, blocks)),
+      priceCents: yield* priceOf(db, appointment),
+    });
+  }
   return entries;
 }
 
@@ -99,6 +95,16 @@ export function* entryWithVisit(db, id) {
 
 export function* pendingEntries(db) {
   return yield* entriesOf(db, yield* db.find("appointments", "pending", "yes"));
+}
+
+/** The appointments to come that have lost their member or their room, for one member or for everyone. */
+export function* entriesToMove(db, now, staffId) {
+  const blocks = yield* blocksDuring(db, toMs(now) - kinds.appointments.longest, END_OF_TIME);
+  const stranded = [];
+  for (const appointment of yield* expectedAppointments(db, now, { staffId })) {
+    if (yield* whyStranded(db, appointment, blocks)) stranded.push(appointment);
+  }
+  return yield* entriesOf(db, stranded);
 }
 
 export function* entriesUnder(db, block) {

@@ -1,4 +1,4 @@
-import { holdsTime } from "../heldTime.js";
+import { isOpen } from "../heldTime.js";
 import { startingAt } from "../placements.js";
 import { rangeOf } from "../ranges.js";
 import { addDays, daysBetween } from "../../time/dates.js";
@@ -44,7 +44,7 @@ export function grabAt(column, across, minute) {
   const card = column.cards.find(
     ({ from, to, left, width }) => from <= minute && minute < to && left <= across && across <= left + width,
   );
-  if (!card || !holdsTime(card.entry)) return null;
+  if (!card || !isOpen(card.entry)) return null;
   const resizing = card.resizable && minute >= card.to - Math.min(EDGE, (card.to - card.from) / 3);
   return { entry: card.entry, date: column.date, minute, resizing };
 }

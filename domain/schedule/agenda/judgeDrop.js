@@ -9,7 +9,8 @@ export function* judgeDrop(db, move, now) {
   if (!appointment) return { times, level: "impossible", words: "No longer on this schedule" };
 
   const { member, conflicts, cautions, headline } = yield* checkPlacement(db, { ...appointment, ...move }, now);
-  if (member.id !== appointment.staffId && !(member.active && performs(member, appointment.serviceId))) {
+  if (!member.active) return { times, level: "impossible", words: `${member.name} is no longer on the team` };
+  if (member.id !== appointment.staffId && !performs(member, appointment.serviceId)) {
     return { times, level: "impossible", words: `${member.name} does not perform this service` };
   }
   if (headline)

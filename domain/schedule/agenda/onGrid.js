@@ -1,7 +1,7 @@
 import { activeStaff } from "../../business/queries.js";
 import { MINUTES_PER_DAY } from "../../time/units.js";
 import { minutesOf, rangeOfDates } from "../../time/zone.js";
-import { blocksDuring } from "./entries.js";
+import { blocksDuring } from "../stranded.js";
 
 /**
  * Gives `onGrid(range)`: the part of a range that falls on a date, as `{ from, to }` in minutes on

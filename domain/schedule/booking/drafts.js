@@ -2,7 +2,7 @@ import { activeServices, activeStaff } from "../../business/queries.js";
 import { clockOfMinutes, minutesOfClock } from "../../time/dates.js";
 import { addMinutes, MINUTE, MINUTES_PER_DAY, minutesBetween, toIso, toMs } from "../../time/units.js";
 import { dateOf, instantAt, minutesOf } from "../../time/zone.js";
-import { priceFor } from "../placements.js";
+import { priceFor } from "../prices.js";
 import { performs } from "../workingHours.js";
 
 // What the booking screens hold while a person chooses. `when` is `{ date, clock }` as the pickers give them.
@@ -57,7 +57,7 @@ export function* serviceMenu(db, { clientId, staffId, staffIds }) {
   for (const service of yield* activeServices(db)) {
     const members = yield* membersFor(db, service.id, staffIds);
     const member = members.find(({ id }) => id === staffId) ?? members[0];
-    if (member) menu.push({ service, member, priceCents: yield* priceFor(db, clientId, service) });
+    if (member) menu.push({ service, member, priceCents: yield* priceFor(db, clientId, service, member.id) });
   }
   return menu;
 }

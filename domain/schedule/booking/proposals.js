@@ -1,23 +1,47 @@
 import { parseInput } from "../../core/fields.js";
-import { Refusal } from "../../core/refusal.js";
+import { invalid, Refusal } from "../../core/refusal.js";
 import { addMinutes, minutesBetween } from "../../time/units.js";
 import { appointmentChanges } from "../appointmentChanges.js";
 import { alternativesTo, nextOpenings } from "../availability.js";
 import { checkPlacements, hasConflict } from "../conflicts.js";
-import { planMove, planVisit } from "../placements.js";
+import { planEdit } from "../editChanges.js";
+import { END_OF_TIME, holdsTime } from "../heldTime.js";
+import { differences, planMove } from "../moves.js";
+import { whoIsTold } from "../notices.js";
+import { planVisit } from "../placements.js";
+import { priceOf } from "../prices.js";
+import { checkMember } from "../savePlacements.js";
+import { planReinstatement, takingStatus, wasDecided } from "../statusChanges.js";
 
-// A proposal is a booking or a move that is still being chosen: the `{ type, data }` of its change.
-// Its lead is the appointment being moved, or the first service of the visit.
+// A proposal is an act on appointments that is still being chosen: the `{ type, data }` of its change.
+// Its lead is the appointment that it names, or the first service of the visit.
 
 export const isMove = ({ type }) => type === "appointment.move";
 
+/** Whether the proposal chooses a time, so that another could be offered. */
+export const choosesTime = ({ type }) => type === "appointment.move" || type.endsWith(".book");
+
 const itemsOf = ({ type, data }) => (type === "visit.book" ? data.items : [data]);
 
-function* plan(db, proposal) {
+/** By type: the appointments as the change would leave them. */
+const PLANS = {
+  "appointment.book": (db, data) => planVisit(db, { ...data, items: [data] }),
+  "visit.book": planVisit,
+  "appointment.move": (db, data) => planMove(db, data),
+  "appointment.reinstate": planReinstatement,
+  *"appointment.save"(db, data) {
+    return [yield* planEdit(db, data, END_OF_TIME)];
+  },
+  *"appointment.setStatus"(db, data) {
+    return (yield* takingStatus(db, data)).map((appointment) => ({ ...appointment, status: data.status }));
+  },
+};
+
+function* plan(db, proposal, now) {
   const data = parseInput(appointmentChanges[proposal.type].input, proposal.data);
-  const items = itemsOf({ ...proposal, data });
-  const placements = yield* isMove(proposal) ? planMove(db, data) : planVisit(db, { ...data, items });
-  const lead = placements.find(({ id }) => id === items[0].id) ?? placements[0];
+  const placements = yield* PLANS[proposal.type](db, data, now);
+  if (!placements.length) throw invalid("That would change nothing.");
+  const lead = placements.find(({ id }) => id === itemsOf({ ...proposal, data })[0].id) ?? placements[0];
   return { placements, lead, visit: placements.filter(({ occurrence }) => occurrence === lead.occurrence) };
 }
 
@@ -36,7 +60,7 @@ export function atOpening(proposal, lead, opening) {
   const minutes = minutesBetween(lead.start, opening.start);
   const shift = (item) => ({
     ...item,
-    start: addMinutes(item.start, minutes),
+    start: addMinutes(item.start ?? lead.start, minutes),
     end: item.end && addMinutes(item.end, minutes),
     staffId: (item.staffId ?? lead.staffId) === lead.staffId ? opening.staffId : item.staffId,
   });
@@ -44,12 +68,23 @@ export function atOpening(proposal, lead, opening) {
   return { type, data: type === "visit.book" ? { ...data, items: data.items.map(shift) } : shift(data) };
 }
 
-export const overridden = ({ type, data }) => ({ type, data: { ...data, override: true } });
-
-export const skipping = ({ type, data }, occurrences) => ({
+/** The proposal with an override of the clashes in its review, and of no others. */
+export const overridden = ({ type, data }, { clashes }) => ({
   type,
-  data: { ...data, repeat: { ...data.repeat, skip: [...(data.repeat.skip ?? []), ...occurrences] } },
+  data: { ...data, override: true, overrideIds: [...new Set(clashes.map(({ record }) => record.id))] },
 });
+
+/** The proposal with some dates' own choices, each `{ occurrence, skip }` or `{ occurrence, part, start, staffId }`. */
+export function choosing({ type, data }, choices) {
+  const others = data.exceptions?.filter(({ occurrence }) => !choices.some((own) => own.occurrence === occurrence));
+  return { type, data: { ...data, exceptions: [...(others ?? []), ...choices] } };
+}
+
+export const skipping = (proposal, occurrences) =>
+  choosing(
+    proposal,
+    occurrences.map((occurrence) => ({ occurrence, skip: true })),
+  );
 
 /** "Farah Khan · Blow-dry" */
 export function* titleOf(db, { clientId, serviceId }) {
@@ -57,46 +92,79 @@ export function* titleOf(db, { clientId, serviceId }) {
   return `${client?.name ?? "Walk-in"} · ${service.name}`;
 }
 
-function* titleOfHold(db, { kind, record }) {
+function* titleOfHold(db, { kind, record, resource }) {
+  if (resource) return resource.name;
   if (kind === "appointments") return yield* titleOf(db, record);
   return kind === "timeOff" ? "Time off" : "Personal calendar";
 }
 
+/** How each date of a series stands, with its first part's `start` and member. */
 function datesOf(checks) {
   const dates = new Map();
-  for (const { placement, headline, cautions } of checks) {
-    const { occurrence, start } = placement;
-    const earlier = dates.get(occurrence) ?? { occurrence, start };
-    dates.set(occurrence, { ...earlier, clash: earlier.clash ?? headline, caution: earlier.caution ?? cautions[0] });
+  for (const { placement, member, conflicts, cautions } of checks) {
+    const { occurrence, start, end } = placement;
+    const earlier = dates.get(occurrence) ?? { occurrence, start, memberName: member.name };
+    const clash = earlier.clash ?? conflicts[0]?.headline ?? null;
+    dates.set(occurrence, { ...earlier, end, clash, caution: earlier.caution ?? cautions[0] });
   }
   return [...dates.values()];
 }
 
+/** A check, less what an act that chooses no time need not ask about again. */
+function inQuestion(check, before) {
+  const { placement, conflicts } = check;
+  if (!before || Object.keys(differences(before, placement)).length) return check;
+  const takesTime = !holdsTime(before) || before.serviceId !== placement.serviceId;
+  const isAsked = (conflict) => takesTime || (before.status !== placement.status && !wasDecided(placement, conflict));
+  return { ...check, cautions: [], conflicts: holdsTime(placement) ? conflicts.filter(isAsked) : [] };
+}
+
 function* review(db, proposal, now) {
-  const { placements, lead, visit } = yield* plan(db, proposal);
-  const checks = yield* checkPlacements(db, placements, now);
-  const clashes = [];
-  for (const conflict of checks.flatMap(({ conflicts }) => conflicts)) {
-    clashes.push({ ...conflict, title: yield* titleOfHold(db, conflict) });
+  const { placements, lead, visit } = yield* plan(db, proposal, now);
+  const [checks, writes, clashes, changes] = [[], [], [], new Set()];
+  let totalCents = 0;
+  for (const found of yield* checkPlacements(db, placements, now)) {
+    const { placement: after } = found;
+    const before = proposal.type.endsWith(".book") ? null : yield* db.get("appointments", after.id);
+    if (choosesTime(proposal)) yield* checkMember(db, after, before);
+    const check = inQuestion(found, before);
+    checks.push(check);
+    writes.push({ before, after });
+    for (const aspect of before ? Object.keys(differences(before, after)) : []) changes.add(aspect);
+    if (after.occurrence === lead.occurrence) totalCents += yield* priceOf(db, after);
+    for (const conflict of check.conflicts) {
+      clashes.push({ ...conflict, occurrence: after.occurrence, title: yield* titleOfHold(db, conflict) });
+    }
   }
-  const ofThisVisit = checks.filter(({ placement }) => visit.includes(placement));
+  const ofThisVisit = checks.filter(({ placement }) => placement.occurrence === lead.occurrence);
   const firstClash = checks.find(hasConflict);
   return {
     lead,
     visit,
     clashes,
+    totalCents,
+    ids: placements.map(({ id }) => id),
+    changes: [...changes],
     dates: datesOf(checks),
+    told: yield* whoIsTold(db, writes, now),
     title: yield* titleOf(db, lead),
-    headline: firstClash?.headline,
+    headline: clashes[0]?.headline,
     busyMember: firstClash?.member,
     cautions: [...new Set(ofThisVisit.flatMap(({ cautions }) => cautions.map(({ message }) => message)))],
-    totalCents: visit.reduce((sum, { priceCents }) => sum + priceCents, 0),
   };
 }
 
 /** All that a person should know before saving, or `error` when it makes no sense as it stands. */
 export const reviewProposal = (db, proposal, now) =>
-  unlessRefused(review(db, proposal, now), (error) => ({ error, visit: [], clashes: [], cautions: [], dates: [] }));
+  unlessRefused(review(db, proposal, now), (error) => ({
+    error,
+    visit: [],
+    clashes: [],
+    cautions: [],
+    dates: [],
+    told: [],
+    changes: [],
+  }));
 
 function* named(db, opening) {
   return { ...opening, memberName: (yield* db.need("staff", opening.staffId)).name };
@@ -115,6 +183,22 @@ function* fittingAlternatives(db, proposal, { staffIds, now }) {
 
 /** The nearest openings at which the whole proposal fits, every date of a series included. */
 export const waysRound = (db, proposal, search) => unlessRefused(fittingAlternatives(db, proposal, search), () => []);
+
+function* choicesOnDate(db, proposal, occurrence, { staffIds, now }) {
+  const checks = yield* checkPlacements(db, (yield* plan(db, proposal)).placements, now);
+  const ofDate = checks.filter(({ placement }) => placement.occurrence === occurrence);
+  const visit = ofDate.map(({ placement }) => placement);
+  const part = ofDate.findIndex(hasConflict);
+  const choices = [];
+  for (const opening of part < 0 ? [] : yield* alternativesTo(db, { visit, lead: visit[part], staffIds, now })) {
+    choices.push(yield* named(db, { occurrence, part, start: opening.start, staffId: opening.staffId }));
+  }
+  return choices;
+}
+
+/** The other members and times that are free for one clashing date of a series, as choices with a `memberName`. */
+export const waysRoundDate = (db, proposal, occurrence, search) =>
+  unlessRefused(choicesOnDate(db, proposal, occurrence, search), () => []);
 
 function* firstOpenings(db, proposal, search) {
   const { lead, visit } = yield* plan(db, proposal);

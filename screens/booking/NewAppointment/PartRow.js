@@ -5,7 +5,7 @@ import ListRow from "../../../components/ListRow.js";
 import Sheet from "../../../components/Sheet.js";
 import Stepper from "../../../components/Stepper.js";
 import { limits } from "../../../domain/core/limits.js";
-import { priceFor } from "../../../domain/schedule/placements.js";
+import { priceFor } from "../../../domain/schedule/prices.js";
 import { formatDuration } from "../../../domain/time/format.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { useQuery, useRecord } from "../../../hooks/useRecords.js";
@@ -17,7 +17,7 @@ const STEP = 5;
 export default function PartRow({ part: { service, staffId, minutes }, clientId, onChange, onRemove }) {
   const money = useMoney();
   const member = useRecord("staff", staffId);
-  const priceCents = useQuery(priceFor, clientId, service);
+  const priceCents = useQuery(priceFor, clientId, service, staffId);
   const [open, setOpen] = useState(false);
   const notes = [
     minutes > 0 && formatDuration(minutes),

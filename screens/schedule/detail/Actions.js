@@ -3,14 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import Tile from "../../../components/Tile.js";
-import { holdsTime } from "../../../domain/schedule/heldTime.js";
+import { isOpen } from "../../../domain/schedule/heldTime.js";
 import { canBecome } from "../../../domain/schedule/status.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 
 /** The lesser actions that an appointment's status allows. */
 export function ActionTiles({ entry, actions }) {
   const navigation = useNavigation();
-  if (!holdsTime(entry)) return null;
+  if (!isOpen(entry)) return null;
   const cancel = entry.status === "requested" ? "Decline" : "Cancel";
   return (
     <Row even>

@@ -1,0 +1,27 @@
+import { toIso, toMs } from "../time/units.js";
+import { dateOf, instantAt, minutesOf } from "../time/zone.js";
+import { END_OF_TIME, isOpen } from "./heldTime.js";
+import { startingAt } from "./placements.js";
+
+/** What the team has planned by the clock: `appointments`, `timeOff` and `campaigns`. Calendar blocks are true instants. */
+export function* plannedByClock(db, now) {
+  const { timeZone } = yield* db.business();
+  // Today's unfinished appointments go too, or the later ones could land on top of them.
+  const today = instantAt(dateOf(now, timeZone), 0, timeZone);
+  const appointments = yield* db.during("appointments", today, END_OF_TIME);
+  return {
+    appointments: appointments.filter((appointment) => isOpen(appointment) || toMs(appointment.start) > toMs(now)),
+    timeOff: yield* db.during("timeOff", toMs(now), END_OF_TIME),
+    campaigns: (yield* db.all("campaigns")).filter(({ state, sendAt }) => state === "scheduled" && sendAt > toIso(now)),
+  };
+}
+
+/** Before the business takes `newZone`: moves what is planned, so that 10:00 is still 10:00. */
+export function* keepWallTimes(ctx, newZone) {
+  const { timeZone } = yield* ctx.business();
+  const kept = (instant) => toIso(instantAt(dateOf(instant, timeZone), minutesOf(instant, timeZone), newZone));
+  const { appointments, timeOff, campaigns } = yield* plannedByClock(ctx, ctx.now);
+  for (const appointment of appointments) ctx.put("appointments", startingAt(appointment, kept(appointment.start)));
+  for (const period of timeOff) ctx.put("timeOff", { ...period, start: kept(period.start), end: kept(period.end) });
+  for (const campaign of campaigns) ctx.put("campaigns", { ...campaign, sendAt: kept(campaign.sendAt) });
+}
