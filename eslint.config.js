@@ -48,7 +48,10 @@ export default [
     },
   },
   { ignores: [...APP, "domain/**"], languageOptions: { globals: globals.node } },
-  { files: [...APP, "e2e/**", "bench/**"], languageOptions: { globals: { ...globals.browser, __DEV__: "readonly" } } },
+  {
+    files: [...APP, "e2e/**", "bench/**", "**/*.browser.js"],
+    languageOptions: { globals: { ...globals.browser, __DEV__: "readonly" } },
+  },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: [...APP, "testing/**"],

@@ -3,11 +3,14 @@ import { z } from "zod";
 import { cents, clearable, email, id, optionalText, text, wholeNumber } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { saveFields } from "../core/saveFields.js";
+import { checkNewContact } from "./contactAccess.js";
 import { customPriceOf } from "./customPrice.js";
-import { parsePhoneNumber } from "./phoneNumber.js";
+import { parsePhone } from "./phoneNumber.js";
+import { uniqueTags } from "./tags.js";
 
 export const newClientDefaults = {
   phone: null,
+  phoneExtension: null,
   email: null,
   notes: "",
   tags: [],
@@ -21,6 +24,11 @@ export const newClientDefaults = {
   hasSales: false,
 };
 
+function* phoneFields(db, typed) {
+  if (typed) return parsePhone(typed, yield* db.business());
+  return typed === null ? { phoneExtension: null } : {};
+}
+
 export const clientChanges = {
   "client.save": {
     who: "member",
@@ -30,7 +38,10 @@ export const clientChanges = {
         phone: clearable(optionalText("The phone number", 40)),
         email: clearable(email),
         notes: optionalText("Notes"),
-        tags: z.array(text("A tag", 40)).max(limits.tagsPerClient, `Use at most ${limits.tagsPerClient} tags.`),
+        tags: z
+          .array(text("A tag", 40))
+          .max(limits.tagsPerClient, `Use at most ${limits.tagsPerClient} tags.`)
+          .transform(uniqueTags),
         marketingOptIn: z.boolean(),
         rebookAfterDays: clearable(wholeNumber("Days until rebooking", 1, 730)),
         archived: z.boolean(),
@@ -39,8 +50,10 @@ export const clientChanges = {
       .extend({ id }),
     describe: ({ name }) => (name ? `Save client ${name}` : "Edit a client"),
     *apply(ctx, fields) {
-      const phone = fields.phone && parsePhoneNumber(fields.phone, yield* ctx.business());
-      yield* saveFields(ctx, "clients", { ...fields, phone }, { required: ["name"], defaults: newClientDefaults });
+      const before = yield* ctx.get("clients", fields.id);
+      const parsed = { ...fields, ...(yield* phoneFields(ctx, fields.phone)) };
+      const client = yield* saveFields(ctx, "clients", parsed, { required: ["name"], defaults: newClientDefaults });
+      yield* checkNewContact(ctx, before, client);
     },
   },
 

@@ -1,6 +1,17 @@
+/** Tags that differ only in case are one. */
+export const tagKey = (tag) => tag.toLowerCase();
+
+/** Each tag once, in its first spelling. */
+export function uniqueTags(tags) {
+  const spellings = new Map();
+  for (const tag of tags) if (!spellings.has(tagKey(tag))) spellings.set(tagKey(tag), tag);
+  return [...spellings.values()];
+}
+
 /** "VIP, colour, vip" gives ["VIP", "colour"]. */
-export function parseTags(typed) {
-  const tags = typed.split(/[,;\n]/).map((tag) => tag.trim());
-  const compared = tags.map((tag) => tag.toLowerCase());
-  return tags.filter((tag, index) => tag && compared.indexOf(compared[index]) === index);
+export const parseTags = (typed) => uniqueTags(typed.split(/[,;\n]/).map((tag) => tag.trim())).filter(Boolean);
+
+export function* tagsInUse(db) {
+  const spellings = new Set((yield* db.all("clients")).flatMap(({ tags }) => tags));
+  return uniqueTags([...spellings].sort()).sort((a, b) => a.localeCompare(b));
 }

@@ -60,6 +60,7 @@ export const kinds = {
 
   clients: { label: "client", keys: by("email", "phone"), large: true },
   clientPrices: { label: "custom price", keys: by("clientId"), large: true },
+  unsubscribes: { label: "unsubscribed address", viewers: nobody, serverOnly: true },
   images: { label: "photo", viewers: nobody, serverOnly: true },
 
   appointments: {
@@ -183,6 +184,7 @@ export const kinds = {
   },
   notifications: {
     label: "notification",
+    keys: by("refId"),
     viewers: (notification) => notification.staffIds ?? [],
     overseer: "allSchedules",
     agesAt: timeOf("createdAt"),

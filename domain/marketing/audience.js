@@ -1,7 +1,10 @@
 import { z } from "zod";
 
+import { addressOn } from "../clients/addresses.js";
+import { tagKey } from "../clients/tags.js";
 import { text, wholeNumber } from "../core/fields.js";
 import { DAY, toIso, toMs } from "../time/units.js";
+import { takesCampaigns } from "./consent.js";
 
 export const campaignAudience = z.discriminatedUnion(
   "type",
@@ -13,14 +16,12 @@ export const campaignAudience = z.discriminatedUnion(
   'The audience\'s type must be "all", "tag" or "lastVisit".',
 );
 
-export const addressOn = (channel, client) => (channel === "email" ? client.email : client.phone);
-
 const filters = {
   all: () => () => true,
-  tag: ({ tag }) => {
-    const wanted = tag.toLowerCase();
-    return ({ tags }) => tags.some((own) => own.toLowerCase() === wanted);
-  },
+  tag:
+    ({ tag }) =>
+    (client) =>
+      client.tags.map(tagKey).includes(tagKey(tag)),
   lastVisit: ({ days }, now) => {
     const cutOff = toIso(toMs(now) - days * DAY);
     return ({ lastVisitAt }) => Boolean(lastVisitAt) && lastVisitAt < cutOff;
@@ -30,19 +31,14 @@ const filters = {
 /** Whether a client is in a campaign's audience, has agreed to marketing and has an address on its channel. */
 export function reaches({ channel, audience }, now) {
   const matches = filters[audience.type](audience, now);
-  return (client) => client.marketingOptIn && !client.archived && addressOn(channel, client) && matches(client);
+  return (client) => takesCampaigns(client, channel) && matches(client);
 }
 
-/** How many a campaign would reach; nobody while its audience is half typed. */
+/** How many addresses a campaign would reach; nobody while its audience is half typed. */
 export function* countRecipients(db, { channel, audience }, now) {
   const { success, data } = campaignAudience.safeParse(audience);
-  return success ? (yield* db.all("clients")).filter(reaches({ channel, audience: data }, now)).length : 0;
-}
-
-export function* tagsInUse(db) {
-  const tags = new Set();
-  for (const client of yield* db.all("clients")) for (const tag of client.tags) tags.add(tag);
-  return [...tags].sort();
+  const clients = success ? (yield* db.all("clients")).filter(reaches({ channel, audience: data }, now)) : [];
+  return new Set(clients.map((client) => addressOn(channel, client))).size;
 }
 
 export function describeAudience({ type, tag, days }) {

@@ -27,9 +27,13 @@ export const campaignDraft = withinSmsLimit(campaignFields);
 /** Without `sendAt`, the campaign goes now. */
 export const campaignOrder = withinSmsLimit(campaignFields.extend({ sendAt: instant("The time to send").nullish() }));
 
+const alreadySent = () => clash("already_sent", "This campaign has already gone out, so it cannot be changed.");
+
+const contentOf = ({ name, channel, audience, body }) => JSON.stringify([name, channel, audience, body]);
+
 export function* unstartedCampaign(ctx, campaignId) {
   const campaign = yield* ctx.get("campaigns", campaignId);
-  if (campaign?.startedAt) throw clash("already_sent", "This campaign has already gone out.");
+  if (campaign?.startedAt) throw alreadySent();
   return campaign;
 }
 
@@ -38,10 +42,13 @@ export function* saveCampaign(ctx, fields) {
   return ctx.put("campaigns", { createdAt: ctx.at, ...existing, ...fields });
 }
 
-/** Schedules a parsed `campaignOrder`. Asking again once it has started changes nothing. */
+/** Schedules a parsed `campaignOrder`. Once it has started, the same order changes nothing, and another is refused. */
 export function* orderCampaign(ctx, { sendAt, ...fields }, { reachesNobody }) {
   const existing = yield* ctx.get("campaigns", fields.id);
-  if (existing?.startedAt) return existing;
+  if (existing?.startedAt) {
+    if (contentOf(fields) !== contentOf(existing) || sendAt > ctx.now) throw alreadySent();
+    return existing;
+  }
   if (sendAt && toMs(sendAt) < toMs(ctx.now) - MINUTE) throw invalid("That time has already passed.", "sendAt");
   if (reachesNobody) throw invalid(NOBODY_TO_REACH, "audience");
   return yield* saveCampaign(ctx, { ...fields, state: "scheduled", sendAt: sendAt ?? ctx.now });

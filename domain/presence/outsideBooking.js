@@ -1,14 +1,9 @@
 import { z } from "zod";
 
 import { isShownOnline } from "../business/queries.js";
-import { newClientDefaults } from "../clients/clientChanges.js";
-import { parsePhoneNumber } from "../clients/phoneNumber.js";
 import { clearable, email, id, instant, optionalText, text } from "../core/fields.js";
-import { deriveId } from "../core/ids.js";
-import { limits } from "../core/limits.js";
-import { clash, Refusal } from "../core/refusal.js";
-import { saveFields } from "../core/saveFields.js";
-import { fold } from "../core/search.js";
+import { clash } from "../core/refusal.js";
+import { checkOpenRequests, clientFor, typedContactOf } from "./bookingClient.js";
 import { channelOf } from "./channels.js";
 import { dateOf } from "../time/zone.js";
 import { newAppointmentDefaults } from "../schedule/appointmentChanges.js";
@@ -28,36 +23,6 @@ export const bookingRequest = z.object({
   phone: clearable(optionalText("The phone number", 40)).optional(),
   source: z.enum(OUTSIDE_SOURCES, `The source must be one of ${OUTSIDE_SOURCES.join(", ")}.`),
 });
-
-function* clientsReachedAt(ctx, { email, phone }) {
-  const found = [...(yield* ctx.find("clients", "email", email)), ...(yield* ctx.find("clients", "phone", phone))];
-  return [...new Map(found.map((client) => [client.id, client])).values()];
-}
-
-function* checkOpenRequests(ctx, clients) {
-  let open = 0;
-  for (const client of clients) {
-    const appointments = yield* ctx.find("appointments", "clientId", client.id);
-    open += appointments.filter(({ status, start }) => status === "requested" && start > ctx.now).length;
-  }
-  if (open >= limits.openRequestsPerContact) {
-    throw new Refusal(429, "too_many_requests", "You have many requests waiting. Please wait for an answer to those.");
-  }
-}
-
-/** People may share a contact, so a booking joins a client only when the name matches too. It never edits one. */
-function* clientFor(ctx, request, business) {
-  const contact = {
-    email: request.email ?? null,
-    phone: request.phone ? parsePhoneNumber(request.phone, business) : null,
-  };
-  const reached = yield* clientsReachedAt(ctx, contact);
-  yield* checkOpenRequests(ctx, reached);
-  const known = reached.find((client) => fold(client.name) === fold(request.name));
-  if (known) return known;
-  const fields = { id: deriveId(request.id, "client"), name: request.name, ...contact };
-  return yield* saveFields(ctx, "clients", fields, { defaults: newClientDefaults });
-}
 
 /**
  * Takes a parsed `bookingRequest`, and gives the requested appointment; a repeated id gives it again.
@@ -85,6 +50,7 @@ export function* requestBooking(ctx, request, { clientId } = {}) {
     ...newAppointmentDefaults,
     ...placeService(service, { id, ...slot, clientId: client.id }),
     priceCents: yield* priceFor(ctx, client.id, service),
+    typedContact: typedContactOf(request, client, business),
     source,
     status: "requested",
     createdAt: ctx.at,

@@ -3,8 +3,8 @@ import ChipChoice from "../../components/ChipChoice.js";
 import Field from "../../components/Field.js";
 import Notice from "../../components/Notice.js";
 import SelectField from "../../components/SelectField.js";
+import { tagsInUse } from "../../domain/clients/tags.js";
 import { countOf } from "../../domain/core/words.js";
-import { tagsInUse } from "../../domain/marketing/audience.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
 const TYPES = [

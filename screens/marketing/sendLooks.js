@@ -6,6 +6,7 @@ export const SEND_STATES = {
   queued: { title: "Waiting", tone: "warning", icon: "time-outline" },
   sent: { title: "Sent", tone: "success", icon: "checkmark" },
   saved: { title: "Saved locally", tone: "brand", icon: "save-outline" },
+  skipped: { title: "Held back", tone: "brand", icon: "hand-left-outline" },
   failed: { title: "Failed", tone: "danger", icon: "alert-circle-outline" },
 };
 

@@ -1,10 +1,10 @@
+import { addressOn } from "../../domain/clients/addresses.js";
 import { deriveId } from "../../domain/core/ids.js";
-import { addressOn } from "../../domain/marketing/audience.js";
 import { campaignText, NOBODY_TO_REACH } from "../../domain/marketing/campaigns.js";
 import { toMs } from "../../domain/time/units.js";
 import { queueDeliveries } from "../delivery/deliveryQueue.js";
 import { scheduleJob } from "../jobs/scheduleJob.js";
-import { clientLink } from "../pages/clientLink.js";
+import { unsubscribeLink } from "../pages/clientLink.js";
 import { audiencePage } from "./audiencePage.js";
 import { settleCampaign } from "./settleCampaign.js";
 
@@ -19,6 +19,21 @@ export async function scheduleCampaigns(transaction) {
     const waiting = after?.state === "scheduled" && (!after.startedAt || after.queuedUpTo);
     await scheduleJob(transaction, "campaign", id, waiting ? toMs(after.sendAt) : null);
   }
+}
+
+const deliveryIdOf = ({ businessId, id, channel }, client) =>
+  deriveId(businessId, "campaign", id, addressOn(channel, client));
+
+/** One client for each address that the campaign has not been queued for. */
+async function atNewAddresses(trx, campaign, clients) {
+  const byDeliveryId = new Map(clients.map((client) => [deliveryIdOf(campaign, client), client]));
+  if (!clients.length) return [];
+  const queued = trx
+    .selectFrom("deliveries")
+    .select("id")
+    .where("id", "in", [...byDeliveryId.keys()]);
+  for (const { id } of await queued.execute()) byDeliveryId.delete(id);
+  return [...byDeliveryId.values()];
 }
 
 function* notePage(ctx, id, { recipients, next }) {
@@ -40,14 +55,15 @@ export const campaignJob = {
     const { db, run, trx, services } = transaction;
     const [business, campaign] = [await run(db.business()), await run(db.need("campaigns", id))];
     const { channel, name, startedAt = services.now(), recipients: earlier = 0 } = campaign;
-    const page = await audiencePage(trx, business.id, campaign, startedAt, campaign.queuedUpTo);
+    const { recipients, next } = await audiencePage(trx, business.id, campaign, startedAt, campaign.queuedUpTo);
+    const page = { recipients: await atNewAddresses(trx, campaign, recipients), next };
     const messages = page.recipients.map((client, index) => ({
-      id: deriveId(business.id, "campaign", id, client.id),
+      id: deliveryIdOf(campaign, client),
       businessId: business.id,
       channel,
       to: addressOn(channel, client),
       subject: name,
-      text: campaignText(campaign, business, `${clientLink(services, client)}/unsubscribe`),
+      text: campaignText(campaign, business, unsubscribeLink(services, client, addressOn(channel, client))),
       about: { kind: "campaigns", id },
       delay: Math.floor((earlier + index) / WAVE_SIZE) * WAVE_INTERVAL,
     }));

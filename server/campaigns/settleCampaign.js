@@ -1,4 +1,4 @@
-/** Once its last message has left or failed for good, gives a campaign its state, its counts and any cause. */
+/** Once its last message has left or failed for good, gives a campaign its counts. It fails only if it reached nobody. */
 export async function settleCampaign({ trx, commit }, { businessId, aboutId }) {
   const rows = trx.selectFrom("deliveries").where((eb) => eb.and({ aboutId, aboutKind: "campaigns", businessId }));
   if (await rows.select("id").where("state", "=", "queued").limit(1).executeTakeFirst()) return;
@@ -13,10 +13,11 @@ export async function settleCampaign({ trx, commit }, { businessId, aboutId }) {
     failed: 0,
     ...Object.fromEntries(groups.map(({ state, count }) => [state, count])),
   };
-  const error = groups.find(({ state }) => state === "failed")?.error ?? null;
+  const failed = results.failed > 0 && results.sent + results.saved === 0;
+  const error = failed ? groups.find(({ state }) => state === "failed").error : null;
   await commit(function* (ctx) {
     const campaign = yield* ctx.need("campaigns", aboutId);
     if (campaign.queuedUpTo) return;
-    ctx.put("campaigns", { ...campaign, state: results.failed ? "failed" : "sent", results, error });
+    ctx.put("campaigns", { ...campaign, state: failed ? "failed" : "sent", results, error });
   });
 }

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { HOUR, MINUTE } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
 import { createPoller } from "../jobs/createPoller.js";
+import { isUnwanted } from "./isUnwanted.js";
 import { markOutcome } from "./markOutcome.js";
 
 const RETRY_DELAYS = [10_000, MINUTE, 5 * MINUTE, 30 * MINUTE, 2 * HOUR];
@@ -57,7 +58,7 @@ export function createDeliveryWorker({ db, now, transport, records }) {
   }
 
   async function attempt(row) {
-    const outcome = await send(row);
+    const outcome = (await isUnwanted(records, row)) ? { state: "skipped", dueAt: null, error: null } : await send(row);
     const store = (connection) => storeOutcome(connection, { id: row.id, ...outcome });
     if (outcome.state === "queued" || !row.aboutKind) return store(db);
     return records.transact(row.businessId, async (transaction) => {

@@ -9,11 +9,15 @@ const mark =
       if (record && when(record, delivery)) ctx.put(aboutKind, { ...record, delivery, ...fieldsFor?.(delivery) });
     });
 
+const leaveUnmarked = () => {};
+
 const markers = {
   messages: mark({ fieldsFor: ({ state }) => ({ state: state === "failed" ? "failed" : "sent" }) }),
   // Notices nearly always arrive, so only a failure, and its repair, are worth syncing to every phone.
   appointments: mark({ when: (appointment, { state }) => state === "failed" || Boolean(appointment.delivery) }),
   campaigns: settleCampaign,
+  clients: leaveUnmarked,
+  notifications: leaveUnmarked,
 };
 
 /** Tells the record that a delivery was `about` how it ended, inside that business's transaction. */

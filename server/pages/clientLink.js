@@ -1,27 +1,48 @@
 import { timingSafeEqual } from "node:crypto";
 
+import { addressOn, channelsOf, mainAddressOf } from "../../domain/clients/addresses.js";
 import { limits } from "../../domain/core/limits.js";
 import { notFound } from "../../domain/core/refusal.js";
-import { linkVersionOf, withLinksWithdrawn } from "../../domain/marketing/clientLinks.js";
+import { linkVersionOf } from "../../domain/marketing/clientLinks.js";
 import { requirePublicBusiness } from "../booking/publicBusiness.js";
 import { dayNumberOf } from "../records/days.js";
 
-// A token is the business, the client, a stamp of `<day>-<version>` in base 36, and a signature of the
-// three. Those from before links expired have no stamp.
+// A token is the business, the client, a stamp of `<day>-<version>-<mark>`, and a signature of the three. The mark
+// stands for the address that the link was sent to. Older links have no mark, and the oldest no stamp.
 const SIGNATURE_LENGTH = 22;
-const TOKEN = new RegExp(`^([\\w-]{36})_([\\w-]{36})_(?:([a-z\\d]+-[a-z\\d]+)_)?[\\w-]{${SIGNATURE_LENGTH}}$`);
+const MARK_LENGTH = 8;
+const TOKEN = new RegExp(`^([\\w-]{36})_([\\w-]{36})_(?:([a-z\\d]+-[a-z\\d-]+)_)?[\\w-]{${SIGNATURE_LENGTH}}$`);
 
 const tokenFor = ({ sign }, parts) => [...parts, sign("client-link", ...parts).slice(0, SIGNATURE_LENGTH)].join("_");
 
-/** The address of a client's own pages. It is sent only to their stored email or phone. */
-export function clientLink(services, client) {
-  const stamp = [dayNumberOf(services.now()), linkVersionOf(client)].map((number) => number.toString(36)).join("-");
+const markOf = ({ sign }, address) =>
+  Buffer.from(sign("client-address", address), "base64url").toString("hex").slice(0, MARK_LENGTH);
+
+function linkWith(services, client, mark) {
+  const numbers = [dayNumberOf(services.now()), linkVersionOf(client)].map((number) => number.toString(36));
+  const stamp = [...numbers, mark].filter(Boolean).join("-");
   return `${services.origin()}/c/${tokenFor(services, [client.businessId, client.id, stamp])}`;
 }
 
-function isCurrent({ now, linksDatedFrom }, client, stamp) {
-  const [day, version] = stamp?.split("-").map((digits) => parseInt(digits, 36)) ?? [dayNumberOf(linksDatedFrom), 0];
-  return version === linkVersionOf(client) && dayNumberOf(now()) - day <= limits.clientLinkDays;
+/** The link to a client's own pages, for their notices. It works for as long as they keep the address that it goes to. */
+export function clientLink(services, client) {
+  const address = mainAddressOf(client);
+  return linkWith(services, client, address && markOf(services, address));
+}
+
+/** Sent to an address that gets none of the client's notices, this link can do nothing else. */
+export function unsubscribeLink(services, client, address) {
+  const link = address === mainAddressOf(client) ? clientLink(services, client) : linkWith(services, client, "x");
+  return `${link}/unsubscribe`;
+}
+
+function isCurrent(services, client, stamp = `${dayNumberOf(services.linksDatedFrom).toString(36)}-0`) {
+  const [day, version, mark] = stamp.split("-");
+  const reachedThem = mark
+    ? channelsOf(client).some((channel) => markOf(services, addressOn(channel, client)) === mark)
+    : !client.contactReplacedAt;
+  const age = dayNumberOf(services.now()) - parseInt(day, 36);
+  return reachedThem && parseInt(version, 36) === linkVersionOf(client) && age <= limits.clientLinkDays;
 }
 
 /**
@@ -40,13 +61,4 @@ export async function openClientLink(services, token, { evenIfEnded = false } = 
     if (!client || !(current || evenIfEnded)) throw broken();
     return { business: yield* db.business(), client, path: current ? `/c/${token}` : null };
   });
-}
-
-/** A reaction: links sent to an address that has since been changed or removed may be in a stranger's hands. */
-export function withdrawLinksOnNewContact({ ctx }) {
-  for (const { kind, before, after } of ctx.writes) {
-    if (kind !== "clients" || !before || !after) continue;
-    const replaced = ["email", "phone"].some((field) => before[field] && before[field] !== after[field]);
-    if (replaced) ctx.put("clients", withLinksWithdrawn(after));
-  }
 }

@@ -16,7 +16,7 @@ const variables = [
   ...Object.entries(tones).map(([name, { text, fill }]) => `--${name}-text:${text};--${name}-fill:${fill}`),
 ];
 
-/** The public pages' style sheet and typefaces, in the app's own colours. */
+/** The public pages' script, typefaces and style sheet, in the app's own colours. */
 export function pageAssets(app) {
   const serve = (name, type, content) =>
     app.get(`/pages/${name}`, { config: { access: "public" } }, (request, reply) =>
@@ -24,5 +24,6 @@ export function pageAssets(app) {
     );
 
   serve("pages.css", "text/css", `:root{${variables.join(";")}}\n${readFileSync(resolve("./pages.css"))}`);
+  serve("keepTyped.js", "text/javascript", readFileSync(resolve("./keepTyped.browser.js")));
   for (const [name, file] of Object.entries(FONTS)) serve(`${name}.ttf`, "font/ttf", readFileSync(resolve(file)));
 }

@@ -216,26 +216,28 @@ test("a link ends after 400 days, also one from before links had dates, and can 
   assert.match((await get(links[2])).body, /Get news and offers/);
 });
 
-test("links are withdrawn on request and when a contact is replaced, and the next notice brings a new one", async (t) => {
+test("a link ends when withdrawn or when its own address is replaced, and a new one is sent", async (t) => {
   const salon = await openSalon(t);
-  const { id } = await salon.addClient({ email: "jo@example.com" });
-  const { id: appointmentId } = await salon.book({ id }, FRIDAY);
-  const cases = [
-    ["client.save", { name: "Jo Lee", phone: "212 555 0100" }, 200],
-    ["client.save", { phone: "212 555 0101" }, 404],
-    ["client.withdrawLinks", {}, 404],
-    ["client.save", { email: "jo.lee@example.com" }, 404],
-  ];
-  const known = new Set();
-  let link;
-  for (const [type, fields, status] of cases) {
-    await salon.owner.post("/notify", { appointmentId });
+  const { id } = await salon.addClient({ email: "jo@example.com", phone: "212 555 0100" });
+  await salon.book({ id }, FRIDAY);
+  const statusOf = async (link) => (await salon.get(link)).status;
+  async function latestLinkTo(address) {
     await salon.settle();
-    const links = salon.sentTo("jo@example.com").map(({ text }) => text.match(/\/c\/\S+/)[0]);
-    link = links.find((sent) => !known.has(sent)) ?? link;
-    known.add(link);
-    assert.equal((await salon.get(link)).status, 200);
-    await salon.owner.change(type, { id, ...fields });
-    assert.equal((await salon.get(link)).status, status, JSON.stringify(fields));
+    return salon
+      .sentTo(address)
+      .at(-1)
+      .text.match(/\/c\/\S+/)[0];
   }
+  const [emailed, unmarked] = [await latestLinkTo("jo@example.com"), salon.linkOf({ id })];
+  assert.equal(await statusOf(unmarked), 200);
+
+  await salon.owner.change("client.save", { id, phone: "212 555 0101" });
+  assert.deepEqual([await statusOf(emailed), await statusOf(unmarked)], [200, 404]);
+
+  await salon.owner.change("client.save", { id, email: "jo.lee@example.com" });
+  const renewed = await latestLinkTo("jo.lee@example.com");
+  assert.deepEqual([await statusOf(emailed), await statusOf(renewed)], [404, 200]);
+
+  await salon.owner.change("client.withdrawLinks", { id });
+  assert.equal(await statusOf(renewed), 404);
 });

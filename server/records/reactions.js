@@ -1,13 +1,14 @@
 import { inviteNewStaff } from "../auth/invitations.js";
 import { shareRoomHolds } from "../booking/shareRoomHolds.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
+import { keepUnsubscribes, renewLinks, restoreBookedClients } from "../clients/clientReactions.js";
 import { keepImageBytes } from "../images/imageStore.js";
 import { watchUnusedImages } from "../images/unusedImages.js";
 import { deliverMessages, shareThreads } from "../messages/messageReactions.js";
 import { scheduleAutomations } from "../notices/automations.js";
 import { sendClientNotices } from "../notices/clientNotices.js";
 import { alertMerchant } from "../notices/merchantAlerts.js";
-import { withdrawLinksOnNewContact } from "../pages/clientLink.js";
+import { scheduleMerchantEmails } from "../notices/merchantEmails.js";
 
 /*
  * What only the server does about a change, in order and inside its transaction. Each gets
@@ -16,7 +17,9 @@ import { withdrawLinksOnNewContact } from "../pages/clientLink.js";
  */
 export const reactions = [
   inviteNewStaff,
-  withdrawLinksOnNewContact,
+  keepUnsubscribes,
+  renewLinks,
+  restoreBookedClients,
   keepImageBytes,
   watchUnusedImages,
   deliverMessages,
@@ -24,6 +27,7 @@ export const reactions = [
   shareRoomHolds,
   sendClientNotices,
   alertMerchant,
+  scheduleMerchantEmails,
   scheduleAutomations,
   scheduleCampaigns,
 ];

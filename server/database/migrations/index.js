@@ -1,4 +1,5 @@
 import { createAccounts } from "./accounts.js";
+import { addEndings, unsubscribeAddresses } from "./consent.js";
 import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
 import { createImages, scheduleUnusedImages } from "./images.js";
@@ -6,7 +7,7 @@ import { createJobs } from "./jobs.js";
 import { dateReviews, indexLongSpans, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
-import { addKeyColumns } from "./reindex.js";
+import { addKeyColumns, reindex } from "./reindex.js";
 
 /** Applied in name order. A released migration never changes; add another. */
 export function migrations(engine) {
@@ -24,6 +25,9 @@ export function migrations(engine) {
     "011-unused-images": scheduleUnusedImages,
     "012-long-spans": indexLongSpans,
     "013-key-columns": addKeyColumns,
+    "014-endings": addEndings,
+    "015-unsubscribed-addresses": unsubscribeAddresses,
+    "016-notifications-by-record": reindex("notifications"),
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

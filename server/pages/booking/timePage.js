@@ -88,6 +88,7 @@ export async function timePage({ records, now }, visitor, { offer, staffId, date
   return {
     title: `${offer.name} at ${business.name}`,
     body,
+    head: html`<script type="module" src="/pages/keepTyped.js"></script>`,
     back: { href: link(), label: business.name },
     status: refusal?.status,
   };
