@@ -7,12 +7,17 @@ import { currencyCodes } from "../money/currency.js";
 import { isTimeZone } from "../time/zone.js";
 import { weeklyHours } from "../business/hours.js";
 import { policyFields } from "../business/policy.js";
+import { rememberPast } from "../business/pastDetails.js";
+import { changeCurrency } from "./changeCurrency.js";
+import { keepCouponDays } from "./keepCouponDays.js";
 
 export const businessBasics = z.object({
   name: text("The business name"),
   timeZone: z.string().max(64).refine(isTimeZone, "Choose a time zone, such as America/New_York."),
   currency: z.string().toUpperCase().pipe(z.enum(currencyCodes, "Choose a currency, such as USD.")),
   taxRatePct: percent("The tax rate"),
+  pricesIncludeTax: z.boolean("Whether prices include tax must be true or false.").optional(),
+  taxName: clearable(optionalText("The name of the tax", 40)).optional(),
   hours: weeklyHours,
   country: clearable(z.string().regex(/^[A-Z]{2}$/, "The country must be a code such as US.")).optional(),
 });
@@ -22,6 +27,7 @@ export const ownerName = text("Your name");
 const editable = businessBasics.extend({
   ...policyFields.shape,
   address: optionalText("The address", 300),
+  taxNumber: clearable(optionalText("The tax number", 40)),
   clock24: z.boolean("The 24-hour clock must be true, false, or null to follow the country.").nullable(),
 });
 
@@ -48,10 +54,10 @@ export const businessChanges = {
     describe: (data) => ("taxRatePct" in data ? `Change the tax rate to ${data.taxRatePct}%` : "Edit business details"),
     *apply(ctx, fields) {
       const business = yield* ctx.business();
-      if (fields.currency && fields.currency !== business.currency && business.lastSaleNumber) {
-        throw clash("currency_in_use", "The currency cannot change once there are sales.", { field: "currency" });
-      }
-      yield* saveFields(ctx, "businesses", { ...fields, id: business.id });
+      const saved = yield* saveFields(ctx, "businesses", { ...fields, id: business.id });
+      ctx.put("businesses", rememberPast(business, saved, ctx));
+      if (saved.currency !== business.currency) yield* changeCurrency(ctx, business.currency, saved.currency);
+      if (saved.timeZone !== business.timeZone) yield* keepCouponDays(ctx, business.timeZone, saved.timeZone);
     },
   },
 };

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { termsOf } from "../business/serviceTerms.js";
+import { ownTaxRate } from "../business/tax.js";
 import { cents, clearable, id, text, wholeNumber } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { invalid } from "../core/refusal.js";
@@ -26,6 +27,7 @@ export const serviceFields = z.object({
   durationMin,
   priceCents,
   taxable: z.boolean(),
+  taxRatePct: ownTaxRate,
   active: z.boolean(),
   gapStartMin: minutes("The start of the gap"),
   gapMin: minutes("The length of the gap"),

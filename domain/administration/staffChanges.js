@@ -48,6 +48,7 @@ export const staffChanges = {
         email: clearable(email),
         role: z.enum(ROLES, "The role must be owner, desk or staff."),
         commissionPct: percent("Commission"),
+        productCommissionPct: percent("Commission on products"),
         active: z.boolean(),
         bookable: z.boolean(),
         rota: rota.nullable(),

@@ -22,8 +22,11 @@ export function rememberPast(before, after, { at, now }) {
   };
 }
 
-export const zoneAt = ({ pastZones, timeZone }, instant) =>
+const zoneAt = ({ pastZones, timeZone }, instant) =>
   pastZones?.find(({ until }) => toMs(instant) <= toMs(until))?.timeZone ?? timeZone;
+
+/** The business as it told the time at an instant, for writing that instant out. */
+export const asOf = (business, instant) => ({ ...business, timeZone: zoneAt(business, instant) });
 
 /** The day on which the books count what happened at an instant. */
 export const bookDateOf = (business, instant) => dateOf(instant, zoneAt(business, instant));

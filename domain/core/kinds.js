@@ -39,6 +39,12 @@ const attentionOf = ({ status, needsReview, refundDueCents }) => {
   if (refundDueCents) return "refund";
   return status === "open" ? "open" : null;
 };
+const heldIf = (field) => ({ held: (record) => (record[field] > 0 ? "yes" : null) });
+// A card's share may go back days after the refund was given.
+const givenToSettled = ({ createdAt, returns }) => {
+  const times = [createdAt, ...returns.map(({ settledAt }) => settledAt ?? createdAt)].map(Date.parse);
+  return [Math.min(...times), Math.max(...times) + 1];
+};
 const ofSale = { kind: "sales", key: "saleId" };
 
 export const kinds = {
@@ -50,7 +56,8 @@ export const kinds = {
     label: "staff member",
     keys: by("email"),
     wholeFor: "seePay",
-    redact: (member, actor) => (member.id === actor.staffId ? member : without(member, "commissionPct", "email")),
+    redact: (member, actor) =>
+      member.id === actor.staffId ? member : without(member, "commissionPct", "productCommissionPct", "email"),
   },
   services: {
     label: "service",
@@ -58,7 +65,7 @@ export const kinds = {
   },
   supportRequests: { label: "support request", serverOnly: true },
 
-  clients: { label: "client", keys: by("email", "phone"), large: true },
+  clients: { label: "client", keys: { ...by("email", "phone"), ...heldIf("creditCents") }, large: true },
   clientPrices: { label: "custom price", keys: by("clientId"), large: true },
   unsubscribes: { label: "unsubscribed address", viewers: nobody, serverOnly: true },
   images: { label: "photo", viewers: nobody, serverOnly: true },
@@ -135,11 +142,12 @@ export const kinds = {
     agesAt: (sale) => (attentionOf(sale) ? null : timeOf("updatedAt")(sale)),
     large: true,
   },
+  saleCounters: { label: "sale counter" },
   saleLines: { label: "sale line", keys: by("saleId", "appointmentId"), parent: ofSale, large: true },
   payments: {
     label: "payment",
     keys: by("saleId"),
-    span: momentOf("createdAt"),
+    span: (payment) => momentOf(payment.settledAt ? "settledAt" : "createdAt")(payment),
     longest: 1,
     parent: ofSale,
     large: true,
@@ -147,8 +155,7 @@ export const kinds = {
   refunds: {
     label: "refund",
     keys: by("saleId"),
-    span: momentOf("createdAt"),
-    longest: 1,
+    span: givenToSettled,
     parent: ofSale,
     large: true,
   },
@@ -162,12 +169,29 @@ export const kinds = {
     agesAt: timeOf("createdAt"),
     large: true,
   },
-  giftCards: { label: "gift card", keys: { ...byCode, ...by("purchasedSaleId") }, viewers: nobody, large: true },
+  giftCards: {
+    label: "gift card",
+    keys: { ...byCode, ...by("purchasedSaleId"), ...heldIf("balanceCents") },
+    viewers: nobody,
+    large: true,
+  },
   giftDebts: { label: "gift card debt", viewers: nobody, serverOnly: true },
   packages: { label: "package" },
-  clientPackages: { label: "client's package", keys: by("clientId", "purchasedSaleId"), large: true },
+  clientPackages: {
+    label: "client's package",
+    keys: { ...by("clientId", "purchasedSaleId"), ...heldIf("remaining") },
+    large: true,
+  },
   coupons: { label: "coupon", keys: byCode },
   tills: { label: "till", viewers: nobody, overseer: "runTill", agesAt: timeOf("updatedAt") },
+  tillMoves: {
+    label: "payment in or out",
+    span: momentOf("createdAt"),
+    longest: 1,
+    viewers: nobody,
+    overseer: "runTill",
+    agesAt: timeOf("createdAt"),
+  },
 
   messageThreads: {
     label: "conversation",

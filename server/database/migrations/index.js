@@ -28,6 +28,7 @@ export function migrations(engine) {
     "014-endings": addEndings,
     "015-unsubscribed-addresses": unsubscribeAddresses,
     "016-notifications-by-record": reindex("notifications"),
+    "017-balances-held": reindex("giftCards", "clientPackages"),
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
