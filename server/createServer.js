@@ -7,25 +7,28 @@ import { openDatabase } from "./database/openDatabase.js";
 import { createDeliveryWorker } from "./delivery/createDeliveryWorker.js";
 import { createTransport } from "./delivery/createTransport.js";
 import { guardRoutes } from "./http/access.js";
+import { identifyCallers } from "./http/caller.js";
 import { answerErrors } from "./http/errors.js";
 import { finishRequestsOnClose } from "./http/finishRequests.js";
+import { healthRoutes } from "./http/healthRoutes.js";
 import { protect } from "./http/protections.js";
+import { logOptions, logRequests } from "./http/requestLog.js";
 import { createJobRunner } from "./jobs/createJobRunner.js";
 import { createRealtime } from "./realtime/createRealtime.js";
 import { createRecordStore } from "./records/createRecordStore.js";
 import { routeGroups } from "./routes.js";
 
-/** Builds the server without listening. `now` lets a test hold the clock. */
-export async function createServer(settings, { now = Date.now } = {}) {
+/** Builds the server without listening. `now` lets a test hold the clock, and `logStream` read the log. */
+export async function createServer(settings, { now = Date.now, logStream } = {}) {
   const app = Fastify({
     bodyLimit: limits.bodyBytes,
-    // HTTPS ends at the operator's proxy; only one on this machine or its private network is believed.
-    trustProxy: settings.publicUrl ? "loopback,uniquelocal" : false,
+    ...logOptions(settings, logStream),
     forceCloseConnections: true,
     routerOptions: { maxParamLength: 300 },
   });
 
-  const services = { settings, now, ...(await openDatabase(settings)) };
+  const services = { settings, now, log: app.log, ...(await openDatabase(settings)) };
+  services.callerOf = identifyCallers(settings, app.log);
   services.origin = () =>
     settings.publicUrl ?? `http://${settings.networkHost ?? "localhost"}:${app.server.address().port}`;
   services.sign = await loadSigner(services.db);
@@ -48,9 +51,10 @@ export async function createServer(settings, { now = Date.now } = {}) {
 
   answerErrors(app);
   const routes = guardRoutes(app, services);
-  app.get("/health", { config: { access: "public" } }, () => ({ ok: true }));
+  logRequests(app, services);
+  healthRoutes(app, services);
   await app.register(async (protectedApp) => {
-    await protect(protectedApp, settings);
+    await protect(protectedApp, services);
     for (const group of routeGroups) await protectedApp.register(async (scope) => group(scope, services));
   });
 

@@ -1,6 +1,9 @@
 import path from "node:path";
 
+import proxyAddress from "@fastify/proxy-addr";
+
 const LOOPBACK = "127.0.0.1";
+const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
 
 /** Reads the environment. Without PUBLIC_URL the server is in local mode. */
 export function readSettings(env) {
@@ -17,8 +20,11 @@ export function readSettings(env) {
     publicUrl,
     localMode: !publicUrl,
     rateLimits: Boolean(publicUrl),
+    trustedProxies: publicUrl ? readProxies(env.TRUSTED_PROXIES || "loopback") : [],
+    logLevel: readChoice(env, "LOG_LEVEL", LOG_LEVELS, publicUrl ? "info" : "warn"),
     dataDir: path.resolve(env.DATA_DIR || "data"),
     databaseUrl: env.DATABASE_URL || null,
+    databaseTimeout: readCount(env, "DATABASE_TIMEOUT_MS", 4000),
     smtpUrl: env.SMTP_URL || null,
     smsGatewayUrl: env.SMS_GATEWAY_URL || null,
     mailFrom: env.MAIL_FROM || `no-reply@${publicUrl ? new URL(publicUrl).hostname : "localhost"}`,
@@ -29,6 +35,29 @@ export function readSettings(env) {
   };
 }
 
+const listed = (value) => value.match(/[^\s,]+/g) ?? [];
+
+function readCount(env, name, fallback) {
+  const count = Number(env[name] || fallback);
+  if (!Number.isSafeInteger(count) || count < 0) throw new Error(`${name} "${env[name]}" is not a whole number.`);
+  return count;
+}
+
+function readChoice(env, name, choices, fallback) {
+  const choice = env[name]?.toLowerCase() || fallback;
+  if (!choices.includes(choice)) throw new Error(`${name} must be one of ${choices.join(", ")}.`);
+  return choice;
+}
+
+function readProxies(value) {
+  try {
+    proxyAddress.compile(listed(value));
+    return listed(value);
+  } catch (cause) {
+    throw new Error("TRUSTED_PROXIES must list addresses or ranges, such as 10.0.0.5,172.18.0.0/16.", { cause });
+  }
+}
+
 function readPublicUrl(value) {
   if (!/^https?:\/\//.test(value) || !URL.canParse(value)) {
     throw new Error(`PUBLIC_URL "${value}" is not an address such as https://salon.example.com.`);
@@ -37,7 +66,7 @@ function readPublicUrl(value) {
 }
 
 function readFingerprints(value) {
-  const fingerprints = value.toUpperCase().match(/[^\s,]+/g) ?? [];
+  const fingerprints = listed(value.toUpperCase());
   if (!fingerprints.every((fingerprint) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(fingerprint))) {
     throw new Error("ANDROID_CERT_SHA256 must list SHA-256 fingerprints, such as 14:6D:…:E5, with commas between.");
   }

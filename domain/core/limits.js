@@ -1,7 +1,10 @@
 /** Every stated limit on input. Each sits well above real use. */
 export const limits = {
   bodyBytes: 2 * 1024 * 1024,
+  jsonDepth: 32,
   changesPerBatch: 200,
+  recordsPerBatch: 5000,
+  changeAgeDays: 400,
   idsPerCheck: 500,
   nameLength: 120,
   noteLength: 5000,
@@ -20,6 +23,8 @@ export const limits = {
   calendarBlocks: 5000,
   slotDays: 62,
   openRequestsPerContact: 5,
+  openRequestsPerCaller: 5,
+  bookingsPerCallerDay: 20,
   rangesPerDay: 6,
   rotaWeeks: 4,
   rooms: 200,
@@ -38,6 +43,7 @@ export const limits = {
   imageBytes: 1024 * 1024,
   replyImageBytes: 15 * 1024 * 1024,
   imagePixels: 120_000_000,
+  imageSide: 20_000,
   imageEdge: 1280,
   // A phone may upload a photo and go offline before it says what the photo is for.
   unusedImageDays: 180,

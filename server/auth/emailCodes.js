@@ -9,7 +9,7 @@ const LIFETIME_MINUTES = 10;
 const TRIES = 5;
 const REQUESTS_PER_HOUR = 10;
 
-export async function sendSignInCode({ db, now, sign, settings, transport }, email) {
+export async function sendSignInCode({ db, log, now, sign, settings, transport }, email) {
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   const time = now();
   const fresh = { codeHash: sign("code", email, code), tries: 0, expiresAt: time + LIFETIME_MINUTES * MINUTE };
@@ -40,7 +40,7 @@ export async function sendSignInCode({ db, now, sign, settings, transport }, ema
   // Sent at once rather than queued, so that the database never holds a readable code.
   const text = `Your sign-in code is ${code}. It works once, for ${LIFETIME_MINUTES} minutes.`;
   await transport.send({ channel: "email", to: email, subject: "Your sign-in code", text }).catch((error) => {
-    console.error(`A sign-in code could not be sent: ${error.message}`);
+    log.error({ err: error }, "A sign-in code could not be sent.");
     throw new Refusal(503, "mail_failed", "The code could not be emailed. Try again in a moment.");
   });
 }

@@ -12,7 +12,7 @@ import { copyTables } from "./copyTables.js";
 // A backup is one SQLite file, whichever database the server uses, so it also moves data between the two.
 
 async function withDatabase(settings, work) {
-  const database = await openDatabase(settings);
+  const database = await openDatabase({ ...settings, databaseTimeout: 0 });
   return work(database).finally(() => database.db.destroy());
 }
 

@@ -1,49 +1,34 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 
-import Sqlite from "better-sqlite3";
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from "kysely";
-import { LRUCache } from "lru-cache";
-import pg from "pg";
+import { Kysely, Migrator } from "kysely";
 
 import { migrations } from "./migrations/index.js";
+import { openPool, postgresDialect } from "./postgres.js";
+import { sqliteDialect } from "./sqlite.js";
 
 export const SQLITE_FILE = "salon.sqlite";
 
-/** Opens and migrates the database. `pool` is set on PostgreSQL only. */
-export async function openDatabase({ databaseUrl, dataDir, inMemory }) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const pool = databaseUrl ? openPool(databaseUrl) : null;
-  const dialect = pool
-    ? new PostgresDialect({ pool })
-    : new SqliteDialect({ database: openSqlite(inMemory ? ":memory:" : path.join(dataDir, SQLITE_FILE)) });
-  const db = new Kysely({ dialect });
-
-  const provider = { getMigrations: async () => migrations({ postgres: Boolean(pool) }) };
+async function migrate(db, engine) {
+  const provider = { getMigrations: async () => migrations(engine) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) {
     await db.destroy();
     throw error;
   }
-  return { db, pool };
+  return db;
 }
 
-function openPool(connectionString) {
-  const types = new pg.TypeOverrides();
-  // Every bigint here is a time, a count or an amount, far below 2^53.
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
-  pool.on("error", (error) => console.error(`An idle database connection failed: ${error.message}`));
-  return pool;
-}
-
-function openSqlite(file) {
-  const sqlite = new Sqlite(file);
-  sqlite.pragma("journal_mode = WAL");
-  // Without FULL, a commit can be acknowledged before it is on disk.
-  sqlite.pragma("synchronous = FULL");
-  // Kysely prepares every statement afresh, which costs more than running it.
-  const statements = new LRUCache({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
-  return { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() };
+/** Opens and migrates the database. `pool` is set on PostgreSQL only. */
+export async function openDatabase({ databaseUrl, dataDir, inMemory, databaseTimeout }) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  if (!databaseUrl) {
+    const dialect = sqliteDialect(inMemory ? ":memory:" : path.join(dataDir, SQLITE_FILE), databaseTimeout);
+    return { db: await migrate(new Kysely({ dialect }), { postgres: false }), pool: null };
+  }
+  // A migration may take far longer than a request is allowed.
+  const patient = await migrate(new Kysely({ dialect: postgresDialect(openPool(databaseUrl)) }), { postgres: true });
+  await patient.destroy();
+  const pool = openPool(databaseUrl, { timeout: databaseTimeout });
+  return { db: new Kysely({ dialect: postgresDialect(pool) }), pool };
 }

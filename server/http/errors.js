@@ -1,9 +1,12 @@
 import { Refusal } from "../../domain/core/refusal.js";
+import { DatabaseUnavailable } from "../database/DatabaseUnavailable.js";
 
-/** Logs a bug, and gives what the caller is told of it. */
-export function serverFault(work, error) {
-  console.error(`${work} failed:`, error);
-  return new Refusal(500, "server_error", "Something went wrong on the server. Please try again.");
+/** Logs a bug or an outage, and gives what the caller is told of it. */
+export function serverFault(log, work, err) {
+  log.error({ err }, `${work} failed.`);
+  return err instanceof DatabaseUnavailable
+    ? new Refusal(503, "unavailable", "The server cannot use its database just now. Please try again shortly.")
+    : new Refusal(500, "server_error", "Something went wrong on the server. Please try again.");
 }
 
 export function refusalFor(error, request) {
@@ -14,7 +17,7 @@ export function refusalFor(error, request) {
   }
   if (error.statusCode >= 400 && error.statusCode < 500)
     return new Refusal(error.statusCode, "bad_request", error.message);
-  return serverFault(`${request.method} ${request.routeOptions.url}`, error);
+  return serverFault(request.log, `${request.method} ${request.routeOptions.url}`, error);
 }
 
 export function answerErrors(app) {

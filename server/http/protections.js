@@ -1,13 +1,17 @@
 import helmet from "@fastify/helmet";
-import rateLimit from "@fastify/rate-limit";
 
-import { Refusal } from "../../domain/core/refusal.js";
+import { limits } from "../../domain/core/limits.js";
+import { invalid } from "../../domain/core/refusal.js";
+import { limitRates } from "./limitRates.js";
 
-// A whole salon's phones share one address, so this is per address and generous.
-const REQUESTS_PER_MINUTE = 3000;
+const isNest = (value) => Array.isArray(value) || (Boolean(value) && Object.getPrototypeOf(value) === Object.prototype);
 
-/** Security headers, and rate limits outside local mode. A route may set `config.perMinute`. */
-export async function protect(app, settings) {
+const isDeeperThan = (levels, value) =>
+  isNest(value) && (levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner)));
+
+/** Security headers, a bound on nesting, and rate limits outside local mode. */
+export async function protect(app, services) {
+  const { settings } = services;
   const secure = Boolean(settings.publicUrl?.startsWith("https:"));
   await app.register(helmet, {
     hsts: secure,
@@ -24,15 +28,8 @@ export async function protect(app, settings) {
       },
     },
   });
-  if (!settings.rateLimits) return;
-
-  app.addHook("onRoute", ({ config }) => {
-    if (config?.perMinute) config.rateLimit = { max: config.perMinute, timeWindow: "1 minute" };
+  app.addHook("preValidation", async ({ body }) => {
+    if (isDeeperThan(limits.jsonDepth, body)) throw invalid(`JSON can be nested at most ${limits.jsonDepth} deep.`);
   });
-  await app.register(rateLimit, {
-    max: REQUESTS_PER_MINUTE,
-    timeWindow: "1 minute",
-    errorResponseBuilder: (request, { after }) =>
-      new Refusal(429, "rate_limited", `Too many requests. Try again in ${after}.`),
-  });
+  if (settings.rateLimits) await limitRates(app, services);
 }

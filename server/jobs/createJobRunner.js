@@ -3,6 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { RecordReader } from "../../domain/core/RecordReader.js";
 import { MINUTE } from "../../domain/time/units.js";
 import { campaignJob } from "../campaigns/campaignJob.js";
+import { DatabaseUnavailable } from "../database/DatabaseUnavailable.js";
 import { unusedImageJob } from "../images/unusedImages.js";
 import { rebookingJob, reminderJob, reviewRequestJob } from "../notices/automations.js";
 import { merchantEmailJob } from "../notices/merchantAlerts.js";
@@ -42,8 +43,9 @@ export function createJobRunner(services) {
     });
   }
 
-  function postpone(job, error) {
-    console.error(`A ${job.kind} job failed, and will be tried again:`, error);
+  function postpone(job, err) {
+    if (err instanceof DatabaseUnavailable) throw err;
+    services.log.error({ err }, `A ${job.kind} job failed, and will be tried again.`);
     return db
       .updateTable("jobs")
       .set({ dueAt: now() + PAUSE_AFTER_ERROR })
@@ -51,7 +53,7 @@ export function createJobRunner(services) {
       .execute();
   }
 
-  return createPoller("Scheduled work", async () => {
+  async function runDue() {
     const due = await db
       .selectFrom("jobs")
       .selectAll()
@@ -65,5 +67,7 @@ export function createJobRunner(services) {
       await setImmediate();
     }
     return due.length > 0;
-  });
+  }
+
+  return createPoller("Scheduled work", runDue, services.log);
 }

@@ -1,7 +1,7 @@
 const POLL_INTERVAL = 5000;
 
 /** Calls `step` until it gives false, every few seconds and when woken. Two rounds never overlap. */
-export function createPoller(name, step) {
+export function createPoller(name, step, log = console) {
   let running = Promise.resolve();
   let waiting = null;
   let stopped = false;
@@ -13,7 +13,9 @@ export function createPoller(name, step) {
 
   /** Resolves once everything that is due now has been tried. */
   function wake() {
-    waiting ??= running = running.then(drain).catch((error) => console.error(`${name} stopped:`, error));
+    waiting ??= running = running
+      .then(drain)
+      .catch((err) => log.error({ err }, `${name} failed, and will be tried again.`));
     return waiting;
   }
 

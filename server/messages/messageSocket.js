@@ -7,7 +7,7 @@ import { applyChanges } from "../sync/applyChanges.js";
 
 async function sendFrom(services, socket, data) {
   // The session may have ended since the socket was opened.
-  const actor = await findActor(services, String(socket.handshake.auth.token));
+  const actor = await findActor(services, socket.handshake.auth.token);
   if (!actor?.active) return { error: signedOut().toJSON() };
   const change = { id: randomUUID(), type: "message.send", updatedAt: toIso(services.now()), data };
   const { refusal } = await applyChanges(services, actor, [change]);
@@ -19,7 +19,7 @@ export function messageSocket(app, services) {
   services.realtime.io.on("connection", (socket) => {
     socket.on("message.send", async (data, acknowledge) => {
       const answer = await sendFrom(services, socket, data).catch((error) => ({
-        error: serverFault("message.send", error).toJSON(),
+        error: serverFault(services.log, "message.send", error).toJSON(),
       }));
       if (typeof acknowledge === "function") acknowledge(answer);
     });

@@ -1,10 +1,11 @@
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 
 import { ROLES } from "../../domain/core/capabilities.js";
 import { seesAll } from "../../domain/core/kinds.js";
 import { findActor, signedOut } from "../auth/sessions.js";
+import { serverFault } from "../http/errors.js";
 import { eventsByKind } from "./events.js";
+import { shareEvents } from "./shareEvents.js";
 
 const MESSAGE_BYTES = 64 * 1024;
 
@@ -35,18 +36,25 @@ export function createRealtime(httpServer, services) {
     serveClient: false,
     maxHttpBufferSize: MESSAGE_BYTES,
   });
-  if (services.pool) io.adapter(createAdapter(services.pool, { tableName: "socket_io_attachments" }));
+  const stopSharing = services.pool && shareEvents(io, services);
 
-  io.use((socket, next) => {
-    findActor(services, String(socket.handshake.auth.token)).then((actor) => {
-      if (!actor?.active) return next(Object.assign(signedOut(), { data: { code: "signed_out" } }));
-      socket.data.actor = actor;
-      return next();
-    }, next);
-  });
+  async function authenticate(socket) {
+    const { token } = socket.handshake.auth;
+    const actor = typeof token === "string" && (await findActor(services, token));
+    if (!actor?.active) return Object.assign(signedOut(), { data: { code: "signed_out" } });
+    socket.data.actor = actor;
+    return undefined;
+  }
+
+  let admit = (socket, next) => next();
+  io.use((socket, next) => admit(socket, next));
+  io.use((socket, next) =>
+    authenticate(socket).then(next, (error) => next(serverFault(services.log, "A socket", error))),
+  );
 
   io.on("connection", (socket) => {
     const { businessId, staffId, role, tokenHash } = socket.data.actor;
+    socket.use((event, next) => admit(socket, next));
     socket.join(rooms.session(tokenHash));
     if (!businessId) return;
     socket.join([rooms.business(businessId), rooms.member(businessId, staffId), rooms.role(businessId, role)]);
@@ -55,6 +63,8 @@ export function createRealtime(httpServer, services) {
   return {
     io,
     audienceOf,
+    /** Has `check(socket, next)` pass each connection, and each event that a phone sends. */
+    admitBy: (check) => (admit = check),
     disconnectSession: (tokenHash) => io.in(rooms.session(tokenHash)).disconnectSockets(true),
 
     /** Tells a business's phones about committed writes. */
@@ -71,6 +81,7 @@ export function createRealtime(httpServer, services) {
     async close() {
       io.engine.close();
       await io.of("/").adapter.close();
+      await stopSharing?.();
     },
   };
 }

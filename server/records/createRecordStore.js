@@ -6,7 +6,9 @@ import { ChangeContext } from "../../domain/core/ChangeContext.js";
 import { runAsync } from "../../domain/core/RecordReader.js";
 import { notFound } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
+import { createTurns } from "../createTurns.js";
 import { precompiled } from "../database/precompiled.js";
+import { givingWay } from "../giveWay.js";
 import { answerFrom, readRecords } from "./lookups.js";
 import { reactions } from "./reactions.js";
 import { storeWrites, withReach } from "./storeWrites.js";
@@ -24,6 +26,7 @@ const advanceClock = precompiled((db, { businessId, time }) =>
 /** The one way that a business's records are read and written. */
 export function createRecordStore(services) {
   const { db, now, settings } = services;
+  const takeTurn = createTurns();
 
   /** Advancing the clock first takes the business's write lock, on SQLite and PostgreSQL alike. */
   async function lock(trx, businessId) {
@@ -37,14 +40,20 @@ export function createRecordStore(services) {
    * runs a rule and the reactions to it, and stores their writes at a clock value of their own; a
    * rule that refuses has written nothing. `prepare(trx)` runs before the lock is taken.
    */
-  async function transact(businessId, work, prepare) {
+  function transact(businessId, work, prepare) {
+    // Waiting here, and not at the lock, leaves the database's connections to the other businesses.
+    return takeTurn(businessId, () => transactNow(businessId, work, prepare));
+  }
+
+  async function transactNow(businessId, work, prepare) {
     const stored = [];
     const afterCommit = [];
     const outcome = await db.transaction().execute(async (trx) => {
       await prepare?.(trx);
       const firstClock = await lock(trx, businessId);
       let nextClock = firstClock;
-      const run = (steps) => runAsync(steps, answerFrom(trx, businessId));
+      const [answer, giveWay] = [answerFrom(trx, businessId), givingWay()];
+      const run = (steps) => runAsync(steps, (lookup) => giveWay()?.then(() => answer(lookup)) ?? answer(lookup));
 
       async function commit(rule, { actor = SYSTEM, change } = {}) {
         const time = toIso(now());

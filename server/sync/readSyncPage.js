@@ -13,6 +13,7 @@ export function readSyncPage({ db, now }, actor, { since, trimTo }) {
   return db
     .transaction()
     .setIsolationLevel("repeatable read")
+    .setAccessMode("read only")
     .execute(async (trx) => {
       const { clock } = await trx
         .selectFrom("businessClocks")

@@ -27,11 +27,11 @@ export async function createTestDatabase() {
  * The stand-in: the real server on loopback, on an in-memory database. `env` adds settings, and
  * `now` is its clock. Call `close()` afterwards.
  */
-export async function startTestServer({ env = {}, now, onDisk = Boolean(env.DATA_DIR) } = {}) {
+export async function startTestServer({ env = {}, now, logStream, onDisk = Boolean(env.DATA_DIR) } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), "salon-test-"));
   const database = await createTestDatabase();
-  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: database?.url, ...env });
-  const server = await createServer({ ...settings, inMemory: !onDisk }, { now });
+  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: database?.url, LOG_LEVEL: "error", ...env });
+  const server = await createServer({ ...settings, inMemory: !onDisk }, { now, logStream });
   const url = await server.app.listen({ port: 0, host: "127.0.0.1" });
 
   return {
