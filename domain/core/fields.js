@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { holdsCardNumber, maskCardNumbers } from "./cardNumbers.js";
 import { limits } from "./limits.js";
 import { invalid } from "./refusal.js";
 
@@ -18,12 +19,21 @@ function describeIssue({ path, input }) {
 
 export const id = z.guid();
 
-export const optionalText = (label, max = limits.noteLength) =>
+/** Text that is only looked up. What is stored is `optionalText`, `text` or `maskedText`. */
+export const plainText = (label, max = limits.noteLength) =>
   z
     .string(`${label} must be text.`)
     .trim()
-    .max(max, `${label} can have at most ${max} characters.`)
+    .max(max, { error: `${label} can have at most ${max} characters.`, abort: true })
     .refine((value) => !value.includes("\0"), `${label} has a character that cannot be stored.`);
+
+export const cardNumberFault = (label) => `${label} cannot hold a card's number. Its last four digits are enough.`;
+
+export const optionalText = (label, max) =>
+  plainText(label, max).refine((value) => !holdsCardNumber(value), cardNumberFault(label));
+
+/** For what comes with money that has moved, and so must land even with a card's number in it. */
+export const maskedText = (label, max) => plainText(label, max).overwrite(maskCardNumbers);
 
 export const text = (label, max = limits.nameLength) => optionalText(label, max).min(1, `${label} is required.`);
 

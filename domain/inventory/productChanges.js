@@ -1,11 +1,18 @@
 import { z } from "zod";
 
-import { cents, clearable, id, optionalText, text, wholeNumber } from "../core/fields.js";
+import { cents, clearable, id, cardNumberFault, plainText, text, wholeNumber } from "../core/fields.js";
+import { holdsCardNumber } from "../core/cardNumbers.js";
 import { limits } from "../core/limits.js";
 import { clash, invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { barcodeKey, productByBarcode } from "./barcode.js";
 import { moveStock } from "./stock.js";
+
+// A retail barcode has at most 14 digits, and may pass for a card's number by chance.
+const barcodeText = plainText("The barcode", limits.barcodeLength).refine(
+  (code) => code.length <= 14 || !holdsCardNumber(code),
+  cardNumberFault("The barcode"),
+);
 
 const OWNER_FIELDS = ["priceCents", "costCents", "taxable", "active"];
 
@@ -13,7 +20,7 @@ const signedCount = (label) => wholeNumber(label, -limits.stockUnits, limits.sto
 
 const productFields = z.object({
   name: text("The product name"),
-  barcode: clearable(optionalText("The barcode", limits.barcodeLength)),
+  barcode: clearable(barcodeText),
   priceCents: cents("The price"),
   costCents: cents("The cost"),
   stock: signedCount("Stock"),
