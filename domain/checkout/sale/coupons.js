@@ -1,13 +1,18 @@
 import { z } from "zod";
 
-import { cents, clearable, id, instant, parseInput, percent, text } from "../../core/fields.js";
+import { cents, clearable, id, instant, parseInput, percent, plainText, text } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { clash, invalid } from "../../core/refusal.js";
 import { saveFields } from "../../core/saveFields.js";
 import { codeKey } from "../../core/codes.js";
 
-export const codeText = (label) =>
-  text(label, limits.codeLength).refine((code) => codeKey(code) !== "", `${label} needs a letter or a digit.`);
+const codeFrom = (schemaOf) => (label) =>
+  schemaOf(label, limits.codeLength).refine((code) => codeKey(code) !== "", `${label} needs a letter or a digit.`);
+
+export const codeText = codeFrom(text);
+
+/** A code that exists already works, whatever it looks like. */
+export const knownCodeText = codeFrom(plainText);
 
 export const couponType = z.enum(["amount", "percent"], "A coupon takes off an amount or a percent.");
 
@@ -47,6 +52,10 @@ export const couponChanges = {
       .extend({ id }),
     describe: ({ code }) => (code ? `Save coupon ${code}` : "Edit a coupon"),
     *apply(ctx, fields) {
+      const before = yield* ctx.get("coupons", fields.id);
+      if (before && (fields.type ?? before.type) !== before.type && fields.value === undefined) {
+        throw invalid("Give the coupon's value with its new type.", "value");
+      }
       const coupon = yield* saveFields(ctx, "coupons", fields, {
         required: ["code", "type", "value"],
         defaults: { expiresAt: null, active: true },

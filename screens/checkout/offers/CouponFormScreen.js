@@ -35,10 +35,12 @@ export default function CouponFormScreen({ route }) {
   const business = useBusiness();
   const today = useToday();
   const { currency, timeZone } = business;
-  const form = useRecordForm("coupon.save", coupon, coupon ? valuesOf(coupon, business) : BLANK, {
+  const parsers = {
     value: (typed) => (form.values.type === "percent" ? parsePercent(typed) : parseAboveZero(typed, currency)),
     expiresAt: (lastDay) => lastDay && expiryAfter(lastDay, timeZone),
-  });
+  };
+  const initial = coupon ? valuesOf(coupon, business) : BLANK;
+  const form = useRecordForm("coupon.save", coupon, initial, parsers, ["type", "value"]);
   const { type, expiresAt } = form.values;
 
   function chooseType(chosen) {
