@@ -1,6 +1,7 @@
 import { couponChanges } from "./sale/coupons.js";
 import { packageChanges } from "./sale/packages.js";
 import { paymentChanges } from "./payment/recordPayment.js";
+import { depositChanges } from "./payment/settleDeposit.js";
 import { refundChanges } from "./refund/refundChanges.js";
 import { restoreChanges } from "./refund/restoreRefund.js";
 import { saleChanges } from "./sale/saveSale.js";
@@ -9,6 +10,7 @@ import { tillChanges } from "./books/till.js";
 export const checkoutChanges = {
   ...saleChanges,
   ...paymentChanges,
+  ...depositChanges,
   ...refundChanges,
   ...restoreChanges,
   ...couponChanges,

@@ -22,6 +22,8 @@ export function* namedBySales(db, payments) {
   return named;
 }
 
+const movedAt = (payment) => payment?.settledAt ?? payment?.createdAt;
+
 function* stepsToRingUp(db, { sale, lines }, lostIds) {
   const client = lostIds.has(sale.clientId) && (yield* db.get("clients", sale.clientId));
   const alreadyTaken = sale.totalCents > 0;
@@ -47,13 +49,13 @@ export function* changesToRebuild(db, { payments, refunds }, lostIds) {
     // A sale that still has a payment was frozen with these lines.
     const isFrozen = details.payments.some(({ id, status }) => status === "succeeded" && !lostIds.has(id));
     const steps = isFrozen ? [] : yield* stepsToRingUp(db, details, lostIds);
-    steps.push({ about: payment.id, type: "payment.record", data: { ...payment, alreadyTaken: true } });
-    events.push({ at: payment.createdAt, after: payment.createdAt, steps });
+    steps.push({ about: payment.id, type: "payment.record", data: { ...payment, alreadyTaken: true, restored: true } });
+    events.push({ at: movedAt(payment), after: movedAt(payment), steps });
   }
   for (const refund of refunds) {
     // Two phones' clocks may disagree, but a refund always follows its sale's closing and its own payments.
     const times = [refund.createdAt, (yield* db.get("sales", refund.saleId))?.closedAt];
-    for (const { paymentId } of refund.returns) times.push((yield* db.get("payments", paymentId))?.createdAt);
+    for (const { paymentId } of refund.returns) times.push(movedAt(yield* db.get("payments", paymentId)));
     const steps = [{ about: refund.id, type: "refund.restore", data: refund }];
     events.push({ at: refund.createdAt, after: times.filter(Boolean).sort().at(-1), steps });
   }

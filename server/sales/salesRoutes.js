@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import { reportRange } from "../../domain/analytics/periods.js";
-import { codeText } from "../../domain/checkout/sale/coupons.js";
+import { knownCodeText } from "../../domain/checkout/sale/coupons.js";
 import { earningsReport } from "../../domain/checkout/books/earnings.js";
-import { spendableGiftCard } from "../../domain/checkout/sale/giftCards.js";
+import { spendableGiftCard, usableGiftCard } from "../../domain/checkout/sale/giftCards.js";
 import { saleDetails } from "../../domain/checkout/sale/queries.js";
 import { mayHandle } from "../../domain/checkout/sale/Scrutiny.js";
 import { tillReport } from "../../domain/checkout/books/till.js";
@@ -15,7 +15,7 @@ import { notFound } from "../../domain/core/refusal.js";
 import { daysBetween } from "../../domain/time/dates.js";
 import { searchSales } from "./searchSales.js";
 
-const giftCardParams = z.object({ code: codeText("The gift card's code") });
+const giftCardParams = z.object({ code: knownCodeText("The gift card's code") });
 const tillQuery = z.object({ date: localDate("The date") });
 const salesQuery = z.object({
   q: optionalText("The search", limits.nameLength).default(""),
@@ -30,8 +30,9 @@ const earningsQuery = reportRange.refine(({ from, to }) => daysBetween(from, to)
 const forMembers = { config: { access: "member" } };
 
 export function salesRoutes(app, { db, records }) {
-  app.get("/gift-cards/:code", { config: { access: "member", perMinute: 60 } }, async ({ actor, params }) => {
-    const card = await records.read(actor.businessId, spendableGiftCard, parseInput(giftCardParams, params).code);
+  app.get("/gift-cards/:code", { config: { access: "member", perMinute: 60 } }, async ({ actor, params, query }) => {
+    const lookUp = query.topUp ? usableGiftCard : spendableGiftCard;
+    const card = await records.read(actor.businessId, lookUp, parseInput(giftCardParams, params).code);
     return { id: card.id, code: card.code, balanceCents: card.balanceCents };
   });
 

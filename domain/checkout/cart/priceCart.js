@@ -1,7 +1,8 @@
 import { checkValue, couponFault } from "../sale/coupons.js";
 import { usablePackages } from "../sale/packages.js";
 import { saleDetails } from "../sale/queries.js";
-import { CATALOGUES, servicePrice } from "../sale/saleLines.js";
+import { listedPrice } from "../sale/listedPrice.js";
+import { CATALOGUES } from "../sale/saleLines.js";
 import { balanceOf, checkFigures, lineValue, saleTotals, tipChoices } from "../sale/totals.js";
 import { customPriceOf } from "../../clients/customPrice.js";
 import { Refusal } from "../../core/refusal.js";
@@ -17,13 +18,12 @@ function* priceLine(db, cart, line) {
   const item = yield* db.get(CATALOGUES[line.kind], line.refId);
   const appointment = yield* db.get("appointments", line.appointmentId);
   const held = yield* db.get("clientPackages", line.clientPackageId);
-  const booked = appointment?.serviceId === line.refId ? appointment : null;
-  const listed =
-    item && line.kind === "service" ? yield* servicePrice(db, item, cart.clientId, booked) : item?.priceCents;
+  const listed = item && (yield* listedPrice(db, line, item, cart, appointment));
   return {
     ...line,
     name: item?.name ?? `Unknown ${line.kind}`,
     taxable: item?.taxable ?? true,
+    taxRatePct: item?.taxRatePct ?? null,
     unitCents: line.unitCents ?? listed ?? 0,
     sessionCents: held?.sessionCents,
     staffId: line.staffId ?? appointment?.staffId,
@@ -46,7 +46,7 @@ function readDiscount({ type, typed }, lines, currency) {
 }
 
 function* currentTerms(db, cart, now) {
-  const { currency, taxRatePct } = yield* db.business();
+  const { currency, taxRatePct, pricesIncludeTax = false } = yield* db.business();
   const lines = [];
   for (const line of cart.lines) lines.push(yield* priceLine(db, cart, line));
   const { discount, discountFault } = readDiscount(cart.discount, lines, currency);
@@ -56,7 +56,7 @@ function* currentTerms(db, cart, now) {
     offer && !lapsedCoupon ? { id: offer.id, code: offer.code, type: offer.type, value: offer.value } : null;
 
   const { id, clientId, staffId, tip } = cart;
-  const untipped = { id, clientId, staffId, taxRatePct, ...discount, coupon, lines };
+  const untipped = { id, clientId, staffId, taxRatePct, pricesIncludeTax, ...discount, coupon, lines };
   const tipCents = tip?.percent ? percentOf(saleTotals(untipped).tipBaseCents, tip.percent) : (tip?.cents ?? 0);
   // Shares that were set for another tip no longer hold.
   const tipSplit = cart.tipSplit && sum(cart.tipSplit, ({ cents }) => cents) === tipCents ? cart.tipSplit : null;
@@ -66,7 +66,19 @@ function* currentTerms(db, cart, now) {
 function frozenTerms({ sale, lines }) {
   const { id, clientId, staffId, taxRatePct, discountType, discountValue, coupon, tipCents, tipSplit } = sale;
   return {
-    sale: { id, clientId, staffId, taxRatePct, discountType, discountValue, coupon, tipCents, tipSplit, lines },
+    sale: {
+      id,
+      clientId,
+      staffId,
+      taxRatePct,
+      discountType,
+      discountValue,
+      coupon,
+      tipCents,
+      tipSplit,
+      lines,
+      pricesIncludeTax: Boolean(sale.pricesIncludeTax),
+    },
   };
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { cents, id, optionalText, text } from "../../core/fields.js";
-import { codeText } from "../sale/coupons.js";
+import { cents, id, maskedText, optionalText, text } from "../../core/fields.js";
+import { knownCodeText } from "../sale/coupons.js";
 
 export const METHOD_NAMES = {
   cash: "Cash",
@@ -9,12 +9,17 @@ export const METHOD_NAMES = {
   card_reader: "Card reader",
   card_manual: "Manual card",
   gift_card: "Gift card",
+  credit: "Credit",
 };
 
 export const isCard = ({ method }) => method === "card_reader" || method === "card_manual";
 
-export const isReturnedGiftSpending = ({ method, giftCardId, alreadyTaken }) =>
-  method === "gift_card" && Boolean(giftCardId) && alreadyTaken === true;
+/** A gift card or credit moves no money: it spends what was paid earlier. */
+export const isStoredValue = ({ method }) => method === "gift_card" || method === "credit";
+
+/** Stored value that was spent once already, and that a phone returns to a restored server. */
+export const isReturnedSpending = ({ method, giftCardId, restored, alreadyTaken }) =>
+  alreadyTaken === true && Boolean(method === "gift_card" ? giftCardId : method === "credit" && restored);
 
 const LAST_FOUR = "Enter the card's last four digits.";
 
@@ -26,9 +31,9 @@ export const cardStatus = z
 
 /** What a reader or terminal reports. A card's number has no place here. */
 export const cardDetails = {
-  processorRef: text("The processor's reference", 200).nullish(),
-  approvalCode: optionalText("The approval code", 40).nullish(),
-  declineReason: optionalText("The reason", 500).nullish(),
+  processorRef: maskedText("The processor's reference", 200).min(1, "The processor's reference is required.").nullish(),
+  approvalCode: maskedText("The approval code", 40).nullish(),
+  declineReason: maskedText("The reason", 500).nullish(),
   reader: z
     .object({
       id: text("The reader's id", 200),
@@ -42,15 +47,16 @@ export const paymentInput = z
   .object({
     id,
     saleId: id,
-    method: z.enum(Object.keys(METHOD_NAMES), "Pay by card_reader, card_manual, cash, check or gift_card."),
+    method: z.enum(Object.keys(METHOD_NAMES), "Pay by card_reader, card_manual, cash, check, gift_card or credit."),
     amountCents: cents("The amount"),
     status: cardStatus,
     tenderedCents: cents("The cash handed over").nullish(),
-    checkNumber: optionalText("The check number", 40).nullish(),
-    giftCardCode: codeText("The gift card's code").nullish(),
+    checkNumber: maskedText("The check number", 40).nullish(),
+    giftCardCode: knownCodeText("The gift card's code").nullish(),
     // In place of the code, for spending that a phone returns to a restored server.
     giftCardId: id.nullish(),
-    brand: optionalText("The card's brand", 40).nullish(),
+    restored: z.boolean().optional(),
+    brand: maskedText("The card's brand", 40).nullish(),
     last4: z.string(LAST_FOUR).max(4, LAST_FOUR).nullish(),
     ...cardDetails,
     practice: z.boolean().optional(),
@@ -60,7 +66,7 @@ export const paymentInput = z
     path: ["status"],
     error: "Only a card payment can be pending or failed.",
   })
-  .refine((data) => isCard(data) || isReturnedGiftSpending(data) || !data.practice, {
+  .refine((data) => isCard(data) || isReturnedSpending(data) || !data.practice, {
     path: ["practice"],
     error: "Only a card payment can be for practice.",
   })
@@ -77,7 +83,7 @@ export const paymentInput = z
     path: ["tenderedCents"],
     error: "The cash handed over cannot be less than the payment.",
   })
-  .refine((data) => data.method !== "gift_card" || data.giftCardCode || isReturnedGiftSpending(data), {
+  .refine((data) => data.method !== "gift_card" || data.giftCardCode || isReturnedSpending(data), {
     path: ["giftCardCode"],
     error: "Enter the gift card's code.",
   });

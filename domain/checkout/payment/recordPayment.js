@@ -1,31 +1,26 @@
 import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
-import { formatMoney } from "../../money/currency.js";
 import { closeSale } from "../sale/closeSale.js";
-import { codeKey } from "../../core/codes.js";
-import { moveGiftBalance, spendableGiftCard } from "../sale/giftCards.js";
-import { isReturnedGiftSpending, METHOD_NAMES, paymentInput } from "./paymentInput.js";
+import { isReturnedSpending, isStoredValue, METHOD_NAMES, paymentInput } from "./paymentInput.js";
+import { checkNotMixed, isPracticeSale } from "./practice.js";
+import { money, spendStoredValue } from "./storedValue.js";
 import { checkStillAvailable, linesOf } from "../sale/saleLines.js";
 import { cardInProgress, divertPayments, notOpen } from "../sale/saveSale.js";
 import { mayHandle, notTheirSale, Scrutiny } from "../sale/Scrutiny.js";
 import { balanceOf } from "../sale/totals.js";
 
-/** Nothing has changed hands with an amount of 0, a card that was not approved, or a gift card not yet spent. */
+/** Nothing has changed hands with an amount of 0, a card that was not approved, or stored value not yet spent. */
 const isAlreadyTaken = (data) =>
   data.alreadyTaken === true &&
   data.status === "succeeded" &&
   data.amountCents > 0 &&
-  (data.method !== "gift_card" || isReturnedGiftSpending(data));
+  (!isStoredValue(data) || isReturnedSpending(data));
 
 export const withoutBlanks = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null && value !== undefined));
 
 function* balanceNow(ctx, sale) {
   return balanceOf(sale.totalCents, yield* ctx.find("payments", "saleId", sale.id));
-}
-
-function* money(ctx, cents) {
-  return formatMoney(cents, (yield* ctx.business()).currency);
 }
 
 /** What has been taken beyond the sale's total, or for a voided sale at all, and not given back. */
@@ -44,7 +39,7 @@ function* countPayment(ctx, scrutiny, before, payment) {
 
   let sale = before;
   if (sale.status === "open") {
-    sale = { ...sale, practice: sale.practice || payment.practice };
+    sale = { ...sale, practice: isPracticeSale(payments) };
     if ((yield* balanceNow(ctx, sale)).dueCents === 0) sale = yield* closeSale(ctx, scrutiny, sale);
   }
   const overpaidCents = yield* overpaymentOf(ctx, sale);
@@ -61,30 +56,18 @@ function* checkPayable(ctx, scrutiny, sale, { amountCents }) {
 
   if (amountCents > dueCents) throw invalid(`Only ${yield* money(ctx, dueCents)} is due.`, "amountCents");
   if (amountCents === 0 && dueCents > 0) throw invalid("Enter an amount above 0.", "amountCents");
-  yield* checkStillAvailable(ctx, scrutiny, sale.id, yield* linesOf(ctx, sale.id));
+  yield* checkStillAvailable(ctx, scrutiny, sale, yield* linesOf(ctx, sale.id));
 }
 
-function* spendGiftCard(ctx, code, amountCents) {
-  const card = yield* spendableGiftCard(ctx, code, amountCents);
-  if (card.practice && !ctx.localMode) throw forbidden("This gift card was bought with a practice payment.");
-  yield* moveGiftBalance(ctx, card.id, -amountCents);
-  return { giftCardId: card.id, last4: codeKey(card.code).slice(-4), practice: card.practice };
-}
-
-/** The goods have gone, so this lands whatever the card now holds. */
-function* respendGiftCard(ctx, scrutiny, giftCardId, amountCents) {
-  const card = yield* ctx.get("giftCards", giftCardId);
-  const overspent = yield* moveGiftBalance(ctx, giftCardId, -amountCents);
-  if (!card) scrutiny.note("Its gift card could not be found.");
-  else if (overspent) scrutiny.note(`Its gift card is overspent by ${yield* money(ctx, overspent)}.`);
-  else if ((yield* ctx.get("sales", card.purchasedSaleId))?.needsReview)
-    scrutiny.note("Its gift card came from a sale under review.");
-  else if (card.practice && !ctx.localMode) scrutiny.note("Its gift card was bought with a practice payment.");
-  return { giftCardId, ...(card && { practice: card.practice }) };
+/** Credit and a real gift card are spent as real money, so practice must not add to them. */
+function* checkMayPractise(ctx, scrutiny, sale) {
+  if (!(yield* linesOf(ctx, sale.id)).some(({ kind, topUp }) => kind === "deposit" || topUp)) return;
+  const message = "A practice payment cannot pay for a deposit or a top-up, which are spent as real money.";
+  scrutiny.object(clash("practice_mixed", message));
 }
 
 function* addPayment(ctx, data) {
-  const { alreadyTaken: _taken, giftCardCode, giftCardId, ...fields } = data;
+  const { alreadyTaken: _taken, giftCardCode: _code, giftCardId: _card, restored: _restored, ...fields } = data;
   const moneyTaken = isAlreadyTaken(data);
   const named = yield* ctx.need("sales", fields.saleId);
   const linked = moneyTaken ? yield* ctx.get("sales", named.diversions[ctx.actor.userId]) : null;
@@ -105,17 +88,18 @@ function* addPayment(ctx, data) {
   yield* checkPayable(ctx, scrutiny, sale, payment);
   // The goods left the shop, so a void that returned no money is undone.
   if (sale.status === "voided" && !(yield* balanceNow(ctx, sale)).frozen) sale = { ...sale, status: "open" };
-  let gift = null;
-  if (isReturnedGiftSpending(data)) gift = yield* respendGiftCard(ctx, scrutiny, giftCardId, payment.amountCents);
-  else if (payment.method === "gift_card") gift = yield* spendGiftCard(ctx, giftCardCode, payment.amountCents);
-  const stored = ctx.put("payments", { ...payment, ...gift });
+  const spent = { ...payment, ...(yield* spendStoredValue(ctx, scrutiny, sale, data)) };
+  checkNotMixed(scrutiny, yield* ctx.find("payments", "saleId", sale.id), spent);
+  if (spent.practice) yield* checkMayPractise(ctx, scrutiny, sale);
+  const stored = ctx.put("payments", spent);
   if (stored.status === "pending") return;
 
   const counted = yield* countPayment(ctx, scrutiny, sale, stored);
   if (linked && counted.status !== "open") divertPayments(ctx, named, null);
 }
 
-function* settlePayment(ctx, earlier, { alreadyTaken, giftCardCode: _code, giftCardId: _card, ...fields }) {
+function* settlePayment(ctx, earlier, data) {
+  const { alreadyTaken, giftCardCode: _code, giftCardId: _card, restored: _restored, ...fields } = data;
   const sale = yield* ctx.need("sales", earlier.saleId);
   if (![sale.id, sale.linkedSaleId].includes(fields.saleId) || fields.method !== earlier.method) {
     throw clash("payment_differs", "That payment id belongs to another sale or method.");
@@ -146,12 +130,14 @@ function* settlePayment(ctx, earlier, { alreadyTaken, giftCardCode: _code, giftC
     ...withoutBlanks({ ...fields, reader }),
     saleId: sale.id,
     practice: earlier.practice || Boolean(fields.practice),
+    ...(fields.status === "succeeded" && { settledAt: ctx.at }),
   });
   if (payment.status !== "succeeded") return;
 
   // The bank has moved the money, whatever has become of the sale meanwhile.
   const scrutiny = new Scrutiny(ctx, true);
   if (payment.amountCents > earlier.amountCents) scrutiny.note("The card was charged more than was asked.");
+  checkNotMixed(scrutiny, yield* ctx.find("payments", "saleId", sale.id), payment);
   if (sale.status === "voided") scrutiny.note("A card was approved after the sale was voided.");
   yield* countPayment(ctx, scrutiny, sale, payment);
 }

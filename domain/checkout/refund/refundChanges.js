@@ -5,19 +5,21 @@ import { deriveId } from "../../core/ids.js";
 import { limits } from "../../core/limits.js";
 import { clash, forbidden, invalid, notFound } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
-import { moveSpend } from "../sale/closeSale.js";
+import { moveCredit } from "../sale/credit.js";
 import { moveGiftBalance } from "../sale/giftCards.js";
-import { cardDetails, cardStatus } from "../payment/paymentInput.js";
+import { cardDetails, cardStatus, isCard } from "../payment/paymentInput.js";
 import { saleDetails } from "../sale/queries.js";
 import { withoutBlanks } from "../payment/recordPayment.js";
-import { openCardReturns, planRefund, planReturns } from "./refundPlan.js";
+import { checkWayBack, openCardReturns, OTHER_WAYS_BACK, planRefund, planReturns } from "./refundPlan.js";
 import { reverseLines } from "./reverseLines.js";
 import { linesOf } from "../sale/saleLines.js";
 import { distinctBy, quantity } from "../sale/saleInput.js";
 import { cardInProgress, notOpen } from "../sale/saveSale.js";
-import { mayHandle, notTheirSale } from "../sale/Scrutiny.js";
+import { mayHandle, notTheirSale, Scrutiny } from "../sale/Scrutiny.js";
 
 const reason = optionalText("The reason", 500).optional();
+
+const wayBack = z.enum(OTHER_WAYS_BACK, "A refund goes back the way it came, or by cash, check or credit.").nullish();
 
 // What the cashier was shown, and so will hand back.
 const expectedCents = cents("The expected amount").optional();
@@ -54,9 +56,10 @@ export function* payBack(ctx, { sale, payments }, fields) {
     createdAt: ctx.at,
     createdBy: ctx.actor.staffId,
   });
-  for (const { paymentId, amountCents } of returns) {
+  for (const { paymentId, method, amountCents } of returns) {
     const { giftCardId } = payments.find((payment) => payment.id === paymentId);
-    if (giftCardId) yield* moveGiftBalance(ctx, giftCardId, amountCents);
+    if (method === "gift_card") yield* moveGiftBalance(ctx, giftCardId, amountCents);
+    if (method === "credit") yield* moveCredit(ctx, sale.clientId, amountCents);
   }
   const owed = sum(returns, ({ status, amountCents }) => (status === "succeeded" ? 0 : amountCents));
   return { ...sale, refundDueCents: sale.refundDueCents + owed };
@@ -66,7 +69,6 @@ export function* payBack(ctx, { sale, payments }, fields) {
 export function* refundItems(ctx, details, refund) {
   const sale = yield* payBack(ctx, details, refund);
   yield* reverseLines(ctx, sale, refund);
-  yield* moveSpend(ctx, sale, -refund.amountCents);
 
   const allBack = (yield* linesOf(ctx, sale.id)).every(({ qty, refundedQty }) => refundedQty === qty);
   ctx.put("sales", {
@@ -82,6 +84,25 @@ function* returnUnspent(ctx, details, kind, amountCents) {
   if (amountCents === 0) return details.sale;
   const returns = planReturns(details, amountCents, { latestFirst: true });
   return yield* payBack(ctx, details, { id: deriveId("refund", ctx.changeId), kind, amountCents, returns });
+}
+
+const alreadyReturned = () => clash("refund_settled", "That refund has already gone through.");
+
+/** For a card's share that the card would not take back. */
+function* sendAnotherWay(ctx, refund, part, { method, status }) {
+  ctx.require("refund", "Only the owner can choose how a refund goes back.");
+  if (status !== "succeeded") throw invalid("Only a card refund can be pending or failed.", "status");
+  if (part.status === "succeeded") throw alreadyReturned();
+  if (part.practice) throw forbidden("A practice payment cannot be refunded with real money.");
+  const { sale } = yield* unlockedDetails(ctx, refund.saleId);
+  checkWayBack(sale, method);
+  if (method === "credit") yield* moveCredit(ctx, sale.clientId, part.amountCents);
+}
+
+function* noteReturnedTwice(ctx, { saleId }) {
+  const scrutiny = new Scrutiny(ctx, true);
+  scrutiny.note("A refund that was given another way also went back to the card.");
+  yield* scrutiny.store(yield* ctx.need("sales", saleId));
 }
 
 export const refundChanges = {
@@ -106,6 +127,7 @@ export const refundChanges = {
       saleId: id,
       reason,
       expectedCents,
+      method: wayBack,
       refundTip: z.boolean().optional(),
       lines: z
         .array(z.object({ lineId: id, qty: quantity, damaged: z.boolean().optional() }))
@@ -128,29 +150,35 @@ export const refundChanges = {
     },
   },
 
-  /** Moves one card's share of a refund along. Record "pending" before asking the reader. */
+  /**
+   * Moves one card's share of a refund along. Record "pending" before asking the reader.
+   * With a `method`, the share went back that way instead.
+   */
   "refund.settle": {
     who: "member",
     input: z.object({
       refundId: id,
       paymentId: id,
       status: cardStatus,
+      method: wayBack,
       ...cardDetails,
       practice: z.boolean().optional(),
       alreadyTaken: z.boolean().optional(),
     }),
     describe: () => "Record a card refund",
-    carriesMoney: ({ alreadyTaken, status }) => alreadyTaken === true && status === "succeeded",
+    carriesMoney: ({ alreadyTaken, status, method }) => alreadyTaken === true && status === "succeeded" && !method,
     *apply(ctx, { refundId, paymentId, practice, alreadyTaken: _taken, ...outcome }) {
       const refund = yield* ctx.need("refunds", refundId);
       if (refund.createdBy !== ctx.actor.staffId) ctx.require("refund", "Only the owner can give refunds.");
       const part = refund.returns.find((entry) => entry.paymentId === paymentId);
       if (!part) throw notFound("That payment is not part of this refund.");
       if (practice && !part.practice) throw forbidden("The practice reader cannot refund a real payment.");
+      if (outcome.method) yield* sendAnotherWay(ctx, refund, part, outcome);
 
       if (part.status === "succeeded") {
-        if (outcome.status === "succeeded") return;
-        throw clash("refund_settled", "That refund has already gone through.");
+        if (outcome.status !== "succeeded") throw alreadyReturned();
+        if (!isCard(part)) yield* noteReturnedTwice(ctx, refund);
+        return;
       }
       // An older attempt's failure must not unlock the one that a reader is working on.
       const fromOtherAttempt = outcome.reader && outcome.reader.serviceId !== part.reader?.serviceId;
@@ -159,12 +187,13 @@ export const refundChanges = {
       if (
         part.status === "failed" &&
         outcome.status === "succeeded" &&
-        !(outcome.processorRef || outcome.approvalCode)
+        !(outcome.processorRef || outcome.approvalCode || outcome.method)
       ) {
         throw invalid("A failed refund can only succeed with a reference or an approval code.", "approvalCode");
       }
 
-      const settled = { ...part, declineReason: undefined, ...withoutBlanks(outcome) };
+      const settledAt = outcome.status === "succeeded" ? ctx.at : null;
+      const settled = { ...part, declineReason: undefined, ...withoutBlanks({ ...outcome, settledAt }) };
       ctx.put("refunds", { ...refund, returns: refund.returns.map((entry) => (entry === part ? settled : entry)) });
       if (outcome.status !== "succeeded") return;
       const sale = yield* ctx.need("sales", refund.saleId);

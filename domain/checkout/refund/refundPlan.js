@@ -1,16 +1,21 @@
 import { clash, invalid, notFound } from "../../core/refusal.js";
 import { fractionOf, sum } from "../../money/arithmetic.js";
 import { isCard } from "../payment/paymentInput.js";
+import { clientPackageIdOf } from "../sale/packages.js";
+import { sessionsIn } from "../sale/sessions.js";
 
 // Stored value and cards go first, so that a refund does not turn them into cash.
-const RETURN_ORDER = ["gift_card", "card_reader", "card_manual", "check", "cash"];
+const RETURN_ORDER = ["gift_card", "credit", "card_reader", "card_manual", "check", "cash"];
+
+/** The ways that the owner can send money back, other than the way it came. */
+export const OTHER_WAYS_BACK = ["cash", "check", "credit"];
 
 const rankOf = (payment) => (payment.practice ? -1 : RETURN_ORDER.indexOf(payment.method));
 
 /** The share of `cents` that falls to a line's first `count` units, when it is spread over all of them. */
 const shareOfUnits = (cents, { qty }, count) => Math.floor(cents / qty) * count + Math.min(count, cents % qty);
 
-/** How many of a line's units can still come back. A used-up gift card or package has none. */
+/** How many of a line's units can still come back. A used-up gift card, deposit or package has none. */
 export const refundableQty = (line) => (line.unused?.left === 0 ? 0 : line.qty - line.refundedQty);
 
 export const canRefundTip = ({ tipCents, tipRefunded }) => tipCents > 0 && !tipRefunded;
@@ -71,23 +76,47 @@ export function planReturns(details, amountCents, { latestFirst = false } = {}) 
   });
 }
 
+export function checkWayBack({ clientId }, method) {
+  if (method === "credit" && !clientId) throw invalid("This sale has no client to hold the credit.", "method");
+}
+
+/** Plans each line against what the refund's other lines leave of the same package or credit. */
+function planLines(details, asked) {
+  const chosen = asked.map((request) => {
+    const line = details.lines.find(({ id }) => id === request.lineId);
+    if (!line) throw notFound("That line is not part of this sale.");
+    return { ...request, line, clientPackageId: line.clientPackageId };
+  });
+  let sharedTaken = 0;
+  return chosen.map(({ line, ...request }) => {
+    if (!line.unused) return planLine(line, request);
+    const { left, own = left } = line.unused;
+    const sessionsBack = line.kind === "package" ? sessionsIn(chosen, clientPackageIdOf(line)) : 0;
+    const unused = { ...line.unused, left: Math.max(own, left - sharedTaken) + sessionsBack };
+    const planned = planLine({ ...line, unused }, request);
+    if (line.kind === "deposit") sharedTaken += Math.max(0, planned.takenBack - own);
+    return planned;
+  });
+}
+
 /** What a refund of these lines, and perhaps the tip, comes to and where it goes. `details` is from `saleDetails`. */
-export function planRefund(details, { lines: asked, refundTip = false }) {
+export function planRefund(details, { lines: asked, refundTip = false, method }) {
   const { sale } = details;
   if (!sale.closedAt) throw clash("not_paid", "Only a paid sale can be refunded.");
   if (refundTip && sale.tipRefunded) throw clash("not_refundable", "The tip has already been refunded.");
   const tipCents = refundTip ? sale.tipCents : 0;
   if (!asked.length && !tipCents) throw invalid("Choose what to refund.", "lines");
 
-  const lines = asked.map((request) => {
-    const line = details.lines.find(({ id }) => id === request.lineId);
-    if (!line) throw notFound("That line is not part of this sale.");
-    return planLine(line, request);
-  });
+  const lines = planLines(details, asked);
   const taxCents = sum(lines, (line) => line.taxCents);
   const netCents = sum(lines, (line) => line.netCents);
   const amountCents = netCents + taxCents + tipCents;
-  return { lines, netCents, taxCents, tipCents, amountCents, returns: planReturns(details, amountCents) };
+  checkWayBack(sale, method);
+  // A practice payment brought in no money, so none goes out for it.
+  const returns = planReturns(details, amountCents).map((part) =>
+    method && !part.practice ? { ...part, method, status: "succeeded" } : part,
+  );
+  return { lines, netCents, taxCents, tipCents, amountCents, returns };
 }
 
 /** The card refunds that have not gone through, each with its `refundId` and its original `payment`. */

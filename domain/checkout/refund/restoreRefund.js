@@ -1,15 +1,16 @@
 import { z } from "zod";
 
-import { cents, id, optionalText } from "../../core/fields.js";
+import { cents, id, instant, maskedText } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { clash, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
 import { formatMoney } from "../../money/currency.js";
-import { cardDetails, isCard } from "../payment/paymentInput.js";
+import { cardDetails, isCard, isStoredValue, METHOD_NAMES } from "../payment/paymentInput.js";
+import { moveCredit } from "../sale/credit.js";
 import { saleDetails } from "../sale/queries.js";
 import { overpaymentOf, withoutBlanks } from "../payment/recordPayment.js";
 import { payBack, refundItems } from "./refundChanges.js";
-import { canRefundTip, stillHeldBy } from "./refundPlan.js";
+import { canRefundTip, OTHER_WAYS_BACK, stillHeldBy } from "./refundPlan.js";
 import { distinctBy, quantity } from "../sale/saleInput.js";
 import { mayHandle, notTheirSale, Scrutiny } from "../sale/Scrutiny.js";
 
@@ -27,20 +28,31 @@ const refundRecord = z.object({
   id,
   saleId: id,
   kind: z.enum(["items", "void", "excess"]),
-  reason: optionalText("The reason", 500).optional(),
+  reason: maskedText("The reason", 500).optional(),
   tipCents: amount,
   lines: listOf(
     { lineId: id, qty: quantity, damaged: z.boolean(), takenBack: amount, netCents: amount, taxCents: amount },
     "lineId",
   ),
   returns: listOf(
-    { paymentId: id, amountCents: amount, status: z.enum(["due", "pending", "succeeded", "failed"]), ...cardDetails },
+    {
+      paymentId: id,
+      amountCents: amount,
+      status: z.enum(["due", "pending", "succeeded", "failed"]),
+      method: z.enum(Object.keys(METHOD_NAMES)).optional(),
+      settledAt: instant("settledAt").nullish(),
+      ...cardDetails,
+    },
     "paymentId",
   ),
 });
 
 const totalOf = (parts) => sum(parts, ({ amountCents }) => amountCents);
 const wentThrough = ({ status }) => status === "succeeded";
+
+/** Only the owner sends money back another way than it came. */
+const wayBackOf = (ctx, { method }, original) =>
+  ctx.may("refund") && OTHER_WAYS_BACK.includes(method) ? method : original.method;
 
 function checkAllowed(ctx, { kind }, sale) {
   if (kind !== "void") ctx.require("refund", "Only the owner can give refunds.");
@@ -54,17 +66,23 @@ function* settleShares(ctx, stored, { returns }) {
   if (!open.length) return;
   const sale = yield* ctx.need("sales", stored.saleId);
   checkAllowed(ctx, stored, sale);
-  const settle = (part) => ({ ...part, ...withoutBlanks(settled.get(part.paymentId)), amountCents: part.amountCents });
+  function settle(part) {
+    const outcome = settled.get(part.paymentId);
+    return { ...part, ...withoutBlanks(outcome), method: wayBackOf(ctx, outcome, part), amountCents: part.amountCents };
+  }
+  const credited = totalOf(open.map(settle).filter(({ method }) => method === "credit"));
+  if (credited) yield* moveCredit(ctx, sale.clientId, credited);
   ctx.put("refunds", { ...stored, returns: stored.returns.map((part) => (open.includes(part) ? settle(part) : part)) });
   ctx.put("sales", { ...sale, refundDueCents: sale.refundDueCents - totalOf(open) });
 }
 
-function returnsAgainst({ payments }, data) {
+function returnsAgainst(ctx, { payments }, data) {
   return data.returns.map((part) => {
     const payment = payments.find((one) => one.id === part.paymentId && wentThrough(one));
     if (!payment || part.amountCents > payment.amountCents) throw invalid("That payment is not part of this sale.");
-    const status = isCard(payment) ? part.status : "succeeded";
-    return { ...withoutBlanks(part), status, method: payment.method, practice: payment.practice };
+    const method = wayBackOf(ctx, part, payment);
+    const status = isCard({ method }) ? part.status : "succeeded";
+    return { ...withoutBlanks(part), status, method, practice: payment.practice };
   });
 }
 
@@ -84,9 +102,9 @@ function* stillFits(ctx, details, { kind, lines, tipCents, returns }) {
   return Boolean(sale.closedAt) && lines.every(hasUnits) && (!tipCents || canRefundTip(sale));
 }
 
-/** What left the till or the bank stays on record, while nothing comes back into stock or onto a gift card twice. */
+/** What left the till or the bank stays on record, while nothing comes back into stock or a balance twice. */
 function* recordForReview(ctx, details, refund) {
-  const returns = refund.returns.filter((part) => wentThrough(part) && part.method !== "gift_card");
+  const returns = refund.returns.filter((part) => wentThrough(part) && !isStoredValue(part));
   const sale = yield* payBack(ctx, details, { id: refund.id, kind: "items", amountCents: totalOf(returns), returns });
   const scrutiny = new Scrutiny(ctx, true);
   const amountText = formatMoney(refund.amountCents, (yield* ctx.business()).currency);
@@ -120,7 +138,7 @@ function* restoreRefund(ctx, data) {
   const sale = yield* ctx.need("sales", first?.saleId ?? data.saleId);
   checkAllowed(ctx, data, sale);
   const details = yield* saleDetails(ctx, sale.id);
-  const returns = returnsAgainst(details, data);
+  const returns = returnsAgainst(ctx, details, data);
   const refund = { id: data.id, kind: data.kind, amountCents: totalOf(returns), returns };
 
   if (!(yield* stillFits(ctx, details, { ...data, returns }))) {

@@ -14,12 +14,12 @@ export function* usablePackages(db, clientId) {
   return held.filter(({ remaining }) => remaining > 0).sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
-/** Gives the client the sessions of a paid package line. Later edits of the package leave them alone. */
-export function* issuePackage(ctx, sale, line) {
-  const offer = yield* ctx.get("packages", line.refId);
-  if (!offer || !sale.clientId) return;
+/** What a package line gives its client, or null. Later edits of the package leave that alone. */
+export function* packageOfLine(db, sale, line) {
+  const offer = yield* db.get("packages", line.refId);
+  if (!offer || !sale.clientId) return null;
   const sessions = offer.sessions * line.qty;
-  ctx.put("clientPackages", {
+  return {
     id: clientPackageIdOf(line),
     clientId: sale.clientId,
     packageId: offer.id,
@@ -29,8 +29,12 @@ export function* issuePackage(ctx, sale, line) {
     sessions,
     remaining: sessions,
     sessionCents: sessionWorth(line, sessions),
-    createdAt: ctx.at,
-  });
+  };
+}
+
+export function* issuePackage(ctx, sale, line) {
+  const held = yield* packageOfLine(ctx, sale, line);
+  if (held) ctx.put("clientPackages", { ...held, createdAt: ctx.at });
 }
 
 /** Adds `by` to a client's sessions, never taking them below 0, and gives how far they moved. */

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { cents, id, optionalText, percent, text, wholeNumber } from "../../core/fields.js";
+import { cents, id, maskedText, optionalText, percent, wholeNumber } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { codeKey } from "../../core/codes.js";
-import { codeText, couponType } from "./coupons.js";
+import { couponType, knownCodeText } from "./coupons.js";
 
 export const quantity = wholeNumber("The quantity", 1, limits.lineQuantity);
 
@@ -28,9 +28,10 @@ const line = z
     staffId: id.nullish(),
     appointmentId: id.nullish(),
     clientPackageId: id.nullish(),
-    code: codeText("The gift card's code").nullish(),
+    code: knownCodeText("The gift card's code").nullish(),
+    topUp: z.boolean().optional(),
     // A custom line's own. Any other uses it only when its item has gone from the catalogue.
-    name: text("The item's name").nullish(),
+    name: maskedText("The item's name", limits.nameLength).nullish(),
   })
   .refine(({ kind, refId }) => kind === "custom" || id.safeParse(refId).success, {
     path: ["refId"],
@@ -59,6 +60,8 @@ export const saleInput = z.object({
   discountValue: z.number("The discount must be a number.").default(0),
   coupon: z.object({ id, type: couponType, value: z.number("The coupon's value must be a number.") }).nullish(),
   tipCents: cents("The tip").default(0),
+  // Only remembered, so that a resumed cart's tip follows its lines again.
+  tipPct: percent("The tip").nullish(),
   tipSplit: z
     .array(z.object({ staffId: id, cents: cents("A share of the tip") }))
     .max(limits.linesPerSale)

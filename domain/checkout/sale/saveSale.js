@@ -5,6 +5,7 @@ import { checkValue, couponFault } from "./coupons.js";
 import { saleInput } from "./saleInput.js";
 import { checkStillAvailable, linesOf, replaceLines, resolveLine } from "./saleLines.js";
 import { mayHandle, notTheirSale, saleTitle, Scrutiny } from "./Scrutiny.js";
+import { packagesBought } from "./sessions.js";
 import { balanceOf, checkFigures, lineValue, saleTotals } from "./totals.js";
 
 export const cardInProgress = () =>
@@ -79,8 +80,9 @@ function* ringUp(ctx, scrutiny, base, input) {
   for (const share of input.tipSplit ?? []) if (!(yield* scrutiny.lookUp("staff", share.staffId))) tipSplit = null;
 
   const { taxRatePct, pricesIncludeTax, discountType, discountValue, coupon = null } = input;
+  const terms = { ...people, taxRatePct, bought: yield* packagesBought(ctx, { ...input, ...people }) };
   const resolved = [];
-  for (const line of input.lines) resolved.push(yield* resolveLine(ctx, scrutiny, { ...people, taxRatePct }, line));
+  for (const line of input.lines) resolved.push(yield* resolveLine(ctx, scrutiny, terms, line));
   const { lines, tips, ...totals } = saleTotals({ ...input, staffId, tipSplit, lines: resolved });
 
   // A staff member's made-up coupon is a matter of what they may do, not of what exists.
@@ -88,7 +90,7 @@ function* ringUp(ctx, scrutiny, base, input) {
     ? yield* scrutiny.lookUp("coupons", coupon?.id)
     : yield* ctx.get("coupons", coupon?.id);
   if (!ctx.may("setPrices")) yield* checkStaffTerms(ctx, scrutiny, input, offer, lines);
-  yield* checkStillAvailable(ctx, scrutiny, base.id, lines);
+  yield* checkStillAvailable(ctx, scrutiny, { ...input, ...people, id: base.id }, lines);
 
   yield* replaceLines(ctx, base.id, lines);
   if (client && !client.hasSales) ctx.put("clients", { ...client, hasSales: true });
@@ -101,6 +103,7 @@ function* ringUp(ctx, scrutiny, base, input) {
     discountType,
     discountValue,
     tips,
+    tipPct: input.tipPct ?? null,
     tipSplit,
     couponId: coupon?.id ?? null,
     coupon: coupon && { ...coupon, code: offer?.code ?? null },
