@@ -201,6 +201,10 @@ test("coupon codes are unique, their values fit their type, and only the owner s
   const { owner, addStaff } = await openShop(server);
   const coupon = await owner.change("coupon.save", { id: newId(), code: "Spring-5", type: "amount", value: 500 });
   await assertRefused(owner.attempt("coupon.save", { ...coupon, id: newId(), code: "spring 5" }), 409, /Another/);
-  await assertRefused(owner.attempt("coupon.save", { id: coupon.id, type: "percent" }), 422, /between 0 and 100/);
+  await assertRefused(
+    owner.attempt("coupon.save", { id: coupon.id, type: "percent", value: 500 }),
+    422,
+    /between 0 and 100/,
+  );
   await assertRefused((await addStaff()).attempt("coupon.save", { id: coupon.id, value: 900 }), 403);
 });

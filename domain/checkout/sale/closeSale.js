@@ -2,6 +2,7 @@ import { detailsVersionAt } from "../../business/pastDetails.js";
 import { moveStock } from "../../inventory/stock.js";
 import { sum } from "../../money/arithmetic.js";
 import { completeAppointment } from "../../schedule/status.js";
+import { noteSoldService } from "../../schedule/visits.js";
 import { creditStaff } from "./commissions.js";
 import { releaseDeposits, trimDeposits } from "./credit.js";
 import { isDeposit, takeDeposit } from "./deposits.js";
@@ -36,6 +37,7 @@ function* deliverLine(ctx, scrutiny, sale, line) {
   }
   if (isDeposit(line)) ctx.put("saleLines", yield* takeDeposit(ctx, sale, line));
   if (line.clientPackageId) ctx.put("saleLines", yield* spendSessions(ctx, line));
+  if (line.kind === "service" && !line.appointmentId) yield* noteSoldService(ctx, sale.clientId);
   yield* settleAppointment(ctx, sale, line.appointmentId);
 }
 
