@@ -1,14 +1,13 @@
-import { useLayoutEffect, useMemo, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
-import { createStore } from "zustand/vanilla";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { CoverContext, useCover } from "../hooks/useCover.js";
+import { CoverContext, useCover, useFollowingStore } from "../hooks/useCover.js";
+import { unseen } from "../theme/index.js";
 import { stopAll } from "../utils/stopAll.js";
 
 function useCoverWhile(hidden) {
   const outer = useCover();
-  const [hiding] = useState(() => createStore(() => hidden));
-  useLayoutEffect(() => hiding.setState(hidden, true), [hiding, hidden]);
+  const hiding = useFollowingStore(hidden);
   return useMemo(
     () => ({
       isCovered: () => hiding.getState() || outer.isCovered(),
@@ -36,6 +35,5 @@ export default function KeptView({ children }) {
 }
 
 const styles = StyleSheet.create({
-  // With `display: "none"`, a phone would throw the views away.
-  hidden: Platform.select({ web: { visibility: "hidden" }, default: { opacity: 0, pointerEvents: "none" } }),
+  hidden: unseen,
 });

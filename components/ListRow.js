@@ -10,7 +10,8 @@ import Touchable from "./Touchable.js";
 /**
  * An icon well or `leading`, a title over a subtitle and any children, then `value`, `trailing` and a small `mark` such
  * as a switch. With `onPress` it is a button, so keep other buttons out of it. `card` makes it stand
- * alone in a List. Under large text the words take the icon's room, and only the mark stays beside them.
+ * alone in a List, and `current` marks the row whose detail is open beside it.
+ * Under large text the words take the icon's room, and only the mark stays beside them.
  */
 export default function ListRow({
   icon,
@@ -23,6 +24,7 @@ export default function ListRow({
   mark,
   onPress,
   card,
+  current,
   style,
   children,
   ...props
@@ -37,7 +39,12 @@ export default function ListRow({
     </>
   );
   return (
-    <Row style={[styles.row, card && styles.card, style]} {...(onPress && { onPress })} {...props}>
+    <Row
+      style={[styles.row, card && styles.card, current && styles.current, style]}
+      aria-current={current || undefined}
+      {...(onPress && { onPress })}
+      {...props}
+    >
       {!isCramped && (icon ? <IconWell icon={icon} tone={tone} /> : leading)}
       <View style={styles.words}>
         <Text variant="rowTitle" numberOfLines={isCramped ? 4 : 2}>
@@ -66,6 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  current: { borderColor: colors.primary, backgroundColor: colors.tint },
   words: { flex: 1 },
   below: { alignItems: "flex-start", gap: space.tight },
 });

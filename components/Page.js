@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { usePane } from "../hooks/usePane.js";
 import { colors, cornerDisc, layout, space } from "../theme/index.js";
 import ConnectionBanner from "./ConnectionBanner.js";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "./keyboardViews";
@@ -14,22 +15,30 @@ const CLEAR_OF_KEYBOARD = 110;
  * A screen: header, scrolling cards, and a `footer` pinned above the keyboard. `action` sits at the
  * header's right. `root` is for a tab or first screen, which has no way back. With `scroll={false}`
  * the children fill the page, as a List does. `wide` lets a tablet use more of its width.
+ * The first screen of a desk's side pane has Close in place of Back.
  */
 export default function Page({ title, action, footer, onBack, root = false, scroll = true, wide = false, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { place, isDesk, isSide, isFirst } = usePane();
+  const closes = isFirst && !onBack;
   const column = [styles.column, wide && styles.wide];
-  const bottom = navigation.getState().type === "tab" ? 0 : insets.bottom;
+  const bottom = navigation.getState().type === "tab" && !isDesk ? 0 : insets.bottom;
   const top = (
     <>
-      <PageHeader title={title} action={action} onBack={onBack ?? (root ? null : navigation.goBack)} />
-      <ConnectionBanner />
+      <PageHeader
+        title={title}
+        action={action}
+        onBack={onBack ?? (root || closes ? null : navigation.goBack)}
+        onClose={closes ? navigation.goBack : null}
+      />
+      {!isSide && <ConnectionBanner />}
     </>
   );
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}>
-      <View style={styles.disc} />
+      {place !== "list" && <View style={styles.disc} />}
       {scroll ? (
         <View style={column}>
           {top}

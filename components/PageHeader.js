@@ -4,20 +4,25 @@ import { colors, layout, space } from "../theme/index.js";
 import IconButton from "./IconButton.js";
 import Text from "./Text.js";
 
-export default function PageHeader({ title, onBack, action }) {
+export default function PageHeader({ title, onBack, onClose, action }) {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {onBack && <IconButton icon="arrow-back" label="Back" color={colors.text} onPress={onBack} />}
-      </View>
+      {!onClose && (
+        <View style={styles.side}>
+          {onBack && <IconButton icon="arrow-back" label="Back" color={colors.text} onPress={onBack} />}
+        </View>
+      )}
       <View style={styles.title}>
         {title && (
-          <Text variant="title" center numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text variant="title" center={!onClose} numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         )}
       </View>
-      <View style={styles.side}>{action}</View>
+      <View style={styles.side}>
+        {action}
+        {onClose && <IconButton icon="close" label="Close" color={colors.text} onPress={onClose} />}
+      </View>
     </View>
   );
 }

@@ -1,26 +1,20 @@
-import { NavigationContext } from "@react-navigation/native";
-import { createContext, useContext, useMemo, useSyncExternalStore } from "react";
+import { createContext, useContext, useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { createStore } from "zustand/vanilla";
 
-import { stopAll } from "../utils/stopAll.js";
+/** Each screen gives a cover to what is inside it, and a view may give another. Outside any screen, nothing covers. */
+export const CoverContext = createContext({ isCovered: () => false, subscribe: () => () => {} });
 
-const NO_SCREEN = { isCovered: () => false, subscribe: () => () => {} };
-
-const coverOf = (navigation) => ({
-  isCovered: () => !navigation.isFocused(),
-  subscribe: (onChange) => stopAll(["focus", "blur"].map((event) => navigation.addListener(event, onChange))),
-});
-
-/** Gives what is inside it a cover other than its screen's. */
-export const CoverContext = createContext(null);
-
-/** Tells whether something lies over this screen or view, and when that changes. Outside any screen, nothing does. */
-export function useCover() {
-  const given = useContext(CoverContext);
-  const navigation = useContext(NavigationContext);
-  return useMemo(() => given ?? (navigation ? coverOf(navigation) : NO_SCREEN), [given, navigation]);
-}
+/** Tells whether something lies over this screen or view, and when that changes. */
+export const useCover = () => useContext(CoverContext);
 
 export function useIsCovered() {
   const { subscribe, isCovered } = useCover();
   return useSyncExternalStore(subscribe, isCovered);
+}
+
+/** A store that follows `value`, so that a cover built on it keeps its identity. */
+export function useFollowingStore(value) {
+  const [store] = useState(() => createStore(() => value));
+  useLayoutEffect(() => store.setState(value, true), [store, value]);
+  return store;
 }

@@ -1,5 +1,4 @@
-import { useWindowDimensions } from "react-native";
-
 import { layout } from "../theme/index.js";
+import { usePaneWidth } from "./usePane.js";
 
-export const useIsWide = () => useWindowDimensions().width >= layout.wideFrom;
+export const useIsWide = () => usePaneWidth() >= layout.wideFrom;

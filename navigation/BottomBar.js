@@ -6,27 +6,15 @@ import CountBadge from "../components/CountBadge.js";
 import Icon from "../components/Icon.js";
 import Text from "../components/Text.js";
 import Touchable from "../components/Touchable.js";
-import { sum } from "../domain/money/arithmetic.js";
-import { useQuery } from "../hooks/useRecords.js";
 import { colors, layout, radii, shadows, space } from "../theme/index.js";
 import AddSheet from "./AddSheet.js";
+import { useSlots } from "./useSlots.js";
 
-const ICONS = { Schedule: "calendar", Clients: "people", Messages: "chatbubble", More: "grid" };
-
-function* unreadMessages(db) {
-  return sum(yield* db.all("messageThreads"), (thread) => thread.unreadCount);
-}
-
-function Slot({ name, selected, count, onPress }) {
+function Slot({ name, label, icon, selected, count, onPress }) {
   const color = selected ? colors.primary : colors.secondary;
   return (
-    <Touchable
-      label={count ? `${name}, ${count} unread` : name}
-      aria-current={selected}
-      onPress={onPress}
-      style={styles.slot}
-    >
-      <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} color={color} />
+    <Touchable label={label} aria-current={selected} onPress={onPress} style={styles.slot}>
+      <Icon name={icon} size={22} color={color} />
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
@@ -38,15 +26,8 @@ function Slot({ name, selected, count, onPress }) {
 export default function BottomBar({ state, navigation }) {
   const insets = useSafeAreaInsets();
   const [adding, setAdding] = useState(false);
-  const counts = { Messages: useQuery(unreadMessages) };
-  const slots = state.routes.map(({ name }, index) => (
-    <Slot
-      key={name}
-      name={name}
-      selected={index === state.index}
-      count={counts[name]}
-      onPress={() => navigation.navigate(name)}
-    />
+  const slots = useSlots(state.routeNames, state.routes[state.index].name).map((slot) => (
+    <Slot key={slot.name} {...slot} onPress={() => navigation.navigate(slot.name)} />
   ));
 
   return (

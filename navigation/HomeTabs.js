@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { usePane } from "../hooks/usePane.js";
 import ClientsScreen from "../screens/clients/ClientsScreen.js";
 import MessagesScreen from "../screens/messages/MessagesScreen.js";
 import ScheduleScreen from "../screens/schedule/ScheduleScreen.js";
@@ -9,7 +10,8 @@ import { onceLoaded } from "./OnceLoaded.js";
 
 const Tabs = createBottomTabNavigator();
 const screenOptions = { headerShown: false };
-const renderBar = (props) => <BottomBar {...props} />;
+const BarUnlessDesk = (props) => !usePane().isDesk && <BottomBar {...props} />;
+const renderBar = (props) => <BarUnlessDesk {...props} />;
 
 export default function HomeTabs() {
   return (

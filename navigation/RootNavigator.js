@@ -10,12 +10,15 @@ import BackgroundWork from "./BackgroundWork.js";
 import HomeTabs from "./HomeTabs.js";
 import { linking } from "./links.js";
 import OnceLoaded, { onceLoaded } from "./OnceLoaded.js";
+import { withPanes } from "./panes.js";
+import { inPanes } from "./PaneStack.js";
 import { stackScreens } from "./screens.js";
 
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary } };
 const screenOptions = { headerShown: false };
 const documentTitle = { formatter: () => "Chairside" };
+const signedIn = { screenLayout: onceLoaded, layout: inPanes, UNSTABLE_router: withPanes };
 
 const ENTRANCES = { SignIn: SignInScreen, Setup: SetupScreen, FirstSync: FirstSyncScreen };
 
@@ -36,7 +39,7 @@ export default function RootNavigator() {
       documentTitle={documentTitle}
       linking={entrance ? undefined : linking}
     >
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={entrance ? undefined : onceLoaded}>
+      <Stack.Navigator screenOptions={screenOptions} {...(!entrance && signedIn)}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

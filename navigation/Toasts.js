@@ -1,19 +1,29 @@
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
+import { useStore } from "zustand";
 
-import { type } from "../theme/index.js";
+import { shownDate } from "../store/shownDate.js";
+import { layout, space, type } from "../theme/index.js";
 
 const HEADER_HEIGHT = 64;
+const BOTTOM_BAR_HEIGHT = 84;
+const WIDEST = 460;
 
-/** One at a time, and under the header, so that Back is never covered. */
+/** One at a time: under a page's header, so that Back is never covered, and at the foot of the schedule. */
 export default function Toasts() {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const overSchedule = useStore(shownDate, (shown) => shown.inView);
+  const foot = bottom + (width >= layout.deskFrom ? space.section : BOTTOM_BAR_HEIGHT);
   return (
     <Toaster
       theme="light"
       visibleToasts={1}
       duration={3000}
-      offset={top + HEADER_HEIGHT}
+      position={overSchedule ? "bottom-center" : "top-center"}
+      offset={overSchedule ? foot : top + HEADER_HEIGHT}
+      positionerStyle={{ maxWidth: WIDEST, left: Math.max(0, (width - WIDEST) / 2) }}
       toastOptions={{ titleStyle: type.label }}
     />
   );

@@ -1,4 +1,4 @@
 import { createStore } from "zustand/vanilla";
 
-/** The day other than today that the schedule is showing, so that + can start from it. */
-export const shownDate = createStore(() => ({ date: null }));
+/** Whether the schedule is in view, and the day other than today that it shows, so that + can start from it. */
+export const shownDate = createStore(() => ({ inView: false, date: null }));

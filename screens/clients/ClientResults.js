@@ -9,6 +9,7 @@ import { searchClients } from "../../domain/clients/search.js";
 import { formatDay } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
+import { useOpenedBeside } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
 function summaryOf({ phone, lastVisitAt }, business) {
@@ -19,6 +20,7 @@ function summaryOf({ phone, lastVisitAt }, business) {
 /** The clients that match `search`, by last visit. More are found as the list is scrolled. */
 export default function ClientResults({ search, archived = false, empty, onPick }) {
   const business = useBusiness();
+  const opened = useOpenedBeside("Client");
   const searched = useDeferredValue(search);
   const [limit, grow] = useGrowingLimit(searched);
   const clients = useQuery(searchClients, searched, { limit, archived });
@@ -33,6 +35,7 @@ export default function ClientResults({ search, archived = false, empty, onPick 
       renderItem={(client) => (
         <ListRow
           card
+          current={client.id === opened?.id}
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={summaryOf(client, business)}

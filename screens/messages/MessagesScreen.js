@@ -13,15 +13,18 @@ import { formatDay, formatTime } from "../../domain/time/format.js";
 import { dateOf } from "../../domain/time/zone.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
+import { useOpenedBeside } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
-function ThreadRow({ thread: { name, preview, lastSender, lastMessageAt, unreadCount }, today, onPress }) {
+function ThreadRow({ thread: { clientId, name, preview, lastSender, lastMessageAt, unreadCount }, today, onPress }) {
+  const opened = useOpenedBeside("Thread");
   const business = useBusiness();
   const { timeZone } = business;
   const isToday = dateOf(lastMessageAt, timeZone) === today;
   return (
     <ListRow
       card
+      current={clientId === opened?.clientId}
       leading={<Avatar name={name} />}
       title={name}
       subtitle={lastSender === "business" ? `You: ${preview}` : preview}

@@ -6,9 +6,11 @@ import { datedAt } from "../../domain/checkout/sale/history.js";
 import { saleTitle } from "../../domain/checkout/sale/Scrutiny.js";
 import { formatDay, formatTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
+import { useOpenedBeside } from "../../hooks/usePane.js";
 import { dotted, flagOf, stateOf } from "./saleWords.js";
 
 export default function SaleRow({ sale, onPress }) {
+  const opened = useOpenedBeside("Sale");
   const money = useMoney();
   const business = useBusiness();
   const { title, tone } = flagOf(sale) ?? stateOf(sale);
@@ -16,6 +18,7 @@ export default function SaleRow({ sale, onPress }) {
   return (
     <ListRow
       card
+      current={sale.id === opened?.id}
       title={sale.clientName ?? "Walk-in"}
       subtitle={`${dotted(saleTitle(sale), when)}\n${dotted(sale.practice && "Practice", sale.itemNames.join(", "))}`}
       trailing={

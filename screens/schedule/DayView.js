@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Avatar from "../../components/Avatar.js";
 import Icon from "../../components/Icon.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
 import { pageOfDay } from "../../domain/schedule/agenda/columns.js";
+import { usePaneWidth } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { colors, layout, radii, space } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
@@ -46,7 +47,7 @@ function usePaging(jump) {
 
 /** A column for each member. A team too large to read at once is shown a few at a time. */
 export default function DayView({ date, staffId, ...timeline }) {
-  const { width } = useWindowDimensions();
+  const width = usePaneWidth();
   const [paging, turn] = usePaging(timeline.jump);
   const most = Math.floor((width - GUTTER) / NARROWEST_COLUMN);
   const { columns, others, isEmpty } = useQuery(pageOfDay, date, staffId, { most, ...paging });

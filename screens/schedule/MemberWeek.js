@@ -1,6 +1,5 @@
-import { useWindowDimensions } from "react-native";
-
 import { columnsOn } from "../../domain/schedule/agenda/columns.js";
+import { usePaneWidth } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import NothingBooked from "./NothingBooked.js";
 import Timeline from "./timeline/Timeline.js";
@@ -8,7 +7,7 @@ import WeekdayHeadings from "./WeekdayHeadings.js";
 
 /** One member's week, with a column for each day. */
 export default function MemberWeek({ dates, today, staffId, onOpenDay, ...timeline }) {
-  const { width } = useWindowDimensions();
+  const width = usePaneWidth();
   const columns = useQuery(columnsOn, dates, staffId);
   return (
     <>

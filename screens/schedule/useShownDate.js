@@ -1,9 +1,10 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { isDate } from "../../domain/schedule/agenda/periods.js";
+import { useCover } from "../../hooks/useCover.js";
 import { shownDate } from "../../store/shownDate.js";
 import { afterPaint } from "../../utils/afterPaint.js";
+import { stopAll } from "../../utils/stopAll.js";
 
 /**
  * The day on show. It follows today until another is chosen, by hand or by the route's `date`. `jump` is
@@ -23,12 +24,13 @@ export function useShownDate({ route: { params }, navigation }, today) {
       afterPaint(() => navigation.setParams({ date: undefined, minute: undefined, memberId: undefined }));
   }, [params, navigation]);
 
-  useFocusEffect(
-    useCallback(() => {
-      shownDate.setState({ date: chosen });
-      return () => shownDate.setState({ date: null });
-    }, [chosen]),
-  );
+  const cover = useCover();
+  useEffect(() => {
+    const publish = (inView) => shownDate.setState({ inView, date: inView ? chosen : null });
+    const follow = () => publish(!cover.isCovered());
+    follow();
+    return stopAll([cover.subscribe(follow), () => publish(false)]);
+  }, [cover, chosen]);
 
   const go = (date, leap) =>
     isDate(date) && setState((state) => ({ ...state, chosen: date === today ? null : date, ...leap }));

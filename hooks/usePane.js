@@ -1,0 +1,23 @@
+import { createContext, useContext } from "react";
+import { useWindowDimensions } from "react-native";
+
+/** `{ place, width, isDesk, isSide, isFirst }`: where a screen is drawn. `isFirst` is for the first of a side pane. */
+export const PaneContext = createContext({ place: "whole" });
+
+/** `{ host, opened }` while a desk shows a side pane: the name of the screen beside it, and the route that it opened. */
+export const BesideContext = createContext(null);
+
+export const usePane = () => useContext(PaneContext);
+
+/** The width that this screen has, which on a desk is a part of the window's. */
+export function usePaneWidth() {
+  const { width } = useWindowDimensions();
+  return usePane().width ?? width;
+}
+
+/** The params of the screen of this name, while it is open beside the one that asks. */
+export function useOpenedBeside(name) {
+  const beside = useContext(BesideContext);
+  const { isSide } = usePane();
+  return !isSide && beside?.opened.name === name ? beside.opened.params : undefined;
+}
