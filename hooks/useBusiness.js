@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { formatMoney } from "../domain/money/currency.js";
 import { phone } from "../store/phone.js";
 import { suggestedRegion } from "../utils/locale.js";
+import { usePhoneState } from "./usePhoneState.js";
 import { useQuery, useRecord } from "./useRecords.js";
 
 const theBusiness = (db) => db.business();
@@ -12,7 +13,8 @@ export const useBusiness = () => useQuery(theBusiness);
 const businessIfAny = (db) => db.get("businesses", db.businessId);
 
 /** What times and dates are formatted for: the business, or during setup the phone's own region. */
-export const useRegion = () => useQuery(businessIfAny) ?? suggestedRegion();
+export const useRegion = () =>
+  usePhoneState(({ user, ready }) => (user && ready ? phone.read(businessIfAny) : null)) ?? suggestedRegion();
 
 /** The signed-in member's own staff record. */
 export function useMe() {

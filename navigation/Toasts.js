@@ -4,11 +4,23 @@ import { Toaster } from "sonner-native";
 import { useStore } from "zustand";
 
 import { shownDate } from "../store/shownDate.js";
-import { layout, space, type } from "../theme/index.js";
+import { colors, layout, space, type } from "../theme/index.js";
 
 const HEADER_HEIGHT = 64;
 const BOTTOM_BAR_HEIGHT = 84;
 const WIDEST = 460;
+
+const toastOptions = {
+  titleStyle: type.label,
+  actionButtonStyle: {
+    minHeight: layout.touch,
+    justifyContent: "center",
+    paddingHorizontal: space.gutter,
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
+  },
+  actionButtonTextStyle: { ...type.label, color: colors.pressed },
+};
 
 /** One at a time: under a page's header, so that Back is never covered, and at the foot of the schedule. */
 export default function Toasts() {
@@ -24,7 +36,7 @@ export default function Toasts() {
       position={overSchedule ? "bottom-center" : "top-center"}
       offset={overSchedule ? foot : top + HEADER_HEIGHT}
       positionerStyle={{ maxWidth: WIDEST, left: Math.max(0, (width - WIDEST) / 2) }}
-      toastOptions={{ titleStyle: type.label }}
+      toastOptions={toastOptions}
     />
   );
 }
