@@ -1,5 +1,6 @@
 import { analyticsRoutes } from "./analytics/analyticsRoutes.js";
 import { authRoutes } from "./auth/authRoutes.js";
+import { invitationRoutes } from "./auth/invitationRoutes.js";
 import { bookingRoutes } from "./booking/bookingRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
 import { clientRoutes } from "./clients/clientRoutes.js";
@@ -24,6 +25,7 @@ import { syncRoutes } from "./sync/syncRoutes.js";
 /** Each is `(app, services)`, and is registered in a scope of its own. */
 export const routeGroups = [
   authRoutes,
+  invitationRoutes,
   syncRoutes,
   analyticsRoutes,
   salesRoutes,

@@ -1,3 +1,5 @@
+import { contactOf } from "./contact.js";
+
 /** The field of a client that holds their address on each channel. */
 export const ADDRESS_FIELDS = { email: "email", sms: "phone" };
 
@@ -6,7 +8,7 @@ export const addressOn = (channel, client) => client[ADDRESS_FIELDS[channel]];
 export const channelsOf = (client) => Object.keys(ADDRESS_FIELDS).filter((channel) => addressOn(channel, client));
 
 /** Where a client's notices, and so their links, are sent. */
-export const mainAddressOf = ({ email, phone }) => email || phone || null;
+export const mainAddressOf = (client) => contactOf(client)?.to;
 
 export const clientsAt = (db, channel, address) => db.find("clients", ADDRESS_FIELDS[channel], address);
 

@@ -32,6 +32,12 @@ export function* attachImage(ctx, imageId, holder) {
   ctx.put("images", { ...image, holder });
 }
 
+/** The one exception: its holder is being merged into another of the same kind. */
+export function* handOverImage(ctx, imageId, holderId) {
+  const image = yield* ctx.get("images", imageId);
+  if (image) ctx.put("images", { ...image, holder: { ...image.holder, id: holderId } });
+}
+
 /** Deletes an image, bytes and all. */
 export function* dropImage(ctx, imageId) {
   if (yield* ctx.get("images", imageId)) ctx.remove("images", imageId);

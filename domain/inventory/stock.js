@@ -4,14 +4,16 @@ import { notify } from "../notifications/notify.js";
 
 export const isLow = ({ stock, lowStockAt }) => stock <= lowStockAt;
 
-/** Whether a write took a product's stock down to its threshold or below. */
-export const fellLow = (before, after) => Boolean(before) && before.stock > after.lowStockAt && isLow(after);
+/** Whether a write lowered stock to its threshold or below, for the first time since it was last above it. */
+export const fellLow = (before, after) =>
+  after.stock < before?.stock && isLow(after) && !(isLow(before) && before.reportedLow);
 
 /** Adds `by` to a product's stock, which may go below 0. A missing product is skipped, so that a paid sale lands. */
 export function* moveStock(ctx, productId, by) {
   const before = yield* ctx.get("products", productId);
   if (!before) return;
-  const product = ctx.put("products", { ...before, stock: before.stock + by });
+  const moved = { ...before, stock: before.stock + by };
+  const product = ctx.put("products", { ...moved, reportedLow: isLow(moved) && Boolean(by < 0 || before.reportedLow) });
   if (!fellLow(before, product)) return;
   yield* notify(ctx, {
     id: deriveId("low_stock", ctx.changeId, productId),

@@ -4,7 +4,7 @@ import { clearable, id, instant, optionalText } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { forbidden, invalid } from "../core/refusal.js";
 import { notify } from "../notifications/notify.js";
-import { appendMessage, previewOf, threadFor, threadIdOf } from "./threads.js";
+import { appendMessage, previewOf, threadFor, threadIdOf, unreadByMember, unreadFor } from "./threads.js";
 
 export const NOT_THEIR_CLIENT = "You can message only clients who have had an appointment with you.";
 
@@ -66,7 +66,14 @@ export const messageChanges = {
       // A reply that this phone had not yet received stays unread.
       const messages = yield* ctx.find("messages", "threadId", thread.id);
       const later = messages.filter(({ sender, sentAt }) => sender === "client" && sentAt > upTo);
-      if (later.length < thread.unreadCount) ctx.put("messageThreads", { ...thread, unreadCount: later.length });
+      const { staffId } = ctx.actor;
+      if (later.length >= unreadFor(thread, staffId)) return;
+      const unreadBy = yield* unreadByMember(ctx, thread, (reader) => unreadFor(thread, reader));
+      ctx.put("messageThreads", {
+        ...thread,
+        unreadCount: Math.min(thread.unreadCount, later.length),
+        unreadBy: { ...unreadBy, [staffId]: later.length },
+      });
     },
   },
 };

@@ -6,7 +6,7 @@ import { limits } from "../core/limits.js";
 import { saveFields } from "../core/saveFields.js";
 
 /** The kinds that a member may turn off. A sale that needs review is always shown. */
-export const optionalKinds = ["new_booking", "cancel", "arrived", "message", "low_stock"];
+export const optionalKinds = ["new_booking", "cancel", "arrived", "message", "low_stock", "review"];
 
 export const notificationChanges = {
   "notifications.markRead": {

@@ -7,3 +7,10 @@ export function* notify(ctx, { id, kind, refId, text, staffIds = [] }) {
   if (yield* ctx.get("notifications", id)) return;
   ctx.put("notifications", { id, kind, refId, text, staffIds, read: false, readBy: [], createdAt: ctx.now });
 }
+
+/** Has the notifications about one record open another. */
+export function* redirectNotifications(ctx, fromId, refId) {
+  for (const notification of yield* ctx.find("notifications", "refId", fromId)) {
+    ctx.put("notifications", { ...notification, refId });
+  }
+}

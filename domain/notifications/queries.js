@@ -1,6 +1,12 @@
+import { may } from "../core/capabilities.js";
 import { limits } from "../core/limits.js";
 
-export const wantsKind = (member, kind) => !member?.mutedKinds?.includes(kind);
+/** The kinds that lead to a screen which not every member may open. */
+const NEEDS = { review: "market" };
+
+export const mayGetKind = (member, kind) => !NEEDS[kind] || may(member, NEEDS[kind]);
+
+export const wantsKind = (member, kind) => mayGetKind(member, kind) && !member?.mutedKinds?.includes(kind);
 
 // The desk sees every arrival on the schedule already.
 const concerns = ({ kind, staffIds }, staffId) => kind !== "arrived" || staffIds.includes(staffId);

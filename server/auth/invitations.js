@@ -13,6 +13,7 @@ export async function inviteNewStaff(transaction) {
     const business = await run(ctx.business());
     await queueDelivery(transaction, {
       businessId: business.id,
+      purpose: "invitation",
       channel: "email",
       to: after.email,
       subject: `Join ${business.name}`,
@@ -21,8 +22,8 @@ export async function inviteNewStaff(transaction) {
   }
 }
 
-/** Joins the business that first invited this user, if any has. */
-export async function acceptInvitation({ db, records }, user) {
+/** The places on a team that are open to this user, as staff records. A member's own is among them. */
+export async function invitationsOf({ db }, user) {
   const rows = await db
     .selectFrom("records")
     .innerJoin("businessClocks", "businessClocks.businessId", "records.businessId")
@@ -32,9 +33,11 @@ export async function acceptInvitation({ db, records }, user) {
     .where("sample", "=", 0)
     .orderBy("records.clock")
     .execute();
-  const invited = rows.map((row) => JSON.parse(row.body)).find((member) => isOpenTo(user, member));
-  if (!invited) return null;
+  return rows.map((row) => JSON.parse(row.body)).filter((member) => isOpenTo(user, member));
+}
 
+/** Gives the new membership, or null when the place or the user has changed since they were read. */
+export function acceptInvitation({ records }, user, invited) {
   const membership = { businessId: invited.businessId, staffId: invited.id };
   return records.transact(invited.businessId, async ({ trx, commit }) => {
     const current = await readRecords(trx, invited.businessId, (reader) => reader.get("staff", invited.id));

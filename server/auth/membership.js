@@ -19,3 +19,17 @@ export async function claimMembership(trx, { userId, previousBusinessId }, membe
     .execute();
   return true;
 }
+
+/** A reaction: a member's sessions end with their membership, and reactivating them revives none. */
+export async function endSessionsOfLeavers({ ctx, trx }) {
+  for (const { kind, id, before, after } of ctx.writes) {
+    // Also on reactivation, for those who were deactivated before sessions had an end.
+    if (kind !== "staff" || !before?.userId || before.active === after.active) continue;
+    await trx
+      .updateTable("sessions")
+      .set({ endedAt: Date.parse(after.deactivatedAt ?? ctx.now) })
+      .where((eb) => eb.and({ userId: before.userId, businessId: ctx.businessId, staffId: id }))
+      .where("endedAt", "is", null)
+      .execute();
+  }
+}

@@ -1,6 +1,6 @@
 import { capabilities, may } from "../../domain/core/capabilities.js";
 import { forbidden } from "../../domain/core/refusal.js";
-import { findActor, signedOut } from "../auth/sessions.js";
+import { findActor, membershipEnded, signedOut } from "../auth/sessions.js";
 
 /*
  * Every route names its `config.access`, so none is open by accident:
@@ -29,7 +29,8 @@ export function guardRoutes(app, services) {
     const { access } = request.routeOptions.config;
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const actor = token && (await findActor(services, token));
-    if (!actor || (!actor.active && access !== "changes")) throw signedOut();
+    if (!actor) throw signedOut();
+    if (!actor.active && !(access === "changes" && actor.mayHandOver)) throw membershipEnded();
     if (access in capabilities && !may(actor, access)) {
       throw actor.businessId ? forbidden() : forbidden("Set up your business first.");
     }

@@ -6,7 +6,7 @@ import { campaignJob } from "../campaigns/campaignJob.js";
 import { DatabaseUnavailable } from "../database/DatabaseUnavailable.js";
 import { unusedImageJob } from "../images/unusedImages.js";
 import { rebookingJob, reminderJob, reviewRequestJob } from "../notices/automations.js";
-import { merchantEmailJob } from "../notices/merchantAlerts.js";
+import { merchantEmailJob } from "../notices/merchantEmails.js";
 import { createPoller } from "./createPoller.js";
 
 const BATCH = 50;

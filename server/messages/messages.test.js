@@ -5,6 +5,7 @@ import sharp from "sharp";
 import { io } from "socket.io-client";
 
 import { limits } from "../../domain/core/limits.js";
+import { unreadMessages } from "../../domain/messages/queries.js";
 import { DAY, toIso } from "../../domain/time/units.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { clientLink } from "../pages/clientLink.js";
@@ -141,6 +142,20 @@ test("a reply counts once, and stays unread if it came after what was read", asy
   await reply({ text: "Two" });
   await owner.change("thread.markRead", { clientId: client.id, upTo: lastMessageAt });
   assert.equal((await owner.records("messageThreads"))[0].unreadCount, 1);
+});
+
+test("each member has their own unread count, and a newcomer starts with what nobody has read", async () => {
+  const { owner, business, client, reply, addStaff } = await openThread();
+  const desk = await addStaff({ role: "desk" });
+  const unread = ({ user }) => server.services.records.read(business.id, unreadMessages, user.staffId);
+  await reply({ text: "One" });
+  const [{ lastMessageAt }] = await owner.records("messageThreads");
+  await desk.change("thread.markRead", { clientId: client.id, upTo: lastMessageAt });
+  assert.deepEqual([await unread(owner), await unread(desk)], [1, 0]);
+
+  await reply({ text: "Two" });
+  const newcomer = await addStaff({ role: "desk" });
+  assert.deepEqual([await unread(owner), await unread(desk), await unread(newcomer)], [2, 1, 1]);
 });
 
 test("a client's page keeps text as text, and serves only their thread's images, without location", async () => {

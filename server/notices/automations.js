@@ -92,7 +92,7 @@ const afterVisitJob = (automation, isPointless, noticeFor) => ({
       return;
     if (await run(isPointless(db, client, services.now()))) return;
     const id = deriveId(business.id, automation, clientId, dateOf(client.lastVisitAt, business.timeZone));
-    await tellClient(transaction, client, { id, ...noticeFor(business) });
+    await tellClient(transaction, client, { id, about: { kind: "clients", id: clientId }, ...noticeFor(business) });
   },
 });
 

@@ -24,5 +24,3 @@ export async function alertMerchant({ ctx, run }) {
     }
   }
 }
-
-export { merchantEmailJob } from "./merchantEmails.js";

@@ -38,6 +38,7 @@ async function findBusinesses({ db, settings }, { q, page }) {
     .crossJoin("records as business")
     .select("business.body")
     .whereRef("business.businessId", "=", "businessClocks.businessId")
+    .where("closedAt", "is", null)
     .where("business.kind", "=", "businesses");
   if (!settings.localMode) query = query.where("sample", "=", 0);
   // Folding has removed "%" and "_", so a word is never a pattern.

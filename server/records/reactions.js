@@ -1,4 +1,5 @@
 import { inviteNewStaff } from "../auth/invitations.js";
+import { endSessionsOfLeavers } from "../auth/membership.js";
 import { shareRoomHolds } from "../booking/shareRoomHolds.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepUnsubscribes, renewLinks, restoreBookedClients } from "../clients/clientReactions.js";
@@ -17,6 +18,7 @@ import { scheduleMerchantEmails } from "../notices/merchantEmails.js";
  */
 export const reactions = [
   inviteNewStaff,
+  endSessionsOfLeavers,
   keepUnsubscribes,
   renewLinks,
   restoreBookedClients,

@@ -25,12 +25,16 @@ test("a demo request sent twice is stored and emailed once, and reaches no phone
   assert.deepEqual(await owner.records("supportRequests"), []);
 });
 
-test("without a support address, feedback is only stored; empty feedback is refused", async (t) => {
+test("without a support address, feedback and its correction are only stored; empty feedback is refused", async (t) => {
   const server = await startTestServer();
   t.after(() => server.close());
   const { owner, business } = await server.createSalon();
   assert.equal((await owner.post("/support", { id: newId(), kind: "feedback", text: " " })).status, 422);
-  const { body } = await owner.post("/support", { id: newId(), kind: "feedback", text: "More colours" });
+  const feedback = { id: newId(), kind: "feedback", text: "More colours" };
+  const { body } = await owner.post("/support", feedback);
   assert.deepEqual(body, { emailed: false });
   assert.equal((await stored(server, business))[0].text, "More colours");
+
+  for (let tries = 0; tries < 2; tries++) await owner.post("/support", { ...feedback, text: "Fewer colours" });
+  assert.deepEqual((await stored(server, business)).map(({ text }) => text).sort(), ["Fewer colours", "More colours"]);
 });

@@ -8,9 +8,13 @@ const SUBJECTS = { demo: "Demo request", feedback: "Feedback" };
 function* storeRequest(ctx, request, { staffId, email }) {
   const business = yield* ctx.business();
   const { name } = yield* ctx.need("staff", staffId);
+  // After a lost reply, a request may come again with its words corrected.
+  const first = yield* ctx.get("supportRequests", request.id);
+  const isCorrected = first && Object.keys(request).some((field) => request[field] !== first[field]);
+  const id = isCorrected ? deriveId(JSON.stringify(request)) : request.id;
   const stored =
-    (yield* ctx.get("supportRequests", request.id)) ??
-    ctx.put("supportRequests", { ...request, staffId, name, email, createdAt: ctx.now });
+    (yield* ctx.get("supportRequests", id)) ??
+    ctx.put("supportRequests", { ...request, id, staffId, name, email, createdAt: ctx.now });
   return { ...stored, businessName: business.name };
 }
 

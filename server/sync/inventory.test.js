@@ -63,3 +63,13 @@ test("low stock notifies once for each fall to the threshold, and each member re
   await ben.change("notifications.markRead", { ids: [notifications[0].id, newId()] });
   assert.deepEqual((await owner.record("notifications", notifications[0].id)).readBy, [ben.user.staffId]);
 });
+
+test("a product that starts at its threshold, or whose threshold is raised, notifies once as it falls", async () => {
+  const { owner } = await server.createSalon();
+  const { id } = await owner.change("product.save", shampoo({ stock: 2 }));
+  for (const by of [-1, -1, 1, 9]) await owner.change("stock.adjust", { productId: id, by });
+  await owner.change("product.save", { id, lowStockAt: 12 });
+  for (const by of [-1, -1]) await owner.change("stock.adjust", { productId: id, by });
+  const texts = (await owner.records("notifications")).map(({ text }) => text);
+  assert.deepEqual(texts.sort(), ["Shampoo is down to 1", "Shampoo is down to 9"]);
+});
