@@ -52,6 +52,8 @@ function reviewPage(visitor, { rating, text }, refusal) {
 export async function clientPages(app, services) {
   const { records, now } = services;
   await servePages(app);
+  // A mail program's one-click unsubscribe may be posted in this form, and says nothing that is needed.
+  app.addContentTypeParser("multipart/form-data", { parseAs: "buffer" }, async () => ({}));
 
   const route = (method, page, handle) =>
     app[method](`/c/:token${page}`, { config: { access: "link", perMinute: 60 } }, async (request, reply) => {
