@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import ConfirmSheet from "./components/ConfirmSheet.js";
 import { useAppUpdates } from "./hooks/useAppUpdates.js";
+import FaultBoundary from "./components/FaultBoundary.js";
 import { useForeground } from "./hooks/useForeground.js";
 import { usePhoneState } from "./hooks/usePhoneState.js";
 import RootNavigator from "./navigation/RootNavigator.js";
@@ -34,7 +35,11 @@ export default function App() {
           <StatusBar style="dark" />
           <Suspense>
             <PortalProvider>
-              {started && (fontsLoaded || fontError) && <RootNavigator />}
+              {started && (fontsLoaded || fontError) && (
+                <FaultBoundary>
+                  <RootNavigator />
+                </FaultBoundary>
+              )}
               <ConfirmSheet />
             </PortalProvider>
           </Suspense>

@@ -5,6 +5,7 @@ import reactNative from "eslint-plugin-react-native";
 import globals from "globals";
 
 import { domainLayers } from "./scripts/lint/domainLayers.js";
+import { yieldRules } from "./scripts/lint/yieldRules.js";
 
 const TESTS = ["**/*.test.js", "**/testing/**", "store/simulation/**"];
 const APP = ["App.js", "{screens,navigation,components,hooks,theme,reader,utils,store}/**"];
@@ -66,7 +67,10 @@ export default [
       "react-native/no-unused-styles": "error",
     },
   },
-  { plugins: { local: { rules: { "domain-layers": domainLayers } } } },
+  {
+    plugins: { local: { rules: { "domain-layers": domainLayers, "yield-rules": yieldRules } } },
+    rules: { "local/yield-rules": "error" },
+  },
   { files: ["domain/**"], ignores: TESTS, rules: { "local/domain-layers": "error" } },
   mayNotImport("domain", [...UI, "store", "reader", "utils", "server", "theme"], ["react", "react-native", "axios"]),
   mayNotImport("server", [...UI, "store", "reader", "utils"]),

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { countOf } from "../domain/core/words.js";
-import { usePhoneState } from "../hooks/usePhoneState.js";
+import { useAttentionCount, usePhoneState } from "../hooks/usePhoneState.js";
 import { space } from "../theme/index.js";
 import Notice from "./Notice.js";
 import Row from "./Row.js";
@@ -18,8 +18,10 @@ export default function ConnectionBanner({ style }) {
   const unsent = usePhoneState((state) =>
     state.online ? 0 : state.queue.filter(({ clock, error }) => !clock && !error).length,
   );
-  const refused = usePhoneState((state) => (isListingThem ? 0 : state.queue.filter(({ error }) => error).length));
-  if (online && !slow && !refused) return null;
+  const mismatch = usePhoneState((state) => state.mismatch);
+  const attentionCount = useAttentionCount();
+  const refused = isListingThem ? 0 : attentionCount;
+  if (online && !slow && !refused && !mismatch) return null;
 
   return (
     <View style={[styles.banner, style]}>
@@ -32,6 +34,7 @@ export default function ConnectionBanner({ style }) {
           }
         />
       )}
+      {online && <Notice tone="warning" icon="arrow-up-circle-outline" message={mismatch?.message} />}
       {refused > 0 && (
         <Notice
           tone="danger"

@@ -1,8 +1,10 @@
 import { z } from "zod";
 
 import { changeDefinitions } from "./changes.js";
+import { joinLateBookings } from "./checkout/sale/lateBookings.js";
 import { id, instant, parseInput } from "./core/fields.js";
 import { forbidden, invalid } from "./core/refusal.js";
+import { booksAppointment, judgingClashesLast } from "./schedule/amendments.js";
 
 const envelope = z.object({ id, type: z.string(), updatedAt: instant("updatedAt"), data: z.unknown() });
 
@@ -29,4 +31,20 @@ export function* applyChange(ctx, { type, data }) {
   }
   ctx.require(definition.who, definition.refusal);
   yield* definition.apply(ctx, parseInput(definition.input, data));
+  if (booksAppointment({ type })) yield* joinLateBookings(ctx);
 }
+
+function* applyInTurn(ctx, changes) {
+  for (const change of changes) {
+    Object.assign(ctx, { changeId: change.id, at: change.at });
+    try {
+      yield* applyChange(ctx, change);
+    } catch (error) {
+      throw Object.assign(error, { changeId: change.id });
+    }
+  }
+}
+
+/** Runs opened changes as one, so that only their outcome is checked for conflicts. An error names its `changeId`. */
+export const applyRun = (ctx, changes) =>
+  changes.length === 1 ? applyChange(ctx, changes[0]) : judgingClashesLast(ctx, applyInTurn(ctx, changes));

@@ -1,16 +1,17 @@
+import { ErrorBoundary } from "react-error-boundary";
+
 import JoinedSheet from "../screens/auth/JoinedSheet.js";
 import BookingAlert from "../screens/presence/BookingAlert.js";
 import CalendarWatcher from "../screens/schedule/CalendarWatcher.js";
 import CardRecovery from "../screens/reader/CardRecovery.js";
 
-/** What runs, or may appear, over any screen while a member is signed in. */
+const WORKERS = { JoinedSheet, BookingAlert, CalendarWatcher, CardRecovery };
+
+/** What runs, or may appear, over any screen while a member is signed in. A bug in one stops only that one. */
 export default function BackgroundWork() {
-  return (
-    <>
-      <JoinedSheet />
-      <BookingAlert />
-      <CalendarWatcher />
-      <CardRecovery />
-    </>
-  );
+  return Object.entries(WORKERS).map(([name, Worker]) => (
+    <ErrorBoundary key={name} fallback={null}>
+      <Worker />
+    </ErrorBoundary>
+  ));
 }

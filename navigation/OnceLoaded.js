@@ -1,3 +1,4 @@
+import FaultBoundary from "../components/FaultBoundary.js";
 import { usePhoneState } from "../hooks/usePhoneState.js";
 import ScreenCover from "./ScreenCover.js";
 
@@ -11,6 +12,8 @@ const FIRST_TO_OPEN = ["Home", "Schedule"];
 /** A navigator's `screenLayout`. */
 export const onceLoaded = ({ route, navigation, children }) => (
   <ScreenCover name={route.name} navigation={navigation}>
-    {FIRST_TO_OPEN.includes(route.name) ? children : <OnceLoaded>{children}</OnceLoaded>}
+    <FaultBoundary navigation={navigation}>
+      {FIRST_TO_OPEN.includes(route.name) ? children : <OnceLoaded>{children}</OnceLoaded>}
+    </FaultBoundary>
   </ScreenCover>
 );

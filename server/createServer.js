@@ -2,7 +2,6 @@ import Fastify from "fastify";
 
 import { limits } from "../domain/core/limits.js";
 import { loadSigner } from "./auth/signingKey.js";
-import { keepOnce } from "./database/keepOnce.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { createDeliveryWorker } from "./delivery/createDeliveryWorker.js";
 import { createTransport } from "./delivery/createTransport.js";
@@ -13,6 +12,7 @@ import { finishRequestsOnClose } from "./http/finishRequests.js";
 import { healthRoutes } from "./http/healthRoutes.js";
 import { protect } from "./http/protections.js";
 import { logOptions, logRequests } from "./http/requestLog.js";
+import { checkProtocol } from "./http/versions.js";
 import { createJobRunner } from "./jobs/createJobRunner.js";
 import { createRealtime } from "./realtime/createRealtime.js";
 import { createRecordStore } from "./records/createRecordStore.js";
@@ -32,7 +32,6 @@ export async function createServer(settings, { now = Date.now, logStream } = {})
   services.origin = () =>
     settings.publicUrl ?? `http://${settings.networkHost ?? "localhost"}:${app.server.address().port}`;
   services.sign = await loadSigner(services.db);
-  services.linksDatedFrom = Number(await keepOnce(services.db, "linksDatedFrom", String(now())));
   services.transport = createTransport(settings);
   services.records = createRecordStore(services);
   services.realtime = createRealtime(app.server, services);
@@ -55,6 +54,7 @@ export async function createServer(settings, { now = Date.now, logStream } = {})
   healthRoutes(app, services);
   await app.register(async (protectedApp) => {
     await protect(protectedApp, services);
+    protectedApp.addHook("preParsing", checkProtocol);
     for (const group of routeGroups) await protectedApp.register(async (scope) => group(scope, services));
   });
 

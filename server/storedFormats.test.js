@@ -1,72 +1,132 @@
 import assert from "node:assert/strict";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
-import Sqlite from "better-sqlite3";
-
+import { priceCart } from "../domain/checkout/cart/priceCart.js";
+import { kinds } from "../domain/core/kinds.js";
+import { CARD_ATTEMPTS } from "../store/cards/cardAttempts.js";
+import { createCartStore } from "../store/checkout/cartStore.js";
+import { UNSENT_RECEIPTS } from "../store/checkout/createReceiptSender.js";
 import { createDisk, createTestPhone } from "../store/testing/createTestPhone.js";
 import { restore } from "./backup/backup.js";
-import { openDatabase, SQLITE_FILE } from "./database/openDatabase.js";
-import { latestRecords } from "./records/lookups.js";
+import { openDatabase } from "./database/openDatabase.js";
+import { KEY_COLUMNS, lookupColumnsOf } from "./records/lookups.js";
+import { assertFields } from "./testing/openShop.js";
 import { startTestServer } from "./testing/startTestServer.js";
+import { newId } from "./testing/testClient.js";
 
-// Samples written by a release never change. A new format adds its own.
+// Release 0.1.0 wrote these, with its phone offline, and they never change. `shown` counts what that phone showed.
 const sample = (name) => readFileSync(new URL(`testing/formats/${name}`, import.meta.url));
-const { session, rows, writtenAt } = JSON.parse(sample("phone-1.fixture.json"));
+const { session, rows, writtenAt, shown, clientPath } = JSON.parse(sample("phone-1.fixture.json"));
 const now = () => writtenAt;
 
-function storedPhone(server, link) {
-  const disk = createDisk();
-  for (const [key, value] of rows) disk.rows.set(key, value);
-  return createTestPhone(server, { session, disk, link, now });
-}
-
-const summaryOf = (records) => records.map(({ name, status, totalCents }) => name ?? `${status} ${totalCents}`).sort();
-
-test("a format 1 cache and queue open whole, and the queue lands in a format 1 database", async (t) => {
+async function upgradedServer(t) {
   const server = await startTestServer({ now, onDisk: true });
   t.after(() => server.close());
-  const link = { down: true };
-  const phone = await storedPhone(server, link);
-  assert.deepEqual(summaryOf(phone.all("clients")), ["Jo Walker", "Queued Quinn"]);
-  assert.deepEqual(summaryOf(phone.all("sales")), ["paid 10800", "paid 5400"]);
-
   const file = path.join(server.dataDir, "format-1.sqlite");
   writeFileSync(file, gunzipSync(sample("database-1.fixture.gz")));
   await restore(server.services.settings, file);
-  const owner = server.actAs(session);
-  assert.deepEqual(summaryOf(await owner.records("sales")), ["paid 5400"]);
+  // A restore works on either engine, but would make phones start afresh, which an upgrade does not.
+  const [epoch] = JSON.parse(rows.find(([key]) => key.endsWith("/position"))[1]).epoch.split(".");
+  await server.services.db.updateTable("businessClocks").set({ epoch }).execute();
+  return { server, owner: server.actAs(session) };
+}
 
-  link.down = false;
+function upgradedPhone(server) {
+  const disk = createDisk();
+  disk.vault.write(session);
+  for (const [key, value] of rows) disk.rows.set(key, value);
+  return createTestPhone(server, { disk, link: { down: true }, now });
+}
+
+const salesOf = (sales) => sales.map(({ status, totalCents }) => `${status} ${totalCents}`).sort();
+const SALES = ["open 5400", "paid 2160", "paid 31600", "paid 8060"];
+
+test("the first release's cache and queue open whole offline, and the queue lands once in its database", async (t) => {
+  const { server, owner } = await upgradedServer(t);
+  const phone = await upgradedPhone(server);
+  assertFields(phone.state.getState(), { ready: true, online: false, unreadable: [] });
+  assert.deepEqual(Object.fromEntries(Object.keys(shown).map((kind) => [kind, phone.all(kind).length])), shown);
+  assert.deepEqual(salesOf(phone.all("sales")), SALES);
+  assert.equal(phone.read(priceCart, createCartStore(phone).find({}), now()).totalCents, 6300);
+  assert.deepEqual(
+    [CARD_ATTEMPTS, UNSENT_RECEIPTS].map((name) => Object.keys(phone.getLocal(name)).length),
+    [1, 1],
+  );
+
+  Object.assign(phone.link, { down: false, loseReplies: true });
   await phone.sync();
-  assert.deepEqual(summaryOf(await owner.records("clients")), ["Jo Walker", "Queued Quinn"]);
-  assert.deepEqual(summaryOf(await owner.records("sales")), ["paid 10800", "paid 5400"]);
-  assert.equal((await owner.records("appointments")).length, 1);
+  await phone.close();
+  const restarted = await createTestPhone(server, { disk: phone.disk, now });
+  t.after(restarted.close);
+
+  assert.deepEqual(
+    [...phone.disk.rows.keys()].filter((key) => key.includes("/queue/")),
+    [],
+  );
+  const sales = await owner.records("sales");
+  assert.deepEqual([salesOf(sales), sales.map(({ number }) => number).sort()], [SALES, [1, 2, 3, 4]]);
+  assert.ok(!sales.some(({ needsReview }) => needsReview));
+  for (const kind of ["clients", "appointments", "payments"]) {
+    assert.deepEqual(
+      [(await owner.records(kind)).length, restarted.all(kind).length],
+      [shown[kind], shown[kind]],
+      kind,
+    );
+  }
+  assert.ok(restarted.all("appointments").some(({ start }) => start === "2027-01-07T18:00:00.000Z"));
+  assert.equal(restarted.all("products")[0].stock, 4);
+  assertFields((await owner.get("/till?date=2027-01-05")).body, { takenCents: 41820, refundedCents: 2160 });
+  assert.equal((await server.request("GET", clientPath)).status, 200);
 });
 
-test("an upgrade dates the reviews and schedules the unused images that an earlier release stored", async (t) => {
-  const dataDir = mkdtempSync(path.join(tmpdir(), "salon-upgrade-"));
-  t.after(() => rmSync(dataDir, { recursive: true }));
-  writeFileSync(path.join(dataDir, SQLITE_FILE), gunzipSync(sample("database-1.fixture.gz")));
-  const { businessId } = session.user;
-  const earlier = new Sqlite(path.join(dataDir, SQLITE_FILE));
-  const insert = earlier.prepare("insert into records (businessId, kind, id, clock, body) values (?, ?, ?, 1, ?)");
-  for (const [kind, record] of [
-    ["reviews", { id: "older", createdAt: "2026-01-01T00:00:00.000Z" }],
-    ["reviews", { id: "newer", createdAt: "2026-02-01T00:00:00.000Z" }],
-    ["images", { id: "unused" }],
-    ["images", { id: "shown", holder: { kind: "businesses", id: businessId } }],
-  ]) {
-    insert.run(businessId, kind, record.id, JSON.stringify({ ...record, businessId }));
-  }
-  earlier.close();
+test("an upgraded app fetches, once, the kinds that it had passed over", async (t) => {
+  const { server, owner } = await upgradedServer(t);
+  const room = await owner.change("resource.save", { id: newId(), name: "Room 1" });
+  const { db } = server.services;
+  await db.updateTable("records").set({ clock: 1 }).where("id", "=", room.id).execute();
 
-  const { db } = await openDatabase({ dataDir });
-  const reviews = await latestRecords(db, businessId, "reviews", 5);
-  const jobs = await db.selectFrom("jobs").select("refId").where("kind", "=", "unusedImage").execute();
-  await db.destroy();
-  assert.deepEqual([reviews.map(({ id }) => id), jobs], [["newer", "older"], [{ refId: "unused" }]]);
+  const phone = await upgradedPhone(server);
+  const asked = [];
+  const meddle = (send, { params }) => (params?.kinds && asked.push(params.kinds), send());
+  Object.assign(phone.link, { down: false, meddle });
+  await phone.sync();
+  await phone.close();
+  const restarted = await createTestPhone(server, { disk: phone.disk, link: phone.link, now });
+  t.after(restarted.close);
+  assert.equal(restarted.get("resources", room.id).name, "Room 1");
+  assert.deepEqual(
+    asked.map((list) => list.split(",").includes("clients")),
+    [false],
+  );
+});
+
+test("every record of the first release is indexed as its kind now says", async (t) => {
+  const { server } = await upgradedServer(t);
+  for (const [kind, { keys = {} }] of Object.entries(kinds)) {
+    assert.ok(Object.keys(keys).length <= KEY_COLUMNS.length, `${kind} has more keys than there are columns.`);
+  }
+  for (const row of await server.services.db.selectFrom("records").selectAll().execute()) {
+    for (const [column, value] of Object.entries(lookupColumnsOf(row.kind, JSON.parse(row.body)))) {
+      assert.equal(row[column], value, `Add the migration reindex("${row.kind}"): its ${column} has changed.`);
+    }
+  }
+});
+
+test("once a newer version has migrated the database, this one writes nothing and will not start", async (t) => {
+  const server = await startTestServer({ onDisk: true });
+  t.after(() => server.close());
+  const { owner } = await server.createSalon();
+  const { db, settings, log } = server.services;
+  log.level = "silent";
+  await db
+    .insertInto("kysely_migration")
+    .values({ name: "999-newer", timestamp: "2199-01-01T00:00:00.000Z" })
+    .execute();
+
+  const { status, body } = await owner.attempt("client.save", { id: newId(), name: "Jo" });
+  assert.deepEqual([status, body.refused, await owner.records("clients")], [503, undefined, []]);
+  await assert.rejects(openDatabase(settings), /A newer version of Chairside has upgraded this database/);
 });

@@ -2,14 +2,24 @@ import { createStore } from "zustand/vanilla";
 
 import { toIso } from "../domain/time/units.js";
 import { createApi } from "../utils/api.js";
+import { createClock } from "./sync/createClock.js";
 import { openWorkspace } from "./sync/openWorkspace.js";
 import { parseOrNull } from "./sync/parseOrNull.js";
 import { watchQuery } from "./sync/watchQuery.js";
 
 const CONFIG_KEY = "config";
-const TOLERATED_SKEW = 5000;
 
-const signedOutState = { user: null, role: null, ready: false, loaded: false, recordsFetched: 0, queue: [], local: {} };
+const signedOutState = {
+  user: null,
+  role: null,
+  ready: false,
+  loaded: false,
+  recordsFetched: 0,
+  queue: [],
+  unreadable: [],
+  mismatch: null,
+  local: {},
+};
 
 /**
  * The app without its screens. `device` supplies `{ serverUrl, storage, vault, newId, now }`, and
@@ -20,15 +30,7 @@ export function createPhone(device) {
   const listeners = new Map();
   let session = null;
   let workspace = null;
-  let skew = 0;
-
-  // Changes are stamped by the server's clock, so a phone set wrongly neither wins nor loses every edit.
-  const clock = {
-    now: () => device.now() + skew,
-    adjust(serverTime) {
-      if (Math.abs(serverTime - clock.now()) > TOLERATED_SKEW) skew = serverTime - device.now();
-    },
-  };
+  const clock = createClock(device);
 
   const api = createApi({
     baseURL: device.serverUrl,
@@ -69,6 +71,16 @@ export function createPhone(device) {
     await device.storage.setMany([[CONFIG_KEY, JSON.stringify(config)]]);
   }
 
+  async function resume() {
+    const [saved, [[, config]]] = await Promise.all([
+      device.vault.read(),
+      device.storage.getMany([CONFIG_KEY]),
+      clock.load(),
+    ]);
+    state.setState({ config: parseOrNull(config) });
+    if (saved) await enter(saved);
+  }
+
   const phone = {
     state,
     api,
@@ -76,10 +88,13 @@ export function createPhone(device) {
     newId: device.newId,
 
     async start() {
-      const [saved, [[, config]]] = await Promise.all([device.vault.read(), device.storage.getMany([CONFIG_KEY])]);
-      state.setState({ config: parseOrNull(config) });
-      if (saved) await enter(saved);
-      else state.setState({ started: true });
+      // Should the keychain or the disk fail, Sign-in shows. Nothing stored is touched.
+      await resume().catch((error) => {
+        console.error(error);
+        session = null;
+        state.setState(signedOutState);
+      });
+      state.setState({ started: true });
       phone.refresh();
     },
 
@@ -95,7 +110,7 @@ export function createPhone(device) {
 
     /** Sends the changes that make a business, the first being `business.setup`, and opens it. */
     async setUp(changes) {
-      await api.post("/changes", { changes });
+      await api.sendChanges(changes);
       await phone.signIn({ token: session.token, user: (await api.get("/auth/me")).user });
     },
 
@@ -127,11 +142,12 @@ export function createPhone(device) {
     dispatchOnline: (drafts) => workspace.dispatchOnline(drafts),
 
     /** Sends a refused change again in its old place, as it was or corrected. */
-    retry(changeId, corrected) {
-      const replacing = workspace.replica.queue.find(changeId);
-      return workspace.dispatchAll([corrected ?? replacing.change], { replacing });
-    },
+    retry: (changeId, corrected) => workspace.retry(changeId, corrected),
+    /** Sends again, for another client, the refused changes that name one who has been deleted. */
+    retryForClient: (goneId, clientId) => workspace.retryForClient(goneId, clientId),
+    /** Resolves with the function that undoes it. */
     discard: (changeId) => workspace.discard(changeId),
+    discardUnreadable: (key) => workspace.discardUnreadable(key),
     waitingOn: (entry) => workspace.replica.queue.waitingOn(entry),
 
     setLocal: (name, value) => workspace.local.set(name, value),

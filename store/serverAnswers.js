@@ -1,5 +1,6 @@
 import { onlineManager, QueryClient } from "@tanstack/react-query";
 
+import { may } from "../domain/core/capabilities.js";
 import { phone } from "./phone.js";
 
 /** What screens have asked the server for. An answer is kept only while it is shown, so no old figure comes back. */
@@ -9,8 +10,11 @@ export const serverAnswers = new QueryClient({
 });
 serverAnswers.mount();
 
-phone.state.subscribe(({ online, user, role }, before) => {
+phone.state.subscribe(({ online, user, role, local }, before) => {
   if (online !== before.online) onlineManager.setOnline(online);
   if (user?.id !== before.user?.id) serverAnswers.clear();
-  else if (role !== before.role) serverAnswers.resetQueries();
+  else if (role !== before.role) {
+    serverAnswers.resetQueries();
+    if (local.analytics && !may({ role }, "seeReports")) phone.setLocal("analytics", null).catch(console.warn);
+  }
 });

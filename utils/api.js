@@ -1,5 +1,6 @@
 import axios from "axios";
 
+import { CHANGES_MEDIA_TYPE, PROTOCOL, PROTOCOL_HEADER, serverTooOld } from "../domain/core/protocol.js";
 import { Refusal } from "../domain/core/refusal.js";
 
 const TIMEOUT = 15_000;
@@ -17,7 +18,12 @@ export const connectionNeeded = () =>
  * `{ online }` after each call, and `{ slow }` while one has been waiting for over a second.
  */
 export function createApi({ baseURL, adapter, getToken, onLink, onUnauthorized }) {
-  const client = axios.create({ baseURL, timeout: TIMEOUT, ...(adapter && { adapter }) });
+  const client = axios.create({
+    baseURL,
+    timeout: TIMEOUT,
+    headers: { [PROTOCOL_HEADER]: PROTOCOL },
+    ...(adapter && { adapter }),
+  });
   const authorization = () => (getToken() ? { Authorization: `Bearer ${getToken()}` } : {});
   const slowCalls = new Set();
 
@@ -48,5 +54,13 @@ export function createApi({ baseURL, adapter, getToken, onLink, onUnauthorized }
     authorization,
     get: (url, params) => request({ method: "get", url, params }),
     post: (url, data = {}) => request({ method: "post", url, data }),
+    async sendChanges(changes) {
+      const headers = { "Content-Type": CHANGES_MEDIA_TYPE };
+      try {
+        return await request({ method: "post", url: "/changes", data: { changes }, headers });
+      } catch (error) {
+        throw error.status === 415 ? serverTooOld() : error;
+      }
+    },
   };
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-/** Text by key. `setMany` writes all of its rows or none. */
+/** Text by key. Each row is written whole, but on iOS `setMany` may write only some. */
 export const storage = {
   keys: () => AsyncStorage.getAllKeys(),
   getMany: (keys) => AsyncStorage.multiGet(keys),

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { id } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { clash, invalid } from "../core/refusal.js";
+import { refuseClash } from "./amendments.js";
 import { checkPlacements, describeClash, hasConflict } from "./conflicts.js";
 import { requireOwnSchedule } from "./scheduleAccess.js";
 import { performs } from "./workingHours.js";
@@ -48,10 +49,13 @@ export function* clearPlacements(ctx, placements, { override, overrideIds }, isS
   const cleared = [];
   for (const check of yield* checkPlacements(ctx, placements, ctx.now)) {
     const { placement } = check;
-    const conflicts = check.conflicts.filter((conflict) => !isSettled(placement, conflict));
+    const conflicts = check.conflicts.filter(
+      (conflict) => ctx.clashes?.has(placement.id) || !isSettled(placement, conflict),
+    );
     const uncovered = conflicts.find(({ record }) => !override || (overrideIds && !overrideIds.includes(record.id)));
-    if (uncovered) throw clash("conflict", describeClash({ ...uncovered, placement }, yield* ctx.business()));
-    const overridden = conflicts.length > 0;
+    const refusal = uncovered && clash("conflict", describeClash({ ...uncovered, placement }, yield* ctx.business()));
+    refuseClash(ctx, placement.id, refusal);
+    const overridden = conflicts.length > 0 && !uncovered;
     const decision = {
       override: overridden,
       overriddenBy: overridden ? ctx.actor.staffId : null,

@@ -1,3 +1,4 @@
+import { toast } from "sonner-native";
 import { useShallow } from "zustand/react/shallow";
 
 import Button from "../../components/Button.js";
@@ -6,52 +7,65 @@ import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
-import { carriesMoney, definitionOf } from "../../domain/applyChange.js";
+import { carriesMoney } from "../../domain/applyChange.js";
 import { countOf } from "../../domain/core/words.js";
+import { describeChange } from "../../domain/describeChange.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
-import { useAction } from "../../hooks/useAction.js";
-import { useBusiness } from "../../hooks/useBusiness.js";
+import { messageOf, useAction } from "../../hooks/useAction.js";
+import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
-import { fixesByType } from "./fixes.js";
+import { fixFor } from "./fixes.js";
 
-const describe = ({ type, data }) => definitionOf(type).describe(data);
+const UNSHOWN = "A fault in the app stops this from showing. It is kept, and goes to the server with a connection.";
 
 export default function RefusedChangeCard({ entry }) {
-  const { change, error } = entry;
+  const { change, error, about: { names = [], start, amountCents } = {} } = entry;
   const business = useBusiness();
+  const money = useMoney();
   const waiting = usePhoneState(
-    useShallow(({ queue }) => (queue.length ? phone.waitingOn(entry).map((later) => describe(later.change)) : [])),
+    useShallow(({ queue }) =>
+      queue.length ? phone.waitingOn(entry).map((later) => describeChange(later.change)) : [],
+    ),
   );
-  const Fix = fixesByType[change.type];
+  const Fix = fixFor(entry);
+  const subject = [...names, start && formatDayAndTime(start, business), amountCents && money(amountCents)];
 
   const [retry, retrying] = useAction(() => phone.retry(change.id));
   const [discard] = useAction(async () => {
     const message = `This also discards ${countOf(waiting.length, "change")} waiting on it.`;
-    if (
-      waiting.length &&
-      !(await confirm({ title: "Discard this change?", message, confirmLabel: "Discard all", danger: true }))
-    )
-      return;
-    await phone.discard(change.id);
+    const question = { title: "Discard this change?", message, confirmLabel: "Discard all", danger: true };
+    if (waiting.length && !(await confirm(question))) return;
+    const undo = await phone.discard(change.id);
+    const onClick = () =>
+      undo().then(
+        () => toast.dismiss(),
+        (fault) => toast.error(messageOf(fault)),
+      );
+    toast("Discarded", { duration: 8000, action: { label: "Undo", onClick } });
   });
 
   return (
     <Card>
-      <ListRow
-        icon="arrow-undo-outline"
-        tone="danger"
-        title={describe(change)}
-        subtitle={formatDayAndTime(change.updatedAt, business)}
-      />
-      <Notice tone="danger" message={error.message} />
+      <ListRow icon="arrow-undo-outline" tone="danger" title={describeChange(change)}>
+        {subject.some(Boolean) && <Text>{subject.filter(Boolean).join(" · ")}</Text>}
+        <Text variant="caption">Made {formatDayAndTime(change.updatedAt, business)}</Text>
+      </ListRow>
+      <Notice tone="danger" message={error?.message ?? UNSHOWN} />
+      {carriesMoney(change) && (
+        <Text variant="caption">
+          The money stays on record on this phone until the server has it. Do not take it again.
+        </Text>
+      )}
       {waiting.length > 0 && <Text variant="caption">Waiting on this: {waiting.join("; ")}</Text>}
       {Fix && <Fix entry={entry} />}
-      <Row even>
-        <Button compact variant="secondary" title="Try again" busy={retrying} onPress={retry} />
-        {!carriesMoney(change) && <Button compact variant="dangerPlain" title="Discard" onPress={discard} />}
-      </Row>
+      {error && (
+        <Row even>
+          <Button compact variant="secondary" title="Try again" busy={retrying} onPress={retry} />
+          {!carriesMoney(change) && <Button compact variant="dangerPlain" title="Discard" onPress={discard} />}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -1,8 +1,10 @@
+import { amendsAppointment, booksAppointment } from "../../domain/schedule/amendments.js";
 import RefusedTimeFix from "../booking/RefusedTimeFix.js";
+import DeletedClientFix from "./DeletedClientFix.js";
 
-/** By change type, a component that takes `{ entry }` and offers a better way out than trying again. */
-export const fixesByType = {
-  "appointment.book": RefusedTimeFix,
-  "visit.book": RefusedTimeFix,
-  "appointment.move": RefusedTimeFix,
-};
+/** The component, if any, that takes a refused `{ entry }` and offers a better way out than trying again. */
+export function fixFor({ change, error }) {
+  if (!error) return null;
+  if (error.code === "not_found" && error.details?.kind === "clients") return DeletedClientFix;
+  return booksAppointment(change) || amendsAppointment(change) ? RefusedTimeFix : null;
+}

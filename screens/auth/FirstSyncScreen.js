@@ -70,7 +70,8 @@ export default function FirstSyncScreen() {
     return stopAll(["booking.requested", "appointment.updated"].map((event) => phone.on(event, retry)));
   }, [retry]);
 
-  const waysOn = !online && (
+  const mismatch = usePhoneState((state) => state.mismatch);
+  const waysOn = (!online || mismatch) && (
     <>
       <Button title="Try again" onPress={phone.refresh} />
       <Button variant="plain" title="Sign out" onPress={phone.signOut} />

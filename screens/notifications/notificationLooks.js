@@ -27,5 +27,6 @@ export const notificationLooks = {
     tone: "warning",
     route: byId("ProductForm"),
   },
+  money_held: { title: "Money not saved", icon: "cash-outline", tone: "danger", route: () => ["Till"] },
   review_sale: { title: "Sale to review", icon: "receipt-outline", tone: "warning", route: byId("Sale") },
 };

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { email, parseInput } from "../../domain/core/fields.js";
+import { PROTOCOL } from "../../domain/core/protocol.js";
 import { redeemSignInCode, sendSignInCode } from "./emailCodes.js";
 import { endSession, startSession, userOf } from "./sessions.js";
 
@@ -15,6 +16,7 @@ export function authRoutes(app, services) {
     textsLeave: Boolean(settings.smsGatewayUrl),
     supportEmailSet: Boolean(settings.supportEmail),
     origin: services.origin(),
+    protocol: PROTOCOL,
   }));
 
   app.post("/auth/email-code", { config: { access: "public", perMinute: 30 } }, async (request, reply) => {

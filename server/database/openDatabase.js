@@ -1,20 +1,35 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 
-import { Kysely, Migrator } from "kysely";
+import { Kysely, Migrator, sql } from "kysely";
 
 import { migrations } from "./migrations/index.js";
 import { openPool, postgresDialect } from "./postgres.js";
+import { DatabaseTooNew } from "./schemaVersion.js";
 import { sqliteDialect } from "./sqlite.js";
 
 export const SQLITE_FILE = "salon.sqlite";
 
+/** A running process's writes wait for the migration, and then find that the database has moved on. */
+const holdingWrites = ([name, { up }]) => [
+  name,
+  {
+    async up(db) {
+      if (name > "002-records") await sql`lock table "businessClocks" in exclusive mode`.execute(db);
+      await up(db);
+    },
+  },
+];
+
 async function migrate(db, engine) {
-  const provider = { getMigrations: async () => migrations(engine) };
+  const steps = Object.entries(migrations(engine));
+  const provider = {
+    getMigrations: async () => Object.fromEntries(engine.postgres ? steps.map(holdingWrites) : steps),
+  };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) {
     await db.destroy();
-    throw error;
+    throw /previously executed migration .* is missing/.test(error.message) ? new DatabaseTooNew() : error;
   }
   return db;
 }

@@ -8,10 +8,10 @@ import { requirePublicBusiness } from "../booking/publicBusiness.js";
 import { dayNumberOf } from "../records/days.js";
 
 // A token is the business, the client, a stamp of `<day>-<version>-<mark>`, and a signature of the three. The mark
-// stands for the address that the link was sent to. Older links have no mark, and the oldest no stamp.
+// stands for the address that the link was sent to. Older links have no mark.
 const SIGNATURE_LENGTH = 22;
 const MARK_LENGTH = 8;
-const TOKEN = new RegExp(`^([\\w-]{36})_([\\w-]{36})_(?:([a-z\\d]+-[a-z\\d-]+)_)?[\\w-]{${SIGNATURE_LENGTH}}$`);
+const TOKEN = new RegExp(`^([\\w-]{36})_([\\w-]{36})_([a-z\\d]+-[a-z\\d-]+)_[\\w-]{${SIGNATURE_LENGTH}}$`);
 
 const tokenFor = ({ sign }, parts) => [...parts, sign("client-link", ...parts).slice(0, SIGNATURE_LENGTH)].join("_");
 
@@ -36,7 +36,7 @@ export function unsubscribeLink(services, client, address) {
   return `${link}/unsubscribe`;
 }
 
-function isCurrent(services, client, stamp = `${dayNumberOf(services.linksDatedFrom).toString(36)}-0`) {
+function isCurrent(services, client, stamp) {
   const [day, version, mark] = stamp.split("-");
   const reachedThem = mark
     ? channelsOf(client).some((channel) => markOf(services, addressOn(channel, client)) === mark)
@@ -52,7 +52,7 @@ function isCurrent(services, client, stamp = `${dayNumberOf(services.linksDatedF
 export async function openClientLink(services, token, { evenIfEnded = false } = {}) {
   const broken = () => notFound("This link no longer works. Use the one in your latest email or text.");
   const [businessId, clientId, stamp] = token.match(TOKEN)?.slice(1) ?? [];
-  const expected = clientId && tokenFor(services, [businessId, clientId, stamp].filter(Boolean));
+  const expected = clientId && tokenFor(services, [businessId, clientId, stamp]);
   if (!expected || !timingSafeEqual(Buffer.from(token), Buffer.from(expected))) throw broken();
   await requirePublicBusiness(services, businessId);
   return services.records.read(businessId, function* (db) {

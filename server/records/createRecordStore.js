@@ -8,6 +8,7 @@ import { notFound } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
 import { createTurns } from "../createTurns.js";
 import { precompiled } from "../database/precompiled.js";
+import { checkSchemaVersion, schemaVersion } from "../database/schemaVersion.js";
 import { givingWay } from "../giveWay.js";
 import { answerFrom, readRecords } from "./lookups.js";
 import { reactions } from "./reactions.js";
@@ -20,7 +21,7 @@ const advanceClock = precompiled((db, { businessId, time }) =>
     .updateTable("businessClocks")
     .set({ clock: sql`case when "clock" < ${time} then ${time} else "clock" + 1 end` })
     .where("businessId", "=", businessId)
-    .returning("clock"),
+    .returning(["clock", schemaVersion]),
 );
 
 /** The one way that a business's records are read and written. */
@@ -32,6 +33,7 @@ export function createRecordStore(services) {
   async function lock(trx, businessId) {
     const [row] = await advanceClock(trx, { businessId, time: now() });
     if (!row) throw notFound("That business could not be found.");
+    checkSchemaVersion(row);
     return row.clock;
   }
 

@@ -7,9 +7,10 @@ const KINDS = Object.keys(kinds);
 
 /**
  * What changed for `actor` after `since`, as one snapshot. With `trimTo`, history written up to
- * that clock value is left out, which keeps a phone's first sync to the last 90 days.
+ * that clock value is left out, which keeps a phone's first sync to the last 90 days. `only` lists
+ * the kinds wanted, if not all.
  */
-export function readSyncPage({ db, now }, actor, { since, trimTo }) {
+export function readSyncPage({ db, now }, actor, { since, trimTo, only }) {
   return db
     .transaction()
     .setIsolationLevel("repeatable read")
@@ -20,7 +21,9 @@ export function readSyncPage({ db, now }, actor, { since, trimTo }) {
         .select("clock")
         .where("businessId", "=", actor.businessId)
         .executeTakeFirstOrThrow();
-      const changed = rowsFor(trx, actor, trimTo, now()).select(["kind", "id", "clock", "viewers", "body"]);
+      const changed = rowsFor(trx, actor, trimTo, now())
+        .$if(Boolean(only), (rows) => rows.where("kind", "in", only))
+        .select(["kind", "id", "clock", "viewers", "body"]);
 
       let rows = await changed.where("clock", ">", since).orderBy("clock").limit(PAGE_ROWS).execute();
       let until = clock;

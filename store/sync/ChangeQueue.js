@@ -1,52 +1,62 @@
 import { carriesMoney } from "../../domain/applyChange.js";
-import { parseOrNull } from "./parseOrNull.js";
+import { idsIn } from "./idsIn.js";
+import { QueueRows } from "./QueueRows.js";
 
-const QUEUE_FORMAT = 1;
+const byOrder = (a, b) => a.order - b.order;
 
-const names = (entry, ids) => ids.length > 0 && ids.some((id) => JSON.stringify(entry.change.data).includes(id));
+export const needsAttention = ({ error, unshown, clock }) => Boolean(error || (unshown && !clock));
+
+export const idsOf = (entries) => entries.map(({ change }) => change.id);
 
 /**
- * The changes that the cache does not reflect yet, in order. Each has a row of its own, so two
- * browser tabs never overwrite each other. An entry is `{ change, order, creates }`, plus `clock`
- * once the server has applied it, `error` once it has refused it, and `serverDecides` when it
- * must not show before the server agrees.
+ * The changes that the cache does not reflect yet, in order. An entry is `{ change, order, creates }`, plus:
+ *
+ *   clock          once the server has applied it
+ *   error          once the server has refused it
+ *   unshown        while its rule fails on this phone
+ *   serverDecides  when it must not show before the server agrees
+ *   about          what it concerns, in words that outlive those records
+ *   replaces       the ids of the changes that it made pointless
  */
 export class ChangeQueue {
   entries = [];
 
-  constructor(storage, prefix) {
-    this.storage = storage;
-    this.prefix = `${prefix}queue/`;
+  constructor(storage, prefix, newId) {
+    this.rows = new QueueRows(storage, prefix, newId);
   }
 
   async load(keys, settledIds) {
-    const rows = await this.storage.getMany(keys.filter((key) => key.startsWith(this.prefix)));
-    // Another tab may have removed a row since the keys were listed.
-    this.entries = rows.flatMap(([, value]) => parseOrNull(value) ?? []).sort((a, b) => a.order - b.order);
-    const settled = this.entries.filter(({ change }) => settledIds.includes(change.id));
-    this.drop(settled);
-    await this.erase(settled);
+    const stored = await this.rows.load(keys);
+    // The app may have been closed before these were erased.
+    const gone = new Set([...settledIds, ...stored.flatMap(({ replaces = [] }) => replaces)]);
+    this.entries = stored
+      .filter(({ change }) => !gone.has(change.id))
+      // Money is offered again at each opening, since an upgrade may have mended what held it up.
+      .map((entry) => (entry.error && carriesMoney(entry.change) ? { ...entry, error: undefined } : entry))
+      .sort(byOrder);
+    await this.rows.erase([...gone]).catch(console.warn);
   }
 
-  /** Adds entries or updates them, in memory. */
-  put(entries) {
-    const ids = new Set(entries.map(({ change }) => change.id));
-    const others = this.entries.filter(({ change }) => !ids.has(change.id));
-    this.entries = [...others, ...entries].sort((a, b) => a.order - b.order);
+  // These three work in memory. `rows` is the disk.
+
+  insert(entries) {
+    this.entries = [...this.entries, ...entries].sort(byOrder);
+  }
+
+  /** Adds to entries the fields that `marks` maps their change ids to, and gives those entries. */
+  mark(marks) {
+    const marked = [];
+    this.entries = this.entries.map((entry) => {
+      if (!marks.has(entry.change.id)) return entry;
+      marked.push({ ...entry, ...marks.get(entry.change.id) });
+      return marked.at(-1);
+    });
+    return marked;
   }
 
   drop(entries) {
-    const ids = new Set(entries.map(({ change }) => change.id));
+    const ids = new Set(idsOf(entries));
     this.entries = this.entries.filter(({ change }) => !ids.has(change.id));
-  }
-
-  store(entries) {
-    const rowOf = (entry) => [this.prefix + entry.change.id, JSON.stringify({ ...entry, format: QUEUE_FORMAT })];
-    return this.storage.setMany(entries.map(rowOf));
-  }
-
-  async erase(entries) {
-    if (entries.length) await this.storage.removeMany(entries.map(({ change }) => this.prefix + change.id));
   }
 
   find(changeId) {
@@ -55,19 +65,33 @@ export class ChangeQueue {
 
   /** The later entries that name a record which `refused` would have made. Money never waits. */
   waitingOn(refused) {
-    const missing = [...refused.creates];
-    return this.entries.filter((entry) => {
-      if (entry.order <= refused.order || entry.error || entry.clock || carriesMoney(entry.change)) return false;
-      if (!names(entry, missing)) return false;
-      missing.push(...entry.creates);
-      return true;
-    });
+    const missing = new Set(refused.creates);
+    return this.entries.filter((entry) => entry.order > refused.order && isHeld({ ...entry, error: null }, missing));
   }
 
   /** The entries that are neither refused nor waiting on one that is. */
   live() {
-    const refused = this.entries.filter((entry) => entry.error);
-    const held = new Set([...refused, ...refused.flatMap((entry) => this.waitingOn(entry))]);
-    return this.entries.filter((entry) => !held.has(entry));
+    const missing = new Set();
+    return this.entries.filter((entry) => !isHeld(entry, missing));
   }
+
+  /** Those of them that the server does not have yet, one at a time. */
+  *unsent() {
+    const missing = new Set();
+    for (const entry of this.entries) if (!entry.clock && !isHeld(entry, missing)) yield entry;
+  }
+
+  /** What the phone shows on top of the confirmed records. Money shows even when refused, so it is not asked for twice. */
+  shown() {
+    const live = new Set(this.live());
+    return this.entries.filter((entry) => !entry.serverDecides && (live.has(entry) || carriesMoney(entry.change)));
+  }
+}
+
+/** Whether an entry is refused or names a `missing` record. If so, the records that it makes go missing too. */
+function isHeld({ change, error, clock, creates }, missing) {
+  const held =
+    error || (!clock && missing.size && idsIn(change).some((id) => missing.has(id)) && !carriesMoney(change));
+  if (held) for (const id of creates) missing.add(id);
+  return Boolean(held);
 }

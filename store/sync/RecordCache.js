@@ -1,22 +1,27 @@
 import { kinds } from "../../domain/core/kinds.js";
 import { parseOrNull } from "./parseOrNull.js";
+import { cacheIndexFormat } from "./storedFormats.js";
 import { shardOf } from "./Table.js";
 
-const CACHE_FORMAT = 1;
 // Few enough that a tap gets in between two reads.
 const SHARDS_PER_READ = 128;
 
-const emptyPosition = { cursor: 0, epoch: null, complete: false, trimTo: null, settled: [] };
+const SYNCED_KINDS = Object.keys(kinds).filter((kind) => !kinds[kind].serverOnly);
+
+// `kinds` are those that the app knew while it moved the cursor.
+const emptyPosition = { cursor: 0, epoch: null, complete: false, trimTo: null, settled: [], kinds: SYNCED_KINDS };
 
 const kindOf = (shard) => shard.split("/")[0];
 
 /**
  * The confirmed records on disk, in shards, with the `position` in the server's history that they
- * reflect. Shards and position are always written together.
+ * reflect. A shard has two places. It is written to the one not in use, and one write of the index
+ * then switches to it, so a save that is cut short leaves the earlier cache whole.
  */
 export class RecordCache {
   position = emptyPosition;
   #lengths = {};
+  #inSpare = new Set();
   #unread = new Set();
   #texts = new Map();
   #dirty = new Set();
@@ -36,8 +41,8 @@ export class RecordCache {
     this.#writable = await this.storage.claim(this.prefix);
     if (!keys.some((key) => key.startsWith(this.prefix))) return true;
     const [[, stored]] = await this.storage.getMany([`${this.prefix}position`]);
-    const { format, lengths, ...position } = parseOrNull(stored) ?? {};
-    if (format !== CACHE_FORMAT) return false;
+    const { lengths, inSpare, ...position } = cacheIndexFormat.read(stored) ?? {};
+    if (!lengths || !Object.keys(lengths).every((shard) => Object.hasOwn(kinds, kindOf(shard)))) return false;
 
     for (const shard of Object.keys(lengths)) {
       this.#unread.add(shard);
@@ -49,7 +54,7 @@ export class RecordCache {
         return records ?? [];
       });
     }
-    [this.position, this.#lengths] = [position, lengths];
+    [this.position, this.#lengths, this.#inSpare] = [position, lengths, new Set(inSpare)];
     return true;
   }
 
@@ -57,13 +62,19 @@ export class RecordCache {
     return this.#unread.size === 0;
   }
 
+  /** The kinds that an older app passed over. */
+  get skippedKinds() {
+    return SYNCED_KINDS.filter((kind) => !this.position.kinds.includes(kind));
+  }
+
   /** Reads the shards that `wanted(kind, shard)` picks, still packed. Gives false when one is damaged. */
   async read(wanted = () => true) {
     const shards = [...this.#unread].filter((shard) => wanted(kindOf(shard), shard));
     while (shards.length && this.#unread.size) {
       const batch = shards.splice(0, SHARDS_PER_READ);
-      const rows = await this.storage.getMany(batch.map((shard) => this.prefix + shard));
-      for (const [key, text] of rows) this.#texts.set(key.slice(this.prefix.length), text);
+      const rows = await this.storage.getMany(batch.map((shard) => this.#keyOf(shard)));
+      const texts = new Map(rows);
+      for (const shard of batch) this.#texts.set(shard, texts.get(this.#keyOf(shard)));
       if (batch.some((shard) => this.#texts.get(shard)?.length !== this.#lengths[shard])) return false;
       for (const shard of batch) this.#unread.delete(shard);
     }
@@ -72,7 +83,7 @@ export class RecordCache {
 
   /** Puts a page from the server into `tables`, which must hold no unsent changes. */
   accept(tables, { records, removed }) {
-    // A newer server may know kinds that this app does not.
+    // A newer server may know kinds that this app does not. They are fetched after its upgrade.
     const known = (byKind) => Object.entries(byKind).filter(([kind]) => Object.hasOwn(kinds, kind));
     const place = (kind, id, record) => {
       tables.of(kind).set(id, record);
@@ -85,23 +96,36 @@ export class RecordCache {
   async save(tables) {
     if (!this.#writable) return;
     const shards = [...this.#dirty];
-    const rows = shards.map((shard) => [shard, JSON.stringify(tables.confirmedIn(kindOf(shard), shard))]);
-    for (const [shard, text] of rows) this.#lengths[shard] = text.length;
-    rows.push(["position", JSON.stringify({ format: CACHE_FORMAT, lengths: this.#lengths, ...this.position })]);
+    const [position, lengths, inSpare] = [this.position, { ...this.#lengths }, new Set(this.#inSpare)];
+    const outdated = shards.filter((shard) => shard in lengths).map((shard) => this.#keyOf(shard));
+    const rows = shards.map((shard) => {
+      const text = JSON.stringify(tables.confirmedIn(kindOf(shard), shard));
+      if (shard in lengths && !inSpare.delete(shard)) inSpare.add(shard);
+      lengths[shard] = text.length;
+      return [this.#keyOf(shard, inSpare), text];
+    });
+    const index = cacheIndexFormat.write({ ...position, lengths, inSpare: [...inSpare] });
     this.#dirty.clear();
     try {
-      await this.storage.setMany(rows.map(([key, text]) => [this.prefix + key, text]));
+      await this.storage.setMany(rows);
+      await this.storage.setMany([[`${this.prefix}position`, index]]);
     } catch (error) {
       for (const shard of shards) this.#dirty.add(shard);
       throw error;
     }
+    [this.#lengths, this.#inSpare] = [lengths, inSpare];
+    await this.storage.removeMany(outdated);
   }
 
   async clear() {
     this.position = emptyPosition;
     this.#lengths = {};
-    for (const held of [this.#unread, this.#texts, this.#dirty]) held.clear();
+    for (const held of [this.#unread, this.#texts, this.#dirty, this.#inSpare]) held.clear();
     if (!this.#writable) return;
     await this.storage.removeMany((await this.storage.keys()).filter((key) => key.startsWith(this.prefix)));
+  }
+
+  #keyOf(shard, inSpare = this.#inSpare) {
+    return `${this.prefix}${shard}${inSpare.has(shard) ? "+" : ""}`;
   }
 }

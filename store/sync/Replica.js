@@ -3,9 +3,10 @@ import { ChangeContext } from "../../domain/core/ChangeContext.js";
 import { isPartialOnPhone } from "../../domain/core/kinds.js";
 import { RecordReader, runSync } from "../../domain/core/RecordReader.js";
 import { Refusal } from "../../domain/core/refusal.js";
+import { subjectOf } from "../../domain/describeChange.js";
 import { DAY, toIso } from "../../domain/time/units.js";
 import { agedRecords } from "./agedRecords.js";
-import { ChangeQueue } from "./ChangeQueue.js";
+import { ChangeQueue, idsOf } from "./ChangeQueue.js";
 import { readForSchedule } from "./readForSchedule.js";
 import { RecordCache } from "./RecordCache.js";
 import { Tables } from "./Tables.js";
@@ -24,11 +25,12 @@ export class Replica {
   #saving = new Set();
   #rest = null;
   #droppedAt = 0;
+  #showsRefused = false;
 
   constructor({ storage, prefix, user, now, newId, isLocalMode, onChange }) {
     Object.assign(this, { user, now, newId, isLocalMode, onChange });
     this.cache = new RecordCache(storage, prefix);
-    this.queue = new ChangeQueue(storage, prefix);
+    this.queue = new ChangeQueue(storage, prefix, newId);
     this.reader = new RecordReader(user.businessId);
   }
 
@@ -72,9 +74,13 @@ export class Replica {
 
   /** Puts finished changes at the head of the queue, in order. */
   async queueFirst(changes) {
-    const entries = changes.map((change, order) => ({ change, order, creates: [] }));
-    await this.queue.store(entries);
-    this.queue.put(entries);
+    const entries = changes.flatMap((change, order) =>
+      this.queue.find(change.id) ? [] : { change, order, creates: [] },
+    );
+    for (const entry of entries) {
+      await this.queue.rows.add([entry]);
+      this.queue.insert([entry]);
+    }
   }
 
   /** The writes that a change would make now. Throws its Refusal, and changes nothing. */
@@ -100,56 +106,83 @@ export class Replica {
 
   /**
    * Shows changes at once and resolves when they are on disk, all or none. With `replacing`, they
-   * take that refused entry's place in the queue.
+   * take that refused entry's place in the queue, and the `overruled` entries leave with it.
    */
-  async add(drafts, { serverDecides = false, replacing } = {}) {
+  async add(drafts, { serverDecides = false, replacing, overruled = [] } = {}) {
     const entries = this.#enter(drafts, { serverDecides, replacing });
-    const obsolete = [...(replacing ? [replacing] : []), ...this.#supersededBy(entries)];
+    if (!entries.length) return entries;
+    const obsolete = [...(replacing ? [replacing] : []), ...overruled, ...this.#supersededBy(entries)];
+    if (obsolete.length) entries[0].replaces = idsOf(obsolete);
     this.queue.drop(obsolete);
-    this.queue.put(entries);
-    for (const entry of entries) this.#saving.add(entry);
+    this.queue.insert(entries);
+    for (const entry of entries) this.#saving.add(entry.change);
     if (obsolete.length || serverDecides) this.#replay();
     else this.onChange();
 
     try {
-      await this.queue.store(entries);
+      await this.queue.rows.add(entries);
     } catch {
       this.queue.drop(entries);
-      this.queue.put(obsolete);
+      this.queue.insert(obsolete);
       this.#replay();
       throw storageFull();
     } finally {
-      for (const entry of entries) this.#saving.delete(entry);
+      for (const entry of entries) this.#saving.delete(entry.change);
     }
-    await this.queue.erase(obsolete);
+    await this.queue.rows.erase(idsOf(obsolete)).catch(console.warn);
     return entries;
   }
 
   /** What to send next: the live entries in order, up to the first that is not on disk yet. */
-  unsent() {
-    const entries = this.queue.live().filter((entry) => !entry.clock);
-    const firstUnsaved = entries.findIndex((entry) => this.#saving.has(entry));
-    return firstUnsaved < 0 ? entries : entries.slice(0, firstUnsaved);
+  *unsent() {
+    for (const entry of this.queue.unsent()) {
+      if (this.#saving.has(entry.change)) return;
+      yield entry;
+    }
   }
 
-  /** Takes the server's answer to a batch. An applied change stays on top until a sync reflects it. */
+  /**
+   * Takes the server's answer to a batch. An applied change stays on top until a sync reflects it,
+   * and a refused one until `revertRefused`, so that many refusals cost one replay.
+   */
   async acknowledge({ applied, clocks, refused, error }) {
-    const marks = applied.map((id, index) => [id, { clock: clocks[index] }]);
-    if (refused) marks.push([refused, { error }]);
-    const marked = marks.flatMap(([id, mark]) => (this.queue.find(id) ? [{ ...this.queue.find(id), ...mark }] : []));
-    this.queue.put(marked);
-    if (refused) this.#replay();
-    else this.onChange();
+    const marks = new Map(applied.map((id, index) => [id, { clock: clocks[index] }]));
+    const entry = this.queue.find(refused);
+    if (entry) marks.set(refused, { error });
+    // A move may have been refused before its booking was. It now waits with it.
+    const isOvertaken = entry && this.queue.entries.findLast((other) => other.error)?.order > entry.order;
+    if (isOvertaken) for (const id of idsOf(this.queue.waitingOn(entry))) marks.set(id, { error: undefined });
+    this.#showsRefused ||= Boolean(refused);
+    const marked = this.queue.mark(marks);
+    if (!refused) this.onChange();
     // Should this write fail, the changes are sent again and get the same answer.
-    await this.queue.store(marked).catch(console.warn);
+    await this.queue.rows.update(marked).catch(console.warn);
   }
 
-  /** Drops a refused change, and those that were waiting on it. */
+  revertRefused() {
+    if (this.#showsRefused) this.#replay();
+  }
+
+  /** Lets refused entries be sent again, with any edits. */
+  async resend(entries) {
+    const marked = entries.map((entry) => ({ ...entry, error: undefined }));
+    this.queue.drop(marked);
+    this.queue.insert(marked);
+    this.#replay();
+    await this.queue.rows.update(marked).catch(console.warn);
+  }
+
+  /** Drops a refused change, and those that were waiting on it. Gives the function that brings them back. */
   async discard(entry) {
     const entries = [entry, ...this.queue.waitingOn(entry)];
-    await this.queue.erase(entries);
+    await this.queue.rows.erase(idsOf(entries));
     this.queue.drop(entries);
     this.#replay();
+    return async () => {
+      await this.queue.rows.add(entries);
+      this.queue.insert(entries);
+      this.#replay();
+    };
   }
 
   /** Takes a page from /sync, and drops from the queue what the records now reflect. */
@@ -163,6 +196,7 @@ export class Replica {
     this.cache.accept(this.tables, page);
     this.queue.drop(settled);
     this.cache.position = {
+      ...position,
       cursor: page.until,
       epoch: page.epoch,
       trimTo: position.trimTo ?? page.clock,
@@ -172,6 +206,17 @@ export class Replica {
     this.#replay();
     // Each page touches most shards, so a long sync is written once, at its end.
     if (!page.more) await this.#saveCache().catch(console.warn);
+  }
+
+  /** Takes a page of the `skipped` kinds, which leaves the cursor where it is. */
+  async acceptSkipped(page, skipped) {
+    const { position } = this.cache;
+    this.tables.uncover();
+    this.cache.accept(this.tables, page);
+    this.#replay();
+    if (page.more) return;
+    this.cache.position = { ...position, kinds: [...position.kinds, ...skipped] };
+    await this.#saveCache().catch(console.warn);
   }
 
   /**
@@ -191,14 +236,14 @@ export class Replica {
     this.tables = new Tables();
     this.damaged = false;
     await this.cache.clear();
-    this.queue.put(this.queue.entries.map((entry) => ({ ...entry, clock: undefined })));
+    this.queue.mark(new Map(idsOf(this.queue.entries).map((id) => [id, { clock: undefined }])));
     this.onChange();
   }
 
   async #saveCache() {
     const { settled } = this.cache.position;
     await this.cache.save(this.tables);
-    await this.queue.erase(settled.map((id) => ({ change: { id } })));
+    await this.queue.rows.erase(settled);
     this.cache.position = { ...this.cache.position, settled: [] };
   }
 
@@ -208,10 +253,11 @@ export class Replica {
       return drafts.map(({ type, data, updatedAt = toIso(this.now()) }, index) => {
         const change = JSON.parse(JSON.stringify({ id: this.newId(), type, updatedAt, data }));
         const writes = this.preview(change);
+        const about = this.read(subjectOf, [change]);
         this.tables.cover(writes);
         const creates = writes.filter(({ before }) => !before).map(({ id }) => id);
         const order = replacing ? replacing.order + index / 1000 : Math.max(last + 1, this.now()) + index;
-        return { change, order, creates, serverDecides };
+        return { change, order, creates, about, serverDecides };
       });
     } catch (error) {
       if (drafts.length > 1) this.#replay();
@@ -230,14 +276,24 @@ export class Replica {
 
   #replay() {
     this.tables.uncover();
-    for (const { change, serverDecides } of this.queue.live()) {
-      try {
-        if (!serverDecides) this.tables.cover(this.preview(change));
-      } catch (error) {
-        // It no longer fits what the phone knows. The server has the last word on it.
-        if (!(error instanceof Refusal)) throw error;
-      }
+    this.#showsRefused = false;
+    const marks = new Map();
+    for (const { change, unshown = false } of this.queue.shown()) {
+      const fault = this.#show(change);
+      if (fault && !unshown) console.error(fault);
+      if (Boolean(fault) !== unshown) marks.set(change.id, { unshown: Boolean(fault) });
     }
+    if (marks.size) this.queue.mark(marks);
     this.onChange();
+  }
+
+  /** Lays a change on top, or gives the bug that prevents it. Either way the server has the last word. */
+  #show(change) {
+    try {
+      this.tables.cover(this.preview(change));
+    } catch (error) {
+      if (!(error instanceof Refusal)) return error;
+    }
+    return null;
   }
 }

@@ -1,21 +1,13 @@
 import { kinds } from "../../domain/core/kinds.js";
-import { limits } from "../../domain/core/limits.js";
+import { isVersionMismatch, PROTOCOL, serverTooOld } from "../../domain/core/protocol.js";
 import { Refusal } from "../../domain/core/refusal.js";
+import { connectionNeeded } from "../../utils/api.js";
+import { nextBatch } from "./nextBatch.js";
 import { rescueSales } from "./rescueSales.js";
 
 const FIRST_RETRY = 1000;
 const LONGEST_RETRY = 30_000;
 const SAVE_EVERY = 10_000;
-// Keeps a batch of large changes well under the server's body limit.
-const BATCH_CHARACTERS = limits.bodyBytes / 4;
-
-function nextBatch(entries) {
-  let characters = 0;
-  return entries
-    .slice(0, limits.changesPerBatch)
-    .map(({ change }) => change)
-    .filter((change, index) => (characters += JSON.stringify(change).length) < BATCH_CHARACTERS || index === 0);
-}
 
 function* everythingHeld(db) {
   const records = {};
@@ -24,7 +16,7 @@ function* everythingHeld(db) {
 }
 
 /** The one sender: pushes the queue in order, then pulls what is new. One round runs at a time. */
-export function createSyncer({ api, replica, onServerTime, onProgress, onSignedOut, autoRetry }) {
+export function createSyncer({ api, replica, onServerTime, onProgress, onMismatch, onSignedOut, autoRetry }) {
   let running = Promise.resolve();
   let waiting = null;
   let retryTimer = null;
@@ -36,7 +28,7 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
 
   async function send(changes) {
     try {
-      return await api.post("/changes", { changes });
+      return await api.sendChanges(changes);
     } catch (error) {
       if (error.body?.refused) return error.body;
       if (error.status !== 413) throw error;
@@ -45,7 +37,26 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
   }
 
   async function push() {
-    while (!stopped && replica.unsent().length) await replica.acknowledge(await send(nextBatch(replica.unsent())));
+    try {
+      while (!stopped) {
+        const changes = nextBatch(replica.unsent());
+        if (!changes.length) break;
+        await replica.acknowledge(await send(changes));
+      }
+    } finally {
+      replica.revertRefused();
+    }
+  }
+
+  /** After an upgrade, fetches the kinds of record that the older app passed over. */
+  async function pullSkipped() {
+    const { skippedKinds, position } = replica.cache;
+    const query = { kinds: skippedKinds.join(), epoch: position.epoch, trimTo: position.cursor };
+    for (let page = { until: 0, more: skippedKinds.length > 0 }; page.more && !stopped;) {
+      page = await api.get("/sync", { ...query, since: page.until });
+      if (page.reset || stopped) break;
+      await replica.acceptSkipped(page, skippedKinds);
+    }
   }
 
   /** Gives false when the server asked for a fresh start. */
@@ -66,6 +77,9 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
           trimTo: complete ? undefined : (trimTo ?? Number.MAX_SAFE_INTEGER),
         });
         if (stopped) break;
+        // Such as a guest network's sign-in page.
+        if (!page.serverTime) throw connectionNeeded();
+        if ((page.protocol ?? 1) < PROTOCOL) throw serverTooOld();
         onServerTime(page.serverTime);
         if (page.reset) {
           await rescueSales(api, replica, page.epoch);
@@ -93,9 +107,12 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onSignedO
       if (replica.damaged) await replica.startAfresh();
       do await push();
       while (!(await pull()));
+      await pullSkipped();
+      onMismatch(null);
       failures = 0;
       return true;
     } catch (error) {
+      if (isVersionMismatch(error)) onMismatch(error);
       if (error.status === 401) onSignedOut();
       else if (!stopped && autoRetry) {
         retryTimer = setTimeout(

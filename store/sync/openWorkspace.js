@@ -1,9 +1,9 @@
-import { carriesMoney } from "../../domain/applyChange.js";
 import { Refusal } from "../../domain/core/refusal.js";
 import { connectionNeeded } from "../../utils/api.js";
 import { createSyncer } from "./createSyncer.js";
 import { LocalValues } from "./LocalValues.js";
 import { Replica } from "./Replica.js";
+import { waysOut } from "./waysOut.js";
 import { warmUp } from "./warmUp.js";
 
 const unconfirmed = () =>
@@ -25,6 +25,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
       loaded: replica.cache.isRead,
       role: replica.actor.role,
       queue: replica.queue.entries,
+      unreadable: replica.queue.rows.unreadable,
       local: local.values,
     });
   }
@@ -39,6 +40,8 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
   const local = new LocalValues(storage, prefix, publish);
   const keys = await storage.keys();
   await Promise.all([replica.load(keys), local.load(keys)]);
+  const stampedAt = Date.parse(replica.queue.entries.at(-1)?.change.updatedAt) || 0;
+  clock.recall({ syncedAt: replica.cache.position.cursor, stampedAt });
 
   const syncer = createSyncer({
     api,
@@ -46,6 +49,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     onSignedOut,
     autoRetry: Boolean(openSocket),
     onServerTime: clock.adjust,
+    onMismatch: (mismatch) => mismatch?.code !== state.getState().mismatch?.code && state.setState({ mismatch }),
     onProgress: ({ more, records }) => {
       const count = Object.values(records).reduce((total, list) => total + list.length, 0);
       state.setState(({ recordsFetched }) => ({ recordsFetched: more ? recordsFetched + count : 0 }));
@@ -67,6 +71,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     local,
     dispatchAll,
     sync,
+    ...waysOut({ replica, dispatchAll, sync }),
 
     /** Shows what has been read so far, and resolves when the rest has been. */
     async start() {
@@ -89,6 +94,7 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
 
     async dispatchOnline(drafts) {
       if (!state.getState().online) throw connectionNeeded();
+      if (state.getState().mismatch) throw state.getState().mismatch;
       await replica.loadRest();
       const entries = await replica.add(drafts, { serverDecides: true });
       await syncer.sync();
@@ -99,13 +105,6 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
       for (const entry of left) await replica.discard(entry);
       if (!refused.error) throw new Refusal(409, "waiting", "This depends on a change that needs attention first.");
       throw new Refusal(409, refused.error.code, refused.error.message, refused.error);
-    },
-
-    async discard(changeId) {
-      const entry = replica.queue.find(changeId);
-      if (carriesMoney(entry.change))
-        throw new Refusal(409, "money_taken", "Money that was taken cannot be discarded.");
-      await replica.discard(entry);
     },
 
     async close() {
