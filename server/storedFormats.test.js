@@ -10,6 +10,7 @@ import { CARD_ATTEMPTS } from "../store/cards/cardAttempts.js";
 import { createCartStore } from "../store/checkout/cartStore.js";
 import { UNSENT_RECEIPTS } from "../store/checkout/createReceiptSender.js";
 import { createDisk, createTestPhone } from "../store/testing/createTestPhone.js";
+import { loadSigner } from "./auth/signingKey.js";
 import { restore } from "./backup/backup.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { KEY_COLUMNS, lookupColumnsOf } from "./records/lookups.js";
@@ -31,6 +32,7 @@ async function upgradedServer(t) {
   // A restore works on either engine, but would make phones start afresh, which an upgrade does not.
   const [epoch] = JSON.parse(rows.find(([key]) => key.endsWith("/position"))[1]).epoch.split(".");
   await server.services.db.updateTable("businessClocks").set({ epoch }).execute();
+  server.services.sign = await loadSigner(server.services.db);
   return { server, owner: server.actAs(session) };
 }
 

@@ -12,8 +12,8 @@ export const amendsAppointment = ({ type }) => AMENDMENTS.includes(type);
 /** Throws an appointment's `clash`, if it has one. In a run that waits, since a later change may move it on. */
 export function refuseClash(ctx, id, clash) {
   if (!clash) ctx.clashes?.delete(id);
-  else if (ctx.clashes) ctx.clashes.set(id, Object.assign(clash, { changeId: ctx.changeId }));
-  else throw clash;
+  else if (!ctx.clashes) throw clash;
+  else if (!ctx.clashes.has(id)) ctx.clashes.set(id, Object.assign(clash, { changeId: ctx.changeId }));
 }
 
 /** Runs `steps`, and then refuses for the first clash that they have left standing. */

@@ -197,7 +197,7 @@ test("a mistyped address or form gets a page that explains", async (t) => {
 
 test("a link ends after 400 days, and can still unsubscribe", async (t) => {
   const salon = await openSalon(t);
-  const { server, get, post, linkOf } = salon;
+  const { get, post, linkOf } = salon;
   const jo = await salon.addClient({ email: "jo@example.com", marketingOptIn: true });
   const links = [linkOf(jo)];
   const statuses = () => Promise.all(links.map(async (link) => (await get(link)).status));
