@@ -2,6 +2,7 @@ import { analyticsRoutes } from "./analytics/analyticsRoutes.js";
 import { authRoutes } from "./auth/authRoutes.js";
 import { invitationRoutes } from "./auth/invitationRoutes.js";
 import { bookingRoutes } from "./booking/bookingRoutes.js";
+import { booksRoutes } from "./books/booksRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
 import { clientRoutes } from "./clients/clientRoutes.js";
 import { deliveryRoutes } from "./delivery/deliveryRoutes.js";
@@ -29,6 +30,7 @@ export const routeGroups = [
   syncRoutes,
   analyticsRoutes,
   salesRoutes,
+  booksRoutes,
   receiptRoutes,
   passkeyRoutes,
   associationRoutes,

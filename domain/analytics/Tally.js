@@ -1,3 +1,4 @@
+import { isPrepaid } from "../checkout/sale/totals.js";
 import { spread, sum } from "../money/arithmetic.js";
 
 const TOP = 10;
@@ -6,39 +7,65 @@ const add = (totals, key, amount) => totals.set(key, (totals.get(key) ?? 0) + am
 
 const ranked = (totals) => [...totals].filter(([, value]) => value > 0).sort(([, a], [, b]) => b - a);
 
-/**
- * Adds up a period's sales and appointments one at a time, so that a year need not fit in memory. The
- * server stores each day's as JSON, so a change to what is counted needs a migration that clears `days.tally`.
- */
-export class Tally {
-  #totals = {
-    byKind: new Map(),
-    byService: new Map(),
-    byClient: new Map(),
-    byStaff: new Map(),
-    bySource: new Map(),
-    byStatus: new Map(),
-    practice: new Map(),
-  };
+const worthOf = ([, cents, fromPackages]) => cents + (fromPackages?.sessionCents ?? 0);
 
-  /** Revenue leaves out tax, tips and gift card sales. A refund counts against the day of its sale. */
-  addLine(sale, line) {
-    if (!["paid", "refunded"].includes(sale.status) || line.kind === "giftcard") return;
-    const { byKind, byStaff, byService, byClient, practice } = this.#totals;
-    const cents = line.netCents - line.refundedNetCents;
-    if (sale.practice) {
-      add(practice, line.kind, cents);
-      return;
+/** A ranking's rows, with their revenue and all their work as percentages of the largest. Nothing is below 0. */
+export function withShares(rows) {
+  const workOf = ({ cents, sessionCents = 0 }) => cents + sessionCents;
+  const largest = Math.max(1, ...rows.flatMap((row) => [row.cents, workOf(row)]));
+  const percentOf = (cents) => (100 * Math.max(0, cents)) / largest;
+  return rows.map((row) => ({ ...row, revenuePct: percentOf(row.cents), workPct: percentOf(workOf(row)) }));
+}
+
+const TOTALS = [
+  "kind",
+  "client",
+  "source",
+  "status",
+  "practice",
+  ...["service", "staff"].flatMap((by) => [by, `${by}Sessions`, `${by}SessionCents`]),
+];
+
+/** Adds up a period's sales, refunds and appointments one at a time, so that a year need not fit in memory. */
+export class Tally {
+  /** The server stores each day's tally. Raise this when what is counted changes, and it counts again. */
+  static version = 2;
+
+  #totals = Object.fromEntries(TOTALS.map((name) => [name, new Map()]));
+
+  /** Takes one of `tradeEntries`. A package is revenue when it is sold, so its sessions are counted apart. */
+  addTrade({ items, clientId, practice }) {
+    const totals = this.#totals;
+    for (const item of items.filter((each) => !isPrepaid(each))) {
+      add(practice ? totals.practice : totals.kind, item.kind, item.netCents);
+      if (practice) continue;
+      if (clientId) add(totals.client, clientId, item.netCents);
+      this.#addWork("staff", item.staffId, item);
+      if (item.kind === "service") this.#addWork("service", item.refId, item);
     }
-    add(byKind, line.kind, cents);
-    add(byStaff, line.staffId ?? sale.staffId, cents);
-    if (line.kind === "service") add(byService, line.refId, cents);
-    if (sale.clientId) add(byClient, sale.clientId, cents);
+  }
+
+  #addWork(by, id, { netCents, sessions, sessionCents }) {
+    add(this.#totals[by], id, netCents);
+    if (!sessions) return;
+    add(this.#totals[`${by}Sessions`], id, sessions);
+    add(this.#totals[`${by}SessionCents`], id, sessionCents);
+  }
+
+  /** By the worth of all the work done. A period with more refunds than sales is below 0. */
+  #rankedWork(by) {
+    return [...this.#totals[by]]
+      .map(([id, cents]) => {
+        const [sessions, sessionCents] = ["Sessions", "SessionCents"].map((name) => this.#totals[by + name].get(id));
+        return [id, cents, sessions || sessionCents ? { sessions, sessionCents } : null];
+      })
+      .filter(([, cents, fromPackages]) => cents || fromPackages)
+      .sort((a, b) => worthOf(b) - worthOf(a));
   }
 
   addAppointment({ status, source }) {
-    add(this.#totals.byStatus, status, 1);
-    if (status !== "cancelled") add(this.#totals.bySource, source, 1);
+    add(this.#totals.status, status, 1);
+    if (status !== "cancelled") add(this.#totals.source, source, 1);
   }
 
   toJSON() {
@@ -56,13 +83,13 @@ export class Tally {
   *report(db) {
     function* named(kind, idField, entries) {
       const rows = [];
-      for (const [id, cents] of entries) {
-        rows.push({ [idField]: id, name: (yield* db.get(kind, id))?.name ?? "Removed", cents });
+      for (const [id, cents, fromPackages] of entries) {
+        rows.push({ [idField]: id, name: (yield* db.get(kind, id))?.name ?? "Removed", cents, ...fromPackages });
       }
       return rows;
     }
 
-    const { byKind, byService, byClient, byStaff, bySource, byStatus, practice } = this.#totals;
+    const { kind: byKind, client: byClient, source: bySource, status: byStatus, practice } = this.#totals;
     const [completed, noShows, cancelled] = ["completed", "no_show", "cancelled"].map(
       (status) => byStatus.get(status) ?? 0,
     );
@@ -73,9 +100,9 @@ export class Tally {
       revenueCents: sum([...byKind.values()]),
       revenueByKind: Object.fromEntries(byKind),
       practiceCents: sum([...practice.values()]),
-      revenueByService: yield* named("services", "serviceId", ranked(byService)),
+      revenueByService: yield* named("services", "serviceId", this.#rankedWork("service")),
       topClients: yield* named("clients", "clientId", ranked(byClient).slice(0, TOP)),
-      topStaff: yield* named("staff", "staffId", ranked(byStaff).slice(0, TOP)),
+      topStaff: yield* named("staff", "staffId", this.#rankedWork("staff").slice(0, TOP)),
       bookingsBySource: sources.map(([source, count], index) => ({ source, count, percent: percents[index] })),
       appointments: sum(counts),
       cancelled,

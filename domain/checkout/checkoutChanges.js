@@ -5,7 +5,8 @@ import { depositChanges } from "./payment/settleDeposit.js";
 import { refundChanges } from "./refund/refundChanges.js";
 import { restoreChanges } from "./refund/restoreRefund.js";
 import { saleChanges } from "./sale/saveSale.js";
-import { tillChanges } from "./books/till.js";
+import { correctionChanges } from "./books/correctPayment.js";
+import { tillChanges } from "./books/tillChanges.js";
 
 export const checkoutChanges = {
   ...saleChanges,
@@ -16,4 +17,5 @@ export const checkoutChanges = {
   ...couponChanges,
   ...packageChanges,
   ...tillChanges,
+  ...correctionChanges,
 };

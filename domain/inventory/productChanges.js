@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ownTaxRate } from "../business/tax.js";
 import { cents, clearable, id, cardNumberFault, plainText, text, wholeNumber } from "../core/fields.js";
 import { holdsCardNumber } from "../core/cardNumbers.js";
 import { limits } from "../core/limits.js";
@@ -14,7 +15,7 @@ const barcodeText = plainText("The barcode", limits.barcodeLength).refine(
   cardNumberFault("The barcode"),
 );
 
-const OWNER_FIELDS = ["priceCents", "costCents", "taxable", "active"];
+const OWNER_FIELDS = ["priceCents", "costCents", "taxable", "taxRatePct", "active"];
 
 const signedCount = (label) => wholeNumber(label, -limits.stockUnits, limits.stockUnits);
 
@@ -26,6 +27,7 @@ const productFields = z.object({
   stock: signedCount("Stock"),
   lowStockAt: wholeNumber("The low-stock level", 0, limits.stockUnits),
   taxable: z.boolean(),
+  taxRatePct: ownTaxRate,
   active: z.boolean(),
 });
 
@@ -50,6 +52,8 @@ export const productChanges = {
     describe: ({ name }) => (name ? `Save product ${name}` : "Edit a product"),
     *apply(ctx, fields) {
       if (yield* ctx.get("products", fields.id)) checkEdit(ctx, fields);
+      if (typeof fields.taxRatePct === "number")
+        ctx.require("setPrices", "Only the owner can set a product's tax rate.");
       yield* checkBarcodeIsFree(ctx, fields);
       const product = yield* saveFields(ctx, "products", fields, {
         required: ["name", "priceCents"],

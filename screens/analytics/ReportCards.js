@@ -13,9 +13,10 @@ import { countOf } from "../../domain/core/words.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { colors } from "../../theme/index.js";
 import RevenueBars from "./RevenueBars.js";
+import { sessionWords } from "./sessionWords.js";
 import SourceShares from "./SourceShares.js";
 
-const KIND_NAMES = { service: "Services", product: "Products", package: "Packages" };
+const KIND_NAMES = { service: "Services", product: "Products", package: "Packages", custom: "Fees and other items" };
 
 function Figure({ label, value, detail, children }) {
   return (
@@ -36,11 +37,12 @@ function Ranking({ title, people, onPress }) {
   const money = useMoney();
   return (
     <RowGroup title={title}>
-      {people.map(({ clientId, staffId, name, cents }) => (
+      {people.map(({ clientId, staffId, name, cents, ...work }) => (
         <ListRow
           key={clientId ?? staffId}
           leading={<Avatar name={name} />}
           title={name}
+          subtitle={sessionWords(work, money)}
           value={money(cents)}
           onPress={onPress && (() => onPress(clientId))}
         />
@@ -60,7 +62,7 @@ export default function ReportCards({ report }) {
       <Figure
         label="Revenue"
         value={money(report.revenueCents)}
-        detail="After discounts and refunds. No tax, tips or gift card sales."
+        detail="After discounts and refunds. No tax, tips, gift card sales or deposits."
       >
         {kinds.length > 1 &&
           kinds.map((kind) => <AmountRow key={kind} label={KIND_NAMES[kind]} value={money(revenueByKind[kind])} />)}

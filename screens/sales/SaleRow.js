@@ -2,6 +2,7 @@ import ListRow from "../../components/ListRow.js";
 import Pill from "../../components/Pill.js";
 import SideStack from "../../components/SideStack.js";
 import Text from "../../components/Text.js";
+import { asOf } from "../../domain/business/pastDetails.js";
 import { datedAt } from "../../domain/checkout/sale/history.js";
 import { saleTitle } from "../../domain/checkout/sale/Scrutiny.js";
 import { formatDay, formatTime } from "../../domain/time/format.js";
@@ -12,7 +13,7 @@ import { dotted, flagOf, stateOf } from "./saleWords.js";
 export default function SaleRow({ sale, onPress }) {
   const opened = useOpenedBeside("Sale");
   const money = useMoney();
-  const business = useBusiness();
+  const business = asOf(useBusiness(), datedAt(sale));
   const { title, tone } = flagOf(sale) ?? stateOf(sale);
   const when = `${formatDay(datedAt(sale), business, "D MMM YYYY")}, ${formatTime(datedAt(sale), business)}`;
   return (
@@ -20,7 +21,7 @@ export default function SaleRow({ sale, onPress }) {
       card
       current={sale.id === opened?.id}
       title={sale.clientName ?? "Walk-in"}
-      subtitle={`${dotted(saleTitle(sale), when)}\n${dotted(sale.practice && "Practice", sale.itemNames.join(", "))}`}
+      subtitle={`${dotted(sale.number ? saleTitle(sale) : "Not synced yet", when)}\n${dotted(sale.practice && "Practice", sale.itemNames.join(", "))}`}
       trailing={
         <SideStack>
           <Text variant="rowTitle">{money(sale.totalCents)}</Text>

@@ -7,20 +7,35 @@ import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { unpaidCount } from "../../domain/checkout/cart/findCart.js";
-import { firstDayOnPhone } from "../../domain/checkout/sale/history.js";
+import { firstDayOnPhone, openSaleCount } from "../../domain/checkout/sale/history.js";
 import { tillReport } from "../../domain/checkout/books/till.js";
+import { earlierCountsSection, tillStatement } from "../../domain/checkout/receipts/statements.js";
 import { countOf } from "../../domain/core/words.js";
 import { addDays } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { useNow, useToday } from "../../hooks/useNow.js";
-import { useQuery, useRecordsBy } from "../../hooks/useRecords.js";
+import { useQuery, useRecords } from "../../hooks/useRecords.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { confirm } from "../../store/confirm.js";
 import Awaited from "./Awaited.js";
+import ClosedTill from "./ClosedTill.js";
+import PrintButton from "./PrintButton.js";
+import Statement from "./Statement.js";
 import TillCount from "./TillCount.js";
+import TillMoves from "./TillMoves.js";
 import TillTakings from "./TillTakings.js";
+
+function Drawer({ report, names, onDirty }) {
+  const [recounting, setRecounting] = useState(false);
+  if (report.till?.closedAt && !recounting) {
+    return <ClosedTill report={report} names={names} onCountAgain={() => setRecounting(true)} />;
+  }
+  return (
+    <TillCount key={report.till?.updatedAt} report={report} onDirty={onDirty} onDone={() => setRecounting(false)} />
+  );
+}
 
 export default function TillScreen({ navigation }) {
   const business = useBusiness();
@@ -34,8 +49,8 @@ export default function TillScreen({ navigation }) {
     error,
     retry,
   } = useServerQuery("/till", { date }, { local: date >= firstDayOnPhone(today) ? onPhone : null });
-  const openSales = useRecordsBy("sales", "attention", "open");
-
+  const openSales = useQuery(openSaleCount);
+  const names = Object.fromEntries(useRecords("staff").map(({ id, name }) => [id, name]));
   const unpaid = useQuery(unpaidCount, date, useNow());
 
   async function step(days) {
@@ -49,7 +64,17 @@ export default function TillScreen({ navigation }) {
   }
 
   return (
-    <Page title="Close the till">
+    <Page
+      title="Till"
+      action={
+        report && (
+          <PrintButton
+            title={`Till for ${formatDate(date, business, "ddd D MMMM YYYY")}`}
+            sectionsOf={() => tillStatement(report, business, names)}
+          />
+        )
+      }
+    >
       <Row>
         <IconButton icon="chevron-back" label="Previous day" onPress={() => step(-1)} />
         <Text variant="rowTitle" center aria-live="polite" style={styles.date}>
@@ -57,10 +82,10 @@ export default function TillScreen({ navigation }) {
         </Text>
         <IconButton icon="chevron-forward" label="Next day" disabled={date >= today} onPress={() => step(1)} />
       </Row>
-      {date === today && openSales.length > 0 && (
+      {date === today && openSales > 0 && (
         <Notice
           tone="warning"
-          message={`${countOf(openSales.length, "sale is", "sales are")} still open.`}
+          message={`${countOf(openSales, "sale is", "sales are")} still open.`}
           action="View"
           onPress={() => navigation.navigate("Sales", { show: "open" })}
         />
@@ -75,8 +100,10 @@ export default function TillScreen({ navigation }) {
       )}
       {report ? (
         <>
-          <TillCount key={date + report.till?.updatedAt} report={report} onDirty={setDirty} />
-          <TillTakings report={report} />
+          <Drawer key={date} report={report} names={names} onDirty={setDirty} />
+          <TillMoves moves={report.moves} names={names} isToday={date === today} />
+          <TillTakings report={report} isToday={date === today} />
+          <Statement sections={[earlierCountsSection(report, business, names)]} />
         </>
       ) : (
         <Awaited title="This day can't be shown" error={error} retry={retry} />

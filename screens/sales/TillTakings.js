@@ -1,42 +1,26 @@
-import AmountRow from "../../components/AmountRow.js";
-import Card from "../../components/Card.js";
-import ListRow from "../../components/ListRow.js";
-import Notice from "../../components/Notice.js";
-import RowGroup from "../../components/RowGroup.js";
-import { METHOD_NAMES } from "../../domain/checkout/payment/paymentInput.js";
-import { countOf } from "../../domain/core/words.js";
-import { useMoney } from "../../hooks/useBusiness.js";
-import { dotted, METHOD_ICONS } from "./saleWords.js";
+import { useNavigation } from "@react-navigation/native";
 
-/** A day's money by payment method, with its tax, tips and refunds. */
-export default function TillTakings({ report }) {
+import Notice from "../../components/Notice.js";
+import { takingsStatement } from "../../domain/checkout/receipts/statements.js";
+import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
+import { useMay } from "../../hooks/usePhoneState.js";
+import Statement from "./Statement.js";
+
+/** A day's money by payment method, and what it was for. */
+export default function TillTakings({ report, isToday }) {
+  const navigation = useNavigation();
+  const business = useBusiness();
   const money = useMoney();
-  const used = report.methods.filter(({ method, count, refundedCents }) => method === "cash" || count || refundedCents);
+  const seesEntries = useMay("seeReports");
+  const { date, refundDueCents, practiceCents } = report;
+  const open = ({ figure, label }) => navigation.navigate("BookEntries", { from: date, to: date, figure, label });
+  const due = isToday ? "is not back on its cards yet" : "was not back on its cards by the end of this day";
   return (
     <>
-      <RowGroup title="By payment method">
-        {used.map(({ method, count, refundedCents, netCents }) => (
-          <ListRow
-            key={method}
-            icon={METHOD_ICONS[method]}
-            title={METHOD_NAMES[method]}
-            subtitle={dotted(countOf(count, "payment"), refundedCents > 0 && `${money(refundedCents)} refunded`)}
-            value={money(netCents)}
-          />
-        ))}
-      </RowGroup>
-      <Card>
-        <AmountRow label={`Taken, ${countOf(report.saleCount, "sale")} closed`} value={money(report.takenCents)} />
-        <AmountRow label="Refunds" value={money(-report.refundedCents)} />
-        <AmountRow strong label="The day's total" value={money(report.netCents)} />
-        <AmountRow label="Of which tax" value={money(report.taxCents)} />
-        <AmountRow label="Of which tips" value={money(report.tipCents)} />
-      </Card>
-      {report.refundDueCents > 0 && (
-        <Notice tone="warning" message={`${money(report.refundDueCents)} of refunds is not back on its cards yet.`} />
-      )}
-      {report.practiceCents > 0 && (
-        <Notice message={`${money(report.practiceCents)} of practice payments is left out. No money moved.`} />
+      <Statement sections={takingsStatement(report, business)} onOpen={seesEntries && open} />
+      {refundDueCents > 0 && <Notice tone="warning" message={`${money(refundDueCents)} of refunds ${due}.`} />}
+      {practiceCents > 0 && (
+        <Notice message={`${money(practiceCents)} of practice payments is left out. No money moved.`} />
       )}
     </>
   );

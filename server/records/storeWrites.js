@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import { kinds } from "../../domain/core/kinds.js";
 import { precompiled } from "../database/precompiled.js";
+import { followSaleWords } from "../sales/saleWords.js";
 import { stampDays } from "./days.js";
 import { KEY_COLUMNS, keyColumn, lookupColumnsOf } from "./lookups.js";
 
@@ -67,6 +68,7 @@ export async function storeWrites(trx, businessId, clock, writes) {
   for (const write of writes) await passReachToChildren(trx, businessId, clock, write);
   for (const write of writes) await upsert(trx, { businessId, clock, ...rowOf(write) });
   await stampDays(trx, businessId, clock, writes);
+  await followSaleWords(trx, businessId, writes);
 }
 
 async function passReachToChildren(trx, businessId, clock, { kind, id, before, after, viewers, agesAt }) {

@@ -1,34 +1,80 @@
-import { sql } from "kysely";
+import { z } from "zod";
 
-import { searchWordsOf } from "../../domain/checkout/sale/history.js";
+import { bookSpans } from "../../domain/business/pastDetails.js";
+import { METHOD_NAMES } from "../../domain/checkout/payment/paymentInput.js";
+import { answersSearch, couldEndCard, searchWordsOf, tagsWanted } from "../../domain/checkout/sale/history.js";
 import { may } from "../../domain/core/capabilities.js";
+import { id, instant, localDate, optionalText } from "../../domain/core/fields.js";
 import { redactFor } from "../../domain/core/kinds.js";
 import { limits } from "../../domain/core/limits.js";
-import { keyColumn } from "../records/lookups.js";
+import { toMs } from "../../domain/time/units.js";
+import { readRecords } from "../records/lookups.js";
+import { hasWordStarting, readTags, SEARCH_COLUMN, spansWithWords } from "./saleWords.js";
 
-const SEARCH_COLUMN = keyColumn("sales", "search");
-const searchText = sql`' ' || ${sql.ref(SEARCH_COLUMN)}`;
+export const salesQuery = z.object({
+  q: optionalText("The search", limits.nameLength).default(""),
+  from: localDate("The first day").default("1970-01-01"),
+  to: localDate("The last day").default("2199-12-31"),
+  staffId: id.optional(),
+  method: z.enum(Object.keys(METHOD_NAMES), `The method is one of ${Object.keys(METHOD_NAMES).join(", ")}.`).optional(),
+  before: instant("before").optional(),
+  afterId: id.optional(),
+});
+
+const PAGE = limits.salesListed + 1;
+
+const newestFirst = (query) => query.orderBy("startsAt", "desc").orderBy("id");
+
+/** Up to a page of the sales in a span that `actor` may see and that have these words, after `last`. */
+async function salesWith(db, actor, words, [from, to], last) {
+  const sales = db.selectFrom("records").where("businessId", "=", actor.businessId).where("kind", "=", "sales");
+  // Every closed sale has a search text. Saying so lets the database search one index, and read only the matches.
+  let rows = sales
+    .where(SEARCH_COLUMN, "is not", null)
+    .where("startsAt", ">=", from)
+    .where("startsAt", "<", last ? Math.min(to, toMs(last.closedAt) + 1) : to);
+  if (last) rows = rows.where((row) => row.or([row("startsAt", "<", toMs(last.closedAt)), row("id", ">", last.id)]));
+  if (!may(actor, "allSales")) rows = rows.where("viewers", "like", `%${actor.staffId}%`);
+  for (const word of words) rows = rows.where(hasWordStarting(word));
+
+  const page = newestFirst(rows.select("id")).limit(PAGE);
+  const found = await newestFirst(sales.select("body").where("id", "in", page)).execute();
+  return found.map(({ body }) => JSON.parse(body));
+}
+
+/** Where a match can be, latest first. */
+async function spansToSearch(db, businessId, { from, to }, starts) {
+  const worded = await spansWithWords(db, businessId, starts);
+  const dated = bookSpans(await readRecords(db, businessId, (reader) => reader.business()), from, to).reverse();
+  if (!worded) return dated;
+  return worded
+    .flatMap(([start, end]) => dated.map((span) => [Math.max(start, span[0]), Math.min(end, span[1])]))
+    .filter(([start, end]) => start < end);
+}
+
+/** The matches, newest first, some at a time. */
+async function* matchingSales(db, actor, { q, before, afterId = "", ...narrowing }) {
+  const [words, wanted] = [searchWordsOf(q), tagsWanted(narrowing)];
+  const inText = words.filter((word) => !couldEndCard(word));
+  const needsTags = wanted.length > 0 || inText.length < words.length;
+  let last = before && { closedAt: before, id: afterId };
+  for (const span of await spansToSearch(db, actor.businessId, narrowing, [...words, ...wanted])) {
+    let sales;
+    do {
+      sales = await salesWith(db, actor, inText, span, last);
+      last = sales.at(-1) ?? last;
+      const tags = needsTags && (await readTags(db, actor.businessId, sales));
+      yield sales.filter((sale, index) => !tags || answersSearch(sale, tags[index], words, wanted));
+    } while (sales.length === PAGE);
+  }
+}
 
 /** One page of the closed sales that `actor` may see, newest first. `before` and `afterId` say where it starts. */
-export async function searchSales(db, actor, { q, before, afterId }) {
-  const sales = db.selectFrom("records").where("businessId", "=", actor.businessId).where("kind", "=", "sales");
-  // Every closed sale has both. Saying so lets the database search one index, and read only the sales that match.
-  let rows = sales.where("startsAt", "is not", null).where(SEARCH_COLUMN, "is not", null);
-  if (before) {
-    const time = Date.parse(before);
-    rows = rows
-      .where("startsAt", "<=", time)
-      .where((row) => row.or([row("startsAt", "<", time), row("id", ">", afterId ?? "")]));
-  }
-  if (!may(actor, "allSales")) rows = rows.where("viewers", "like", `%${actor.staffId}%`);
-  // Folding has removed every character that LIKE treats specially.
-  for (const word of searchWordsOf(q)) rows = rows.where(searchText, "like", `% ${word}%`);
-
-  const newestFirst = (query) => query.orderBy("startsAt", "desc").orderBy("id");
-  const page = newestFirst(rows.select("id")).limit(limits.salesListed + 1);
-  const found = await newestFirst(sales.select("body").where("id", "in", page)).execute();
+export async function searchSales(db, actor, query) {
+  const found = [];
+  for await (const sales of matchingSales(db, actor, query)) if (found.push(...sales) >= PAGE) break;
   return {
-    sales: found.slice(0, limits.salesListed).map(({ body }) => redactFor(actor, "sales", JSON.parse(body))),
-    more: found.length > limits.salesListed,
+    sales: found.slice(0, limits.salesListed).map((sale) => redactFor(actor, "sales", sale)),
+    more: found.length >= PAGE,
   };
 }

@@ -1,76 +1,82 @@
-import { z } from "zod";
-
-import { cents, localDate, optionalText } from "../../core/fields.js";
+import { bookDateOf } from "../../business/pastDetails.js";
 import { deriveId } from "../../core/ids.js";
-import { invalid } from "../../core/refusal.js";
-import { saveFields } from "../../core/saveFields.js";
 import { sum } from "../../money/arithmetic.js";
-import { dateOf, rangeOfDates } from "../../time/zone.js";
-import { METHOD_NAMES } from "../payment/paymentInput.js";
+import { addDays } from "../../time/dates.js";
+import { booksFrom } from "./books.js";
+import { entriesOn, figuresOf, movedAt } from "./entries.js";
 
-const tillIdOf = (db, date) => deriveId("till", db.businessId, date);
-const isReal = ({ practice }) => !practice;
-const succeeded = ({ status }) => status === "succeeded";
-const total = (records, field = "amountCents") => sum(records, (record) => record[field]);
+// Long enough for a holiday.
+const DAYS_TO_LAST_FLOAT = 31;
 
-/** What the drawer should hold, and how far a count is from that. Below 0 is short. */
-export function countTill({ cashCents }, floatCents, countedCents = null) {
+export const tillIdOf = (db, date) => deriveId("till", db.businessId, date);
+
+/** What the drawer should hold once `cashCents` has come in, and how far a count is from that. Below 0 is short. */
+export function countTill(cashCents, floatCents, countedCents = null) {
   const expectedCents = floatCents + cashCents;
   return { expectedCents, differenceCents: countedCents === null ? null : countedCents - expectedCents };
 }
 
-/** One local day's takings. Money counts on the day it moved, and tax and tips on the day the sale closed. */
-export function* tillReport(db, date) {
-  const day = rangeOfDates(date, date, (yield* db.business()).timeZone);
-  const payments = (yield* db.during("payments", ...day)).filter(succeeded);
-  const refunds = yield* db.during("refunds", ...day);
-  const returns = refunds.flatMap((refund) => refund.returns);
-  const sales = (yield* db.during("sales", ...day)).filter(isReal);
-  const realRefunds = refunds.filter(isReal);
+const drawerCashOf = (entries) =>
+  sum(entries, ({ type, method, amountCents }) => (type === "move" || method === "cash" ? amountCents : 0));
 
-  const methods = Object.keys(METHOD_NAMES).map((method) => {
-    const [taken, returned] = [payments, returns].map((all) =>
-      all.filter((one) => one.method === method && isReal(one)),
-    );
-    const [takenCents, refundedCents] = [total(taken), total(returned.filter(succeeded))];
-    return { method, count: taken.length, takenCents, refundedCents, netCents: takenCents - refundedCents };
-  });
-  const net = (field) => total(sales, field) - total(realRefunds, field);
+/** The cash that had entered the drawer on a date, less what had left it, by an instant. */
+export function* drawerCashUntil(db, date, instant) {
+  return drawerCashOf((yield* entriesOn(db, { from: date, to: date })).filter(({ at }) => at <= instant));
+}
+
+/** The float of the latest till before a date, or null. */
+export function* lastFloatBefore(db, date) {
+  for (let back = 1; back <= DAYS_TO_LAST_FLOAT; back += 1) {
+    const till = yield* db.get("tills", tillIdOf(db, addDays(date, -back)));
+    if (till) return till.floatCents;
+  }
+  return null;
+}
+
+/** How much of a day's refunds had not reached its cards when the day ended. */
+function dueAtDayEnd(business, date, entries) {
+  const isDue = (part, { at }) => {
+    const moved = movedAt(part, { createdAt: at });
+    return !part.practice && (!moved || bookDateOf(business, moved) > date);
+  };
+  const parts = entries.flatMap((entry) => entry.returns?.filter((part) => isDue(part, entry)) ?? []);
+  return sum(parts, ({ amountCents }) => amountCents);
+}
+
+/** One day's books, with its drawer. `till` keeps the figures that it was closed with. */
+export function* tillReport(db, date) {
+  const entries = yield* entriesOn(db, { from: date, to: date });
+  const { methods, storedValue, moneyCents, ...books } = booksFrom(figuresOf(entries));
+  const till = yield* db.get("tills", tillIdOf(db, date));
+  const drawerCents = drawerCashOf(entries);
   return {
     date,
-    methods,
-    saleCount: sales.length,
-    till: yield* db.get("tills", tillIdOf(db, date)),
-    takenCents: total(methods, "takenCents"),
-    refundedCents: total(methods, "refundedCents"),
-    netCents: total(methods, "netCents"),
-    taxCents: net("taxCents"),
-    tipCents: net("tipCents"),
+    ...books,
+    methods: [...methods, ...storedValue],
+    takenCents: sum(methods, (row) => row.takenCents),
+    refundedCents: sum(methods, (row) => row.refundedCents),
+    netCents: moneyCents,
+    refundDueCents: dueAtDayEnd(yield* db.business(), date, entries),
     cashCents: methods.find(({ method }) => method === "cash").netCents,
-    refundDueCents: total(returns.filter((part) => isReal(part) && !succeeded(part))),
-    practiceCents: total(payments.filter(({ practice }) => practice)),
+    moves: entries
+      .filter(({ type }) => type === "move")
+      .map(({ id, at, createdBy, reason, amountCents }) => ({ id, at, createdBy, reason, amountCents })),
+    drawerCents,
+    till,
+    afterCloseCents: till?.closedAt ? drawerCents - (till.expectedCents - till.floatCents) : 0,
   };
 }
 
-export const tillChanges = {
-  "till.save": {
-    who: "runTill",
-    refusal: "Only the owner and the front desk can close the till.",
-    input: z.object({
-      date: localDate("The date"),
-      floatCents: cents("The opening float"),
-      countedCents: cents("The counted cash").nullish(),
-      note: optionalText("The note", 500).optional(),
-    }),
-    describe: ({ date }) => `Save the till for ${date}`,
-    *apply(ctx, fields) {
-      if (fields.date > dateOf(ctx.now, (yield* ctx.business()).timeZone)) {
-        throw invalid("That day has not begun yet.", "date");
-      }
-      const defaults = { countedCents: null, note: "" };
-      const till = yield* saveFields(ctx, "tills", { ...fields, id: tillIdOf(ctx, fields.date) }, { defaults });
-      const count = countTill(yield* tillReport(ctx, till.date), till.floatCents, till.countedCents);
-      ctx.put("tills", { ...till, ...count, closedAt: till.countedCents === null ? null : ctx.at });
-    },
-  },
-};
+/** The data of a `till.move` that pays an amount "in" or "out". */
+export const moveOf = (way, move) => (way === "in" ? move : { ...move, amountCents: 0 - move.amountCents });
+
+/** The data of the `till.move` that cancels one of a report's `moves`. Nothing is ever rubbed out. */
+export const reversalOf = ({ id, amountCents, reason }) => ({
+  id: deriveId("reversal", id),
+  amountCents: -amountCents,
+  reason: `Undone: ${reason}`.slice(0, 500),
+});
+
+/** Whether a move neither cancels another nor has been cancelled. */
+export const canReverse = (move, moves) =>
+  !moves.some((other) => other.id === reversalOf(move).id || reversalOf(other).id === move.id);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { cents, id, percent, text, wholeNumber } from "../../core/fields.js";
+import { ownTaxRate } from "../../business/tax.js";
+import { cents, id, text, wholeNumber } from "../../core/fields.js";
 import { deriveId } from "../../core/ids.js";
 import { limits } from "../../core/limits.js";
 import { saveFields } from "../../core/saveFields.js";
@@ -32,9 +33,10 @@ export function* packageOfLine(db, sale, line) {
   };
 }
 
+/** A practice payment paid nothing for the sessions, so they earn nothing. */
 export function* issuePackage(ctx, sale, line) {
   const held = yield* packageOfLine(ctx, sale, line);
-  if (held) ctx.put("clientPackages", { ...held, createdAt: ctx.at });
+  if (held) ctx.put("clientPackages", { ...held, ...(sale.practice && { sessionCents: 0 }), createdAt: ctx.at });
 }
 
 /** Adds `by` to a client's sessions, never taking them below 0, and gives how far they moved. */
@@ -57,7 +59,7 @@ export const packageChanges = {
         sessions: wholeNumber("Sessions", 1, limits.packageSessions),
         priceCents: cents("The price"),
         taxable: z.boolean(),
-        taxRatePct: percent("The tax rate").nullable(),
+        taxRatePct: ownTaxRate,
         active: z.boolean(),
       })
       .partial()

@@ -4,6 +4,7 @@ import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { checkValue, couponFault } from "./coupons.js";
 import { saleInput } from "./saleInput.js";
 import { checkStillAvailable, linesOf, replaceLines, resolveLine } from "./saleLines.js";
+import { takeSaleNumber } from "./saleNumbers.js";
 import { mayHandle, notTheirSale, saleTitle, Scrutiny } from "./Scrutiny.js";
 import { packagesBought } from "./sessions.js";
 import { balanceOf, checkFigures, lineValue, saleTotals } from "./totals.js";
@@ -48,15 +49,9 @@ function* checkStaffTerms(ctx, scrutiny, { taxRatePct, pricesIncludeTax, coupon 
 }
 
 function* newSale(ctx, id, linkedSaleId = null) {
-  let number = null;
-  if (ctx.onServer) {
-    const business = yield* ctx.business();
-    number = (business.lastSaleNumber ?? 0) + 1;
-    ctx.put("businesses", { ...business, lastSaleNumber: number });
-  }
   return {
     id,
-    number,
+    number: yield* takeSaleNumber(ctx),
     linkedSaleId,
     createdAt: ctx.at,
     createdBy: ctx.actor.staffId,

@@ -1,4 +1,5 @@
 import { createAccounts } from "./accounts.js";
+import { addDayBooks, createSaleWords } from "./books.js";
 import { addEndings, unsubscribeAddresses } from "./consent.js";
 import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
@@ -29,6 +30,8 @@ export function migrations(engine) {
     "015-unsubscribed-addresses": unsubscribeAddresses,
     "016-notifications-by-record": reindex("notifications"),
     "017-balances-held": reindex("giftCards", "clientPackages"),
+    "018-day-books": addDayBooks,
+    "019-sale-words": createSaleWords,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
