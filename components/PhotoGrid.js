@@ -15,10 +15,14 @@ import Touchable from "./Touchable.js";
 
 const SIDE = 88;
 
-/** A record's photos, to view, add and remove. `onAdd` is PhotoSourceSheet's `onPick`; `onRemove` gets an id. */
-export default function PhotoGrid({ ids, onAdd, onRemove }) {
+/**
+ * A record's photos, to view, add and remove. `onAdd` is PhotoSourceSheet's `onPick`; `onRemove` gets an id.
+ * `uploads` are those that were picked and are not dispatched yet.
+ */
+export default function PhotoGrid({ ids, uploads = [], onAdd, onRemove }) {
   const [adding, setAdding] = useState(false);
   const [viewed, setViewed] = useState(null);
+  const unsaved = (id) => uploads.find(({ data }) => data.id === id)?.data.base64;
   const [remove] = useAction(async (id) => {
     setViewed(null);
     if (await confirm({ title: "Remove this photo?", confirmLabel: "Remove", danger: true })) await onRemove(id);
@@ -28,7 +32,7 @@ export default function PhotoGrid({ ids, onAdd, onRemove }) {
     <Row wrap>
       {ids.map((id, index) => (
         <Touchable key={id} label={`Open photo ${index + 1}`} onPress={() => setViewed(id)}>
-          <Photo id={id} label={`Photo ${index + 1}`} style={styles.photo} />
+          <Photo id={id} base64={unsaved(id)} label={`Photo ${index + 1}`} style={styles.photo} />
         </Touchable>
       ))}
       <Touchable onPress={() => setAdding(true)} style={styles.add}>
@@ -39,7 +43,7 @@ export default function PhotoGrid({ ids, onAdd, onRemove }) {
       </Touchable>
       {adding && <PhotoSourceSheet onPick={onAdd} onClose={() => setAdding(false)} />}
       {viewed && (
-        <PhotoViewer id={viewed} onClose={() => setViewed(null)}>
+        <PhotoViewer id={viewed} base64={unsaved(viewed)} onClose={() => setViewed(null)}>
           <Button title="Remove photo" variant="dangerPlain" onPress={() => remove(viewed)} />
         </PhotoViewer>
       )}

@@ -1,15 +1,12 @@
-import { sum } from "../domain/money/arithmetic.js";
+import { unreadMessages } from "../domain/messages/queries.js";
+import { useMe } from "../hooks/useBusiness.js";
 import { useQuery } from "../hooks/useRecords.js";
 
 const ICONS = { Schedule: "calendar", Checkout: "cart", Clients: "people", Messages: "chatbubble", More: "grid" };
 
-function* unreadMessages(db) {
-  return sum(yield* db.all("messageThreads"), (thread) => thread.unreadCount);
-}
-
 /** What the bottom bar or the rail shows for each of its destinations. */
 export function useSlots(names, current) {
-  const counts = { Messages: useQuery(unreadMessages) };
+  const counts = { Messages: useQuery(unreadMessages, useMe().id) };
   return names.map((name) => ({
     name,
     selected: name === current,

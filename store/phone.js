@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
+import { forgetPhotos } from "../utils/forgetPhotos.js";
 import { serverUrl } from "../utils/serverUrl";
 import { openSocket } from "../utils/socket.js";
 import { storage } from "../utils/storage";
@@ -11,6 +12,7 @@ export const phone = createPhone({
   serverUrl,
   storage,
   vault,
+  forgetPhotos,
   newId: randomUUID,
   now: () => Date.now(),
   // Sending a change, and reading the rest of the cache, wait for the screen.

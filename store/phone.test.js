@@ -141,3 +141,29 @@ test("an ended session keeps the queue for that user, and nobody else sees or se
   await phone.sync();
   assert.equal((await returned.records("clients"))[0].name, "Jo");
 });
+
+test("a deactivated member's phone hands over its cash, erases the rest and says why", async () => {
+  const { owner, service, addClient, addStaff } = await server.createSalon();
+  await addClient({ name: "Jo Walker" });
+  const ben = await addStaff();
+  const { staffId } = ben.user;
+  const phone = await createTestPhone(server, { session: ben });
+  phone.link.down = true;
+  const lines = [{ id: newId(), kind: "service", refId: service.id, qty: 1, unitCents: 5000, taxable: true }];
+  const sale = { id: newId(), staffId, taxRatePct: 8, discountType: "none", discountValue: 0, tipCents: 0, lines };
+  const cash = { id: newId(), saleId: sale.id, method: "cash", amountCents: 5400, status: "succeeded" };
+  await phone.dispatch("client.save", { id: newId(), name: "Kim Walker" });
+  await phone.dispatch("sale.save", { ...sale, alreadyTaken: true });
+  await phone.dispatch("payment.record", { ...cash, alreadyTaken: true });
+  await phone.setLocal("analytics", { topClients: ["Jo Walker"] });
+  for (const active of [false, true]) await owner.change("staff.save", { id: staffId, active });
+  phone.link.down = false;
+  await phone.sync();
+
+  const { user, farewell } = phone.state.getState();
+  assert.equal(user, null);
+  assert.match(farewell, /no longer on the team at Test Salon/);
+  assert.doesNotMatch(JSON.stringify([...phone.disk.rows]), /Walker/);
+  const { status, needsReview } = await owner.record("sales", sale.id);
+  assert.deepEqual([status, needsReview], ["paid", true]);
+});

@@ -18,3 +18,10 @@ export async function leaveBusiness() {
   await phone.api.post("/changes", { changes: [change] });
   await phone.signOut();
 }
+
+/** Takes up an invitation. With `leave`, the present membership ends first. */
+export async function joinBusiness(businessId, { leave = false } = {}) {
+  const session = await phone.api.post("/auth/invitations/accept", { businessId, leave });
+  if (leave) await phone.signOut();
+  await phone.signIn(session);
+}

@@ -33,7 +33,11 @@ export default function CodeStep({ email, onBack }) {
   const [error, setError] = useState(null);
   const [verify, busy] = useAction(
     (digits) => signInWithCode(email, digits),
-    (refusal) => setError(messageOf(refusal)),
+    (refusal) => {
+      setError(messageOf(refusal));
+      // Without a connection the digits may still be right.
+      if (refusal.code === "code_refused") setCode("");
+    },
   );
 
   function type(digits) {

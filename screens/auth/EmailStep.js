@@ -14,6 +14,7 @@ import { suggestedRegion } from "../../utils/locale.js";
 
 export default function EmailStep({ email, onSent }) {
   const localMode = usePhoneState((state) => state.config?.localMode);
+  const farewell = usePhoneState((state) => state.farewell);
   const [lookAround, opening] = useAction(() => openSampleSalon(suggestedRegion().timeZone));
   const [presentPasskey, presenting] = useAction(signInWithPasskey);
   const form = useForm(
@@ -34,6 +35,7 @@ export default function EmailStep({ email, onSent }) {
         title="Your salon, in one hand"
         message="Sign in to run your schedule, clients and till. New here? The same step starts your business."
       />
+      <Notice tone="warning" message={farewell} />
       <Card>
         <Field
           label="Email"

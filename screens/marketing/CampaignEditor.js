@@ -5,6 +5,7 @@ import DateTimeField from "../../components/DateTimeField";
 import Field from "../../components/Field.js";
 import FormProblem from "../../components/FormProblem.js";
 import IconButton from "../../components/IconButton.js";
+import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import { limits } from "../../domain/core/limits.js";
@@ -23,21 +24,27 @@ const TIMINGS = [
 ];
 
 export default function CampaignEditor({ campaign, original }) {
-  const { form, reach, leave, send, saveDraft } = useCampaignForm(campaign, original);
+  const { form, stored, reach, leave, keepAsNew, send, saveDraft } = useCampaignForm(campaign, original);
   const { channel, body, later } = form.values;
   const isText = channel === "sms";
   const [remove] = useAction(async () => {
     if (!(await confirm({ title: "Delete this campaign?", confirmLabel: "Delete", danger: true }))) return;
-    await phone.dispatch("campaign.delete", { id: campaign.id });
+    await phone.dispatch("campaign.delete", { id: stored.id });
     leave();
   });
 
-  const footer = (
+  const hasGoneOut = Boolean(stored?.startedAt) && !form.busy;
+  const footer = hasGoneOut ? (
+    <>
+      <Notice tone="warning" message="This campaign has gone out as it was last saved, and can no longer be changed." />
+      <Button title="Keep this as a new campaign" variant="secondary" onPress={keepAsNew} />
+    </>
+  ) : (
     <>
       <FormProblem form={form} />
       <Row even>
         <Button
-          title={campaign?.state === "scheduled" ? "Unschedule" : "Save draft"}
+          title={stored?.state === "scheduled" ? "Unschedule" : "Save draft"}
           variant="secondary"
           onPress={saveDraft}
         />
@@ -48,8 +55,8 @@ export default function CampaignEditor({ campaign, original }) {
 
   return (
     <Page
-      title={campaign ? "Campaign" : "New campaign"}
-      action={campaign && <IconButton icon="trash-outline" label="Delete campaign" onPress={remove} />}
+      title={stored ? "Campaign" : "New campaign"}
+      action={stored && !hasGoneOut && <IconButton icon="trash-outline" label="Delete campaign" onPress={remove} />}
       footer={footer}
     >
       <Card>

@@ -11,7 +11,7 @@ import { useBusiness } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { useNow } from "../../hooks/useNow.js";
-import { useQuery } from "../../hooks/useRecords.js";
+import { useQuery, useRecord } from "../../hooks/useRecords.js";
 import { confirm } from "../../store/confirm.js";
 import { sendCampaign } from "../../store/outreach.js";
 import { phone } from "../../store/phone.js";
@@ -30,10 +30,14 @@ function startingValues({ name = "", channel = "email", body = "", audience }, s
 
 const typedAudience = (audience) => ({ ...audience, days: Number(audience.days) });
 
-/** A campaign's form, with how many it would `reach`, and its two ways out: `send` and `saveDraft`. */
+/**
+ * A campaign's form, with how many it would `reach`, and its two ways out: `send` and `saveDraft`.
+ * Should the `stored` campaign start meanwhile, `keepAsNew` makes what was typed another one.
+ */
 export function useCampaignForm(campaign, original) {
   const { timeZone } = useBusiness();
-  const [id] = useState(() => campaign?.id ?? phone.newId());
+  const [id, setId] = useState(() => campaign?.id ?? phone.newId());
+  const stored = useRecord("campaigns", id);
   const asDraft = useRef(false);
 
   async function deliver({ later, date, time, ...fields }) {
@@ -66,5 +70,13 @@ export function useCampaignForm(campaign, original) {
     asDraft.current = draft;
     return form.submit();
   };
-  return { form, reach, leave, send: submitAs(false), saveDraft: submitAs(true) };
+  return {
+    form,
+    stored,
+    reach,
+    leave,
+    keepAsNew: () => setId(phone.newId()),
+    send: submitAs(false),
+    saveDraft: submitAs(true),
+  };
 }

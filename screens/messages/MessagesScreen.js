@@ -11,7 +11,7 @@ import Text from "../../components/Text.js";
 import { latestThreads } from "../../domain/messages/queries.js";
 import { formatDay, formatTime } from "../../domain/time/format.js";
 import { dateOf } from "../../domain/time/zone.js";
-import { useBusiness } from "../../hooks/useBusiness.js";
+import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useOpenedBeside } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -43,6 +43,7 @@ function ThreadRow({ thread: { clientId, name, preview, lastSender, lastMessageA
 
 export default function MessagesScreen({ navigation }) {
   const today = useToday();
+  const threads = useQuery(latestThreads, useMe().id);
   const compose = () => navigation.navigate("NewMessage");
   return (
     <Page
@@ -52,7 +53,7 @@ export default function MessagesScreen({ navigation }) {
       action={<IconButton icon="create-outline" label="New message" onPress={compose} />}
     >
       <List
-        items={useQuery(latestThreads)}
+        items={threads}
         renderItem={(thread) => (
           <ThreadRow
             thread={thread}

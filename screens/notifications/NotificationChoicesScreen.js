@@ -3,7 +3,7 @@ import RowGroup from "../../components/RowGroup.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import Text from "../../components/Text.js";
 import { optionalKinds } from "../../domain/notifications/notificationChanges.js";
-import { wantsKind } from "../../domain/notifications/queries.js";
+import { mayGetKind, wantsKind } from "../../domain/notifications/queries.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useMe } from "../../hooks/useBusiness.js";
 import { phone } from "../../store/phone.js";
@@ -11,6 +11,7 @@ import { notificationLooks } from "./notificationLooks.js";
 
 export default function NotificationChoicesScreen() {
   const me = useMe();
+  const offered = optionalKinds.filter((kind) => mayGetKind(me, kind));
   const [choose] = useAction((chosen, wanted) => {
     const mutedKinds = optionalKinds.filter((kind) => !(kind === chosen ? wanted : wantsKind(me, kind)));
     return phone.dispatch("notifications.choose", { mutedKinds });
@@ -19,7 +20,7 @@ export default function NotificationChoicesScreen() {
   return (
     <Page title="Notification choices">
       <RowGroup title="Tell me about">
-        {optionalKinds.map((kind) => {
+        {offered.map((kind) => {
           const { choice, icon, tone } = notificationLooks[kind];
           return (
             <SwitchRow
@@ -34,7 +35,8 @@ export default function NotificationChoicesScreen() {
         })}
       </RowGroup>
       <Text variant="caption" center>
-        These choices are yours alone. Notifications appear in the app, not on the lock screen.
+        These choices are yours alone. Notifications appear in the app, not on the lock screen. While nobody has the app
+        open, news from clients is emailed.
       </Text>
     </Page>
   );

@@ -27,6 +27,7 @@ export const notificationLooks = {
     tone: "warning",
     route: byId("ProductForm"),
   },
+  review: { title: "Review", choice: "Reviews", icon: "star-outline", route: () => ["ClientReviews"] },
   money_held: { title: "Money not saved", icon: "cash-outline", tone: "danger", route: () => ["Till"] },
   review_sale: { title: "Sale to review", icon: "receipt-outline", tone: "warning", route: byId("Sale") },
 };

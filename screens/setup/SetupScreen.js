@@ -5,6 +5,8 @@ import Intro from "../../components/Intro.js";
 import { useBackButton } from "../../hooks/useBackButton.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
+import { joinBusiness } from "../../store/signIn.js";
+import Invitations from "../auth/Invitations.js";
 import BusinessStep from "./BusinessStep.js";
 import CalendarStep from "./CalendarStep.js";
 import HoursStep from "./HoursStep.js";
@@ -13,7 +15,12 @@ import TeamStep from "./TeamStep.js";
 import { useSetupForms } from "./useSetupForms.js";
 
 const STEPS = [
-  { name: "business", Fields: BusinessStep, title: "Your business", message: "You can change all of this later." },
+  {
+    name: "business",
+    Fields: BusinessStep,
+    title: "Your business",
+    message: "You can change all of this later. Joining a team instead? Their invitation will appear here.",
+  },
   { name: "hours", Fields: HoursStep, title: "Opening hours", message: "Tap a day to change it." },
   { name: "service", Fields: ServiceStep, title: "Your first service", message: "Add the rest in Settings." },
   {
@@ -55,6 +62,7 @@ export default function SetupScreen() {
       form={forms[name]}
       submitLabel={index === STEPS.length - 1 ? "Open my schedule" : "Continue"}
     >
+      {index === 0 && <Invitations watchEvery={5000} onJoin={({ businessId }) => joinBusiness(businessId)} />}
       <Intro title={title} message={message} />
       <Fields form={forms[name]} currency={forms.business.values.currency} />
     </FormPage>

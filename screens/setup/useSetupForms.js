@@ -1,9 +1,9 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { businessBasics, ownerName } from "../../domain/administration/businessChanges.js";
 import { usualHours } from "../../domain/business/hours.js";
 import { serviceFields } from "../../domain/administration/serviceChanges.js";
-import { checkInvitations } from "../../domain/administration/staffChanges.js";
+import { checkInvitations } from "../../domain/administration/invitationRows.js";
 import { parseInput } from "../../domain/core/fields.js";
 import { deriveId } from "../../domain/core/ids.js";
 import { parseAmount, parsePercent, parseWholeNumber } from "../../domain/money/typedNumbers.js";
@@ -18,6 +18,7 @@ const firstService = serviceFields.pick({ name: true, durationMin: true, priceCe
 export function useSetupForms(goForward) {
   const [seed] = useState(phone.newId);
   const [region] = useState(suggestedRegion);
+  const tries = useRef(0);
   const [answers, setAnswers] = useState({});
 
   function keep(answer) {
@@ -50,7 +51,7 @@ export function useSetupForms(goForward) {
   );
   const calendar = useForm(
     { calendarSync: null },
-    { onSubmit: (values) => setUpBusiness({ ...answers, ...values }, (name) => deriveId(seed, name)) },
+    { onSubmit: (values) => setUpBusiness({ ...answers, ...values }, (name) => deriveId(seed, name), tries.current++) },
   );
 
   return { business, hours, service, team, calendar };

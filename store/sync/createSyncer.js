@@ -16,7 +16,16 @@ function* everythingHeld(db) {
 }
 
 /** The one sender: pushes the queue in order, then pulls what is new. One round runs at a time. */
-export function createSyncer({ api, replica, onServerTime, onProgress, onMismatch, onSignedOut, autoRetry }) {
+export function createSyncer({
+  api,
+  replica,
+  onServerTime,
+  onProgress,
+  onMismatch,
+  onSignedOut,
+  onMembershipEnded,
+  autoRetry,
+}) {
   let running = Promise.resolve();
   let waiting = null;
   let retryTimer = null;
@@ -113,6 +122,7 @@ export function createSyncer({ api, replica, onServerTime, onProgress, onMismatc
       return true;
     } catch (error) {
       if (isVersionMismatch(error)) onMismatch(error);
+      if (error.details?.membershipEnded) await onMembershipEnded().catch(console.warn);
       if (error.status === 401) onSignedOut();
       else if (!stopped && autoRetry) {
         retryTimer = setTimeout(

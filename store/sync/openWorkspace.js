@@ -3,6 +3,7 @@ import { connectionNeeded } from "../../utils/api.js";
 import { createSyncer } from "./createSyncer.js";
 import { LocalValues } from "./LocalValues.js";
 import { Replica } from "./Replica.js";
+import { eraseWorkspace } from "./eraseWorkspace.js";
 import { waysOut } from "./waysOut.js";
 import { warmUp } from "./warmUp.js";
 
@@ -47,6 +48,13 @@ export async function openWorkspace({ device, api, state, session, clock, emit, 
     api,
     replica,
     onSignedOut,
+    async onMembershipEnded() {
+      const name = replica.read((db) => db.get("businesses", user.businessId), [])?.name ?? "this business";
+      await Promise.all([eraseWorkspace(storage, prefix, replica.queue), device.forgetPhotos?.()]);
+      state.setState({
+        farewell: `You are no longer on the team at ${name}, so its records were removed from this device.`,
+      });
+    },
     autoRetry: Boolean(openSocket),
     onServerTime: clock.adjust,
     onMismatch: (mismatch) => mismatch?.code !== state.getState().mismatch?.code && state.setState({ mismatch }),
