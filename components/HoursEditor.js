@@ -1,59 +1,30 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
-import { describeDay, usualDay, withBreak } from "../domain/business/hours.js";
+import { describeDay } from "../domain/business/hours.js";
 import { WEEKDAY_NAMES, weekdaysOf } from "../domain/time/dates.js";
 import { useRegion } from "../hooks/useBusiness.js";
-import { space } from "../theme/index.js";
 import Button from "./Button.js";
-import DateTimeField from "./DateTimeField";
-import IconButton from "./IconButton.js";
+import DayHours from "./DayHours.js";
 import ListRow from "./ListRow.js";
 import Notice from "./Notice.js";
-import Row from "./Row.js";
 import RowGroup from "./RowGroup.js";
 import Sheet from "./Sheet.js";
-import SwitchRow from "./SwitchRow.js";
 
-function Period({ range: [from, until], onChange, onRemove }) {
-  // A picker has no 24:00, so closing at midnight is shown as 00:00.
-  const changeUntil = (clock) => onChange([from, clock === "00:00" ? "24:00" : clock]);
-  return (
-    <Row style={styles.period}>
-      <Row even style={styles.times}>
-        <DateTimeField mode="time" label="From" value={from} onChange={(clock) => onChange([clock, until])} />
-        <DateTimeField mode="time" label="Until" value={until.replace("24:", "00:")} onChange={changeUntil} />
-      </Row>
-      {onRemove && <IconButton plain icon="close" label="Remove these hours" onPress={onRemove} />}
-    </Row>
-  );
-}
-
-function DayEditor({ initial, onDone, onCopy }) {
+function DayEditor({ title, initial, onDone, onCopy }) {
   const [ranges, setRanges] = useState(initial);
-  const split = withBreak(ranges);
   return (
     <>
-      <SwitchRow title="Open" value={ranges.length > 0} onChange={(open) => setRanges(open ? [usualDay] : [])} />
-      {ranges.map((range, index) => (
-        <Period
-          key={index}
-          range={range}
-          onChange={(changed) => setRanges(ranges.map((other) => (other === range ? changed : other)))}
-          onRemove={ranges.length > 1 ? () => setRanges(ranges.filter((_, at) => at !== index)) : null}
-        />
-      ))}
-      {split && <Button variant="plain" icon="cafe-outline" title="Add a break" onPress={() => setRanges(split)} />}
+      <DayHours title={title} value={ranges} onChange={setRanges} />
       <Button title="Done" onPress={() => onDone(ranges)} />
       {ranges.length > 0 && (
-        <Button variant="secondary" title="Use for every open day" onPress={() => onCopy(ranges)} />
+        <Button variant="secondary" title={`Use for every ${title.toLowerCase()} day`} onPress={() => onCopy(ranges)} />
       )}
     </>
   );
 }
 
-/** A week's working hours, with breaks. */
-export default function HoursEditor({ value: hours, onChange, error }) {
+/** A week's hours with their breaks, the business's or `ofMember`. `days` gives their order. */
+export default function HoursEditor({ value: hours, onChange, error, days, ofMember = false }) {
   const region = useRegion();
   const [editing, setEditing] = useState(null);
 
@@ -66,11 +37,11 @@ export default function HoursEditor({ value: hours, onChange, error }) {
   return (
     <>
       <RowGroup>
-        {weekdaysOf(region).map((day) => (
+        {(days ?? weekdaysOf(region)).map((day) => (
           <ListRow
             key={day}
             title={WEEKDAY_NAMES[day]}
-            subtitle={describeDay(hours[day], region)}
+            subtitle={ofMember && !hours[day]?.length ? "Off" : describeDay(hours[day], region)}
             onPress={() => setEditing(day)}
           />
         ))}
@@ -79,6 +50,7 @@ export default function HoursEditor({ value: hours, onChange, error }) {
       {editing && (
         <Sheet title={WEEKDAY_NAMES[editing]} onClose={() => setEditing(null)}>
           <DayEditor
+            title={ofMember ? "Working" : "Open"}
             initial={hours[editing] ?? []}
             onDone={(ranges) => apply([editing], ranges)}
             onCopy={(ranges) => apply([editing, ...Object.keys(hours)], ranges)}
@@ -88,8 +60,3 @@ export default function HoursEditor({ value: hours, onChange, error }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  period: { alignItems: "flex-end", gap: space.chip },
-  times: { flex: 1 },
-});

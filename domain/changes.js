@@ -16,6 +16,7 @@ import { appointmentChanges } from "./schedule/appointmentChanges.js";
 import { blockChanges } from "./schedule/blockChanges.js";
 import { roomChanges } from "./schedule/roomChanges.js";
 import { rosterChanges } from "./schedule/rosterChanges.js";
+import { waitlistChanges } from "./schedule/waitlistChanges.js";
 
 /*
  * Every change, by type. A definition has:
@@ -37,6 +38,7 @@ export const changeDefinitions = {
   ...blockChanges,
   ...rosterChanges,
   ...roomChanges,
+  ...waitlistChanges,
   ...productChanges,
   ...notificationChanges,
   ...clientChanges,

@@ -5,6 +5,7 @@ import { shownDate } from "../store/shownDate.js";
 
 const CHOICES = [
   { screen: "NewAppointment", icon: "calendar-outline", title: "New appointment", dated: true },
+  { screen: "FindTime", icon: "search-outline", title: "Find a time" },
   { screen: "Checkout", icon: "cart-outline", title: "New sale" },
   { screen: "ClientForm", icon: "person-add-outline", title: "New client" },
   { screen: "TimeOff", icon: "airplane-outline", title: "Time off", dated: true },

@@ -3,11 +3,14 @@ import { attentionScreens } from "../screens/attention/index.js";
 import { bookingScreens } from "../screens/booking/index.js";
 import { checkoutScreens } from "../screens/checkout/index.js";
 import { clientScreens } from "../screens/clients/index.js";
+import { findTimeScreens } from "../screens/findTime/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
 import { marketingScreens } from "../screens/marketing/index.js";
 import { messageScreens } from "../screens/messages/index.js";
 import { notificationScreens } from "../screens/notifications/index.js";
 import { presenceScreens } from "../screens/presence/index.js";
+import { roomScreens } from "../screens/rooms/index.js";
+import { rosterScreens } from "../screens/roster/index.js";
 import { salesScreens } from "../screens/sales/index.js";
 import { scheduleScreens } from "../screens/schedule/index.js";
 import { readerScreens } from "../screens/reader/index.js";
@@ -20,6 +23,9 @@ export const stackScreens = {
   ...messageScreens,
   ...scheduleScreens,
   ...bookingScreens,
+  ...findTimeScreens,
+  ...rosterScreens,
+  ...roomScreens,
   ...checkoutScreens,
   ...salesScreens,
   ...readerScreens,

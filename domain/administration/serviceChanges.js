@@ -7,15 +7,21 @@ import { limits } from "../core/limits.js";
 import { invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { fold } from "../core/search.js";
-import { rehouseAppointments } from "../schedule/roomChanges.js";
+import { changingRooms } from "../schedule/roomChanges.js";
 
 const minutes = (label) => clearable(wholeNumber(label, 0, limits.serviceMinutes));
 
 const durationMin = wholeNumber("The duration in minutes", 5, limits.serviceMinutes);
 const priceCents = cents("The price");
 
+export const memberTerms = z.object({
+  staffId: id,
+  priceCents: priceCents.nullish(),
+  durationMin: durationMin.nullish(),
+});
+
 const ownTerms = z
-  .array(z.object({ staffId: id, priceCents: priceCents.nullish(), durationMin: durationMin.nullish() }))
+  .array(memberTerms)
   .max(1000)
   .refine(
     (list) => new Set(list.map(({ staffId }) => staffId)).size === list.length,
@@ -72,12 +78,16 @@ export const serviceChanges = {
       for (const { staffId } of fields.byStaff ?? []) yield* ctx.need("staff", staffId);
       const existing = yield* ctx.get("services", fields.id);
       const edits = { ...fields, category: yield* spellingOf(ctx, fields) };
-      const service = yield* saveFields(ctx, "services", edits, {
-        required: ["name", "durationMin", "priceCents"],
-        defaults: { taxable: true, active: true, gapStartMin: 0, gapMin: 0, bufferMin: 0 },
-      });
+      const save = () =>
+        saveFields(ctx, "services", edits, {
+          required: ["name", "durationMin", "priceCents"],
+          defaults: { taxable: true, active: true, gapStartMin: 0, gapMin: 0, bufferMin: 0 },
+        });
+      const needsOtherRooms = existing && fields.resourceIds;
+      const service = yield* needsOtherRooms
+        ? changingRooms(ctx, `The rooms for ${existing.name} have changed.`, save())
+        : save();
       yield* checkGap(ctx, service);
-      if (existing && fields.resourceIds) yield* rehouseAppointments(ctx);
     },
   },
 };

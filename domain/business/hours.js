@@ -19,7 +19,7 @@ export function minutesOfPeriod([opens, closes]) {
 
 export const passesMidnight = (period) => minutesOfPeriod(period)[1] > MINUTES_PER_DAY;
 
-function isPeriod([opens, closes]) {
+export function isPeriod([opens, closes]) {
   const [from, to] = minutesOfPeriod([opens, closes]);
   return (
     from < to &&

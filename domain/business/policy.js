@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { wholeNumber } from "../core/fields.js";
 import { limits } from "../core/limits.js";
+import { countOf } from "../core/words.js";
 import { addDays } from "../time/dates.js";
 import { MINUTE, MINUTES_PER_DAY, toMs } from "../time/units.js";
 import { dateOf } from "../time/zone.js";
@@ -27,3 +28,9 @@ export function bookingWindow(business, now) {
     lastDate: addDays(dateOf(now, business.timeZone), maxAdvanceDays),
   };
 }
+
+/** A request that nobody answers lapses. */
+export const LAPSE_AFTER_DAYS = 7;
+
+/** "30 minutes", "24 hours" */
+export const describeNotice = (minutes) => (minutes % 60 ? countOf(minutes, "minute") : countOf(minutes / 60, "hour"));

@@ -21,10 +21,14 @@ export function* activeServices(db) {
 /** Whether clients see a service on the booking pages. */
 export const isShownOnline = (service) => service.active && service.listed !== false;
 
-/** Items in their own order under each category, as `{ category, items }`. Those with none come last, under null. */
+/** Items in their own order under each category, as `{ category, title, items }`. Those with none come last. */
 export function byCategory(items, serviceOf = (item) => item) {
   const categoryOf = (item) => serviceOf(item).category ?? null;
   return [...new Set(items.map(categoryOf))]
     .sort((a, b) => (a && b ? a.localeCompare(b) : Number(!a) - Number(!b)))
-    .map((category) => ({ category, items: items.filter((item) => categoryOf(item) === category) }));
+    .map((category, index) => ({
+      category,
+      title: category ?? (index > 0 ? "Other" : null),
+      items: items.filter((item) => categoryOf(item) === category),
+    }));
 }

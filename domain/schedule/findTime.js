@@ -2,15 +2,24 @@ import { activeServices, bookableStaff } from "../business/queries.js";
 import { limits } from "../core/limits.js";
 import { sum } from "../money/arithmetic.js";
 import { addDays, datesFrom, daysBetween, weekdayOf } from "../time/dates.js";
-import { MINUTE, MINUTES_PER_DAY, toIso, toMs } from "../time/units.js";
+import { DAY, MINUTE, MINUTES_PER_DAY, toIso, toMs } from "../time/units.js";
 import { instantAt } from "../time/zone.js";
-import { barredStarts, isBarred, needsOf, offeredStarts, readObstacles, roomsSuffice } from "./freeTime.js";
+import {
+  barredStarts,
+  isBarred,
+  needsOf,
+  offeredStarts,
+  readObstacles,
+  roomsSuffice,
+  STANDING_KINDS,
+} from "./freeTime.js";
 import { holdsTime } from "./heldTime.js";
 import { placeService } from "./placements.js";
 import { rangeOf, sharedTime } from "./ranges.js";
 import { performs } from "./workingHours.js";
 
-// A wish is what a client asks for: `{ serviceIds, staffIds?, clientId?, weekdays?, partOfDay?, from?, to? }`.
+// A wish is what a client asks for: `{ serviceIds, staffId?, clientId?, weekdays?, partOfDay?, from?, to? }`.
+// Its `staffIds`, if any, are the members whose time may be searched.
 
 /** When a visit begins, in minutes on the wall clock. */
 export const PARTS_OF_DAY = {
@@ -29,8 +38,10 @@ export function datesWished({ weekdays, from, to }, today) {
 const longestStay = (needs) => Math.max(0, ...needs.map(({ stay }) => stay[1]));
 
 /** What `timesOn` needs to know of a wish on any date. `steps` has, for each service, each member's need. */
-export function* prepareSearch(db, { serviceIds, staffIds, clientId, partOfDay }, now) {
-  const team = (yield* bookableStaff(db)).filter(({ id }) => !staffIds || staffIds.includes(id));
+export function* prepareSearch(db, { serviceIds, staffId: wantedId, staffIds, clientId, partOfDay }, now) {
+  const team = (yield* bookableStaff(db)).filter(
+    ({ id }) => id === (wantedId ?? id) && (!staffIds || staffIds.includes(id)),
+  );
   const steps = [];
   for (const serviceId of serviceIds) {
     const service = yield* db.get("services", serviceId);
@@ -135,4 +146,40 @@ export function* timesOn(db, search, date) {
       const parts = chain.map(partOf);
       return { start: parts[0].start, end: parts.at(-1).end, snug, parts };
     });
+}
+
+const spreadOver = (items, count) =>
+  items.length <= count
+    ? items
+    : Array.from({ length: count }, (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)]);
+
+/** `count` of a day's times, in order: the first, those that leave no gap, then others from across the day. */
+export function shortlist(times, count) {
+  const [first, ...later] = times;
+  const snug = spreadOver(
+    later.filter((time) => time.snug),
+    count - 1,
+  );
+  const others = spreadOver(
+    later.filter((time) => !time.snug),
+    count - 1 - snug.length,
+  );
+  return times.filter((time) => time === first || snug.includes(time) || others.includes(time));
+}
+
+/** The ids of the `count` services booked most in the weeks around now. */
+export function* mostBookedServices(db, count, now) {
+  const bookings = {};
+  for (const { serviceId } of yield* db.during("appointments", now - 7 * DAY, now + 7 * DAY)) {
+    bookings[serviceId] = (bookings[serviceId] ?? 0) + 1;
+  }
+  const ids = (yield* activeServices(db)).map(({ id }) => id);
+  return ids.sort((a, b) => (bookings[b] ?? 0) - (bookings[a] ?? 0)).slice(0, count);
+}
+
+/** A query whose result is new whenever free times may have changed. */
+export function* scheduleRevision(db) {
+  for (const kind of ["businesses", "appointments", "resourceHolds", ...STANDING_KINDS])
+    yield* db.get(kind, db.businessId);
+  return Symbol("revision");
 }

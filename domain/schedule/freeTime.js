@@ -11,6 +11,9 @@ import { hoursOn, readRoster, workingRanges } from "./workingHours.js";
 
 const GRID = 15 * MINUTE;
 
+/** What bears on free times, besides the business and its appointments. */
+export const STANDING_KINDS = ["staff", "services", "timeOff", "calendarBlocks", "shifts", "closures", "resources"];
+
 /** What a placement takes, in milliseconds from `origin`: `working` hours, its member's `held` time, a `stay` in one of `rooms`. */
 export function* needsOf(db, placement, origin) {
   const relative = ([from, to]) => [from - origin, to - origin];

@@ -4,16 +4,13 @@ import { id, text } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { clash, invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
-import { toMs } from "../time/units.js";
-import { byStart, holdsTime } from "./heldTime.js";
 import { findRoom, lacksRoom, roomsFor } from "./rooms.js";
-import { requireOwnSchedule } from "./scheduleAccess.js";
+import { needOwnAppointment } from "./savePlacements.js";
+import { expectedAppointments, watchingAppointments } from "./stranded.js";
 
-/** After rooms or a service's need of them change: gives a free room to each appointment to come that lacks one. */
-export function* rehouseAppointments(ctx) {
-  const upcoming = yield* ctx.during("appointments", toMs(ctx.now), Number.MAX_SAFE_INTEGER);
+function* rehouseAppointments(ctx) {
   const roomless = [];
-  for (const appointment of upcoming.filter(holdsTime).sort(byStart)) {
+  for (const appointment of yield* expectedAppointments(ctx, ctx.now)) {
     const lacks = yield* lacksRoom(ctx, appointment);
     const needsNone = !(yield* roomsFor(ctx, appointment)).length;
     if (appointment.resourceId && (lacks || needsNone)) ctx.put("appointments", { ...appointment, resourceId: null });
@@ -23,6 +20,19 @@ export function* rehouseAppointments(ctx) {
     const { resourceId, conflicts } = yield* findRoom(ctx, appointment);
     if (!conflicts.length) ctx.put("appointments", { ...appointment, resourceId });
   }
+}
+
+/**
+ * Runs a `rule` that changes the rooms in use, or a service's need of them. Each appointment to come that then lacks a
+ * room gets a free one, or is listed to be moved.
+ */
+export function changingRooms(ctx, cause, rule) {
+  function* rehousing() {
+    const result = yield* rule;
+    yield* rehouseAppointments(ctx);
+    return result;
+  }
+  return watchingAppointments(ctx, { cause }, rehousing());
 }
 
 export const roomChanges = {
@@ -36,8 +46,9 @@ export const roomChanges = {
       if (!existing && (yield* ctx.all("resources")).length >= limits.rooms) {
         throw invalid(`A business can have at most ${limits.rooms} rooms and pieces of equipment.`);
       }
-      const room = yield* saveFields(ctx, "resources", fields, { required: ["name"], defaults: { active: true } });
-      if (existing && existing.active !== room.active) yield* rehouseAppointments(ctx);
+      const save = () => saveFields(ctx, "resources", fields, { required: ["name"], defaults: { active: true } });
+      const isSwitched = existing && fields.active === !existing.active;
+      yield* isSwitched ? changingRooms(ctx, `${existing.name} is out of use.`, save()) : save();
     },
   },
 
@@ -46,8 +57,7 @@ export const roomChanges = {
     input: z.object({ id, resourceId: id }),
     describe: () => "Change an appointment's room",
     *apply(ctx, { id, resourceId }) {
-      const appointment = yield* ctx.need("appointments", id);
-      requireOwnSchedule(ctx, appointment.staffId);
+      const appointment = yield* needOwnAppointment(ctx, id);
       const room = yield* ctx.need("resources", resourceId);
       const found = yield* findRoom(ctx, appointment, { onlyId: resourceId });
       if (found.headline) throw clash("conflict", `${found.headline}.`, { field: "resourceId" });

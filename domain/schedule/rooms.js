@@ -96,3 +96,15 @@ export function* lacksRoom(db, { serviceId, resourceId }) {
   const rooms = yield* roomsFor(db, { serviceId });
   return rooms.length > 0 && !rooms.some(({ id, active }) => active && id === resourceId);
 }
+
+/** The rooms that an appointment could have, each with whether it is `free` for it. */
+export function* roomChoicesFor(db, id) {
+  const appointment = yield* db.get("appointments", id);
+  const choices = [];
+  for (const room of appointment ? yield* roomsFor(db, { serviceId: appointment.serviceId }) : []) {
+    choices.push({ ...room, free: !(yield* findRoom(db, appointment, { onlyId: room.id })).headline });
+  }
+  return choices;
+}
+
+export const servicesIn = (roomId, services) => services.filter(({ resourceIds }) => resourceIds?.includes(roomId));

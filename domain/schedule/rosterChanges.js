@@ -4,8 +4,19 @@ import { dayRanges } from "../business/hours.js";
 import { clearable, id, localDate, optionalText } from "../core/fields.js";
 import { deriveId } from "../core/ids.js";
 import { saveFields } from "../core/saveFields.js";
+import { addDays } from "../time/dates.js";
+import { rangeOfDates } from "../time/zone.js";
+import { describeDates } from "./rosterWeek.js";
+import { watchingAppointments } from "./stranded.js";
 
 const ownersOnly = { who: "manageBusiness", refusal: "Only the owner can change the team's hours." };
+
+/** Runs a `rule` that changes the hours of some dates, whose last night may run into the day after. */
+function* changingHours(ctx, what, dates, rule) {
+  const business = yield* ctx.business();
+  const [from, to] = rangeOfDates(dates.from, addDays(dates.to, 1), business.timeZone);
+  yield* watchingAppointments(ctx, { cause: `${what} ${describeDates(dates, business)}.`, from, to }, rule);
+}
 
 export const rosterChanges = {
   "shift.save": {
@@ -14,8 +25,9 @@ export const rosterChanges = {
     input: z.object({ staffId: id, date: localDate("The date"), ranges: dayRanges.nullable() }),
     describe: () => "Change a shift",
     *apply(ctx, shift) {
-      yield* ctx.need("staff", shift.staffId);
-      yield* saveFields(ctx, "shifts", { id: deriveId(shift.staffId, "shift", shift.date), ...shift });
+      const { name } = yield* ctx.need("staff", shift.staffId);
+      const save = () => saveFields(ctx, "shifts", { id: deriveId(shift.staffId, "shift", shift.date), ...shift });
+      yield* changingHours(ctx, `${name}'s hours have changed on`, { from: shift.date, to: shift.date }, save());
     },
   },
 
@@ -31,7 +43,8 @@ export const rosterChanges = {
       .refine(({ from, to }) => from <= to, { error: "The last day cannot be before the first.", path: ["to"] }),
     describe: () => "Close for some days",
     *apply(ctx, closure) {
-      yield* saveFields(ctx, "closures", closure, { defaults: { note: null } });
+      const save = () => saveFields(ctx, "closures", closure, { defaults: { note: null } });
+      yield* changingHours(ctx, "The business is closed", closure, save());
     },
   },
 

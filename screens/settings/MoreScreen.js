@@ -5,8 +5,10 @@ import Page from "../../components/Page.js";
 import { ROLE_NAMES } from "../../domain/core/capabilities.js";
 import { countOf } from "../../domain/core/words.js";
 import { lowStockCount } from "../../domain/inventory/queries.js";
+import { stillWaiting } from "../../domain/schedule/waitlist.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { useToday } from "../../hooks/useNow.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
@@ -19,6 +21,8 @@ const TAKINGS = [
   { screen: "Earnings", icon: "wallet-outline", title: "Earnings" },
   { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", needs: "seeReports" },
 ];
+const WAITLIST = { screen: "Waitlist", icon: "hourglass-outline", title: "Waitlist" };
+const ROSTER = { screen: "Roster", icon: "time-outline", title: "Team hours", subtitle: "Shifts and closed days" };
 const INVENTORY = { screen: "Inventory", icon: "cube-outline", title: "Inventory" };
 const GROWTH = [
   { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", needs: "market" },
@@ -32,6 +36,7 @@ export default function MoreScreen({ navigation }) {
   const business = useBusiness();
   const me = useMe();
   const low = useQuery(lowStockCount);
+  const waiting = useQuery(stillWaiting, useToday()).length;
   const refused = usePhoneState((state) => state.queue.filter(({ error }) => error).length);
   const [signOut, signingOut] = useAction(askToSignOut);
 
@@ -45,6 +50,7 @@ export default function MoreScreen({ navigation }) {
         onPress={() => navigation.navigate("Settings")}
       />
       <LinkGroup title="Takings" links={TAKINGS} />
+      <LinkGroup title="Diary" links={[{ ...WAITLIST, subtitle: waiting > 0 && `${waiting} waiting` }, ROSTER]} />
       <LinkGroup title="What you sell" links={[flagged(INVENTORY, low, `${low} low in stock`), ...OFFERS]} />
       <LinkGroup title="Finding clients" links={GROWTH} />
       <LinkGroup

@@ -3,15 +3,19 @@ import Field from "../../components/Field.js";
 import FormPage from "../../components/FormPage.js";
 import Row from "../../components/Row.js";
 import RowGroup from "../../components/RowGroup.js";
+import SwitchList from "../../components/SwitchList.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import Text from "../../components/Text.js";
+import { byName } from "../../domain/business/queries.js";
 import { amountText } from "../../domain/money/currency.js";
 import { parseAmount, parseWholeNumber } from "../../domain/money/typedNumbers.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { orWhenEmpty } from "../../hooks/useForm.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import ServiceStep from "../setup/ServiceStep.js";
+import CategoryCard from "./CategoryCard.js";
+import MemberTerms from "./MemberTerms.js";
 
 const optionalMinutes = orWhenEmpty(0, parseWholeNumber);
 const minutesText = (minutes) => (minutes ? String(minutes) : "");
@@ -27,6 +31,9 @@ function valuesOf(service, currency) {
     gapStartMin: minutesText(gapStartMin),
     gapMin: minutesText(gapMin),
     bufferMin: minutesText(bufferMin),
+    category: service?.category ?? "",
+    resourceIds: service?.resourceIds ?? [],
+    byStaff: service?.byStaff ?? [],
   };
 }
 
@@ -35,6 +42,7 @@ const MinutesField = (props) => <Field kind="number" placeholder="0" suffix="min
 export default function ServiceFormScreen({ route }) {
   const { currency } = useBusiness();
   const service = useRecord("services", route.params?.id);
+  const rooms = useRecords("resources").filter(({ id, active }) => active || service?.resourceIds?.includes(id));
   const form = useRecordForm("service.save", service, valuesOf(service, currency), {
     durationMin: parseWholeNumber,
     priceCents: (typed) => parseAmount(typed, currency),
@@ -46,6 +54,9 @@ export default function ServiceFormScreen({ route }) {
   return (
     <FormPage title={service ? "Service" : "New service"} form={form}>
       <ServiceStep form={form} currency={currency} />
+      <CategoryCard {...form.field("category")} />
+      <MemberTerms serviceId={service?.id} {...form.field("byStaff")} />
+      <SwitchList title="Needs one of these rooms" records={rooms.sort(byName)} {...form.field("resourceIds")} />
       <Card title="Gap and clean-up">
         <Text variant="caption">A gap, such as while colour develops, can be booked by another client.</Text>
         <Row even>

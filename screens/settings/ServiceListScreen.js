@@ -3,7 +3,7 @@ import EmptyState from "../../components/EmptyState.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
-import { byName } from "../../domain/business/queries.js";
+import { byCategory, byName } from "../../domain/business/queries.js";
 import { formatDuration } from "../../domain/time/format.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useMay } from "../../hooks/usePhoneState.js";
@@ -35,7 +35,11 @@ export default function ServiceListScreen({ navigation }) {
       title="Services"
       footer={mayEdit && <Button icon="add" title="Add a service" onPress={() => navigation.navigate("ServiceForm")} />}
     >
-      <RowGroup>{services.filter(({ active }) => active).map(rowOf)}</RowGroup>
+      {byCategory(services.filter(({ active }) => active)).map(({ category, title, items }) => (
+        <RowGroup key={category} title={title}>
+          {items.map(rowOf)}
+        </RowGroup>
+      ))}
       <RowGroup title="No longer offered">{services.filter(({ active }) => !active).map(rowOf)}</RowGroup>
       {services.length === 0 && (
         <EmptyState icon="cut-outline" title="No services yet" message="An appointment needs a service." />

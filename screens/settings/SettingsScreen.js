@@ -26,6 +26,17 @@ const linksOf = (business) => [
 
 const TEAM = { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation, hours" };
 
+const BOOKING = [
+  {
+    screen: "BookingPolicy",
+    icon: "globe-outline",
+    title: "Online booking",
+    subtitle: "Notice, cancelling, accepting",
+    needs: "manageBusiness",
+  },
+  { screen: "Rooms", icon: "bed-outline", title: "Rooms and equipment", needs: "manageBusiness" },
+];
+
 export default function SettingsScreen() {
   const business = useBusiness();
   const me = useMe();
@@ -37,6 +48,7 @@ export default function SettingsScreen() {
         title="Business"
         links={[...linksOf(business).map((link) => ({ ...link, needs: "manageBusiness", readable: true })), TEAM]}
       />
+      <LinkGroup title="Booking" links={BOOKING} />
       <LinkGroup title="What you sell" links={OFFERS} />
       <LinkGroup title="You and this phone" links={[...YOURS, ...THIS_PHONE]} />
       <LinkGroup title="Help" links={HELP} />

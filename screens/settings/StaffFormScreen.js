@@ -2,18 +2,18 @@ import Card from "../../components/Card.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import Field from "../../components/Field.js";
 import FormPage from "../../components/FormPage.js";
-import HoursEditor from "../../components/HoursEditor.js";
 import Notice from "../../components/Notice.js";
 import RowGroup from "../../components/RowGroup.js";
+import SwitchList from "../../components/SwitchList.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import Text from "../../components/Text.js";
 import { activeServices } from "../../domain/business/queries.js";
-import { ROLE_NAMES } from "../../domain/core/capabilities.js";
+import { may, ROLE_NAMES } from "../../domain/core/capabilities.js";
 import { parsePercent } from "../../domain/money/typedNumbers.js";
-import { useBusiness } from "../../hooks/useBusiness.js";
 import { orWhenEmpty } from "../../hooks/useForm.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
+import MemberHours from "../roster/MemberHours.js";
 
 const ROLES = Object.entries(ROLE_NAMES).map(([value, title]) => ({ value, title }));
 const ROLE_HINTS = {
@@ -29,51 +29,43 @@ function valuesOf(member) {
     role = "staff",
     commissionPct,
     hours = null,
+    rota = null,
     serviceIds = null,
     active = true,
   } = member ?? {};
-  return { name, email: email ?? "", role, commissionPct: String(commissionPct ?? ""), hours, serviceIds, active };
-}
-
-function OwnHours({ value, onChange, error }) {
-  const { hours } = useBusiness();
-  return (
-    <>
-      <RowGroup title="Working hours and breaks">
-        <SwitchRow title="Works the opening hours" value={!value} onChange={(same) => onChange(same ? null : hours)} />
-      </RowGroup>
-      {value && <HoursEditor value={value} onChange={onChange} error={error} />}
-    </>
-  );
+  // Left undefined until somebody chooses, it follows the role.
+  const bookable = member?.stamps.bookable ? member.bookable : undefined;
+  return {
+    name,
+    email: email ?? "",
+    role,
+    commissionPct: String(commissionPct ?? ""),
+    bookable,
+    hours,
+    rota,
+    serviceIds,
+    active,
+  };
 }
 
 function OwnServices({ value, onChange, error }) {
   const services = useQuery(activeServices);
   return (
-    <RowGroup title="Services">
+    <SwitchList title="Services" records={value ? services : []} value={value} onChange={onChange}>
       <SwitchRow
         title="Performs every service"
         value={!value}
         error={error}
         onChange={(every) => onChange(every ? null : services.map(({ id }) => id))}
       />
-      {value &&
-        services.map(({ id, name }) => (
-          <SwitchRow
-            key={id}
-            title={name}
-            value={value.includes(id)}
-            onChange={(performs) => onChange(performs ? [...value, id] : value.filter((other) => other !== id))}
-          />
-        ))}
-    </RowGroup>
+    </SwitchList>
   );
 }
 
 export default function StaffFormScreen({ route }) {
   const member = useRecord("staff", route.params?.id);
   const form = useRecordForm("staff.save", member, valuesOf(member), { commissionPct: orWhenEmpty(0, parsePercent) });
-  const { email, role, active } = form.values;
+  const { email, role, active, bookable = may({ role }, "serveClients") } = form.values;
   const hasJoined = Boolean(member?.userId);
   const invites = !hasJoined && email.trim() !== "" && email !== member?.email;
 
@@ -104,8 +96,16 @@ export default function StaffFormScreen({ route }) {
         <ChipChoice label="Role" options={ROLES} {...form.field("role")} />
         <Text variant="caption">{ROLE_HINTS[role]}</Text>
       </Card>
-      <OwnHours {...form.field("hours")} />
-      <OwnServices {...form.field("serviceIds")} />
+      <RowGroup>
+        <SwitchRow
+          title="Takes appointments"
+          subtitle={bookable ? "Has a column in the diary, and can be booked" : "Cannot be booked, here or online"}
+          {...form.field("bookable")}
+          value={bookable}
+        />
+      </RowGroup>
+      <MemberHours form={form} />
+      {bookable && <OwnServices {...form.field("serviceIds")} />}
       {member && (
         <RowGroup title="Access">
           <SwitchRow title="On the team" {...form.field("active")} />

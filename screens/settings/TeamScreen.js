@@ -4,14 +4,19 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import Pill from "../../components/Pill.js";
 import RowGroup from "../../components/RowGroup.js";
-import { byName } from "../../domain/business/queries.js";
+import { byName, takesAppointments } from "../../domain/business/queries.js";
 import { ROLE_NAMES } from "../../domain/core/capabilities.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
 
 // Staff are sent no colleague's rate.
-const summaryOf = ({ role, commissionPct, hours }) =>
-  [ROLE_NAMES[role], commissionPct !== undefined && `${commissionPct}% commission`, hours && "own hours"]
+const summaryOf = ({ role, commissionPct, hours, rota, bookable }) =>
+  [
+    ROLE_NAMES[role],
+    commissionPct !== undefined && `${commissionPct}% commission`,
+    rota ? `${rota.weeks.length}-week rota` : hours && "own hours",
+    !takesAppointments({ bookable }) && "no appointments",
+  ]
     .filter(Boolean)
     .join(" · ");
 

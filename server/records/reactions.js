@@ -1,3 +1,4 @@
+import { followWaitlist } from "../../domain/schedule/waitlistMatches.js";
 import { inviteNewStaff } from "../auth/invitations.js";
 import { endSessionsOfLeavers } from "../auth/membership.js";
 import { shareRoomHolds } from "../booking/shareRoomHolds.js";
@@ -27,6 +28,7 @@ export const reactions = [
   deliverMessages,
   shareThreads,
   shareRoomHolds,
+  ({ ctx, run }) => run(followWaitlist(ctx)),
   sendClientNotices,
   alertMerchant,
   scheduleMerchantEmails,

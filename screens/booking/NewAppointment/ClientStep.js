@@ -12,7 +12,7 @@ import QuickClientForm from "./QuickClientForm.js";
 const SHOWN = { limit: 12 };
 
 /** `onPick` gets a client's id, or null for a walk-in. `onDirty` hears whether a new client is half typed. */
-export default function ClientStep({ onPick, onDirty }) {
+export default function ClientStep({ onPick, onDirty, walkIns = true }) {
   const [search, setSearch] = useState("");
   const [adding, setAdding] = useState(false);
   const searched = useDeferredValue(search.trim());
@@ -33,12 +33,16 @@ export default function ClientStep({ onPick, onDirty }) {
           title="New client"
           onPress={() => setAdding(true)}
         />
-        <Button compact variant="secondary" icon="walk-outline" title="Walk-in" onPress={() => onPick(null)} />
+        {walkIns && (
+          <Button compact variant="secondary" icon="walk-outline" title="Walk-in" onPress={() => onPick(null)} />
+        )}
       </Row>
       <ClientChoices title={searched ? "Matches" : "Recent clients"} clients={clients} onPick={onPick} />
       {clients.length === 0 && (
         <Text variant="caption" center>
-          {searched ? "No client matches. Tap New client to add them." : "No clients yet. Add one, or book a walk-in."}
+          {searched
+            ? "No client matches. Tap New client to add them."
+            : `No clients yet. Add one${walkIns ? ", or book a walk-in" : ""}.`}
         </Text>
       )}
     </>

@@ -1,0 +1,72 @@
+import { invalid } from "../core/refusal.js";
+import { addDays, WEEKDAY_NAMES, weekdaysOf } from "../time/dates.js";
+import { dateOf } from "../time/zone.js";
+import { datesWished, PARTS_OF_DAY } from "./findTime.js";
+import { END_OF_TIME, holdsTime } from "./heldTime.js";
+import { describeDates } from "./rosterWeek.js";
+
+/** What an entry asks for, as a wish to search with. */
+export function wishOf({ clientId, serviceId, moreServiceIds, staffId, from, to, weekdays, partOfDay }) {
+  const serviceIds = [serviceId, ...moreServiceIds];
+  return { clientId, serviceIds, staffId, from, to, weekdays: weekdays ?? [], partOfDay };
+}
+
+/** The reverse, for any part of a wish. */
+export function entryFieldsOf({ serviceIds, ...fields }) {
+  if (!serviceIds) return fields;
+  if (!serviceIds.length) throw invalid("Choose a service.", "serviceIds");
+  return { ...fields, serviceId: serviceIds[0], moreServiceIds: serviceIds.slice(1) };
+}
+
+const USUAL_DAYS = 28;
+
+/** The dates that a form starts with. */
+export const usualWait = (wish, today) => ({
+  from: wish.from ?? today,
+  to: wish.to ?? addDays(wish.from ?? today, USUAL_DAYS),
+});
+
+export function checkStillAhead({ to }, today) {
+  if (to < today) throw invalid("The last day has already passed.", "to");
+}
+
+/** Whether an appointment of the entry's client, booked or moved since they began to wait, is what they waited for. */
+export function endsWait(appointment, entry, timeZone) {
+  return (
+    holdsTime(appointment) &&
+    appointment.serviceId === entry.serviceId &&
+    appointment.timeSetAt >= entry.createdAt &&
+    datesWished(entry, entry.from).includes(dateOf(appointment.start, timeZone))
+  );
+}
+
+/** The entries whose dates have not passed, the longest wait first. */
+export function* entriesFrom(db, today) {
+  const entries = yield* db.during("waitlist", Date.parse(today), END_OF_TIME);
+  return entries.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+}
+
+/** Who is still waiting. The server removes an entry once it is booked, and a phone that is offline only hides it. */
+export function* stillWaiting(db, today) {
+  const { timeZone } = yield* db.business();
+  const waiting = [];
+  for (const entry of yield* entriesFrom(db, today)) {
+    const appointments = yield* db.find("appointments", "clientId", entry.clientId);
+    if (!appointments.some((appointment) => endsWait(appointment, entry, timeZone))) waiting.push(entry);
+  }
+  return waiting;
+}
+
+/** "Colour + Cut" */
+export function* servicesWaitedFor(db, entry) {
+  const names = [];
+  for (const id of wishOf(entry).serviceIds) names.push((yield* db.need("services", id)).name);
+  return names.join(" + ");
+}
+
+/** "Sat · Morning · Tue 12 Jan – Tue 9 Feb" */
+export function describeWait(entry, business) {
+  const days = weekdaysOf(business).filter((day) => entry.weekdays?.includes(day));
+  const names = days.map((day) => WEEKDAY_NAMES[day].slice(0, 3)).join(", ");
+  return [names, PARTS_OF_DAY[entry.partOfDay]?.title, describeDates(entry, business)].filter(Boolean).join(" · ");
+}
