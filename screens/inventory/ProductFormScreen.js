@@ -4,6 +4,7 @@ import AmountRow from "../../components/AmountRow.js";
 import Card from "../../components/Card.js";
 import Field from "../../components/Field.js";
 import FormPage from "../../components/FormPage.js";
+import ItemTax, { itemTaxValues, parseOwnRate } from "../../components/ItemTax.js";
 import ListRow from "../../components/ListRow.js";
 import MoneyField from "../../components/MoneyField.js";
 import Notice from "../../components/Notice.js";
@@ -20,13 +21,12 @@ import { useRecord } from "../../hooks/useRecords.js";
 import AdjustStockSheet from "./AdjustStockSheet.js";
 import StockPill from "./StockPill.js";
 
-const BLANK = { name: "", priceCents: "", costCents: "", stock: "", lowStockAt: "", taxable: true };
+const BLANK = { name: "", priceCents: "", costCents: "", stock: "", lowStockAt: "" };
 
-const valuesOf = ({ name, barcode, priceCents, costCents = 0, lowStockAt, taxable, active }, currency) => ({
+const valuesOf = ({ name, barcode, priceCents, costCents = 0, lowStockAt, active }, currency) => ({
   name,
   barcode: barcode ?? "",
   lowStockAt: String(lowStockAt),
-  taxable,
   active,
   priceCents: amountText(priceCents, currency),
   costCents: amountText(costCents, currency),
@@ -36,12 +36,19 @@ function useProductForm(product, barcode) {
   const { currency } = useBusiness();
   const amount = (typed) => parseAmount(typed, currency);
   const count = orWhenEmpty(0, parseWholeNumber);
-  return useRecordForm("product.save", product, product ? valuesOf(product, currency) : { ...BLANK, barcode }, {
-    priceCents: amount,
-    costCents: orWhenEmpty(0, amount),
-    lowStockAt: count,
-    ...(!product && { stock: count }),
-  });
+  const values = product ? valuesOf(product, currency) : { ...BLANK, barcode };
+  return useRecordForm(
+    "product.save",
+    product,
+    { ...values, ...itemTaxValues(product) },
+    {
+      taxRatePct: parseOwnRate,
+      priceCents: amount,
+      costCents: orWhenEmpty(0, amount),
+      lowStockAt: count,
+      ...(!product && { stock: count }),
+    },
+  );
 }
 
 export default function ProductFormScreen({ route }) {
@@ -83,7 +90,7 @@ export default function ProductFormScreen({ route }) {
       </Card>
       {setsPrices && (
         <RowGroup>
-          <SwitchRow title="Charge sales tax" {...form.field("taxable")} />
+          <ItemTax form={form} />
           {product && <SwitchRow title="For sale" subtitle="Listed at checkout" {...form.field("active")} />}
         </RowGroup>
       )}

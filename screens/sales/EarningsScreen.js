@@ -4,19 +4,22 @@ import AmountRow from "../../components/AmountRow.js";
 import Avatar from "../../components/Avatar.js";
 import Card from "../../components/Card.js";
 import EmptyState from "../../components/EmptyState.js";
+import Icon from "../../components/Icon.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import PeriodPicker from "../../components/PeriodPicker.js";
 import { periodAround } from "../../domain/analytics/periods.js";
 import { earningsReport } from "../../domain/checkout/books/earnings.js";
-import { firstDayOnPhone } from "../../domain/checkout/sale/history.js";
 import { useBusiness, useMe, useMoney } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
-import { useQuery } from "../../hooks/useRecords.js";
-import { useServerQuery } from "../../hooks/useServerQuery.js";
+import { colors } from "../../theme/index.js";
 import Awaited from "./Awaited.js";
+import { useFigures } from "./useFigures.js";
+
+const ratesOf = ({ commissionPct, productCommissionPct }) =>
+  `Now on ${commissionPct}% commission${productCommissionPct ? `, ${productCommissionPct}% on products` : ""}`;
 
 function EarningsCard({ figures, ...heading }) {
   const money = useMoney();
@@ -24,13 +27,14 @@ function EarningsCard({ figures, ...heading }) {
     <Card>
       <ListRow {...heading} value={money(figures.earnedCents)} />
       <AmountRow label={`Services (${figures.serviceCount})`} value={money(figures.serviceCents)} />
+      {figures.productCents !== 0 && <AmountRow label="Products with commission" value={money(figures.productCents)} />}
       <AmountRow label="Commission" value={money(figures.commissionCents)} />
       <AmountRow label="Tips" value={money(figures.tipCents)} />
     </Card>
   );
 }
 
-function EarningsCards({ report: { members, total, isEmpty } }) {
+function EarningsCards({ report: { members, total, isEmpty }, onOpen }) {
   const money = useMoney();
   if (isEmpty) {
     const message = "Commission and tips appear once a sale is paid. Try another period.";
@@ -46,7 +50,9 @@ function EarningsCards({ report: { members, total, isEmpty } }) {
           key={member.staffId}
           leading={<Avatar name={member.name} />}
           title={member.name}
-          subtitle={`Now on ${member.commissionPct}% commission`}
+          subtitle={ratesOf(member)}
+          mark={<Icon name="chevron-forward" size={18} color={colors.fieldBorder} />}
+          onPress={() => onOpen(member.staffId)}
           figures={member}
         />
       ))}
@@ -57,22 +63,24 @@ function EarningsCards({ report: { members, total, isEmpty } }) {
   );
 }
 
-export default function EarningsScreen() {
+export default function EarningsScreen({ navigation }) {
   const business = useBusiness();
   const today = useToday();
   const me = useMe();
   const seesEveryone = useMay("seePay");
   const [period, setPeriod] = useState(() => ({ unit: "week", ...periodAround("week", today, business) }));
   const range = { from: period.from, to: period.to };
-  const onPhone = useQuery(earningsReport, range, seesEveryone ? null : me.id);
-  const { data, error, retry } = useServerQuery("/earnings", range, {
-    local: range.from >= firstDayOnPhone(today) ? onPhone : null,
-  });
+  const { data, error, retry } = useFigures("/earnings", range, earningsReport, range, seesEveryone ? null : me.id);
+  const open = (staffId) => navigation.navigate("EarningsLines", { ...range, staffId });
 
   return (
     <Page title={seesEveryone ? "Earnings" : "My earnings"}>
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
-      {data ? <EarningsCards report={data} /> : <Awaited title="No figures yet" error={error} retry={retry} />}
+      {data ? (
+        <EarningsCards report={data} onOpen={open} />
+      ) : (
+        <Awaited title="No figures yet" error={error} retry={retry} />
+      )}
     </Page>
   );
 }

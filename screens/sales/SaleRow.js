@@ -2,20 +2,19 @@ import ListRow from "../../components/ListRow.js";
 import Pill from "../../components/Pill.js";
 import SideStack from "../../components/SideStack.js";
 import Text from "../../components/Text.js";
-import { asOf } from "../../domain/business/pastDetails.js";
 import { datedAt } from "../../domain/checkout/sale/history.js";
 import { saleTitle } from "../../domain/checkout/sale/Scrutiny.js";
-import { formatDay, formatTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useOpenedBeside } from "../../hooks/usePane.js";
 import { dotted, flagOf, stateOf } from "./saleWords.js";
+import { whenMade } from "./whenMade.js";
 
 export default function SaleRow({ sale, onPress }) {
   const opened = useOpenedBeside("Sale");
   const money = useMoney();
-  const business = asOf(useBusiness(), datedAt(sale));
+  const business = useBusiness();
   const { title, tone } = flagOf(sale) ?? stateOf(sale);
-  const when = `${formatDay(datedAt(sale), business, "D MMM YYYY")}, ${formatTime(datedAt(sale), business)}`;
+  const when = whenMade(datedAt(sale), business);
   return (
     <ListRow
       card

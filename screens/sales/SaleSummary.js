@@ -5,17 +5,17 @@ import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { datedAt } from "../../domain/checkout/sale/history.js";
-import { formatDay, formatTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { space } from "../../theme/index.js";
 import { dotted, stateOf } from "./saleWords.js";
+import { whenMade } from "./whenMade.js";
 
 export default function SaleSummary({ sale }) {
   const money = useMoney();
   const business = useBusiness();
   const member = useRecord("staff", sale.staffId);
-  const when = `${formatDay(datedAt(sale), business, "ddd D MMMM YYYY")}, ${formatTime(datedAt(sale), business)}`;
+  const when = whenMade(datedAt(sale), business, "ddd D MMMM YYYY");
   return (
     <Card style={styles.card}>
       <Row wrap>

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Button from "../../components/Button.js";
 import ChipChoice from "../../components/ChipChoice.js";
@@ -7,13 +7,16 @@ import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
 import Page from "../../components/Page.js";
+import Row from "../../components/Row.js";
 import SearchField from "../../components/SearchField.js";
+import Sheet from "../../components/Sheet.js";
 import { saleHistory } from "../../domain/checkout/sale/history.js";
 import { limits } from "../../domain/core/limits.js";
 import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { space } from "../../theme/index.js";
 import SaleRow from "./SaleRow.js";
+import { FilterChips, FilterForm } from "./SalesFilters.js";
 import { useOlderSales } from "./useOlderSales.js";
 
 const WHEN_EMPTY = {
@@ -23,16 +26,28 @@ const WHEN_EMPTY = {
     title: "Nothing to review",
     message: "Overpayments and sales that clashed with another phone appear here.",
   },
-  search: { title: "No sales match", message: "Try a client's name, an item, a total or a receipt number." },
+  search: {
+    title: "No sales match",
+    message: "Try a client's name, an item, a total, a receipt number or a card's last four digits.",
+  },
+  narrowed: { title: "No sales match", message: "Take away a filter to see more." },
 };
 
 export default function SalesScreen({ route, navigation }) {
   const [filter, setFilter] = useState(route.params?.show === "open" ? "open" : "all");
   const [typed, setTyped] = useState("");
+  const [narrowing, setNarrowing] = useState({});
+  const [filtering, setFiltering] = useState(false);
+  const isNarrowed = Object.values(narrowing).some(Boolean);
   const text = useDeferredValue(typed.trim());
-  const [limit, grow] = useGrowingLimit(`${filter} ${text}`);
-  const { sales: recent, openCount, reviewCount, numberedCount } = useQuery(saleHistory, filter, text, limit);
-  const older = useOlderSales(text, numberedCount);
+  const [limit, grow] = useGrowingLimit(`${filter} ${text} ${JSON.stringify(narrowing)}`);
+  const {
+    sales: recent,
+    openCount,
+    reviewCount,
+    numberedCount,
+  } = useQuery(saleHistory, filter, text, limit, narrowing);
+  const older = useOlderSales(text, narrowing, numberedCount);
 
   const reachesOlder = filter === "all" && recent.length < limit;
   const sales = useMemo(() => {
@@ -40,6 +55,11 @@ export default function SalesScreen({ route, navigation }) {
     const listed = new Set(recent.map(({ id }) => id));
     return [...recent, ...older.sales.filter(({ id }) => !listed.has(id))];
   }, [reachesOlder, recent, older.sales]);
+
+  function narrow(chosen) {
+    setNarrowing(chosen);
+    setFiltering(false);
+  }
 
   const filters = [
     { value: "all", title: "All" },
@@ -58,12 +78,25 @@ export default function SalesScreen({ route, navigation }) {
         onEndReached={() => grow(recent)}
         header={
           <>
-            <SearchField label="Search sales" value={typed} onChange={setTyped} maxLength={limits.nameLength} />
+            <Row>
+              <View style={styles.search}>
+                <SearchField label="Search sales" value={typed} onChange={setTyped} maxLength={limits.nameLength} />
+              </View>
+              <IconButton icon="options-outline" label="Filter sales" onPress={() => setFiltering(true)} />
+            </Row>
             <ChipChoice label="Show" options={filters} value={filter} onChange={setFilter} />
+            {isNarrowed && <FilterChips narrowing={narrowing} onChange={setNarrowing} />}
           </>
         }
         renderItem={(sale) => <SaleRow sale={sale} onPress={() => navigation.navigate("Sale", { id: sale.id })} />}
-        empty={<EmptyState icon="receipt-outline" {...WHEN_EMPTY[text ? "search" : filter]} />}
+        empty={
+          older.busy ? null : (
+            <EmptyState
+              icon="receipt-outline"
+              {...WHEN_EMPTY[(isNarrowed && "narrowed") || (text && "search") || filter]}
+            />
+          )
+        }
         ListFooterComponent={
           reachesOlder && older.more ? (
             <Button
@@ -76,10 +109,16 @@ export default function SalesScreen({ route, navigation }) {
           ) : null
         }
       />
+      {filtering && (
+        <Sheet title="Filter sales" onClose={() => setFiltering(false)}>
+          <FilterForm narrowing={narrowing} onDone={narrow} />
+        </Sheet>
+      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  search: { flex: 1 },
   older: { marginTop: space.between },
 });

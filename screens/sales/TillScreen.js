@@ -7,7 +7,7 @@ import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { unpaidCount } from "../../domain/checkout/cart/findCart.js";
-import { firstDayOnPhone, openSaleCount } from "../../domain/checkout/sale/history.js";
+import { openSaleCount } from "../../domain/checkout/sale/history.js";
 import { tillReport } from "../../domain/checkout/books/till.js";
 import { earlierCountsSection, tillStatement } from "../../domain/checkout/receipts/statements.js";
 import { countOf } from "../../domain/core/words.js";
@@ -17,7 +17,6 @@ import { useBusiness } from "../../hooks/useBusiness.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { useNow, useToday } from "../../hooks/useNow.js";
 import { useQuery, useRecords } from "../../hooks/useRecords.js";
-import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { confirm } from "../../store/confirm.js";
 import Awaited from "./Awaited.js";
 import ClosedTill from "./ClosedTill.js";
@@ -26,6 +25,7 @@ import Statement from "./Statement.js";
 import TillCount from "./TillCount.js";
 import TillMoves from "./TillMoves.js";
 import TillTakings from "./TillTakings.js";
+import { useFigures } from "./useFigures.js";
 
 function Drawer({ report, names, onDirty }) {
   const [recounting, setRecounting] = useState(false);
@@ -43,12 +43,7 @@ export default function TillScreen({ navigation }) {
   const [date, setDate] = useState(today);
   const [dirty, setDirty] = useState(false);
   useLeaveGuard(dirty);
-  const onPhone = useQuery(tillReport, date);
-  const {
-    data: report,
-    error,
-    retry,
-  } = useServerQuery("/till", { date }, { local: date >= firstDayOnPhone(today) ? onPhone : null });
+  const { data: report, error, retry } = useFigures("/till", { date }, tillReport, date);
   const openSales = useQuery(openSaleCount);
   const names = Object.fromEntries(useRecords("staff").map(({ id, name }) => [id, name]));
   const unpaid = useQuery(unpaidCount, date, useNow());

@@ -19,6 +19,7 @@ const TAKINGS = [
   { screen: "Sales", icon: "receipt-outline", title: "Sales" },
   { screen: "Till", icon: "cash-outline", title: "Till", needs: "runTill" },
   { screen: "Earnings", icon: "wallet-outline", title: "Earnings" },
+  { screen: "Books", icon: "book-outline", title: "Books", needs: "seeReports" },
   { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", needs: "seeReports" },
 ];
 const WAITLIST = { screen: "Waitlist", icon: "hourglass-outline", title: "Waitlist" };

@@ -1,6 +1,7 @@
 import Card from "../../components/Card.js";
 import Field from "../../components/Field.js";
 import FormPage from "../../components/FormPage.js";
+import ItemTax, { itemTaxValues, parseOwnRate } from "../../components/ItemTax.js";
 import Row from "../../components/Row.js";
 import RowGroup from "../../components/RowGroup.js";
 import SwitchList from "../../components/SwitchList.js";
@@ -21,10 +22,10 @@ const optionalMinutes = orWhenEmpty(0, parseWholeNumber);
 const minutesText = (minutes) => (minutes ? String(minutes) : "");
 
 function valuesOf(service, currency) {
-  const { name = "", durationMin = 60, gapStartMin, gapMin, bufferMin, taxable = true, active = true } = service ?? {};
+  const { name = "", durationMin = 60, gapStartMin, gapMin, bufferMin, active = true } = service ?? {};
   return {
     name,
-    taxable,
+    ...itemTaxValues(service),
     active,
     priceCents: service ? amountText(service.priceCents, currency) : "",
     durationMin: minutesText(durationMin),
@@ -46,6 +47,7 @@ export default function ServiceFormScreen({ route }) {
   const form = useRecordForm("service.save", service, valuesOf(service, currency), {
     durationMin: parseWholeNumber,
     priceCents: (typed) => parseAmount(typed, currency),
+    taxRatePct: parseOwnRate,
     gapStartMin: optionalMinutes,
     gapMin: optionalMinutes,
     bufferMin: optionalMinutes,
@@ -66,7 +68,7 @@ export default function ServiceFormScreen({ route }) {
         <MinutesField label="Clean-up time" hint="Kept free after each appointment" {...form.field("bufferMin")} />
       </Card>
       <RowGroup>
-        <SwitchRow title="Charge sales tax" {...form.field("taxable")} />
+        <ItemTax form={form} />
         {service && (
           <SwitchRow title="Offered" subtitle="Turning this off keeps its bookings" {...form.field("active")} />
         )}

@@ -1,6 +1,7 @@
 import Card from "../../components/Card.js";
 import Field from "../../components/Field.js";
 import RegionFields from "../../components/RegionFields.js";
+import TaxInPrices from "../../components/TaxInPrices.js";
 
 export default function BusinessStep({ form }) {
   return (
@@ -8,7 +9,14 @@ export default function BusinessStep({ form }) {
       <Field label="Business name" kind="name" {...form.field("name")} />
       <Field label="Your name" kind="name" autoComplete="name" {...form.field("ownerName")} />
       <RegionFields form={form} />
-      <Field label="Sales tax" kind="decimal" placeholder="0" suffix="%" {...form.field("taxRatePct")} />
+      <Field
+        label={form.values.taxName ?? "Sales tax"}
+        kind="decimal"
+        placeholder="0"
+        suffix="%"
+        {...form.field("taxRatePct")}
+      />
+      <TaxInPrices form={form} currency={form.values.currency} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 
 import { businessBasics, ownerName } from "../../domain/administration/businessChanges.js";
 import { usualHours } from "../../domain/business/hours.js";
+import { usualTaxIn } from "../../domain/business/tax.js";
 import { serviceFields } from "../../domain/administration/serviceChanges.js";
 import { checkInvitations } from "../../domain/administration/invitationRows.js";
 import { parseInput } from "../../domain/core/fields.js";
@@ -27,7 +28,7 @@ export function useSetupForms(goForward) {
   }
 
   const business = useForm(
-    { name: "", ownerName: "", taxRatePct: "", ...region },
+    { name: "", ownerName: "", taxRatePct: "", ...region, ...usualTaxIn(region.country) },
     {
       parsers: { taxRatePct: orWhenEmpty(0, parsePercent) },
       onSubmit: (values) =>

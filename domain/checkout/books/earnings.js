@@ -51,9 +51,10 @@ const itemsOf = ({ items, serviceCount, serviceCents }) =>
  * Only a sale that `actor` may see is named.
  */
 export function* earningsLines(db, { staffId, ...range }, actor) {
+  const isShown = (entry) => !entry.practice && (!staffId || entry.staffId === staffId);
+  const entries = (yield* commissionsOn(db, range)).filter(isShown);
   const lines = [];
-  for (const entry of yield* commissionsOn(db, range)) {
-    if (entry.practice || (staffId && entry.staffId !== staffId)) continue;
+  for (const entry of entries) {
     const sale = yield* db.get("sales", entry.saleId);
     lines.push({
       id: entry.id,
@@ -67,5 +68,6 @@ export function* earningsLines(db, { staffId, ...range }, actor) {
       ...addUp([entry]),
     });
   }
-  return { lines: lines.sort((a, b) => b.at.localeCompare(a.at) || a.id.localeCompare(b.id)) };
+  lines.sort((a, b) => b.at.localeCompare(a.at) || a.id.localeCompare(b.id));
+  return { lines, total: addUp(entries) };
 }

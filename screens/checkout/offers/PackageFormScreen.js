@@ -1,6 +1,7 @@
 import Card from "../../../components/Card.js";
 import Field from "../../../components/Field.js";
 import FormPage from "../../../components/FormPage.js";
+import ItemTax, { itemTaxValues, parseOwnRate } from "../../../components/ItemTax.js";
 import MoneyField from "../../../components/MoneyField.js";
 import Row from "../../../components/Row.js";
 import RowGroup from "../../../components/RowGroup.js";
@@ -14,12 +15,11 @@ import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { useRecordForm } from "../../../hooks/useRecordForm.js";
 import { useQuery, useRecord } from "../../../hooks/useRecords.js";
 
-const BLANK = { name: "", serviceId: null, sessions: "", priceCents: "", taxable: true, active: true };
+const BLANK = { name: "", serviceId: null, sessions: "", priceCents: "", active: true };
 
-const valuesOf = ({ name, serviceId, sessions, priceCents, taxable, active }, currency) => ({
+const valuesOf = ({ name, serviceId, sessions, priceCents, active }, currency) => ({
   name,
   serviceId,
-  taxable,
   active,
   sessions: String(sessions),
   priceCents: amountText(priceCents, currency),
@@ -35,7 +35,9 @@ export default function PackageFormScreen({ route }) {
   const { currency } = useBusiness();
   const money = useMoney();
   const services = useQuery(activeServices);
-  const form = useRecordForm("package.save", offer, offer ? valuesOf(offer, currency) : BLANK, {
+  const initial = { ...(offer ? valuesOf(offer, currency) : BLANK), ...itemTaxValues(offer) };
+  const form = useRecordForm("package.save", offer, initial, {
+    taxRatePct: parseOwnRate,
     serviceId: chosenService,
     sessions: parseWholeNumber,
     priceCents: (typed) => parseAmount(typed, currency),
@@ -60,7 +62,7 @@ export default function PackageFormScreen({ route }) {
         </Row>
       </Card>
       <RowGroup>
-        <SwitchRow title="Charge sales tax" {...form.field("taxable")} />
+        <ItemTax form={form} />
         <SwitchRow title="On sale" subtitle="Sessions already sold stay valid" {...form.field("active")} />
       </RowGroup>
     </FormPage>
