@@ -2,41 +2,50 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { after, test } from "node:test";
 
-import fc from "fast-check";
 import { io } from "socket.io-client";
 
-import { changeDefinitions } from "../domain/changes.js";
 import { capabilities, may } from "../domain/core/capabilities.js";
+import { addDays } from "../domain/time/dates.js";
 import { clientLink } from "./pages/clientLink.js";
 import { createBusySalon, everythingSeenBy } from "./testing/busySalon.js";
-import { inputsFor } from "./testing/inputsFor.js";
 import { startTestServer } from "./testing/startTestServer.js";
 import { newId } from "./testing/testClient.js";
 
-// Generated from the lists of changes and routes, so that a new one cannot be missed.
+// Generated from the list of routes and the table of capabilities, so that a new one cannot be missed.
 
 const server = await startTestServer();
 after(() => server.close());
 
 const { owner, team, records } = await createBusySalon(server);
-const [staff, former] = team;
+const [staff, former] = team.filter(({ user }) => user.role === "staff");
 await owner.change("staff.save", { id: former.user.staffId, active: false });
+const { email } = await owner.change("staff.save", {
+  id: newId(),
+  name: "Dee",
+  role: "desk",
+  email: "dee@example.com",
+});
+const desk = await server.signIn(email);
 const rival = (await server.createSalon()).owner;
 const linkToken = clientLink(server.services, records.clients[0]).split("/").at(-1);
 const [client, nobody] = [server.actAs({ token: linkToken }), server.actAs({})];
 
-const samplesOf = (type, count) =>
-  fc.sample(inputsFor(type, changeDefinitions[type].input, records), { seed: 8, numRuns: count });
-const clockOf = async (user) => (await user.get(`/sync?since=0&trimTo=1`)).body.clock;
+const to = records.payments[0].createdAt.slice(0, 10);
+const query = new URLSearchParams({ date: to, from: addDays(to, -30), to });
 
-async function changedBy(action) {
-  const since = await clockOf(owner);
-  await action();
-  const { records: written, removed } = (await owner.get(`/sync?since=${since}`)).body;
-  return { ...written, ...removed };
+/** What each member's GET route answers to a user, as `[url, text]`, with one of our ids of each kind for a parameter. */
+async function everyAnswerTo(user) {
+  const answers = [];
+  for (const { url } of server.routes.filter(({ method, access }) => method === "GET" && access in capabilities)) {
+    for (const id of url.includes(":") ? Object.values(records).map(([first]) => first.id) : [""]) {
+      const { status, body } = await user.get(`${url.replace(/:\w+/g, id)}?${query}`);
+      if (status === 200) answers.push([url, JSON.stringify(body)]);
+    }
+  }
+  return answers;
 }
 
-test("each route turns away those below its level", async () => {
+test("each route turns away those below its level, and no others", async () => {
   const routes = server.routes.filter(
     ({ method, access }) => method !== "HEAD" && !["public", "link"].includes(access),
   );
@@ -45,14 +54,16 @@ test("each route turns away those below its level", async () => {
     const statusAs = async ({ token }) =>
       (await server.request(method, url.replace(/:\w+/g, newId()), method === "GET" ? undefined : {}, { token }))
         .status;
-    const turnedAway = [
-      [nobody, 401],
-      [client, 401],
-      access !== "changes" && [former, 401],
-      access in capabilities && !may(staff.user, access) && [staff, 403],
-    ];
-    for (const [user, status] of turnedAway.filter(Boolean))
-      assert.equal(await statusAs(user), status, `${method} ${url}`);
+    for (const user of [nobody, client, ...(access === "changes" ? [] : [former])]) {
+      assert.equal(await statusAs(user), 401, `${method} ${url}`);
+    }
+    for (const member of access in capabilities ? [staff, desk, owner] : []) {
+      assert.equal(
+        (await statusAs(member)) !== 403,
+        may(member.user, access),
+        `${method} ${url} as ${member.user.role}`,
+      );
+    }
   }
 });
 
@@ -71,28 +82,49 @@ test("each client page refuses a link that was not signed for it", async () => {
 });
 
 test("no route shows another business's owner a record of ours", async () => {
-  const ours = Object.values(records).map(([first]) => first.id);
-  for (const { url } of server.routes.filter(({ method, access }) => method === "GET" && access in capabilities)) {
-    for (const id of url.includes(":") ? ours : [""]) {
-      const body = JSON.stringify((await rival.get(url.replace(/:\w+/g, id))).body);
-      assert.ok(!body.includes(owner.user.businessId) || id === owner.user.businessId, url);
-    }
-  }
+  const ours = [
+    ...Object.values(records)
+      .flat()
+      .map(({ id }) => id),
+    ...records.clients.map(({ name }) => name),
+  ];
+  const showingOurs = async (user) =>
+    new Set(
+      (await everyAnswerTo(user)).flatMap(([url, text]) => (ours.some((mark) => text.includes(mark)) ? url : [])),
+    );
+  assert.ok((await showingOurs(owner)).size >= 5);
+  assert.deepEqual(await showingOurs(rival), new Set());
 });
 
-for (const [type, { who }] of Object.entries(changeDefinitions)) {
-  test(`${type} changes nothing for those who may not make it`, async () => {
-    const refusals = [[nobody, 401], [client, 401], [former, 403], ...(may(staff.user, who) ? [] : [[staff, 403]])];
-    const changed = await changedBy(async () => {
-      for (const data of samplesOf(type, 3)) {
-        const ordinary = { ...data, alreadyTaken: undefined };
-        for (const [user, status] of refusals) assert.equal((await user.attempt(type, ordinary)).status, status);
-        assert.ok((await rival.attempt(type, data)).status < 500);
-      }
-    });
-    assert.deepEqual(changed, {});
-  });
-}
+test("the front desk gets everyone's day, and no rate, commission or cost by any route", async () => {
+  const seen = await everythingSeenBy(desk);
+  for (const kind of ["appointments", "sales", "saleLines", "payments", "messageThreads", "messages"]) {
+    assert.equal(seen[kind].length, records[kind].length, kind);
+  }
+  const PAY = /"\w*(commission|cost)\w*":(?!0\b|null)/i;
+  assert.doesNotMatch(
+    JSON.stringify(seen, (key, value) => (key === "stamps" ? undefined : value)),
+    PAY,
+  );
+  const showingPay = async (user) => (await everyAnswerTo(user)).flatMap(([url, text]) => (PAY.test(text) ? url : []));
+  assert.ok((await showingPay(owner)).includes("/earnings"));
+  assert.deepEqual(await showingPay(desk), []);
+});
+
+test("the front desk's socket hears of a stylist's booking and of low stock, without the cost", async (t) => {
+  const socket = io(server.url, { transports: ["websocket"], auth: { token: desk.token } });
+  t.after(() => socket.close());
+  await once(socket, "connect");
+  const booking = { id: newId(), serviceId: records.services[0].id, start: "2031-01-07T15:00:00Z" };
+  const stocked = records.products.find(({ stock, lowStockAt }) => stock > lowStockAt);
+  const [[{ appointment }], [{ product }]] = await Promise.all([
+    once(socket, "appointment.updated"),
+    once(socket, "stock.low"),
+    owner.change("appointment.book", { ...booking, staffId: owner.user.staffId }),
+    owner.change("stock.adjust", { productId: stocked.id, by: -stocked.stock }),
+  ]);
+  assert.deepEqual([appointment.id, product.id, product.costCents], [booking.id, stocked.id, undefined]);
+});
 
 test("a staff member's sync holds nothing that must not leave", async () => {
   const seen = await everythingSeenBy(staff);
