@@ -15,19 +15,26 @@ import Awaited from "../sales/Awaited.js";
 import ReceiptPaper from "./receipt/ReceiptPaper.js";
 import SendReceipt from "./receipt/SendReceipt.js";
 
-function Outcome({ receipt: { refunded, total, lastChange } }) {
-  const tone = refunded ? tones.warning : tones.success;
+const ICONS = { paid: "checkmark-circle", owed: "alert-circle" };
+
+function Outcome({ receipt: { outcome, lastChange } }) {
+  const tone = outcome.state === "paid" ? tones.success : tones.warning;
   return (
     <Card style={styles.outcome}>
       <View style={[styles.halo, { backgroundColor: tone.fill }]}>
-        <Icon name={refunded ? "arrow-undo-circle" : "checkmark-circle"} size={56} color={tone.text} />
+        <Icon name={ICONS[outcome.state] ?? "arrow-undo-circle"} size={56} color={tone.text} />
       </View>
       <Text variant="label" color={tone.text}>
-        {refunded ? "Refunded" : "Paid in full"}
+        {outcome.title}
       </Text>
       <Text variant="hero" center>
-        {total}
+        {outcome.amount}
       </Text>
+      {outcome.detail && (
+        <Text variant="caption" center>
+          {outcome.detail}
+        </Text>
+      )}
       {lastChange && (
         <Text variant="amount" color={colors.pressed} center>
           Change {lastChange}

@@ -14,7 +14,7 @@ export default function SaleFigures({ details: { sale, lines, dueCents } }) {
   const money = useMoney();
   const team = useRecords("staff");
   const nameOf = (staffId) => team.find(({ id }) => id === staffId)?.name;
-  const figures = useQuery(figureRows, sale);
+  const figures = useQuery(figureRows, sale, lines);
 
   return (
     <>

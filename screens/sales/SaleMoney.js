@@ -1,6 +1,7 @@
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
-import { paymentTitle } from "../../domain/checkout/receipts/figures.js";
+import Text from "../../components/Text.js";
+import { describeReturn, paymentTitle } from "../../domain/checkout/receipts/figures.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { dotted, METHOD_ICONS } from "./saleWords.js";
@@ -23,8 +24,12 @@ export default function SaleMoney({ details: { payments, refunds } }) {
   const money = useMoney();
   const business = useBusiness();
   const when = ({ createdAt }) => formatDayAndTime(createdAt, business);
-  const destination = ({ paymentId, status }) =>
-    paymentTitle(payments.find(({ id }) => id === paymentId)) + (status === "succeeded" ? "" : " (not returned yet)");
+  const howReturned = ({ returns }) =>
+    returns.map((part) => (
+      <Text key={part.paymentId} variant="caption">
+        {`${money(part.amountCents)} ${describeReturn({ payments }, part)}`}
+      </Text>
+    ));
 
   return (
     <>
@@ -52,9 +57,11 @@ export default function SaleMoney({ details: { payments, refunds } }) {
             icon="return-down-back-outline"
             tone="pink"
             title={refundTitle(refund)}
-            subtitle={dotted(refund.returns.map(destination).join(", "), when(refund), refund.reason)}
+            subtitle={dotted(when(refund), refund.reason)}
             value={money(-refund.amountCents)}
-          />
+          >
+            {howReturned(refund)}
+          </ListRow>
         ))}
       </RowGroup>
     </>

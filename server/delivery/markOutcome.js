@@ -1,4 +1,5 @@
 import { settleCampaign } from "../campaigns/settleCampaign.js";
+import { markReceipt } from "../receipts/markReceipt.js";
 
 /** Gives the record `delivery: { state, error }`, its state being "sent", "saved" or "failed". */
 const mark =
@@ -15,6 +16,7 @@ const markers = {
   messages: mark({ fieldsFor: ({ state }) => ({ state: state === "failed" ? "failed" : "sent" }) }),
   // Notices nearly always arrive, so only a failure, and its repair, are worth syncing to every phone.
   appointments: mark({ when: (appointment, { state }) => state === "failed" || Boolean(appointment.delivery) }),
+  sales: markReceipt,
   campaigns: settleCampaign,
   clients: leaveUnmarked,
   notifications: leaveUnmarked,

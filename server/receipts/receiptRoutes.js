@@ -32,13 +32,15 @@ function* receiptFor(db, actor, saleId) {
 }
 
 /** The message for a request, to the client's own address unless `to` gives another. Marks the sale as sending. */
-function* prepareMessage(ctx, actor, { saleId, channel, to }) {
+function* prepareMessage(ctx, actor, { saleId, channel, to }, deliveryId) {
   const receipt = yield* receiptFor(ctx, actor, saleId);
   const { stored, wanted, parse, write } = CHANNELS[channel];
   const typed = to || (yield* ctx.get("clients", receipt.clientId))?.[stored];
   if (!typed) throw invalid(`Enter ${wanted}.`, "to");
   const recipient = parse(typed, yield* ctx.business());
-  ctx.put("sales", { ...(yield* ctx.need("sales", saleId)), delivery: { state: "queued", error: null } });
+  const sale = yield* ctx.need("sales", saleId);
+  const delivery = { id: deliveryId, state: "queued", error: null };
+  ctx.put("sales", { ...sale, deliveries: { ...sale.deliveries, [channel]: delivery } });
   return { channel, to: recipient, ...write(receipt), about: { kind: "sales", id: saleId } };
 }
 
@@ -57,7 +59,7 @@ export function receiptRoutes(app, services) {
     await records.transact(businessId, async (transaction) => {
       const repeated = transaction.trx.selectFrom("deliveries").select("id").where("id", "=", deliveryId);
       if (await repeated.executeTakeFirst()) return;
-      const { result: message } = await transaction.commit((ctx) => prepareMessage(ctx, actor, request));
+      const { result: message } = await transaction.commit((ctx) => prepareMessage(ctx, actor, request, deliveryId));
       await queueDelivery({ ...transaction, services }, { ...message, id: deliveryId, businessId });
     });
     return reply.code(202).send({ state: "queued" });

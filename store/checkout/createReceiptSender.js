@@ -34,7 +34,8 @@ export function createReceiptSender(phone) {
   });
 
   return async function send(request) {
-    const others = () => unsent().filter(({ saleId, error }) => saleId !== request.saleId || !error);
+    const replaces = ({ saleId, channel, error }) => error && saleId === request.saleId && channel === request.channel;
+    const others = () => unsent().filter((kept) => !replaces(kept));
     const keep = () => phone.setLocal(UNSENT_RECEIPTS, [...others(), request]);
     if (!phone.state.getState().online) return keep();
     try {

@@ -3,8 +3,8 @@ import { printedPage, table } from "./paper.js";
 
 const textRow = ({ label, value, note }) => `${label}${note ? ` (${note})` : ""}: ${value}`;
 const block = (lines) => lines.filter(Boolean).join("\n");
-const heading = ({ businessName, address, title, when, clientName, practiceNote }) => [
-  ...[businessName, address, title, when],
+const heading = ({ businessName, address, taxId, title, when, clientName, practiceNote }) => [
+  ...[businessName, address, taxId, title, when],
   ...[clientName && `For ${clientName}`, practiceNote],
 ];
 const totalRow = ({ total }) => ({ label: "Total", value: total });
@@ -16,18 +16,22 @@ export const receiptEmail = (receipt) => ({
     receipt.items.map(textRow),
     [...receipt.figures, totalRow(receipt)].map(textRow),
     receipt.payments.map(textRow),
+    receipt.balances.map(textRow),
     ["Thank you."],
   ]
     .map(block)
+    .filter(Boolean)
     .join("\n\n"),
 });
 
-/** A text leaves out the items, except gift cards, whose codes the client needs. */
+/** A text leaves out the items, except gift cards and deposits, which the client will come back with. */
 export const receiptText = (receipt) => ({
   text: block([
     `${receipt.businessName}: ${receipt.title}, ${receipt.when}`,
     receipt.practiceNote,
-    ...[...receipt.items.filter((item) => item.isGiftCard), totalRow(receipt), ...receipt.payments].map(textRow),
+    ...receipt.items.filter((item) => item.isPrepaid).map(textRow),
+    ...[...receipt.figures, totalRow(receipt), ...receipt.payments, ...receipt.balances].map(textRow),
+    receipt.taxId,
   ]),
 });
 
@@ -37,5 +41,6 @@ export const receiptPage = (receipt) =>
     table(receipt.figures),
     table([totalRow(receipt)], "total"),
     table(receipt.payments),
+    receipt.balances.length > 0 && table(receipt.balances),
     html`<p>Thank you.</p>`,
   ]);

@@ -1,17 +1,19 @@
 import { saleDetails } from "../sale/queries.js";
-import { lineValue } from "../sale/totals.js";
-import { sum } from "../../money/arithmetic.js";
+import { isPrepaid, lineValue } from "../sale/totals.js";
+import { codeEnding } from "../sale/giftCards.js";
+import { issuerOf } from "../../business/pastDetails.js";
 import { formatMoney } from "../../money/currency.js";
-import { formatDay, formatTime } from "../../time/format.js";
-import { figureRows, paymentRows } from "./figures.js";
+import { formatDay, formatDayAndTime, formatTime } from "../../time/format.js";
+import { figureRows } from "./figures.js";
+import { balanceRows, changeOf, moneyRows, outcomeOf } from "./moneyRows.js";
 
-function noteOn(line, money) {
-  if (line.kind === "giftcard") return `Code ${line.code}`;
+function noteOn(line, money, business) {
+  // Whoever tops up a card need not be the one who may spend it.
+  if (line.kind === "giftcard") return line.topUp ? `Ending ${codeEnding(line.code)}` : `Code ${line.code}`;
+  if (line.bookedFor) return `For ${formatDayAndTime(line.bookedFor, business)}`;
   if (line.clientPackageId) return "Package session";
   return line.qty > 1 ? `${line.qty} × ${money(line.unitCents)}` : null;
 }
-
-const changeOf = ({ tenderedCents, amountCents }) => (tenderedCents ?? amountCents) - amountCents;
 
 function practiceNoteOf(payments) {
   const taken = payments.filter(({ status }) => status === "succeeded");
@@ -24,40 +26,46 @@ export function* receiptOf(db, saleId) {
   const details = yield* saleDetails(db, saleId);
   if (!details?.sale.closedAt) return null;
   const { sale, lines, payments } = details;
-  const business = yield* db.business();
-  const { name, address, currency } = business;
+  const today = yield* db.business();
+  const business = { ...today, ...issuerOf(today, sale) };
+  const { name, address, currency, taxName, taxNumber } = business;
   const money = (cents) => formatMoney(cents, currency);
-  const inWords = ({ label, cents }) => ({ label, value: money(cents) });
-  const changeCents = sum(payments, changeOf);
+  const inWords = ({ label, cents, baseCents }) => ({
+    label,
+    value: money(cents),
+    note: baseCents === undefined ? null : `on ${money(baseCents)}`,
+  });
+  const outcome = outcomeOf(details, money);
+  // Credit comes off after the cash that it leaves to pay.
+  const last = payments.findLast(({ method }) => method !== "credit");
   const firstService = lines.find(({ kind }) => kind === "service");
 
   return {
     saleId,
     businessName: name,
-    address: address || null,
+    address,
+    taxId: taxNumber && `${taxName ?? "Tax"} number ${taxNumber}`,
     practice: sale.practice,
-    delivery: sale.delivery,
+    deliveries: sale.deliveries ?? {},
     title: sale.number ? `Receipt ${sale.number}` : "Receipt",
     practiceNote: sale.practice ? practiceNoteOf(payments) : null,
     numbered: Boolean(sale.number),
-    refunded: sale.status === "refunded",
+    outcome,
+    refunded: outcome.state === "refunded",
     when: `${formatDay(sale.closedAt, business, "D MMMM YYYY")}, ${formatTime(sale.closedAt, business)}`,
     clientId: sale.clientId,
     clientName: (yield* db.get("clients", sale.clientId))?.name ?? null,
     items: lines.map((line) => ({
       label: line.name,
       value: money(lineValue(line)),
-      note: noteOn(line, money),
-      isGiftCard: line.kind === "giftcard",
+      note: noteOn(line, money, business),
+      isPrepaid: isPrepaid(line),
     })),
-    figures: (yield* figureRows(db, sale)).map(inWords),
+    figures: (yield* figureRows(db, sale, lines)).map(inWords),
     total: money(sale.totalCents),
-    payments: [
-      ...paymentRows(payments),
-      ...(changeCents ? [{ label: "Change given", cents: changeCents }] : []),
-      ...(sale.refundedCents ? [{ label: "Refunded", cents: -sale.refundedCents }] : []),
-    ].map(inWords),
-    lastChange: changeOf(payments.at(-1)) ? money(changeOf(payments.at(-1))) : null,
+    payments: moneyRows(details, money),
+    balances: yield* balanceRows(db, details, money),
+    lastChange: last && changeOf(last) && outcome.state === "paid" ? money(changeOf(last)) : null,
     nextVisit: firstService ? { serviceId: firstService.refId, staffId: firstService.staffId } : null,
   };
 }

@@ -28,6 +28,7 @@ export default function ReceiptPaper({ receipt }) {
     <Card>
       <View>
         <Text variant="rowTitle">{receipt.businessName}</Text>
+        {receipt.taxId && <Text variant="caption">{receipt.taxId}</Text>}
         <Text variant="caption">{[receipt.when, receipt.clientName].filter(Boolean).join(" · ")}</Text>
       </View>
       <Rows rows={receipt.items} />
@@ -35,6 +36,7 @@ export default function ReceiptPaper({ receipt }) {
         <AmountRow strong label="Total" value={receipt.total} />
       </Rows>
       <Rows rows={receipt.payments} />
+      {receipt.balances.length > 0 && <Rows rows={receipt.balances} />}
     </Card>
   );
 }

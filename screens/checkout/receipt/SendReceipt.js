@@ -38,15 +38,27 @@ const CHANNELS = {
   },
 };
 
-const OUTCOMES = {
-  kept: { icon: "time-outline", message: "The receipt will be sent when the phone is back online." },
-  queued: { message: "Sending the receipt." },
-  sent: { tone: "success", message: "The receipt was sent." },
-  saved: { tone: "success", message: "The receipt was saved locally, in the server's outbox." },
-};
+function outcomeOf({ state, error }, channel) {
+  const way = CHANNELS[channel].title.toLowerCase();
+  const outcomes = {
+    kept: { icon: "time-outline", message: `The ${way} will be sent when the phone is back online.` },
+    queued: { message: `Sending the ${way}.` },
+    sent: { tone: "success", message: `The ${way} was sent.` },
+    saved: { tone: "success", message: `The ${way} was saved locally, in the server's outbox.` },
+  };
+  return outcomes[state] ?? { tone: "danger", message: `The ${way} could not be sent. ${error}` };
+}
 
-const outcomeOf = ({ state, error }) =>
-  OUTCOMES[state] ?? { tone: "danger", message: `The receipt could not be sent. ${error}` };
+/** How the latest receipt by one channel stands. */
+function Delivery({ receipt, channel }) {
+  const unsent = useLocal(UNSENT_RECEIPTS)?.findLast(
+    (kept) => kept.saleId === receipt.saleId && kept.channel === channel,
+  );
+  const delivery = unsent
+    ? { state: unsent.error ? "failed" : "kept", error: unsent.error }
+    : receipt.deliveries[channel];
+  return delivery ? <Notice {...outcomeOf(delivery, channel)} /> : null;
+}
 
 function AddressForm({ saleId, channel, client, onSent }) {
   const { label, kind, show, parse } = CHANNELS[channel];
@@ -82,8 +94,6 @@ export default function SendReceipt({ receipt }) {
   const [channel, setChannel] = useState(null);
   const client = useRecord("clients", receipt.clientId);
   const [share, sharing] = useAction(() => shareAsPdf(receiptPage(receipt), receipt.title));
-  const unsent = useLocal(UNSENT_RECEIPTS)?.findLast(({ saleId }) => saleId === receipt.saleId);
-  const delivery = unsent ? { state: unsent.error ? "failed" : "kept", error: unsent.error } : receipt.delivery;
   const close = () => setChannel(null);
   return (
     <>
@@ -93,7 +103,9 @@ export default function SendReceipt({ receipt }) {
         ))}
         <Tile icon="print-outline" title="PDF or print" disabled={sharing} onPress={share} />
       </Row>
-      {delivery && <Notice {...outcomeOf(delivery)} />}
+      {Object.keys(CHANNELS).map((name) => (
+        <Delivery key={name} receipt={receipt} channel={name} />
+      ))}
       {channel && (
         <Sheet title={`${CHANNELS[channel].title} the receipt`} icon={CHANNELS[channel].icon} onClose={close}>
           <AddressForm saleId={receipt.saleId} channel={channel} client={client} onSent={close} />
