@@ -141,6 +141,9 @@ export function createPhone(device) {
      */
     dispatchOnline: (drafts) => workspace.dispatchOnline(drafts),
 
+    /** Queues such changes without waiting for a connection. Nothing shows until the server agrees. */
+    dispatchWhenOnline: (drafts) => workspace.dispatchAll(drafts, { serverDecides: true }),
+
     /** Sends a refused change again in its old place, as it was or corrected. */
     retry: (changeId, corrected) => workspace.retry(changeId, corrected),
     /** Sends again, for another client, the refused changes that name one who has been deleted. */

@@ -6,9 +6,22 @@ import Page from "../../components/Page.js";
 import { carts } from "../../store/checkout/carts.js";
 import Counter from "./Counter.js";
 
-function OpenedCart({ from, navigation }) {
-  const [opened, setOpened] = useState(() => carts.find(from));
-  if (opened) return <Counter key={opened.id} opened={opened} onStartAgain={() => setOpened(carts.find({}))} />;
+export default function CheckoutScreen({ route, navigation }) {
+  const from = route.params ?? {};
+  const address = JSON.stringify(from);
+  const [shown, setShown] = useState(() => ({ address, opened: carts.find(from) }));
+  const { opened } = shown;
+  // A cart with a payment takes its sale's address, so that a reload finds it. That is still the same cart.
+  if (shown.address !== address) {
+    setShown({ address, opened: opened && opened.id === from.saleId ? opened : carts.find(from) });
+  }
+
+  function startAgain() {
+    if (address === "{}") setShown({ address, opened: carts.find({}) });
+    else navigation.replaceParams({});
+  }
+
+  if (opened) return <Counter key={opened.id} opened={opened} onStartAgain={startAgain} />;
   return (
     <Page title="Checkout">
       <EmptyState
@@ -20,9 +33,4 @@ function OpenedCart({ from, navigation }) {
       </EmptyState>
     </Page>
   );
-}
-
-export default function CheckoutScreen({ route, navigation }) {
-  const from = route.params ?? {};
-  return <OpenedCart key={JSON.stringify(from)} from={from} navigation={navigation} />;
 }

@@ -4,6 +4,7 @@ import { toast } from "sonner-native";
 import { addLine } from "../../domain/checkout/cart/edits.js";
 import { priceCart } from "../../domain/checkout/cart/priceCart.js";
 import { messageOf } from "../../hooks/useAction.js";
+import { useAwaited } from "../../hooks/useAwaited.js";
 import { useNow } from "../../hooks/useNow.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -17,6 +18,8 @@ export function useCart(opened) {
   const cart = kept ?? opened;
   const bill = useQuery(priceCart, cart, useNow());
 
+  const awaited = useAwaited(opened.id);
+
   const [actions] = useState(() => {
     async function edit(change, ...args) {
       try {
@@ -29,9 +32,9 @@ export function useCart(opened) {
       edit,
       set: (fields) => edit((current) => ({ ...current, ...fields })),
       // A gift card's refId is the id of the card that it will become.
-      add: ({ kind, refId = phone.newId(), unitCents }) => edit(addLine, { id: phone.newId(), kind, refId, unitCents }),
+      add: ({ refId = phone.newId(), ...chosen }) => edit(addLine, { ...chosen, id: phone.newId(), refId }),
     };
   });
 
-  return { cart, bill, ...actions };
+  return { cart, bill, awaited, editable: !bill.frozen && !awaited, ...actions };
 }

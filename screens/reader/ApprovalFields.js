@@ -1,6 +1,7 @@
 import Field from "../../components/Field.js";
 import { parseInput, text } from "../../domain/core/fields.js";
 import { invalid } from "../../domain/core/refusal.js";
+import { orWhenEmpty } from "../../hooks/useForm.js";
 
 export const emptyApproval = { last4: "", approvalCode: "" };
 
@@ -15,12 +16,26 @@ export const approvalParsers = {
   approvalCode: (typed) => parseInput(text("The approval code", LONGEST_CODE), typed),
 };
 
+export const optionalApprovalParsers = {
+  last4: orWhenEmpty(null, approvalParsers.last4),
+  approvalCode: orWhenEmpty(null, approvalParsers.approvalCode),
+};
+
 /** What a terminal prints for an approved card. */
-export default function ApprovalFields({ form }) {
+export default function ApprovalFields({ form, optional }) {
+  const placeholder = optional ? "Optional" : undefined;
   return (
     <>
-      {"last4" in form.values && <Field label="Last four digits" kind="number" {...form.field("last4")} />}
-      <Field label="Approval code" kind="code" hint="On the receipt, often as AUTH" {...form.field("approvalCode")} />
+      {"last4" in form.values && (
+        <Field label="Last four digits" kind="number" placeholder={placeholder} {...form.field("last4")} />
+      )}
+      <Field
+        label="Approval code"
+        kind="code"
+        placeholder={placeholder}
+        hint="On the receipt, often as AUTH"
+        {...form.field("approvalCode")}
+      />
     </>
   );
 }

@@ -1,10 +1,13 @@
 import { useState } from "react";
 
+import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import ChipChoice from "../../components/ChipChoice.js";
+import EmptyState from "../../components/EmptyState.js";
 import Field from "../../components/Field.js";
 import FormPage from "../../components/FormPage.js";
 import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import { amountForCard } from "../../domain/checkout/payment/cardAmounts.js";
 import { clash } from "../../domain/core/refusal.js";
@@ -15,7 +18,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
 import { readTypedCard } from "../../reader/typedCard.js";
 import { cardDesk } from "../../store/cards/cards.js";
 import { phone } from "../../store/phone.js";
-import ApprovalFields, { approvalParsers, emptyApproval } from "./ApprovalFields.js";
+import ApprovalFields, { emptyApproval, optionalApprovalParsers } from "./ApprovalFields.js";
 import MissingSale from "./MissingSale.js";
 import SaleBalance from "./SaleBalance.js";
 import { useCardSale, useReturnToSale } from "./useCardSale.js";
@@ -41,38 +44,73 @@ function TypedCardFields({ form }) {
   );
 }
 
+/** Why the amount that this screen opened with must no longer be asked for, or null. */
+function whyNotDue({ sale, dueCents, pending }, amountCents, money) {
+  if (sale.status !== "open") return `This sale has been ${sale.status}`;
+  if (pending) return "Another card payment is in progress";
+  return dueCents < amountCents ? `Only ${money(dueCents)} is due now` : null;
+}
+
 function ManualCard({ params, details }) {
   const { saleId } = params;
   const money = useMoney();
   const canType = useCanPractise();
+  // A sale that began as practice takes no real money.
+  const isPractice = canType && details.sale.practice;
   const returnToSale = useReturnToSale(saleId);
-  const [way, setWay] = useState("terminal");
+  const [way, setWay] = useState(isPractice ? "typed" : "terminal");
+  const [isPaying, setPaying] = useState(false);
   const [paymentId] = useState(phone.newId);
   const [amountCents] = useState(() => amountForCard(params.amountCents, details.dueCents));
 
   const onTerminal = useForm(emptyApproval, {
-    parsers: approvalParsers,
-    async onSubmit(approval) {
-      // The other terminal has the money, so this queues like cash when the connection drops.
-      const taken = { method: "card_manual", status: "succeeded", alreadyTaken: true };
-      await phone.dispatch("payment.record", { id: paymentId, saleId, amountCents, ...taken, ...approval });
-      leave(returnToSale);
-    },
+    parsers: optionalApprovalParsers,
+    onSubmit: (approval) =>
+      pay(() => {
+        // The other terminal has the money, so this queues like cash when the connection drops.
+        const taken = { method: "card_manual", status: "succeeded", alreadyTaken: true };
+        return phone.dispatch("payment.record", { id: paymentId, saleId, amountCents, ...taken, ...approval });
+      }),
   });
   const typed = useForm(
     { number: "", expiry: "", code: "" },
     {
-      async onSubmit(fields) {
-        await cardDesk.charge({ saleId, amountCents, card: readTypedCard(fields) });
-        const view = cardDesk.state.getState()[saleId];
-        if (view.outcome?.status !== "succeeded") throw clash("not_approved", describeView(view, money).detail);
-        leave(returnToSale);
-      },
+      onSubmit: (fields) =>
+        pay(async () => {
+          await cardDesk.charge({ saleId, amountCents, card: readTypedCard(fields) });
+          const view = cardDesk.state.getState()[saleId];
+          if (view.outcome?.status !== "succeeded") throw clash("not_approved", describeView(view, money).detail);
+        }),
     },
   );
   const leave = useLeaveGuard(onTerminal.dirty || typed.dirty);
   const amount = money(amountCents);
   const isTyped = way === "typed";
+
+  /** This screen's own payment changes the sale too, and must not read as another phone's. */
+  function pay(take) {
+    setPaying(true);
+    return take().then(
+      () => leave(returnToSale),
+      (error) => {
+        setPaying(false);
+        throw error;
+      },
+    );
+  }
+
+  const notDue = !isPaying && whyNotDue(details, amountCents, money);
+  if (notDue) {
+    return (
+      <Page title={TITLE} footer={<Button title="Back to the sale" onPress={() => leave(returnToSale)} />}>
+        <EmptyState icon="hand-left-outline" tone="warning" title={notDue} message="Do not charge the card.">
+          {amountCents > 0 && !isTyped && (
+            <Button compact variant="secondary" title={`${amount} was already charged`} onPress={onTerminal.submit} />
+          )}
+        </EmptyState>
+      </Page>
+    );
+  }
 
   return (
     <FormPage
@@ -80,11 +118,13 @@ function ManualCard({ params, details }) {
       form={isTyped ? typed : onTerminal}
       submitLabel={`${isTyped ? "Charge" : "Record"} ${amount}`}
     >
-      {canType && <ChipChoice label="How the card is taken" options={WAYS} value={way} onChange={setWay} />}
+      {canType && !isPractice && (
+        <ChipChoice label="How the card is taken" options={WAYS} value={way} onChange={setWay} />
+      )}
       {isTyped ? (
         <Notice tone="warning" message="Practice: no money moves. Try 4242 4242 4242 4242." />
       ) : (
-        <Notice message={`Take ${amount} on your own card terminal, then copy these from its receipt.`} />
+        <Notice message={`Take ${amount} on your own card terminal, then record it here.`} />
       )}
       <Card>{isTyped ? <TypedCardFields form={typed} /> : <ApprovalFields form={onTerminal} />}</Card>
       <SaleBalance details={details} />

@@ -3,16 +3,21 @@ import { useState } from "react";
 
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
-import Field from "../../components/Field.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Sheet from "../../components/Sheet.js";
 import { returnsByReader } from "../../domain/checkout/refund/refundPlan.js";
 import { paymentTitle } from "../../domain/checkout/receipts/figures.js";
+import { useAwaited } from "../../hooks/useAwaited.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
+import { useMay } from "../../hooks/usePhoneState.js";
+import { answered } from "../../store/checkout/awaited.js";
 import { phone } from "../../store/phone.js";
-import { dotted } from "./saleWords.js";
+import ApprovalFields, { approvalParsers, optionalApprovalParsers } from "../reader/ApprovalFields.js";
+import AwaitedNotice from "./AwaitedNotice.js";
+import { describeReturns, dotted } from "./saleWords.js";
+import WayBackChoice from "./WayBackChoice.js";
 
 const STATES = {
   due: "Not returned yet",
@@ -20,10 +25,12 @@ const STATES = {
   failed: "The refund did not go through",
 };
 
-function TerminalForm({ part: { refundId, paymentId }, onDone }) {
+function TerminalForm({ part: { refundId, paymentId, status }, onDone }) {
+  const isDeclined = status === "failed";
   const form = useForm(
     { approvalCode: "" },
     {
+      parsers: { approvalCode: isDeclined ? approvalParsers.approvalCode : optionalApprovalParsers.approvalCode },
       async onSubmit({ approvalCode }) {
         const outcome = { status: "succeeded", approvalCode, alreadyTaken: true };
         await phone.dispatch("refund.settle", { refundId, paymentId, ...outcome });
@@ -33,7 +40,29 @@ function TerminalForm({ part: { refundId, paymentId }, onDone }) {
   );
   return (
     <>
-      <Field label="Approval code" kind="code" hint="From the terminal's slip" {...form.field("approvalCode")} />
+      <ApprovalFields form={form} optional={!isDeclined} />
+      <Notice tone="danger" message={form.error} />
+      <Button title="Record the refund" busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}
+
+function OtherWayForm({ details, part, onDone }) {
+  const money = useMoney();
+  const form = useForm(
+    { method: "cash" },
+    {
+      async onSubmit({ method }) {
+        const data = { refundId: part.refundId, paymentId: part.paymentId, status: "succeeded", method };
+        await answered(phone.dispatchOnline([{ type: "refund.settle", data }]));
+        onDone();
+      },
+    },
+  );
+  return (
+    <>
+      <WayBackChoice sale={details.sale} {...form.field("method")} />
+      <Notice message={describeReturns(details, [{ ...part, method: form.values.method }], money)} />
       <Notice tone="danger" message={form.error} />
       <Button title="Record the refund" busy={form.busy} onPress={form.submit} />
     </>
@@ -41,12 +70,14 @@ function TerminalForm({ part: { refundId, paymentId }, onDone }) {
 }
 
 /** A card's share of a refund, from `openCardReturns`, until the money is back on the card. */
-export default function CardReturn({ part }) {
+export default function CardReturn({ details, part }) {
   const navigation = useNavigation();
   const money = useMoney();
+  const choosesWay = useMay("refund");
   const pending = part.status === "pending";
-  const [recording, setRecording] = useState(false);
-  const close = () => setRecording(false);
+  const [recording, setRecording] = useState(null);
+  const close = () => setRecording(null);
+  const awaited = useAwaited(part.refundId);
 
   return (
     <Card title="Card refund">
@@ -57,17 +88,31 @@ export default function CardReturn({ part }) {
         subtitle={dotted(STATES[part.status], part.declineReason, part.practice && "Practice")}
         value={money(part.amountCents)}
       />
-      {returnsByReader(part) && (
+      {awaited && <AwaitedNotice change={awaited} />}
+      {!awaited && returnsByReader(part) && (
         <Button
           compact
           title={pending ? "Finish the card refund" : "Refund with the reader"}
           onPress={() => navigation.navigate("CardRefund", { saleId: part.payment.saleId })}
         />
       )}
-      {!pending && (
-        <Button compact variant="secondary" title="Refunded on another terminal" onPress={() => setRecording(true)} />
+      {!awaited && !pending && (
+        <Button
+          compact
+          variant="secondary"
+          title="Refunded on another terminal"
+          onPress={() => setRecording("terminal")}
+        />
       )}
-      {recording && (
+      {!awaited && !pending && !part.practice && choosesWay && (
+        <Button compact variant="plain" title="Give it back another way" onPress={() => setRecording("other")} />
+      )}
+      {recording === "other" && (
+        <Sheet icon="return-down-back-outline" title="Give it back another way" onClose={close}>
+          <OtherWayForm details={details} part={part} onDone={close} />
+        </Sheet>
+      )}
+      {recording === "terminal" && (
         <Sheet
           icon="card-outline"
           title={`${money(part.amountCents)} back to the card`}

@@ -16,7 +16,7 @@ function describe(line, money) {
   return dotted(
     `${qty > 1 ? `${qty} for ` : ""}${money(planLine(line, { qty }).amountCents)}`,
     line.clientPackageId && "the session goes back",
-    unused && `${kind === "giftcard" ? money(unused.left) : countOf(unused.left, "session")} left`,
+    unused && `${kind === "package" ? countOf(unused.left, "session") : money(unused.left)} left`,
   );
 }
 

@@ -11,6 +11,8 @@ import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import { canRefund, canRefundTip, planRefund, refundableQty } from "../../domain/checkout/refund/refundPlan.js";
+import { isDeposit } from "../../domain/checkout/sale/deposits.js";
+import { useAwaited } from "../../hooks/useAwaited.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
@@ -18,22 +20,27 @@ import { useSaleDetails } from "../../hooks/useSaleDetails.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import Awaited from "./Awaited.js";
+import AwaitedNotice from "./AwaitedNotice.js";
 import RefundLine from "./RefundLine.js";
 import { describeReturns } from "./saleWords.js";
 import { showReturns } from "./showReturns.js";
+import WayBackChoice from "./WayBackChoice.js";
 
-function RefundForm({ details, navigation, onSending }) {
+function RefundForm({ details, depositFor, navigation, onSending }) {
   const { sale, lines } = details;
   const money = useMoney();
-  const form = useForm({ choices: {}, tip: false, reason: "" }, { onSubmit });
+  const deposits = lines.filter((line) => isDeposit(line) && line.refId === depositFor);
+  const chosen = Object.fromEntries(deposits.map(({ id, qty }) => [id, { qty }]));
+  const form = useForm({ choices: chosen, tip: false, method: null, reason: "" }, { onSubmit });
   const leave = useLeaveGuard(form.values.reason !== "");
-  const { choices, tip } = form.values;
+  const { choices, tip, method } = form.values;
 
   // Another phone may refund part of the sale while this screen is open.
   const choiceFor = (line) => ({ ...choices[line.id], qty: Math.min(choices[line.id]?.qty ?? 0, refundableQty(line)) });
   const request = {
     lines: lines.map((line) => ({ lineId: line.id, ...choiceFor(line) })).filter(({ qty }) => qty > 0),
     refundTip: tip && canRefundTip(sale),
+    method,
   };
   const plan = request.lines.length || request.refundTip ? planRefund(details, request) : null;
 
@@ -62,7 +69,6 @@ function RefundForm({ details, navigation, onSending }) {
         onSending(null);
         throw error;
       }
-      toast.warning(error.message);
       leave(() => navigation.popTo("Sale", { id: sale.id }));
     }
   }
@@ -101,6 +107,11 @@ function RefundForm({ details, navigation, onSending }) {
           <AmountRow label="Tax" value={money(plan.taxCents)} />
           {plan.tipCents > 0 && <AmountRow label="Tip" value={money(plan.tipCents)} />}
           <AmountRow strong label="To refund" value={money(plan.amountCents)} />
+        </Card>
+      )}
+      {plan?.amountCents > 0 && (
+        <Card title="How it goes back">
+          {!sale.practice && <WayBackChoice asPaid sale={sale} {...form.field("method")} />}
           <Notice message={describeReturns(details, plan.returns, money)} />
         </Card>
       )}
@@ -116,9 +127,20 @@ export default function RefundScreen({ route, navigation }) {
   // The form stays as it was sent while its own refund arrives.
   const [sent, setSent] = useState(null);
   const details = sent ?? data;
+  const awaited = useAwaited(route.params?.saleId);
 
-  if (details && canRefund(details))
-    return <RefundForm details={details} navigation={navigation} onSending={setSent} />;
+  if (awaited && !sent) {
+    return (
+      <Page title="Refund">
+        <AwaitedNotice change={awaited} />
+      </Page>
+    );
+  }
+  if (details && canRefund(details)) {
+    return (
+      <RefundForm details={details} depositFor={route.params.depositFor} navigation={navigation} onSending={setSent} />
+    );
+  }
   return (
     <Page title="Refund">
       {details ? (

@@ -7,8 +7,10 @@ import Notice from "../../components/Notice.js";
 import Text from "../../components/Text.js";
 import { planReturns } from "../../domain/checkout/refund/refundPlan.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useAwaited } from "../../hooks/useAwaited.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useMay } from "../../hooks/usePhoneState.js";
+import { answered } from "../../store/checkout/awaited.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { colors } from "../../theme/index.js";
@@ -21,6 +23,7 @@ export default function ReviewCard({ details }) {
   const money = useMoney();
   const navigation = useNavigation();
   const mayReview = useMay("refund");
+  const awaited = useAwaited(sale.id);
 
   const review = { id: sale.id, expectedCents: sale.overpaidCents };
 
@@ -37,8 +40,8 @@ export default function ReviewCard({ details }) {
       icon: "return-down-back-outline",
     });
     if (!agreed) return;
-    await phone.dispatchOnline([{ type: "sale.review", data: { ...review, refundExcess: true } }]);
-    showReturns(navigation, sale.id, returns);
+    const asking = phone.dispatchOnline([{ type: "sale.review", data: { ...review, refundExcess: true } }]);
+    if (await answered(asking)) showReturns(navigation, sale.id, returns);
   });
 
   if (!sale.needsReview && !sale.overpaidCents) return null;
@@ -53,6 +56,7 @@ export default function ReviewCard({ details }) {
         <Button
           compact
           title={`Refund the extra ${money(sale.overpaidCents)}`}
+          disabled={Boolean(awaited)}
           busy={refunding}
           onPress={refundExcess}
         />

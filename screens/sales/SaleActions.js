@@ -3,7 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
 import { canRefund } from "../../domain/checkout/refund/refundPlan.js";
+import { useAwaited } from "../../hooks/useAwaited.js";
 import { useMay } from "../../hooks/usePhoneState.js";
+import AwaitedNotice from "./AwaitedNotice.js";
 import { useVoidSale } from "./useVoidSale.js";
 
 export default function SaleActions({ details }) {
@@ -12,7 +14,9 @@ export default function SaleActions({ details }) {
   const mayRefund = useMay("refund");
   const open = (route) => () => navigation.navigate(route, { saleId: sale.id });
   const [askToVoid, voiding] = useVoidSale(sale.id);
+  const awaited = useAwaited(sale.id);
 
+  if (awaited) return <AwaitedNotice change={awaited} />;
   if (sale.status === "open") {
     return (
       <Row even>

@@ -30,7 +30,7 @@ export default function SaleScreen({ route }) {
       )}
       <ReviewCard details={details} />
       {openCardReturns(details).map((part) => (
-        <CardReturn key={part.refundId + part.paymentId} part={part} />
+        <CardReturn key={part.refundId + part.paymentId} details={details} part={part} />
       ))}
       <SaleFigures details={details} />
       <SaleMoney details={details} />

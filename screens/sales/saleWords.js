@@ -6,6 +6,7 @@ export const METHOD_ICONS = {
   card_reader: "bluetooth-outline",
   card_manual: "card-outline",
   gift_card: "gift-outline",
+  credit: "wallet-outline",
 };
 
 const STATES = {
@@ -34,6 +35,7 @@ export const describeReturns = ({ payments }, returns, money) =>
       const amount = money(amountCents);
       if (method === "cash") return `Hand back ${amount} in cash.`;
       if (method === "check") return `Pay back ${amount} by check.`;
+      if (method === "credit") return `The client gets ${amount} as credit.`;
       const title = paymentTitle(payments.find(({ id }) => id === paymentId));
       return method === "gift_card" ? `${title} gets ${amount} back.` : `${title}: return ${amount} in the next step.`;
     })

@@ -6,6 +6,7 @@ import { saleDetails } from "../../domain/checkout/sale/queries.js";
 import { planReturns } from "../../domain/checkout/refund/refundPlan.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
+import { answered } from "../../store/checkout/awaited.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { describeReturns } from "./saleWords.js";
@@ -30,7 +31,8 @@ export function useVoidSale(saleId) {
 
     // Money goes back only when the server agrees, so that two phones cannot both return it.
     const send = returns.length ? phone.dispatchOnline : phone.dispatchAll;
-    await send([{ type: "sale.void", data: { id: saleId, expectedCents: details.paidCents } }]);
+    if (!(await answered(send([{ type: "sale.void", data: { id: saleId, expectedCents: details.paidCents } }]))))
+      return;
     toast.success("Sale voided");
     if (returns.some(isCard)) showReturns(navigation, saleId, returns);
   });

@@ -1,8 +1,18 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { addLine, changeLine, setQuantity, swapService } from "../../domain/checkout/cart/edits.js";
-import { appointmentsToAdd, unpaidCount } from "../../domain/checkout/cart/findCart.js";
+import { AxiosError } from "axios";
+
+import { tipFromShares } from "../../domain/checkout/cart/amounts.js";
+import {
+  addLine,
+  changeLine,
+  chooseClient,
+  removeLine,
+  setQuantity,
+  swapService,
+} from "../../domain/checkout/cart/edits.js";
+import { appointmentsToAdd, payableInAdvance, unpaidCount } from "../../domain/checkout/cart/findCart.js";
 import { priceCart } from "../../domain/checkout/cart/priceCart.js";
 import { HOUR, toIso, toMs } from "../../domain/time/units.js";
 import { recentCounts, shelf } from "../../domain/checkout/cart/shelves.js";
@@ -21,7 +31,7 @@ async function openCounter(options, from = {}) {
   const carts = createCartStore(phone);
   const opened = carts.find(from);
   await carts.edit(opened, (cart) => cart);
-  const bill = () => phone.read(priceCart, carts.find(from), Date.now());
+  const bill = () => phone.read(priceCart, carts.find({ saleId: opened.id }), Date.now());
   const edit = (change, ...args) => carts.edit(opened, (cart) => change(cart, ...args));
   return {
     phone,
@@ -43,10 +53,10 @@ test("a cart survives closing the app, and is gone once it is paid", async () =>
   await before.set({ tip: { percent: 15 } });
   await before.phone.close();
 
-  const { bill, payCash } = await openCounter({ disk: before.phone.disk });
+  const { carts, bill, payCash } = await openCounter({ disk: before.phone.disk });
   assert.deepEqual([bill().lines.length, bill().lines[0].qty, bill().totalCents], [1, 2, 4920]);
   await payCash();
-  assert.deepEqual(bill().lines, []);
+  assert.deepEqual(carts.find({}).lines, []);
 });
 
 test("a cart follows a price change until its first payment, and not after", async () => {
@@ -127,7 +137,7 @@ test("a sale that was set aside resumes on another phone with the same figures",
   const shown = first.bill();
   await first.carts.setAside(shown);
   await first.phone.sync();
-  assert.deepEqual(first.bill().lines, []);
+  assert.deepEqual(first.carts.find({}).lines, []);
 
   const second = await openCounter({ session: owner }, { saleId: shown.sale.id });
   assert.deepEqual(second.bill().figures, shown.figures);
@@ -162,7 +172,7 @@ test("a link that drops unnoticed never says that a payment will be sent later",
   const { phone, carts, add, bill } = await openCounter({ session: owner });
   await add("service", service.id);
   phone.link.down = true;
-  await assert.rejects(carts.saveOnline(bill()), { code: "connection_needed" });
+  await assert.rejects(carts.openOnline(bill()), { code: "connection_needed" });
 });
 
 test("a kept cart follows its appointment to a colleague, and another service takes its own price", async () => {
@@ -219,4 +229,153 @@ test("an appointment that another phone is taking money for is not charged again
   await sellUntaxed(salon, { kind: "service", refId: salon.service.id, unitCents: 5000, appointmentId });
   await syncBoth();
   await assert.rejects(payOn(first, 3400), /has been paid for in another sale/);
+});
+
+async function goOffline(phone) {
+  phone.link.down = true;
+  await phone.refresh();
+}
+
+async function reconnect(phone) {
+  Object.assign(phone.link, { down: false, meddle: null });
+  await phone.refresh();
+}
+
+/** Requests arrive, but from the first that names `type`, no reply does. */
+function loseRepliesFrom({ link }, type) {
+  link.meddle = async (send, { data = "" }) => {
+    const response = await send();
+    if (!data.includes(type)) return response;
+    link.down = true;
+    throw new AxiosError("The reply was lost.", "ERR_NETWORK");
+  };
+}
+
+test("after a gift card payment or a void whose reply is lost, nothing is taken until the server answers", async () => {
+  const salon = await server.createSalon();
+  await sellUntaxed(salon, { kind: "giftcard", unitCents: 3000, code: "GIFT1" });
+  const { phone, carts, add, bill, payCash } = await openCounter({ session: salon.owner });
+  await add("service", salon.service.id);
+  const saleId = bill().sale.id;
+
+  loseRepliesFrom(phone, "gift_card");
+  const gift = { id: newId(), amountCents: 3000, giftCardCode: "GIFT1" };
+  await assert.rejects(carts.spendGiftCard(bill(), gift), { code: "unconfirmed" });
+  await assert.rejects(payCash(), { code: "awaited" });
+  assert.notEqual(carts.find({}).id, saleId);
+  await reconnect(phone);
+  assert.equal(bill().dueCents, 2400);
+
+  loseRepliesFrom(phone, "sale.void");
+  await assert.rejects(phone.dispatchOnline([{ type: "sale.void", data: { id: saleId } }]), { code: "unconfirmed" });
+  await phone.close();
+  const reopened = await openCounter({ disk: phone.disk, link: phone.link }, { saleId });
+  await assert.rejects(reopened.payCash(), { code: "awaited" });
+  await reconnect(reopened.phone);
+  assert.equal(reopened.bill().status, "voided");
+});
+
+test("an appointment finds its cart without its own line, and a new sale finds no emptied or part-paid one", async () => {
+  const salon = await server.createSalon();
+  const { id: productId } = await addShampoo(salon);
+  const { id: clientId } = await salon.addClient();
+  const { id: appointmentId } = await bookTomorrow(salon);
+  const visit = await openCounter({ session: salon.owner }, { appointmentId });
+  await visit.edit(removeLine, visit.bill().lines[0].id);
+  await visit.add("product", productId);
+  await visit.payCash(500);
+  assert.equal(visit.carts.find({ appointmentId }).id, visit.bill().sale.id);
+
+  const { carts, add, set, edit, bill, payCash } = await openCounter({ session: salon.owner });
+  await add("product", productId);
+  await set({ clientId, discount: { type: "percent", typed: "10" }, tip: { cents: 500 } });
+  await edit(removeLine, bill().lines[0].id);
+  assert.equal(carts.find({}).clientId, null);
+  await add("product", productId);
+  assert.equal(bill().totalCents, 2160);
+  await payCash(500);
+  assert.deepEqual(carts.find({}).lines, []);
+});
+
+test("a resumed sale takes a client's custom price and keeps its percent tip, and the owner's own price", async () => {
+  const salon = await server.createSalon({ taxRatePct: 0 });
+  const { owner, service } = salon;
+  const { id: clientId } = await salon.addClient();
+  await owner.change("clientPrice.save", { id: newId(), clientId, serviceId: service.id, priceCents: 4000 });
+  const first = await openCounter({ session: owner });
+  await first.add("service", service.id);
+  await first.add("service", service.id, { unitCents: 1000 });
+  await first.set({ tip: { percent: 20 } });
+  await first.carts.setAside(first.bill());
+  await first.phone.sync();
+
+  const { edit, bill } = await openCounter({ session: owner }, { saleId: first.bill().sale.id });
+  await edit(chooseClient, clientId);
+  assert.deepEqual([...bill().lines.map(({ unitCents }) => unitCents), bill().sale.tipCents], [4000, 1000, 1000]);
+});
+
+test("a shared tip leaves a member whose line is removed", async () => {
+  const salon = await server.createSalon();
+  const [ana, ben] = [salon.owner, await salon.addStaff()].map(({ user }) => user.staffId);
+  const { add, set, edit, bill } = await openCounter({ session: salon.owner });
+  for (const staffId of [ana, ben]) await add("service", salon.service.id, { staffId });
+  await set(tipFromShares({ [ana]: 300, [ben]: 700 }));
+  await edit(removeLine, bill().lines[1].id);
+  assert.deepEqual(bill().tips, [{ staffId: ana, cents: 1000 }]);
+});
+
+test("no cash is taken for a gift card code that is in use, or for a product that went off sale", async () => {
+  const salon = await server.createSalon();
+  const { id: productId } = await addShampoo(salon);
+  await sellUntaxed(salon, { kind: "giftcard", unitCents: 3000, code: "GIFT1" });
+  const { phone, add, edit, bill, payCash } = await openCounter({ session: await salon.addStaff() });
+  await add("giftcard", newId(), { unitCents: 5000, code: "gift 1" });
+  await assert.rejects(payCash(), /already in use/);
+  await goOffline(phone);
+  await assert.rejects(payCash(), /needs a connection/);
+
+  await edit(changeLine, bill().lines[0].id, { code: null });
+  await add("product", productId);
+  await salon.owner.change("product.save", { id: productId, active: false });
+  await reconnect(phone);
+  await assert.rejects(payCash(), /Shampoo is no longer on sale/);
+  assert.deepEqual(phone.all("payments"), []);
+});
+
+test("a deposit comes off its own visit by itself, and offline only the rest is asked for", async () => {
+  const salon = await server.createSalon();
+  const session = salon.owner;
+  const { id: clientId } = await salon.addClient();
+  const first = await bookTomorrow(salon, { clientId });
+  const later = await bookTomorrow(salon, { clientId, start: toIso(toMs(first.start) + 48 * HOUR) });
+  for (const [{ id }, amountCents] of [
+    [first, "3000"],
+    [later, "1000"],
+  ]) {
+    const deposit = await openCounter({ session }, { depositFor: id, amountCents });
+    assert.equal(deposit.phone.read(payableInAdvance, id, Date.now()), 5400);
+    await deposit.payCash();
+    await deposit.phone.sync();
+  }
+
+  const { phone, set, bill, payCash } = await openCounter({ session }, { appointmentId: first.id });
+  assert.equal(phone.read(payableInAdvance, first.id, toMs(first.start)), 0);
+  for (const [credit, dueCents] of [
+    ["none", 5400],
+    ["all", 1400],
+    [null, 2400],
+  ]) {
+    await set({ credit });
+    assert.equal(bill().dueCents, dueCents);
+  }
+  await goOffline(phone);
+  await assert.rejects(payCash(5400), { code: "due_changed" });
+  await payCash(1000);
+  await payCash();
+  assert.deepEqual([bill().status, bill().dueCents], ["open", 0]);
+
+  await reconnect(phone);
+  const { creditCents, deposits } = phone.get("clients", clientId);
+  assert.deepEqual([bill().status, creditCents, deposits], ["paid", 1000, { [later.id]: 1000 }]);
+  assert.equal(phone.get("sales", bill().sale.id).needsReview, false);
 });

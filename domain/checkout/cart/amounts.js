@@ -1,7 +1,7 @@
 import { takeCash } from "../sale/totals.js";
 import { invalid } from "../../core/refusal.js";
 import { soFar } from "../../core/soFar.js";
-import { spread, sum } from "../../money/arithmetic.js";
+import { percentOf, spread, sum } from "../../money/arithmetic.js";
 import { decimalsOf, formatMoney } from "../../money/currency.js";
 import { parseAmount } from "../../money/typedNumbers.js";
 
@@ -9,12 +9,21 @@ const inUnitsOf = (currency, amounts) => amounts.map((cents) => (decimalsOf(curr
 
 export const giftAmounts = (currency) => inUnitsOf(currency, [2500, 5000, 7500, 10_000]);
 
+const notesOf = (currency) => inUnitsOf(currency, [500, 1000, 2000, 5000, 10_000]);
+
 /** Up to three round amounts above what is due, as a client would hand them over. */
 export function likelyCash(dueCents, currency) {
-  const notes = inUnitsOf(currency, [500, 1000, 2000, 5000, 10_000]);
-  const rounded = notes.map((note) => (Math.floor(dueCents / note) + 1) * note);
+  const rounded = notesOf(currency).map((note) => (Math.floor(dueCents / note) + 1) * note);
   return [...new Set(rounded)].sort((a, b) => a - b).slice(0, 3);
 }
+
+/** Whether cash looks mistyped: many times what is due, with more change than a large note would need. */
+export const isAbsurdCash = ({ amountCents, changeCents }, currency) =>
+  changeCents >= notesOf(currency).at(-1) && changeCents >= 3 * amountCents;
+
+/** The usual deposits on a price. */
+export const depositChoices = (fullCents) =>
+  [25, 50, 100].map((percent) => ({ percent, cents: percentOf(fullCents, percent) }));
 
 /** The first person's share when two, three or four split what is due. */
 export const evenShares = (dueCents) =>

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { cashOutcome, evenShares, likelyCash } from "./amounts.js";
+import { cashOutcome, evenShares, isAbsurdCash, likelyCash } from "./amounts.js";
 import { expiryAfter, lastDayOf } from "./couponTerms.js";
 
 test("quick cash amounts are round in the business's currency", () => {
@@ -27,4 +27,10 @@ test("a coupon lasts to the end of its last day, also when the clocks change", (
   const expiresAt = expiryAfter("2027-03-14", "America/New_York");
   assert.equal(expiresAt, "2027-03-15T04:00:00.000Z");
   assert.equal(lastDayOf({ expiresAt }, "America/New_York"), "2027-03-14");
+});
+
+test("a slipped decimal point is queried, and a large note is not", () => {
+  const queried = (typed, dueCents) => isAbsurdCash(cashOutcome(typed, "USD", dueCents), "USD");
+  assert.deepEqual([queried("5400", 5400), queried("540", 5400)], [true, true]);
+  assert.deepEqual([queried("100", 200), queried("200", 5400), queried("1000", 81_000)], [false, false, false]);
 });

@@ -1,5 +1,6 @@
+import { clientPackageIdOf } from "../sale/packages.js";
 import { quantity } from "../sale/saleInput.js";
-import { parseInput } from "../../core/fields.js";
+import { parseInput, text } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { invalid } from "../../core/refusal.js";
 import { parseWholeNumber } from "../../money/typedNumbers.js";
@@ -10,9 +11,11 @@ import { parseWholeNumber } from "../../money/typedNumbers.js";
  *   id        the id that its sale will have
  *   slot      where it was started, so that starting there again finds it
  *   lines     `{ id, kind, refId, qty }`, and where they apply `appointmentId`, `staffId`,
- *             `clientPackageId`, `code`, and a `unitCents` that replaces the catalogue's price
+ *             `clientPackageId`, `code`, `topUp`, a custom line's `name` and `taxable`, and a
+ *             `unitCents` that replaces the catalogue's price
  *   discount  `{ type, typed }`, kept as typed so that a half-typed value survives too
  *   tip       `{ percent }`, `{ cents }` or null
+ *   credit    "none" to leave the client's credit alone, "all" to use what is held for other visits too
  */
 export const emptyCart = ({ id, slot, staffId, clientId = null }) => ({
   id,
@@ -28,6 +31,8 @@ export const emptyCart = ({ id, slot, staffId, clientId = null }) => ({
 
 export const parseQuantity = (typed) => parseInput(quantity, parseWholeNumber(typed));
 
+export const parseLineName = (typed) => parseInput(text("The name"), typed);
+
 export const changeLine = (cart, lineId, fields) => ({
   ...cart,
   lines: cart.lines.map((line) => (line.id === lineId ? { ...line, ...fields } : line)),
@@ -37,7 +42,14 @@ export const changeLine = (cart, lineId, fields) => ({
 export const swapService = (cart, lineId, refId) =>
   changeLine(cart, lineId, { refId, unitCents: undefined, clientPackageId: null });
 
-export const removeLine = (cart, lineId) => ({ ...cart, lines: cart.lines.filter(({ id }) => id !== lineId) });
+/** A package takes its sessions with it, and the last line takes the discount, coupon and tip. */
+export function removeLine(cart, lineId) {
+  const itsPackage = clientPackageIdOf({ id: lineId });
+  const lines = cart.lines
+    .filter(({ id }) => id !== lineId)
+    .map((line) => (line.clientPackageId === itsPackage ? { ...line, clientPackageId: null } : line));
+  return lines.length ? { ...cart, lines } : emptyCart(cart);
+}
 
 export const setQuantity = (cart, lineId, qty) =>
   qty === 0 ? removeLine(cart, lineId) : changeLine(cart, lineId, { qty: parseInput(quantity, qty) });
@@ -47,6 +59,9 @@ export function addLine(cart, line) {
   const stacks = line.kind === "product" || line.kind === "package";
   const same = stacks && cart.lines.find(({ refId }) => refId === line.refId);
   if (same) return setQuantity(cart, same.id, same.qty + 1);
+  if (line.topUp && cart.lines.some(({ refId }) => refId === line.refId)) {
+    throw invalid("That gift card is in the cart already. Change its amount there.");
+  }
   if (cart.lines.length >= limits.linesPerSale) throw invalid(`A sale can have at most ${limits.linesPerSale} lines.`);
   return { ...cart, lines: [...cart.lines, { ...line, qty: 1 }] };
 }

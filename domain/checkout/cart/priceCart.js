@@ -1,20 +1,24 @@
-import { checkValue, couponFault } from "../sale/coupons.js";
-import { usablePackages } from "../sale/packages.js";
-import { saleDetails } from "../sale/queries.js";
-import { listedPrice } from "../sale/listedPrice.js";
-import { CATALOGUES } from "../sale/saleLines.js";
-import { balanceOf, checkFigures, lineValue, saleTotals, tipChoices } from "../sale/totals.js";
-import { customPriceOf } from "../../clients/customPrice.js";
 import { Refusal } from "../../core/refusal.js";
 import { percentOf, sum } from "../../money/arithmetic.js";
 import { parseAmount, parsePercent } from "../../money/typedNumbers.js";
-import { figureRows } from "../receipts/figures.js";
 import { toIso } from "../../time/units.js";
+import { briefRows, figureRows } from "../receipts/figures.js";
+import { checkValue, couponFault } from "../sale/coupons.js";
+import { giftLineName } from "../sale/giftCards.js";
+import { listedPrice } from "../sale/listedPrice.js";
+import { saleDetails } from "../sale/queries.js";
+import { CATALOGUES } from "../sale/saleLines.js";
+import { packagesBought } from "../sale/sessions.js";
+import { balanceOf, checkFigures, saleTotals, tipChoices } from "../sale/totals.js";
+import { creditPlan } from "./creditPlan.js";
+import { describeLine } from "./describeLine.js";
 
 const NO_DISCOUNT = { discountType: "none", discountValue: 0 };
 
 function* priceLine(db, cart, line) {
-  if (line.kind === "giftcard") return { ...line, name: "Gift card", taxable: false };
+  if (line.kind === "giftcard") return { ...line, name: giftLineName(line), taxable: false };
+  if (line.kind === "deposit") return { ...line, name: "Deposit", taxable: false };
+  if (line.kind === "custom") return line;
   const item = yield* db.get(CATALOGUES[line.kind], line.refId);
   const appointment = yield* db.get("appointments", line.appointmentId);
   const held = yield* db.get("clientPackages", line.clientPackageId);
@@ -45,6 +49,13 @@ function readDiscount({ type, typed }, lines, currency) {
   }
 }
 
+/** Shares that were set for another tip, or for a member who no longer has a line, do not hold. */
+function sharesHold(shares, { lines, staffId }, tipCents) {
+  const serves = (share) =>
+    lines.some((line) => line.kind === "service" && (line.staffId ?? staffId) === share.staffId);
+  return sum(shares, ({ cents }) => cents) === tipCents && shares.every((share) => !share.cents || serves(share));
+}
+
 function* currentTerms(db, cart, now) {
   const { currency, taxRatePct, pricesIncludeTax = false } = yield* db.business();
   const lines = [];
@@ -56,11 +67,17 @@ function* currentTerms(db, cart, now) {
     offer && !lapsedCoupon ? { id: offer.id, code: offer.code, type: offer.type, value: offer.value } : null;
 
   const { id, clientId, staffId, tip } = cart;
-  const untipped = { id, clientId, staffId, taxRatePct, pricesIncludeTax, ...discount, coupon, lines };
-  const tipCents = tip?.percent ? percentOf(saleTotals(untipped).tipBaseCents, tip.percent) : (tip?.cents ?? 0);
-  // Shares that were set for another tip no longer hold.
-  const tipSplit = cart.tipSplit && sum(cart.tipSplit, ({ cents }) => cents) === tipCents ? cart.tipSplit : null;
-  return { sale: { ...untipped, tipCents, tipSplit }, discountFault, lapsedCoupon };
+  const terms = { id, clientId, staffId, taxRatePct, pricesIncludeTax, ...discount, coupon, lines };
+  const bought = yield* packagesBought(db, terms);
+  const withWorth = (line) => ({
+    ...line,
+    sessionCents: (bought.find((held) => held.id === line.clientPackageId) ?? line).sessionCents,
+  });
+  const untipped = { ...terms, lines: lines.map(withWorth) };
+  const tipPct = tip?.percent ?? null;
+  const tipCents = tipPct ? percentOf(saleTotals(untipped).tipBaseCents, tipPct) : (tip?.cents ?? 0);
+  const tipSplit = cart.tipSplit && sharesHold(cart.tipSplit, untipped, tipCents) ? cart.tipSplit : null;
+  return { sale: { ...untipped, tipCents, tipPct, tipSplit }, bought, discountFault, lapsedCoupon };
 }
 
 function frozenTerms({ sale, lines }) {
@@ -82,62 +99,27 @@ function frozenTerms({ sale, lines }) {
   };
 }
 
-/** A package of the client's that still has a session for this line, after the cart's other lines. */
-function* sessionOffer(db, lines, line, clientId) {
-  const left = (held) => held.remaining - sum(lines, (other) => (other.clientPackageId === held.id ? other.qty : 0));
-  const usable = yield* usablePackages(db, clientId);
-  const held = usable.find((candidate) => candidate.serviceId === line.refId && left(candidate) >= line.qty);
-  return held ? { id: held.id, name: held.name, left: left(held) } : null;
-}
-
-/** Says so when another sale has taken money for this appointment, as a colleague's phone may have meanwhile. */
-function* paidElsewhere(db, saleId, appointment) {
-  if (!appointment) return null;
-  if (appointment.saleId && appointment.saleId !== saleId) return "This appointment has been paid for in another sale.";
-  for (const line of yield* db.find("saleLines", "appointmentId", appointment.id)) {
-    const other = line.saleId === saleId ? null : yield* saleDetails(db, line.saleId);
-    if (other?.sale.status === "open" && other.frozen)
-      return "This appointment is being paid for in another sale. Finish that one under Sales.";
-  }
-  return null;
-}
-
-function* describeLine(db, sale, line) {
-  const shown = { ...line, valueCents: lineValue(line) };
-  if (line.kind === "product") {
-    const stock = (yield* db.get("products", line.refId))?.stock ?? 0;
-    return { ...shown, stock, stockAfter: stock - line.qty };
-  }
-  if (line.kind !== "service") return shown;
-  const appointment = yield* db.get("appointments", line.appointmentId);
-  const clientId = appointment ? appointment.clientId : sale.clientId;
-  const staffId = line.staffId ?? sale.staffId;
-  return {
-    ...shown,
-    staffId,
-    staffName: (yield* db.get("staff", staffId))?.name,
-    clientName: (yield* db.get("clients", clientId))?.name,
-    hasCustomPrice: (yield* customPriceOf(db, clientId, line.refId))?.priceCents === line.unitCents,
-    paidElsewhere: yield* paidElsewhere(db, sale.id, appointment),
-    offer: line.clientPackageId ? null : yield* sessionOffer(db, sale.lines, line, clientId),
-  };
-}
-
 /**
  * A cart as the Checkout screen shows it, with `sale` as the data of `sale.save`. It follows the
- * catalogue until the first payment, and the saved sale from then on.
+ * catalogue until the first payment, and the saved sale from then on. `dueCents` is what to ask
+ * for, once `credit` has come off.
  */
 export function* priceCart(db, cart, now) {
   const saved = yield* saleDetails(db, cart.id);
-  const terms = saved?.frozen ? frozenTerms(saved) : yield* currentTerms(db, cart, now);
+  const { bought = [], ...terms } = saved?.frozen ? frozenTerms(saved) : yield* currentTerms(db, cart, now);
   const { sale } = terms;
   const totals = saleTotals(sale);
   const lines = [];
-  for (const line of totals.lines) lines.push(yield* describeLine(db, sale, line));
+  for (const line of totals.lines)
+    lines.push(yield* describeLine(db, { ...sale, bought, frozen: saved?.frozen }, line));
   const payments = saved?.payments ?? [];
+  const balance = balanceOf(totals.totalCents, payments);
+  const credit = yield* creditPlan(db, cart.credit, sale, payments, balance.dueCents);
   return {
     ...terms,
-    ...balanceOf(totals.totalCents, payments),
+    ...balance,
+    credit,
+    dueCents: balance.dueCents - credit.cents,
     lines,
     payments,
     status: saved?.sale.status ?? null,
@@ -145,6 +127,7 @@ export function* priceCart(db, cart, now) {
     tips: totals.tips,
     tipChoices: tipChoices(totals),
     discountsGiftCard: lines.some((line) => line.kind === "giftcard" && line.netCents < line.valueCents),
-    figures: yield* figureRows(db, { ...sale, ...totals }),
+    figures: yield* figureRows(db, { ...sale, ...totals }, totals.lines),
+    brief: briefRows(yield* db.business(), { ...sale, ...totals }),
   };
 }

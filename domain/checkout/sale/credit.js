@@ -21,6 +21,15 @@ export function creditFreeFor(client, appointmentIds) {
   return Math.max(0, creditOf(client) - forOthers);
 }
 
+/** A client's credit in its parts: `freeCents`, and each deposit with its appointment where the reader sees that. */
+export function* creditStatement(db, clientId) {
+  const client = yield* db.get("clients", clientId);
+  const deposits = [];
+  for (const [id, cents] of depositsOf(client))
+    deposits.push({ id, cents, appointment: yield* db.get("appointments", id) });
+  return { freeCents: creditFreeFor(client, []), deposits };
+}
+
 /** Adds `by` to a client's credit, and gives what `moveBalance` does. */
 export function* moveCredit(ctx, clientId, by) {
   const client = yield* ctx.get("clients", clientId);

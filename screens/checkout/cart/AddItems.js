@@ -51,7 +51,10 @@ export default function AddItems({ counter: { cart, add } }) {
         {chips}
       </ScrollView>
       {kind && (
-        <Sheet title={`Add a ${LINE_KINDS[kind].title.toLowerCase()}`} onClose={() => setKind(null)}>
+        <Sheet
+          title={`Add a ${LINE_KINDS[kind].noun ?? LINE_KINDS[kind].title.toLowerCase()}`}
+          onClose={() => setKind(null)}
+        >
           <Shelf kind={kind} counts={counts} clientId={cart.clientId} onAdd={addFromSheet} />
         </Sheet>
       )}

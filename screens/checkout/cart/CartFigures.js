@@ -13,7 +13,7 @@ export default function CartFigures({ bill }) {
       {bill.figures.map(({ label, cents }, index) => (
         <AmountRow key={index} label={label} value={money(cents)} />
       ))}
-      {bill.paidCents > 0 && <AmountRow strong label="Total" value={money(bill.totalCents)} />}
+      <AmountRow strong label="Total" value={money(bill.totalCents)} />
       <PaidRows payments={bill.payments} />
     </Card>
   );

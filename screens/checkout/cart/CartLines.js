@@ -10,15 +10,18 @@ import Stepper from "../../../components/Stepper.js";
 import Text from "../../../components/Text.js";
 import { changeLine, setQuantity } from "../../../domain/checkout/cart/edits.js";
 import { countOf } from "../../../domain/core/words.js";
-import { useMoney } from "../../../hooks/useBusiness.js";
+import { formatDayAndTime } from "../../../domain/time/format.js";
+import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { space } from "../../../theme/index.js";
 import LineForm from "./LineForm.js";
 import { LINE_KINDS } from "./lineKinds.js";
 import { stockWarning } from "./stockWarning.js";
 
-function detailsOf(line, hasStepper, money) {
+function detailsOf(line, hasStepper, money, business) {
   const details = [
     ...[line.clientName, line.staffName, line.code],
+    line.bookedFor && formatDayAndTime(line.bookedFor, business),
+    line.kind === "custom" && !line.taxable && "not taxed",
     line.clientPackageId ? "package session" : line.hasCustomPrice && "custom price",
     hasStepper && `${line.stock} in stock`,
     line.qty > 1 && (hasStepper ? `${money(line.unitCents)} each` : `${line.qty} × ${money(line.unitCents)}`),
@@ -28,6 +31,7 @@ function detailsOf(line, hasStepper, money) {
 
 function CartLine({ line, editable, edit, onOpen }) {
   const money = useMoney();
+  const business = useBusiness();
   const hasStepper = editable && line.kind === "product";
   const { offer } = line;
   return (
@@ -36,7 +40,7 @@ function CartLine({ line, editable, edit, onOpen }) {
         <ListRow
           icon={LINE_KINDS[line.kind].icon}
           title={line.name}
-          subtitle={detailsOf(line, hasStepper, money)}
+          subtitle={detailsOf(line, hasStepper, money, business)}
           value={hasStepper ? null : money(line.valueCents)}
           trailing={null}
           style={styles.item}
@@ -49,7 +53,14 @@ function CartLine({ line, editable, edit, onOpen }) {
           </View>
         )}
       </Row>
-      <Notice tone="danger" message={line.paidElsewhere} style={styles.notice} />
+      <Notice tone="danger" message={line.fault} style={styles.notice} />
+      {editable && line.strandedDepositCents > 0 && (
+        <Notice
+          tone="warning"
+          message={`${line.clientName} has paid a ${money(line.strandedDepositCents)} deposit. It comes off only when they are the one paying, and otherwise stays as their credit.`}
+          style={styles.notice}
+        />
+      )}
       {editable && <Notice tone="warning" message={stockWarning(line)} style={styles.notice} />}
       {editable && offer && (
         <Notice
@@ -64,9 +75,9 @@ function CartLine({ line, editable, edit, onOpen }) {
   );
 }
 
-export default function CartLines({ counter: { bill, edit } }) {
+export default function CartLines({ counter: { bill, editable, edit } }) {
   const [openId, setOpenId] = useState(null);
-  const open = !bill.frozen && bill.lines.find(({ id }) => id === openId);
+  const open = editable && bill.lines.find(({ id }) => id === openId);
   const close = () => setOpenId(null);
   return (
     <>
@@ -75,7 +86,7 @@ export default function CartLines({ counter: { bill, edit } }) {
           <ListRow icon="cart-outline" title="The cart is empty" subtitle="Add an item, or scan a barcode." />
         )}
         {bill.lines.map((line) => (
-          <CartLine key={line.id} line={line} editable={!bill.frozen} edit={edit} onOpen={() => setOpenId(line.id)} />
+          <CartLine key={line.id} line={line} editable={editable} edit={edit} onOpen={() => setOpenId(line.id)} />
         ))}
       </RowGroup>
       {open && (

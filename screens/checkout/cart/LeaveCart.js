@@ -25,7 +25,7 @@ export default function LeaveCart({ bill, onLeft }) {
 
   return (
     <Row even>
-      <Button compact variant="plain" title="Finish later" onPress={setAside} />
+      {bill.lines.length > 0 && <Button compact variant="plain" title="Finish later" onPress={setAside} />}
       {bill.status === "open" ? (
         <Button compact variant="dangerPlain" title="Void sale" busy={voiding} onPress={askToVoid} />
       ) : (

@@ -8,8 +8,16 @@ import SelectField from "../../../components/SelectField.js";
 import SwitchRow from "../../../components/SwitchRow.js";
 import { activeServices, activeStaff } from "../../../domain/business/queries.js";
 import { parseAboveZero } from "../../../domain/checkout/cart/amounts.js";
-import { changeLine, parseQuantity, removeLine, swapService } from "../../../domain/checkout/cart/edits.js";
+import {
+  changeLine,
+  parseLineName,
+  parseQuantity,
+  removeLine,
+  swapService,
+} from "../../../domain/checkout/cart/edits.js";
 import { codeText } from "../../../domain/checkout/sale/coupons.js";
+import { CATALOGUES } from "../../../domain/checkout/sale/saleLines.js";
+import { isPrepaid } from "../../../domain/checkout/sale/totals.js";
 import { parseInput } from "../../../domain/core/fields.js";
 import { amountText } from "../../../domain/money/currency.js";
 import { parseAmount } from "../../../domain/money/typedNumbers.js";
@@ -17,6 +25,7 @@ import { useBusiness } from "../../../hooks/useBusiness.js";
 import { orWhenEmpty, useForm } from "../../../hooks/useForm.js";
 import { useMay } from "../../../hooks/usePhoneState.js";
 import { useQuery } from "../../../hooks/useRecords.js";
+import { TaxSwitch } from "./CustomLineForm.js";
 
 /** One line's service, quantity, price, staff member and package session. Only the owner sets a price. */
 export default function LineForm({ line, edit, onDone }) {
@@ -25,8 +34,9 @@ export default function LineForm({ line, edit, onDone }) {
   const sellsForOthers = useMay("allSales");
   const staff = useQuery(activeStaff);
   const services = useQuery(activeServices);
-  const isGiftCard = line.kind === "giftcard";
-  const { qty, unitCents, staffId, code, clientPackageId } = line;
+  const isListed = line.kind in CATALOGUES;
+  const isCustom = line.kind === "custom";
+  const { name, taxable, qty, unitCents, staffId, code, clientPackageId } = line;
 
   function finish(change, fields) {
     onDone();
@@ -34,12 +44,21 @@ export default function LineForm({ line, edit, onDone }) {
   }
 
   const form = useForm(
-    { qty: String(qty), unitCents: amountText(unitCents, currency), code: code ?? "", staffId, clientPackageId },
+    {
+      name,
+      taxable,
+      qty: String(qty),
+      unitCents: amountText(unitCents, currency),
+      code: code ?? "",
+      staffId,
+      clientPackageId,
+    },
     {
       parsers: {
+        ...(isCustom && { name: parseLineName }),
         qty: parseQuantity,
-        unitCents: (typed) => (isGiftCard ? parseAboveZero : parseAmount)(typed, currency),
-        code: orWhenEmpty(null, (typed) => parseInput(codeText("The code"), typed)),
+        unitCents: (typed) => (isListed ? parseAmount : parseAboveZero)(typed, currency),
+        ...(!line.topUp && { code: orWhenEmpty(null, (typed) => parseInput(codeText("The code"), typed)) }),
       },
       onSubmit: (values, changed) => finish(changeLine, changed),
     },
@@ -56,13 +75,15 @@ export default function LineForm({ line, edit, onDone }) {
           onChange={(refId) => refId !== line.refId && finish(swapService, refId)}
         />
       )}
+      {isCustom && <Field label="What it is for" {...form.field("name")} />}
       <Row even>
-        {!isGiftCard && !line.appointmentId && <Field label="Quantity" kind="number" {...form.field("qty")} />}
-        {(setsPrices || isGiftCard) && !clientPackageId && (
-          <MoneyField label={isGiftCard ? "Amount" : "Price"} currency={currency} {...form.field("unitCents")} />
+        {!isPrepaid(line) && !line.appointmentId && <Field label="Quantity" kind="number" {...form.field("qty")} />}
+        {(setsPrices || !isListed) && !clientPackageId && (
+          <MoneyField label={isListed ? "Price" : "Amount"} currency={currency} {...form.field("unitCents")} />
         )}
       </Row>
-      {isGiftCard && (
+      {isCustom && <TaxSwitch form={form} />}
+      {line.kind === "giftcard" && !line.topUp && (
         <Field
           label="Code on the card"
           kind="code"

@@ -1,20 +1,17 @@
 import { useDeferredValue, useState } from "react";
 
-import Button from "../../../components/Button.js";
 import ListRow from "../../../components/ListRow.js";
-import MoneyField from "../../../components/MoneyField.js";
-import Row from "../../../components/Row.js";
 import RowGroup from "../../../components/RowGroup.js";
 import SearchField from "../../../components/SearchField.js";
 import Text from "../../../components/Text.js";
-import Tile from "../../../components/Tile.js";
-import { giftAmounts, parseAboveZero } from "../../../domain/checkout/cart/amounts.js";
+import { byCategory } from "../../../domain/business/queries.js";
 import { shelf } from "../../../domain/checkout/cart/shelves.js";
 import { countOf } from "../../../domain/core/words.js";
 import { formatDuration } from "../../../domain/time/format.js";
-import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
-import { useForm } from "../../../hooks/useForm.js";
+import { useMoney } from "../../../hooks/useBusiness.js";
 import { useQuery } from "../../../hooks/useRecords.js";
+import CustomLineForm from "./CustomLineForm.js";
+import GiftAmounts from "./GiftAmounts.js";
 import { LINE_KINDS } from "./lineKinds.js";
 
 const MOST_SHOWN = 12;
@@ -26,27 +23,6 @@ const DETAILS = {
   package: ({ sessions }) => countOf(sessions, "session"),
 };
 
-function GiftAmounts({ onAdd }) {
-  const { currency } = useBusiness();
-  const money = useMoney();
-  const add = (unitCents) => onAdd({ kind: "giftcard", unitCents });
-  const form = useForm(
-    { cents: "" },
-    { parsers: { cents: (typed) => parseAboveZero(typed, currency) }, onSubmit: ({ cents }) => add(cents) },
-  );
-  return (
-    <>
-      <Row even>
-        {giftAmounts(currency).map((cents) => (
-          <Tile key={cents} title={money(cents)} onPress={() => add(cents)} />
-        ))}
-      </Row>
-      <MoneyField label="Another amount" currency={currency} onSubmitEditing={form.submit} {...form.field("cents")} />
-      <Button title="Add gift card" onPress={form.submit} />
-    </>
-  );
-}
-
 function Items({ kind, counts, clientId, onAdd }) {
   const money = useMoney();
   const [search, setSearch] = useState("");
@@ -56,18 +32,20 @@ function Items({ kind, counts, clientId, onAdd }) {
   return (
     <>
       {onSale >= SEARCH_FROM && <SearchField label={`Search ${kind}s`} value={search} onChange={setSearch} />}
-      <RowGroup>
-        {matches.slice(0, MOST_SHOWN).map((item) => (
-          <ListRow
-            key={item.id}
-            icon={icon}
-            title={item.name}
-            subtitle={DETAILS[kind](item)}
-            value={money(item.priceCents)}
-            onPress={() => onAdd({ kind, refId: item.id })}
-          />
-        ))}
-      </RowGroup>
+      {byCategory(matches.slice(0, MOST_SHOWN)).map(({ category, items }, index) => (
+        <RowGroup key={category} title={category ?? (index > 0 && "Other services")}>
+          {items.map((item) => (
+            <ListRow
+              key={item.id}
+              icon={icon}
+              title={item.name}
+              subtitle={DETAILS[kind](item)}
+              value={money(item.priceCents)}
+              onPress={() => onAdd({ kind, refId: item.id })}
+            />
+          ))}
+        </RowGroup>
+      ))}
       {(matches.length === 0 || matches.length > MOST_SHOWN) && (
         <Text variant="caption" center>
           {onSale === 0 && none}
@@ -81,5 +59,6 @@ function Items({ kind, counts, clientId, onAdd }) {
 /** What can be added of one kind. */
 export default function Shelf({ kind, onAdd, ...props }) {
   if (kind === "giftcard") return <GiftAmounts onAdd={onAdd} />;
+  if (kind === "custom") return <CustomLineForm onAdd={onAdd} />;
   return <Items key={kind} kind={kind} onAdd={onAdd} {...props} />;
 }

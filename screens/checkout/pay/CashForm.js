@@ -6,11 +6,12 @@ import Notice from "../../../components/Notice.js";
 import Row from "../../../components/Row.js";
 import Text from "../../../components/Text.js";
 import Tile from "../../../components/Tile.js";
-import { cashOutcome, likelyCash, parseAboveZero } from "../../../domain/checkout/cart/amounts.js";
+import { cashOutcome, isAbsurdCash, likelyCash, parseAboveZero } from "../../../domain/checkout/cart/amounts.js";
 import { takeCash } from "../../../domain/checkout/sale/totals.js";
 import { amountText } from "../../../domain/money/currency.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { confirm } from "../../../store/confirm.js";
 import { radii, space, tones } from "../../../theme/index.js";
 
 export default function CashForm({ askedCents, onTake }) {
@@ -20,7 +21,17 @@ export default function CashForm({ askedCents, onTake }) {
     { handed: amountText(askedCents, currency) },
     {
       parsers: { handed: (typed) => parseAboveZero(typed, currency) },
-      onSubmit: ({ handed }) => onTake(takeCash(askedCents, handed)),
+      async onSubmit({ handed }) {
+        const cash = takeCash(askedCents, handed);
+        const query = {
+          title: `Were you handed ${money(handed)}?`,
+          message: `Only ${money(askedCents)} is due, so the change would be ${money(cash.changeCents)}.`,
+          confirmLabel: "Yes, take it",
+          cancelLabel: "Correct the amount",
+          icon: "cash-outline",
+        };
+        if (!isAbsurdCash(cash, currency) || (await confirm(query))) await onTake(cash);
+      },
     },
   );
   const { tenderedCents, changeCents, shortCents } = cashOutcome(form.values.handed, currency, askedCents);

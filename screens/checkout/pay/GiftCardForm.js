@@ -5,7 +5,7 @@ import Field from "../../../components/Field.js";
 import ListRow from "../../../components/ListRow.js";
 import Notice from "../../../components/Notice.js";
 import { giftCardPart } from "../../../domain/checkout/cart/amounts.js";
-import { codeText } from "../../../domain/checkout/sale/coupons.js";
+import { knownCodeText } from "../../../domain/checkout/sale/coupons.js";
 import { parseInput } from "../../../domain/core/fields.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { useForm } from "../../../hooks/useForm.js";
@@ -19,7 +19,7 @@ export default function GiftCardForm({ askedCents, onTake }) {
   const form = useForm(
     { code: "" },
     {
-      parsers: { code: (typed) => parseInput(codeText("The code"), typed) },
+      parsers: { code: (typed) => parseInput(knownCodeText("The code"), typed) },
       async onSubmit({ code }) {
         if (amountCents) await onTake({ amountCents, giftCardCode: card?.code });
         else setCard(await carts.lookUpGiftCard(code));

@@ -5,6 +5,7 @@ import Sheet from "../../../components/Sheet.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { carts } from "../../../store/checkout/carts.js";
+import { answered } from "../../../store/checkout/awaited.js";
 import CashForm from "./CashForm.js";
 import CheckForm from "./CheckForm.js";
 import GiftCardForm from "./GiftCardForm.js";
@@ -31,15 +32,10 @@ export default function PaymentSheet({ bill, payment: { id, method, amountCents 
 
   async function take({ changeCents, ...fields }) {
     const pay = method === "gift_card" ? carts.spendGiftCard : carts.takeByHand;
-    try {
-      await pay(bill, { id, method, ...fields });
-    } catch (error) {
-      // An unconfirmed payment is still queued, so staying here would invite a second one.
-      if (error.code !== "unconfirmed") throw error;
-      toast.warning(error.message);
-    }
+    await answered(pay(bill, { id, method, ...fields }));
     // The last payment's change is on the receipt.
-    if (changeCents && amountCents < bill.dueCents) toast.success(`Give ${money(changeCents)} change`);
+    if (changeCents && (amountCents < bill.dueCents || bill.credit.cents))
+      toast.success(`Give ${money(changeCents)} change`);
     onClose();
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { isCard } from "../../../domain/checkout/payment/paymentInput.js";
 import { useAction } from "../../../hooks/useAction.js";
+import { answered } from "../../../store/checkout/awaited.js";
 import { carts } from "../../../store/checkout/carts.js";
 import { confirm } from "../../../store/confirm.js";
 import { phone } from "../../../store/phone.js";
@@ -29,8 +30,9 @@ export function usePaying({ bill, set }, setPaying) {
     if (method !== "split" && !(await acceptsStock(bill))) return;
     // An untouched cart is kept from here on, so that a part-paid sale is found again.
     set({});
+    if (method === "credit") return answered(carts.openOnline(bill));
     if (!isCard({ method })) return setPaying({ method, amountCents, id: phone.newId() });
-    await carts.saveOnline(bill);
+    if (!(await answered(carts.openOnline(bill)))) return;
     navigation.navigate(CARD_SCREENS[method], { saleId: bill.sale.id, amountCents: String(amountCents) });
   });
 

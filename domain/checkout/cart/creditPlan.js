@@ -1,0 +1,23 @@
+import { sum } from "../../money/arithmetic.js";
+import { creditFreeFor, creditOf, heldFor } from "../sale/credit.js";
+import { isDeposit } from "../sale/deposits.js";
+
+/**
+ * How much of the client's credit comes off `dueCents` by itself: the deposits for the sale's own
+ * appointments, and whatever is held for no other. When none does, `choiceToUse` would take off `spareCents`.
+ */
+export function* creditPlan(db, choice, { clientId, lines }, payments, dueCents) {
+  const client = lines.some(isDeposit) ? null : yield* db.get("clients", clientId);
+  const named = lines.map(({ appointmentId }) => appointmentId);
+  const spent = sum(payments, ({ method, amountCents }) => (method === "credit" ? amountCents : 0));
+  const deposit = heldFor(client, named) - spent;
+  const most = Math.min(creditOf(client), dueCents);
+  const usual = Math.min(most, Math.max(deposit, creditFreeFor(client, named)));
+  const cents = { none: 0, all: most }[choice] ?? usual;
+  return {
+    cents,
+    spareCents: usual || most,
+    choiceToUse: usual ? null : "all",
+    name: deposit > 0 && cents <= deposit ? "Deposit" : "Credit",
+  };
+}
