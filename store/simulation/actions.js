@@ -113,6 +113,29 @@ export const actions = {
       giftCardCode: turn.random.pick(turn.world.giftCodes),
     }),
 
+  async takeDeposit(turn) {
+    const visit = turn.random.chance(60) && anyOf(turn, "appointments", ({ saleId }) => !saleId);
+    const clientId = visit ? visit.clientId : anyOf(turn, "clients").id;
+    const line = { kind: "deposit", refId: visit ? visit.id : clientId, unitCents: 1000 };
+    await takeMoney(turn, newSale(turn, [line], clientId));
+  },
+
+  async spendCredit(turn) {
+    const client = anyOf(turn, "clients", ({ creditCents }) => creditCents);
+    if (!client) return;
+    const sale = newSale(turn, [lineFor("product", anyOf(turn, "products"))], client.id);
+    const amountCents = Math.min(client.creditCents, saleTotals(sale).totalCents);
+    await spendOnline(turn.phone, sale, { method: "credit", amountCents });
+  },
+
+  async keepDeposit(turn) {
+    const visit = anyOf(turn, "appointments", ({ depositCents }) => depositCents);
+    if (!visit) return;
+    await turn.phone.dispatch("appointment.setStatus", { id: visit.id, status: "cancelled" });
+    const data = { appointmentId: visit.id, outcome: turn.random.pick(["fee", "credit"]) };
+    await turn.phone.dispatchOnline([{ type: "deposit.settle", data }]);
+  },
+
   async useSession(turn) {
     const held = anyOf(turn, "clientPackages");
     if (!held) return;
@@ -127,6 +150,7 @@ export const actions = {
       id: turn.phone.newId(),
       saleId: sale?.id,
       lines: [{ lineId: line?.id, qty: 1 }],
+      method: turn.random.pick([null, null, "cash", "credit"]),
     });
   },
 };

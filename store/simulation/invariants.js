@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 
 import { carriesMoney } from "../../domain/applyChange.js";
+import { isStoredValue } from "../../domain/checkout/payment/paymentInput.js";
+import { creditOf, heldFor } from "../../domain/checkout/sale/credit.js";
 import { kinds } from "../../domain/core/kinds.js";
 import { sum } from "../../domain/money/arithmetic.js";
 import { heldRanges, holdsTime } from "../../domain/schedule/heldTime.js";
@@ -39,7 +41,7 @@ function balancesAddUp(
   const paid = byId(payments);
   for (const [id, amountCents] of world.taken) assert.equal(paid[id]?.amountCents, amountCents, "A payment was lost.");
   const untold = payments.filter(
-    ({ id, method, amountCents }) => method !== "gift_card" && amountCents && !world.taken.has(id),
+    ({ id, method, amountCents }) => !isStoredValue({ method }) && amountCents && !world.taken.has(id),
   );
   assert.deepEqual(untold, []);
 
@@ -50,8 +52,8 @@ function balancesAddUp(
   const returns = refunds.flatMap((refund) => refund.returns);
   for (const card of giftCards) {
     const spent = sum(payments, ({ giftCardId, amountCents }) => (giftCardId === card.id ? amountCents : 0));
-    const back = sum(returns, ({ paymentId, amountCents }) =>
-      paid[paymentId].giftCardId === card.id ? amountCents : 0,
+    const back = sum(returns, ({ paymentId, method, amountCents }) =>
+      method === "gift_card" && paid[paymentId].giftCardId === card.id ? amountCents : 0,
     );
     assert.ok(card.balanceCents >= 0);
     if (kept(({ refId }) => refId === card.id)) assert.equal(card.balanceCents, 3000 - spent + back);
@@ -60,6 +62,24 @@ function balancesAddUp(
     assert.ok(held.remaining >= 0);
     if (!kept(({ saleId }) => saleId === held.purchasedSaleId)) continue;
     assert.equal(held.remaining, held.sessions - kept(({ clientPackageId }) => clientPackageId === held.id));
+  }
+}
+
+function creditAddsUp({ clients, appointments = [], sales = [], saleLines = [], payments = [], refunds = [] }) {
+  const asCredit = (parts) => sum(parts, ({ method, amountCents }) => (method === "credit" ? amountCents : 0));
+  for (const client of clients) {
+    const theirs = byId(sales.filter(({ clientId }) => clientId === client.id));
+    const ofClient = (records) => records.filter(({ saleId }) => theirs[saleId]);
+    const deposits = byId(
+      ofClient(saleLines).filter(({ kind, saleId }) => kind === "deposit" && theirs[saleId].closedAt),
+    );
+    const refunded = ({ lines, returns }) =>
+      asCredit(returns) - sum(lines, (line) => (deposits[line.lineId] ? line.takenBack : 0));
+    const paidIn = sum(Object.values(deposits), ({ netCents }) => netCents);
+    assert.equal(creditOf(client), paidIn - asCredit(ofClient(payments)) + sum(ofClient(refunds), refunded));
+  }
+  for (const { id, clientId, depositCents = 0 } of appointments) {
+    assert.equal(depositCents, heldFor(byId(clients)[clientId], [id]));
   }
 }
 
@@ -80,6 +100,7 @@ export async function checkInvariants(seats, world) {
   nothingIsLeftUnsent(seats, world);
   const records = await everythingSeenBy(seats[0].session);
   balancesAddUp(world, records);
+  creditAddsUp(records);
   nobodyIsDoubleBooked(records);
 }
 
@@ -92,6 +113,7 @@ export async function moneyOnRecord(owner) {
     payments: figures("payments", "saleId", "method", "amountCents", "status", "createdAt"),
     refunds: figures("refunds", "saleId", "kind", "amountCents", "lines", "returns", "createdAt"),
     giftCards: figures("giftCards", "code", "balanceCents"),
+    credit: Object.fromEntries((records.clients ?? []).filter(creditOf).map((client) => [client.id, creditOf(client)])),
     clientPackages: figures("clientPackages", "remaining"),
     products: figures("products", "stock"),
   };
