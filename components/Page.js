@@ -17,7 +17,17 @@ const CLEAR_OF_KEYBOARD = 110;
  * the children fill the page, as a List does. `wide` lets a tablet use more of its width.
  * The first screen of a desk's side pane has Close in place of Back.
  */
-export default function Page({ title, action, footer, onBack, root = false, scroll = true, wide = false, children }) {
+export default function Page({
+  title,
+  subtitle,
+  action,
+  footer,
+  onBack,
+  root = false,
+  scroll = true,
+  wide = false,
+  children,
+}) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { place, isDesk, isSide, isFirst } = usePane();
@@ -28,6 +38,7 @@ export default function Page({ title, action, footer, onBack, root = false, scro
     <>
       <PageHeader
         title={title}
+        subtitle={subtitle}
         action={action}
         onBack={onBack ?? (root || closes ? null : navigation.goBack)}
         onClose={closes ? navigation.goBack : null}

@@ -4,7 +4,7 @@ import { colors, layout, space } from "../theme/index.js";
 import IconButton from "./IconButton.js";
 import Text from "./Text.js";
 
-export default function PageHeader({ title, onBack, onClose, action }) {
+export default function PageHeader({ title, subtitle, onBack, onClose, action }) {
   return (
     <View style={styles.header}>
       {!onClose && (
@@ -18,6 +18,11 @@ export default function PageHeader({ title, onBack, onClose, action }) {
             {title}
           </Text>
         )}
+        {subtitle ? (
+          <Text variant="caption" center={!onClose} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       <View style={styles.side}>
         {action}

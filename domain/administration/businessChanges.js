@@ -4,6 +4,8 @@ import { clearable, id, optionalText, percent, text } from "../core/fields.js";
 import { clash } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { currencyCodes } from "../money/currency.js";
+import { watchingAppointments } from "../schedule/stranded.js";
+import { keepWallTimes } from "../schedule/wallTimes.js";
 import { isTimeZone } from "../time/zone.js";
 import { weeklyHours } from "../business/hours.js";
 import { policyFields } from "../business/policy.js";
@@ -26,10 +28,21 @@ export const ownerName = text("Your name");
 
 const editable = businessBasics.extend({
   ...policyFields.shape,
+  keepWallTimes: z.boolean("Whether to keep clock times must be true or false."),
   address: optionalText("The address", 300),
   taxNumber: clearable(optionalText("The tax number", 40)),
   clock24: z.boolean("The 24-hour clock must be true, false, or null to follow the country.").nullable(),
 });
+
+function* saveBusiness(ctx, { keepWallTimes: keepsTimes, ...fields }) {
+  const business = yield* ctx.business();
+  const saved = yield* saveFields(ctx, "businesses", { ...fields, id: business.id });
+  ctx.put("businesses", rememberPast(business, saved, ctx));
+  if (saved.currency !== business.currency) yield* changeCurrency(ctx, business.currency, saved.currency);
+  if (saved.timeZone === business.timeZone) return;
+  yield* keepCouponDays(ctx, business.timeZone, saved.timeZone);
+  if (keepsTimes) yield* keepWallTimes(ctx, business.timeZone, saved.timeZone);
+}
 
 export const businessChanges = {
   "business.setup": {
@@ -52,12 +65,10 @@ export const businessChanges = {
     refusal: "Only the owner can change the business's details and tax.",
     input: editable.partial(),
     describe: (data) => ("taxRatePct" in data ? `Change the tax rate to ${data.taxRatePct}%` : "Edit business details"),
-    *apply(ctx, fields) {
-      const business = yield* ctx.business();
-      const saved = yield* saveFields(ctx, "businesses", { ...fields, id: business.id });
-      ctx.put("businesses", rememberPast(business, saved, ctx));
-      if (saved.currency !== business.currency) yield* changeCurrency(ctx, business.currency, saved.currency);
-      if (saved.timeZone !== business.timeZone) yield* keepCouponDays(ctx, business.timeZone, saved.timeZone);
+    apply(ctx, fields) {
+      if (!fields.hours && !fields.timeZone) return saveBusiness(ctx, fields);
+      const cause = fields.timeZone ? "The time zone has changed." : "The opening hours have changed.";
+      return watchingAppointments(ctx, { cause }, saveBusiness(ctx, fields));
     },
   },
 };

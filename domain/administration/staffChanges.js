@@ -5,6 +5,7 @@ import { clearable, email, id, parseInput, percent, text } from "../core/fields.
 import { clash, invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { rota, weeklyHours } from "../business/hours.js";
+import { watchingAppointments } from "../schedule/stranded.js";
 
 const isActiveOwner = (member) => may(member, "manageBusiness") && member.active;
 
@@ -38,6 +39,24 @@ export function checkInvitations(rows, ownEmail) {
   return filled;
 }
 
+const SCHEDULING_FIELDS = ["active", "role", "bookable", "rota", "hours", "serviceIds"];
+
+const hasLeft = ({ name }) => `${name} is no longer on the team.`;
+
+function* saveMember(ctx, fields) {
+  const existing = yield* ctx.get("staff", fields.id);
+  yield* checkEmail(ctx, existing, fields.email);
+  for (const serviceId of fields.serviceIds ?? []) yield* ctx.need("services", serviceId);
+  const saved = yield* saveFields(ctx, "staff", fields, {
+    required: ["name"],
+    defaults: { userId: null, email: null, role: "staff", commissionPct: 0, active: true },
+  });
+  // Until somebody chooses, it follows the role.
+  const member = saved.stamps.bookable ? saved : ctx.put("staff", { ...saved, bookable: may(saved, "serveClients") });
+  if (existing?.active && !member.active) ctx.put("staff", { ...member, deactivatedAt: ctx.now });
+  if (existing && isActiveOwner(existing)) yield* checkAnOwnerRemains(ctx);
+}
+
 export const staffChanges = {
   "staff.save": {
     who: "manageBusiness",
@@ -61,18 +80,9 @@ export const staffChanges = {
     describe: ({ name }) => (name ? `Save staff member ${name}` : "Edit a staff member"),
     *apply(ctx, fields) {
       const existing = yield* ctx.get("staff", fields.id);
-      yield* checkEmail(ctx, existing, fields.email);
-      for (const serviceId of fields.serviceIds ?? []) yield* ctx.need("services", serviceId);
-      const saved = yield* saveFields(ctx, "staff", fields, {
-        required: ["name"],
-        defaults: { userId: null, email: null, role: "staff", commissionPct: 0, active: true },
-      });
-      // Until somebody chooses, it follows the role.
-      const member = saved.stamps.bookable
-        ? saved
-        : ctx.put("staff", { ...saved, bookable: may(saved, "serveClients") });
-      if (existing?.active && !member.active) ctx.put("staff", { ...member, deactivatedAt: ctx.now });
-      if (existing && isActiveOwner(existing)) yield* checkAnOwnerRemains(ctx);
+      if (!existing || !SCHEDULING_FIELDS.some((field) => field in fields)) return yield* saveMember(ctx, fields);
+      const cause = fields.active === false ? hasLeft(existing) : `${existing.name}'s hours or services have changed.`;
+      return yield* watchingAppointments(ctx, { cause, staffId: fields.id }, saveMember(ctx, fields));
     },
   },
 
@@ -82,8 +92,11 @@ export const staffChanges = {
     describe: () => "Leave the business",
     *apply(ctx) {
       const member = yield* ctx.need("staff", ctx.actor.staffId);
-      ctx.put("staff", { ...member, active: false, deactivatedAt: ctx.now });
-      if (isActiveOwner(member)) yield* checkAnOwnerRemains(ctx);
+      function* leave() {
+        ctx.put("staff", { ...member, active: false, deactivatedAt: ctx.now });
+        if (isActiveOwner(member)) yield* checkAnOwnerRemains(ctx);
+      }
+      yield* watchingAppointments(ctx, { cause: hasLeft(member), staffId: member.id }, leave());
     },
   },
 };

@@ -38,6 +38,7 @@ export const clientChanges = {
         phone: clearable(optionalText("The phone number", 40)),
         email: clearable(email),
         notes: optionalText("Notes"),
+        alert: clearable(optionalText("The alert", 500)),
         tags: z
           .array(text("A tag", 40))
           .max(limits.tagsPerClient, `Use at most ${limits.tagsPerClient} tags.`)

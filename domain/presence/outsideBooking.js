@@ -8,7 +8,8 @@ import { channelOf } from "./channels.js";
 import { dateOf } from "../time/zone.js";
 import { newAppointmentDefaults } from "../schedule/appointmentChanges.js";
 import { freeSlots } from "../schedule/availability.js";
-import { placeService, priceFor } from "../schedule/placements.js";
+import { placeService } from "../schedule/placements.js";
+import { priceFor } from "../schedule/prices.js";
 
 export const OUTSIDE_SOURCES = ["marketplace", "search", "social", "web"];
 

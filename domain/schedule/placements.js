@@ -8,8 +8,6 @@ import { dateOf, instantAt, minutesOf } from "../time/zone.js";
 import { byStart } from "./heldTime.js";
 import { priceFor } from "./prices.js";
 
-export { priceFor };
-
 // Where a booking or a move would put things. The screens preview with the same code that the changes save with.
 
 export function checkLength({ start, end }) {

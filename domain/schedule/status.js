@@ -40,12 +40,17 @@ export function* canReinstate(db, appointment) {
   return !isOpen(appointment) && (!appointment.saleId || (yield* isRefunded(db, appointment)));
 }
 
-/** Marks an appointment completed and counts the visit. With a `saleId` in `fields`, its price is settled too. */
-export function* completeAppointment(ctx, appointment, fields = {}) {
-  const priceCents =
-    (fields.saleId ?? appointment.saleId)
-      ? yield* priceOf(ctx, { ...appointment, saleId: null })
-      : appointment.priceCents;
-  const completedAt = appointment.completedAt ?? ctx.at;
-  return yield* putVisit(ctx, { ...appointment, priceCents, ...fields, completedAt, status: "completed" });
+/** Marks an appointment completed, and counts the visit. */
+export const completeAppointment = (ctx, appointment) =>
+  putVisit(ctx, { ...appointment, completedAt: ctx.at, status: "completed" });
+
+/** Ties an appointment to the sale that paid for it, which settles its price and completes it if it is open. */
+export function* markPaid(ctx, appointment, saleId) {
+  // The owner may have changed the price in the cart.
+  const charged = (yield* ctx.find("saleLines", "appointmentId", appointment.id)).find(
+    (line) => line.saleId === saleId && line.refId === appointment.serviceId && !line.clientPackageId,
+  );
+  const priceCents = charged?.unitCents ?? (yield* priceOf(ctx, appointment));
+  const paid = ctx.put("appointments", { ...appointment, saleId, priceCents });
+  if (isOpen(paid)) yield* completeAppointment(ctx, paid);
 }

@@ -4,8 +4,7 @@ import { END_OF_TIME, isOpen } from "./heldTime.js";
 import { startingAt } from "./placements.js";
 
 /** What the team has planned by the clock: `appointments`, `timeOff` and `campaigns`. Calendar blocks are true instants. */
-export function* plannedByClock(db, now) {
-  const { timeZone } = yield* db.business();
+export function* plannedByClock(db, timeZone, now) {
   // Today's unfinished appointments go too, or the later ones could land on top of them.
   const today = instantAt(dateOf(now, timeZone), 0, timeZone);
   const appointments = yield* db.during("appointments", today, END_OF_TIME);
@@ -16,11 +15,10 @@ export function* plannedByClock(db, now) {
   };
 }
 
-/** Before the business takes `newZone`: moves what is planned, so that 10:00 is still 10:00. */
-export function* keepWallTimes(ctx, newZone) {
-  const { timeZone } = yield* ctx.business();
+/** When the business changes zone: moves what is planned, so that 10:00 is still 10:00. */
+export function* keepWallTimes(ctx, timeZone, newZone) {
   const kept = (instant) => toIso(instantAt(dateOf(instant, timeZone), minutesOf(instant, timeZone), newZone));
-  const { appointments, timeOff, campaigns } = yield* plannedByClock(ctx, ctx.now);
+  const { appointments, timeOff, campaigns } = yield* plannedByClock(ctx, timeZone, ctx.now);
   for (const appointment of appointments) ctx.put("appointments", startingAt(appointment, kept(appointment.start)));
   for (const period of timeOff) ctx.put("timeOff", { ...period, start: kept(period.start), end: kept(period.end) });
   for (const campaign of campaigns) ctx.put("campaigns", { ...campaign, sendAt: kept(campaign.sendAt) });

@@ -1,7 +1,7 @@
 import { detailsVersionAt } from "../../business/pastDetails.js";
 import { moveStock } from "../../inventory/stock.js";
 import { sum } from "../../money/arithmetic.js";
-import { completeAppointment } from "../../schedule/status.js";
+import { markPaid } from "../../schedule/status.js";
 import { noteSoldService } from "../../schedule/visits.js";
 import { creditStaff } from "./commissions.js";
 import { releaseDeposits, trimDeposits } from "./credit.js";
@@ -20,8 +20,7 @@ export function* moveSpend(ctx, sale, by) {
 function* settleAppointment(ctx, sale, appointmentId) {
   const appointment = yield* ctx.get("appointments", appointmentId);
   if (!appointment || appointment.saleId) return;
-  const paidFor = ctx.put("appointments", { ...appointment, saleId: sale.id });
-  if (["requested", "confirmed"].includes(paidFor.status)) yield* completeAppointment(ctx, paidFor);
+  yield* markPaid(ctx, appointment, sale.id);
   yield* releaseDeposits(ctx, appointment.clientId, [appointmentId]);
 }
 

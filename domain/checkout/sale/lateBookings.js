@@ -1,4 +1,4 @@
-import { completeAppointment } from "../../schedule/status.js";
+import { markPaid } from "../../schedule/status.js";
 import { linesOf } from "./saleLines.js";
 
 const WAS_MISSING = "Its appointment could not be found.";
@@ -18,7 +18,7 @@ export function* joinLateBookings(ctx) {
     for (const { saleId } of yield* ctx.find("saleLines", "appointmentId", after.id)) {
       const [sale, appointment] = [yield* ctx.get("sales", saleId), yield* ctx.get("appointments", after.id)];
       if (!sale || appointment.saleId) continue;
-      if (sale.status === "paid") yield* completeAppointment(ctx, appointment, { saleId });
+      if (sale.status === "paid") yield* markPaid(ctx, appointment, saleId);
       yield* dropReviewReason(ctx, sale);
     }
   }
