@@ -147,7 +147,7 @@ journey("a series of visits shows its clash first, and moves from one date onwar
   await app.screenshot("booking-series");
   await app.tap("Save series");
   await app.screenshot("booking-series-conflict");
-  await app.tap("Book only the 3 free dates");
+  await app.tap("Book 3 of 4 dates");
 
   const series = (await appointmentsOnce(salon, ({ length }) => length === 7)).filter(({ seriesId }) => seriesId);
   await app.page.goto(`${server.url}/app/Reschedule?id=${series[2].id}`);

@@ -68,11 +68,11 @@ journey(
     await app.see("Sale 1");
     await app.tap("Back");
     await app.tap("Book again");
-    await app.see(`${formatDate(addDays(today(), 28), {})}, 9:00 am`);
+    await app.see(`${formatDate(addDays(salon.date, 28), {})}, 10:00 am`);
     await app.tap("+6 wk");
     await app.screenshot("day next visit");
     await app.tap("Save appointment");
-    await app.see(`Booked for ${formatDate(addDays(today(), 42), {})}, 9:00 am`);
+    await app.see(`Booked for ${formatDate(addDays(salon.date, 42), {})}, 10:00 am`);
   },
 );
 

@@ -69,7 +69,7 @@ journey("a long press drags or resizes an appointment, and nothing moves until c
   await app.see("11:05 am – 12:05 pm");
   await app.see("Chloe is free");
   await finger.up();
-  await app.see("The client will be told");
+  await app.see("Ivo Petrov has no email or phone, so will not be told.");
   await app.tap("Move appointment");
   await saved(id, { start: at("11:05"), end: at("12:05"), staffId: staff.Chloe });
 
@@ -79,7 +79,7 @@ journey("a long press drags or resizes an appointment, and nothing moves until c
   await app.see("11:05 am – 12:35 pm");
   await app.screenshot("schedule-resize");
   await finger.up();
-  await app.tap("Move appointment");
+  await app.tap("Change length");
   await saved(id, { start: at("11:05"), end: at("12:35") });
 
   // With a mouse, letting go over the card must not open it.
@@ -140,12 +140,12 @@ journey("a sick day: time off lists its appointments, to reassign, move or cance
   await app.tap("Reassign Dana Reyes");
   await app.see("Ana is already booked");
   await app.tap("Chloe");
-  await app.tap("Move appointment");
+  await app.tap("Reassign appointment");
   await saved(dana, { staffId: staff.Chloe, start: at("09:00") });
 
   await app.tap("Move Eli Moreau");
   await app.tap("Ana");
-  await app.tap("Move appointment");
+  await app.tap("Reassign appointment");
   await saved(eli, { staffId: staff.Ana });
 
   await app.tap("Cancel Gus Tanaka");
@@ -239,7 +239,7 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.see("Booked by the team");
   await app.screenshot("appointment");
   await app.tap("Mark complete");
-  await app.see("Marking it complete frees the time");
+  await app.see("Its time stays held");
   await app.tap("Mark complete");
   await saved(dana, { status: "completed" });
   await app.seeNo("Reschedule");

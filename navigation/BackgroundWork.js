@@ -2,10 +2,11 @@ import { ErrorBoundary } from "react-error-boundary";
 
 import JoinedSheet from "../screens/auth/JoinedSheet.js";
 import BookingAlert from "../screens/presence/BookingAlert.js";
+import ArrivalAlert from "../screens/schedule/ArrivalAlert.js";
 import CalendarWatcher from "../screens/schedule/CalendarWatcher.js";
 import CardRecovery from "../screens/reader/CardRecovery.js";
 
-const WORKERS = { JoinedSheet, BookingAlert, CalendarWatcher, CardRecovery };
+const WORKERS = { JoinedSheet, BookingAlert, ArrivalAlert, CalendarWatcher, CardRecovery };
 
 /** What runs, or may appear, over any screen while a member is signed in. A bug in one stops only that one. */
 export default function BackgroundWork() {

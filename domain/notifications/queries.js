@@ -26,3 +26,13 @@ export function* notificationsOf(db, staffId) {
 export function* unreadNotificationCount(db, staffId) {
   return (yield* notificationsOf(db, staffId)).filter(({ read }) => !read).length;
 }
+
+/** The newest unread word that one of a member's clients has arrived, or null. */
+export function* latestArrivalFor(db, staffId) {
+  if (!wantsKind(yield* db.get("staff", staffId), "arrived")) return null;
+  const arrivals = (yield* db.all("notifications")).filter(
+    (notification) =>
+      notification.kind === "arrived" && concerns(notification, staffId) && !notification.readBy.includes(staffId),
+  );
+  return arrivals.sort(newestFirst)[0] ?? null;
+}

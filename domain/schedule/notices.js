@@ -61,3 +61,22 @@ export function* whoIsTold(db, writes, now) {
   }
   return told;
 }
+
+const CHANNELS = { email: { name: "email", setting: "emailLeaves" }, sms: { name: "text", setting: "textsLeave" } };
+
+/** What a screen may say about `whoIsTold`, as `{ canTell, words }`, given the server's `config` and the switch. */
+export function promiseOf(told, tells, config) {
+  const promises = told.map(({ name, channel }) => {
+    if (!channel) return { words: `${name} has no email or phone, so will not be told.` };
+    const by = CHANNELS[channel];
+    const leaves = !config || config[by.setting];
+    if (!leaves && !config.localMode)
+      return { words: `${name} has no email and texts are not set up, so will not be told.` };
+    if (!tells) return { canTell: true, words: `${name} will not be told.` };
+    return {
+      canTell: true,
+      words: leaves ? `${name} will be told by ${by.name}.` : `The ${by.name} to ${name} will be saved locally.`,
+    };
+  });
+  return { canTell: promises.some(({ canTell }) => canTell), words: promises.map(({ words }) => words).join(" ") };
+}

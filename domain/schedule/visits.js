@@ -1,4 +1,7 @@
+import { countOf } from "../core/words.js";
+import { formatDay } from "../time/format.js";
 import { dateOf } from "../time/zone.js";
+import { byStart, holdsTime } from "./heldTime.js";
 
 const latest = (...instants) => instants.filter(Boolean).sort().at(-1) ?? null;
 
@@ -56,3 +59,35 @@ export const noteSoldService = (ctx, clientId) =>
     clientId,
     (client) => client && ctx.put("clients", { ...client, serviceSoldAt: latest(client.serviceSoldAt, ctx.at) }),
   );
+
+/** "14 visits · last 8 Dec 2026 · 1 no-show" */
+export function describeVisits({ visitCount, lastVisitAt, noShowCount }, business) {
+  const last = lastVisitAt && `${visitCount ? "last" : "Last visit"} ${formatDay(lastVisitAt, business, "D MMM YYYY")}`;
+  return [
+    visitCount && countOf(visitCount, "visit"),
+    last ?? "No visits yet",
+    noShowCount && countOf(noShowCount, "no-show"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/**
+ * The notes of the client's latest visit before this appointment's that has any, as `{ start, note, isLast }`, or null.
+ * `older` are appointments fetched from the server.
+ */
+export function* earlierNoteFor(db, id, older = []) {
+  const appointment = yield* db.get("appointments", id);
+  if (!appointment) return null;
+  const { timeZone } = yield* db.business();
+  const dayOf = ({ start }) => dateOf(start, timeZone);
+  const earlier = [...older, ...(yield* db.find("appointments", "clientId", appointment.clientId))]
+    .filter((other) => holdsTime(other) && dayOf(other) < dayOf(appointment))
+    .sort(byStart);
+  const noted = earlier.findLast(({ note }) => note);
+  if (!noted) return null;
+  const notes = earlier.filter((other) => other.note && dayOf(other) === dayOf(noted)).map(({ note }) => note);
+  const { lastVisitAt } = (yield* db.get("clients", appointment.clientId)) ?? {};
+  const isLast = Boolean(lastVisitAt) && dateOf(lastVisitAt, timeZone) === dayOf(noted);
+  return { start: noted.start, note: [...new Set(notes)].join("\n"), isLast };
+}

@@ -1,6 +1,6 @@
 import { toIso, toMs } from "../time/units.js";
 import { dateOf, instantAt, minutesOf } from "../time/zone.js";
-import { END_OF_TIME, isOpen } from "./heldTime.js";
+import { byStart, END_OF_TIME, holdsTime, isOpen } from "./heldTime.js";
 import { startingAt } from "./placements.js";
 
 /** What the team has planned by the clock: `appointments`, `timeOff` and `campaigns`. Calendar blocks are true instants. */
@@ -13,6 +13,13 @@ export function* plannedByClock(db, timeZone, now) {
     timeOff: yield* db.during("timeOff", toMs(now), END_OF_TIME),
     campaigns: (yield* db.all("campaigns")).filter(({ state, sendAt }) => state === "scheduled" && sendAt > toIso(now)),
   };
+}
+
+/** How many appointments are ahead, and the `example` instant of something planned, if anything is. */
+export function* plannedInBrief(db, now) {
+  const { appointments, timeOff, campaigns } = yield* plannedByClock(db, (yield* db.business()).timeZone, now);
+  const held = appointments.filter(holdsTime).sort(byStart);
+  return { appointmentCount: held.length, example: held[0]?.start ?? timeOff[0]?.start ?? campaigns[0]?.sendAt };
 }
 
 /** When the business changes zone: moves what is planned, so that 10:00 is still 10:00. */

@@ -13,6 +13,7 @@ export const MOVE_MONEY = ["CardPayment", "CardRefund", "ManualCard"];
 /** What each screen is opened on, by its name. */
 export const paramsFor = ({ appointment: { id, clientId, serviceId }, saleId, productId, staffId }) => ({
   Appointment: { id },
+  EditAppointment: { id },
   Reschedule: { id },
   NewAppointment: { clientId, serviceId },
   Checkout: { appointmentId: id },

@@ -1,24 +1,23 @@
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
-import Text from "../../components/Text.js";
 import { describeOverlap } from "../../domain/schedule/wording.js";
 import { dateOf } from "../../domain/time/zone.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 
-const MOST_SHOWN = 3;
 const LOOKS = {
   appointments: { icon: "calendar-outline" },
   calendarBlocks: { icon: "phone-portrait-outline", tone: "blocked" },
+  resources: { icon: "bed-outline" },
   timeOff: { icon: "airplane-outline", tone: "blocked" },
 };
 
-/** What a proposal runs into, and by how much. */
+/** All that a proposal runs into, and by how much. An override covers these and no others. */
 export default function ClashList({ review: { clashes, lead } }) {
   const business = useBusiness();
   const { timeZone } = business;
   return (
     <RowGroup>
-      {clashes.slice(0, MOST_SHOWN).map((clash, index) => (
+      {clashes.map((clash, index) => (
         <ListRow
           key={index}
           {...LOOKS[clash.kind]}
@@ -26,11 +25,6 @@ export default function ClashList({ review: { clashes, lead } }) {
           subtitle={describeOverlap(clash, dateOf(lead.start, timeZone), business)}
         />
       ))}
-      {clashes.length > MOST_SHOWN && (
-        <Text variant="caption" center>
-          and {clashes.length - MOST_SHOWN} more
-        </Text>
-      )}
     </RowGroup>
   );
 }

@@ -1,58 +1,21 @@
 import { useState } from "react";
 
-import Button from "../../components/Button.js";
-import ListRow from "../../components/ListRow.js";
-import RowGroup from "../../components/RowGroup.js";
-import Sheet from "../../components/Sheet.js";
-import { formatDay, formatTimeRange } from "../../domain/time/format.js";
-import { useBusiness } from "../../hooks/useBusiness.js";
-import { useRecord } from "../../hooks/useRecords.js";
-import Cautions from "./Cautions.js";
-import ConflictSheet from "./ConflictSheet.js";
-import ScopeChoice from "./ScopeChoice.js";
-import { useReview, useSaveProposal } from "./useProposal.js";
+import { namedByDrag } from "../../domain/schedule/booking/drafts.js";
+import { phone } from "../../store/phone.js";
+import ProposalSheet from "./ProposalSheet.js";
+import ScopeChoice, { ONLY_THIS_ONE } from "./ScopeChoice.js";
 
-/**
- * Asks before a move, `{ id, start, end?, staffId? }`, is saved and the client is told.
- * When the new time clashes, it is the conflict sheet.
- */
+/** Asks before a move, `{ id, start, end, staffId }`, is saved. Only what differed when it opened is sent. */
 export default function MoveSheet({ move, onClose }) {
-  const business = useBusiness();
-  const [scope, setScope] = useState("one");
-  const proposal = { type: "appointment.move", data: { ...move, scope } };
-  const review = useReview(proposal);
-  const { lead } = review;
-  const member = useRecord("staff", lead?.staffId);
-  const [save, busy] = useSaveProposal(() => onClose());
-  const scopeChoice = <ScopeChoice appointmentId={move.id} value={scope} onChange={setScope} />;
-
-  if (review.clashes.length) {
-    return (
-      <ConflictSheet {...{ proposal, review, busy, onClose }} onSave={save}>
-        {scopeChoice}
-      </ConflictSheet>
-    );
-  }
+  const [named] = useState(() => phone.read(namedByDrag, move));
+  const [reach, setReach] = useState(ONLY_THIS_ONE);
   return (
-    <Sheet
-      title="Move this appointment?"
-      message={lead?.clientId ? "The client will be told of the new time." : null}
+    <ProposalSheet
+      proposal={{ type: "appointment.move", data: { ...named, ...reach } }}
       icon="swap-horizontal-outline"
       onClose={onClose}
     >
-      {lead && (
-        <RowGroup>
-          <ListRow
-            icon="time-outline"
-            title={review.title}
-            subtitle={`${formatDay(lead.start, business)}, ${formatTimeRange(lead.start, lead.end, business)} · with ${member.name}`}
-          />
-        </RowGroup>
-      )}
-      {scopeChoice}
-      <Cautions review={review} />
-      {lead && <Button title="Move appointment" busy={busy} onPress={() => save(proposal)} />}
-      <Button title="Keep as it was" variant="plain" onPress={onClose} />
-    </Sheet>
+      <ScopeChoice appointmentId={move.id} value={reach} onChange={setReach} />
+    </ProposalSheet>
   );
 }

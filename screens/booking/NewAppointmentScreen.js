@@ -16,7 +16,7 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
   const { clientId, parts } = booking.draft;
   const [addingService, setAddingService] = useState(false);
   const [typingClient, setTypingClient] = useState(false);
-  const leave = useLeaveGuard(typingClient || parts.length > 1 || Boolean(booking.draft.repeat));
+  const leave = useLeaveGuard(typingClient || parts.length > 1 || Boolean(booking.draft.repeat || booking.draft.note));
 
   function showSaved({ start, staffId }) {
     const place = { date: dateOf(start, timeZone), minute: String(minutesOf(start, timeZone)), memberId: staffId };
@@ -30,7 +30,9 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
   }
 
   if (clientId !== undefined && parts.length && !addingService) {
-    return <VisitForm booking={booking} onAddService={() => setAddingService(true)} onSaved={showSaved} />;
+    return (
+      <VisitForm booking={booking} leave={leave} onAddService={() => setAddingService(true)} onSaved={showSaved} />
+    );
   }
   return (
     <Page key={clientId === undefined ? "client" : "service"} title="New appointment">

@@ -2,9 +2,11 @@ import { useState } from "react";
 
 import Button from "../../components/Button.js";
 import Notice from "../../components/Notice.js";
+import { telling } from "../../domain/schedule/booking/proposals.js";
 import { formatDuration } from "../../domain/time/format.js";
 import Cautions from "./Cautions.js";
 import ConflictSheet from "./ConflictSheet.js";
+import TellClient from "./TellClient.js";
 import { useSaveProposal } from "./useProposal.js";
 
 function summarise({ headline, clashes: [first], dates }) {
@@ -12,15 +14,16 @@ function summarise({ headline, clashes: [first], dates }) {
   return `${headline}: ${first.title}, overlaps by ${formatDuration(first.overlapMin)}.`;
 }
 
-/** Says how the chosen time stands, and saves it. A clash opens the conflict sheet instead. */
-export default function ProposalFooter({ proposal, review, title, disabled, onSaved }) {
+/** Says how the chosen time stands and who will be told, and saves it. A clash opens the conflict sheet instead. */
+export default function ProposalFooter({ proposal, review, title, disabled, wayOut, onSaved }) {
   const [asking, setAsking] = useState(false);
-  const [save, busy] = useSaveProposal(onSaved);
+  const [tells, setTells] = useState(true);
+  const [send, busy] = useSaveProposal(onSaved);
   const clashes = review.clashes.length > 0;
 
-  function settle(settled) {
+  function save(settled) {
     setAsking(false);
-    save(settled);
+    send(telling(settled, tells));
   }
 
   return (
@@ -29,6 +32,7 @@ export default function ProposalFooter({ proposal, review, title, disabled, onSa
         <Notice tone="warning" message={summarise(review)} action="Options" onPress={() => setAsking(true)} />
       )}
       <Cautions review={review} />
+      <TellClient told={review.told} value={tells} onChange={setTells} />
       <Button
         title={title}
         busy={busy}
@@ -36,7 +40,13 @@ export default function ProposalFooter({ proposal, review, title, disabled, onSa
         onPress={() => (clashes ? setAsking(true) : save(proposal))}
       />
       {asking && clashes && (
-        <ConflictSheet proposal={proposal} review={review} onSave={settle} onClose={() => setAsking(false)} />
+        <ConflictSheet
+          proposal={proposal}
+          review={review}
+          wayOut={wayOut}
+          onSave={save}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -4,41 +4,47 @@ import EmptyState from "../../components/EmptyState.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
-import Text from "../../components/Text.js";
+import { actOf } from "../../domain/schedule/booking/acts.js";
 import { draftOfMove, proposeMove, whenOf } from "../../domain/schedule/booking/drafts.js";
-import { isOpen } from "../../domain/schedule/heldTime.js";
+import { isExpected } from "../../domain/schedule/heldTime.js";
 import { titleOf } from "../../domain/schedule/booking/proposals.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { useNow } from "../../hooks/useNow.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
-import MemberChoice from "./MemberChoice.js";
 import NextFree from "./NextFree.js";
 import ProposalFooter from "./ProposalFooter.js";
-import ScopeChoice from "./ScopeChoice.js";
+import ScopeChoice, { ONLY_THIS_ONE } from "./ScopeChoice.js";
+import SeriesDates from "./SeriesDates.js";
 import { useReview } from "./useProposal.js";
 import WhenCard from "./WhenCard.js";
 
+/** It holds only what was edited, so whatever a colleague changes meanwhile shows through and stays. */
 function MoveForm({ appointment, onMoved }) {
-  const { id, clientId, serviceId, start, end, staffId } = appointment;
+  const { id, clientId, serviceId, start, staffId } = appointment;
   const business = useBusiness();
   const { timeZone } = business;
   const member = useRecord("staff", staffId);
   const title = useQuery(titleOf, { clientId, serviceId });
-  const [draft, setDraft] = useState(() => draftOfMove(appointment, timeZone));
-  const change = (fields) => setDraft((current) => ({ ...current, ...fields }));
-  const proposal = proposeMove(id, draft, timeZone);
+  const [edits, setEdits] = useState(ONLY_THIS_ONE);
+  const change = (fields) => setEdits((current) => ({ ...current, ...fields }));
+  const draft = { ...draftOfMove(appointment, timeZone), ...edits };
+  const proposal = proposeMove(appointment, edits, timeZone);
   const review = useReview(proposal);
-  const unchanged = Object.entries({ start, end, staffId }).every(([field, value]) => proposal.data[field] === value);
+  const takeOpening = (opening) =>
+    change({
+      when: whenOf(opening.start, timeZone),
+      ...(opening.staffId !== draft.staffId && { staffId: opening.staffId }),
+    });
 
   const footer = (
-    <>
-      <ProposalFooter {...{ proposal, review }} title="Move appointment" disabled={unchanged} onSaved={onMoved} />
-      {clientId && (
-        <Text variant="caption" center>
-          The client will be told of the new time.
-        </Text>
-      )}
-    </>
+    <ProposalFooter
+      proposal={proposal}
+      review={review}
+      title={actOf(proposal, review).action}
+      disabled={!review.changes.length}
+      onSaved={onMoved}
+    />
   );
 
   return (
@@ -50,28 +56,29 @@ function MoveForm({ appointment, onMoved }) {
           subtitle={`Now ${formatDayAndTime(start, business)} with ${member.name}`}
         />
       </RowGroup>
-      <ScopeChoice appointmentId={id} value={draft.scope} onChange={(scope) => change({ scope })} />
+      <ScopeChoice appointmentId={id} value={edits} onChange={change} />
       <NextFree
         proposal={proposal}
-        lead={{ ...proposal.data, serviceId }}
+        lead={{ start: proposal.data.start ?? start, staffId: draft.staffId, serviceId }}
         date={draft.when.date}
-        onPick={(opening) => change({ when: whenOf(opening.start, timeZone), staffId: opening.staffId })}
+        onMember={(chosen) => change({ staffId: chosen })}
+        onPick={takeOpening}
       />
       <WhenCard
         when={draft.when}
         onWhen={(when) => change({ when })}
         minutes={draft.minutes}
         onMinutes={(minutes) => change({ minutes })}
-      >
-        <MemberChoice serviceId={serviceId} value={draft.staffId} onChange={(chosen) => change({ staffId: chosen })} />
-      </WhenCard>
+      />
+      <SeriesDates dates={review.dates} />
     </Page>
   );
 }
 
 export default function RescheduleScreen({ route, navigation }) {
   const appointment = useRecord("appointments", route.params?.id);
-  if (appointment && isOpen(appointment)) {
+  const now = useNow();
+  if (appointment && isExpected(appointment, now)) {
     return <MoveForm key={appointment.id} appointment={appointment} onMoved={() => navigation.goBack()} />;
   }
   return (

@@ -1,16 +1,37 @@
 import ChipChoice from "../../components/ChipChoice.js";
+import Notice from "../../components/Notice.js";
 import { scopesOf } from "../../domain/schedule/scopes.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
-const TITLES = { one: "Only this one", visit: "Whole visit", following: "This and following" };
+export const ONLY_THIS_ONE = { scope: "one" };
 
-/** Picks the `scope` of a move or a cancellation. It draws nothing for an appointment that stands alone. */
-export default function ScopeChoice({ appointmentId, value, onChange }) {
-  const { scopes } = useQuery(scopesOf, appointmentId);
-  if (scopes.length < 2) return null;
-  const options = scopes.map(({ scope, count }) => ({
-    value: scope,
-    title: count > 1 ? `${TITLES[scope]} (${count})` : TITLES[scope],
-  }));
-  return <ChipChoice label="Which appointments" options={options} value={value} onChange={onChange} />;
+const TITLES = { one: "Only this one", visit: "Whole visit", following: "This and following" };
+const OWN_TITLES = { ...TITLES, visit: "My part of the visit", following: "My part, from this date on" };
+
+/** Picks the `{ scope, ownOnly? }` of an act, up to the `widest`. It draws nothing for an appointment that stands alone. */
+export default function ScopeChoice({ appointmentId, value, onChange, widest = "following" }) {
+  const { scopes, colleagues } = useQuery(scopesOf, appointmentId);
+  const ownOnly = !useMay("allSchedules") && colleagues.length > 0;
+  const titles = ownOnly ? OWN_TITLES : TITLES;
+  const options = scopes
+    .filter(({ scope }) => scope !== "following" || widest === scope)
+    .map(({ scope, count }) => ({ value: scope, title: count > 1 ? `${titles[scope]} (${count})` : titles[scope] }));
+  return (
+    <>
+      {options.length > 1 && (
+        <ChipChoice
+          label="Which appointments"
+          options={options}
+          value={value.scope}
+          onChange={(scope) => onChange({ scope, ...(ownOnly && { ownOnly }) })}
+        />
+      )}
+      {ownOnly && (
+        <Notice
+          message={`The part of this visit with ${colleagues.join(" and ")} stays as it is. The owner or the front desk can change the whole visit.`}
+        />
+      )}
+    </>
+  );
 }

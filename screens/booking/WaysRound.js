@@ -3,20 +3,20 @@ import { useState } from "react";
 import Button from "../../components/Button.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import Text from "../../components/Text.js";
-import { countOf } from "../../domain/core/words.js";
-import { isMove, overridden, skipping, waysRound } from "../../domain/schedule/booking/proposals.js";
+import { waysRound } from "../../domain/schedule/booking/otherTimes.js";
+import { choosesTime, isMove, isSeries, overridden } from "../../domain/schedule/booking/proposals.js";
 import { timeSeenFrom } from "../../domain/schedule/wording.js";
 import { dateOf } from "../../domain/time/zone.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
+import SeriesChoices from "./SeriesChoices.js";
 import { useBookableStaffIds } from "./useProposal.js";
 
 const keyOf = ({ start, staffId }) => `${start} ${staffId}`;
 
-/** The ways out of a clash: a free time or colleague, the free dates of a series, or the owner's override. */
-export default function WaysRound({ proposal, review, onSave, busy }) {
+function OneDateWays({ proposal, review, onSave, busy }) {
   const business = useBusiness();
   const { timeZone } = business;
   const mayDoubleBook = useMay("doubleBook");
@@ -25,8 +25,7 @@ export default function WaysRound({ proposal, review, onSave, busy }) {
 
   const chosen = ways.find((way) => keyOf(way) === chosenKey) ?? ways[0];
   const timeOf = (way) => timeSeenFrom(dateOf(review.lead.start, timeZone), way.start, business);
-  const clashing = review.dates.filter(({ clash }) => clash).map(({ occurrence }) => occurrence);
-  const freeDates = proposal.data.repeat ? review.dates.length - clashing.length : 0;
+  const isRoomOnly = review.clashes.every(({ resource }) => resource);
 
   return (
     <>
@@ -46,21 +45,16 @@ export default function WaysRound({ proposal, review, onSave, busy }) {
           />
         </>
       ) : (
-        <Text variant="caption" center>
-          No time nearby is free{review.dates.length > 1 && " on every date"}.
-        </Text>
-      )}
-      {freeDates > 0 && (
-        <Button
-          variant={chosen ? "secondary" : "primary"}
-          title={`Book only the ${countOf(freeDates, "free date")}`}
-          onPress={() => onSave(skipping(proposal, clashing))}
-        />
+        choosesTime(proposal) && (
+          <Text variant="caption" center>
+            No time nearby is free.
+          </Text>
+        )
       )}
       {mayDoubleBook ? (
         <Button
           variant="secondary"
-          title={`Override and double-book ${review.busyMember.name}`}
+          title={`Override and double-book ${isRoomOnly ? "the room" : review.busyMember.name}`}
           onPress={() => onSave(overridden(proposal, review))}
         />
       ) : (
@@ -70,4 +64,9 @@ export default function WaysRound({ proposal, review, onSave, busy }) {
       )}
     </>
   );
+}
+
+/** The ways out of a clash: a free time or colleague, or the owner's override. A series has them for each date. */
+export default function WaysRound(props) {
+  return isSeries(props.proposal, props.review) ? <SeriesChoices {...props} /> : <OneDateWays {...props} />;
 }

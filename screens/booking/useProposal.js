@@ -1,8 +1,7 @@
 import { toast } from "sonner-native";
 
-import { countOf } from "../../domain/core/words.js";
-import { isMove, reviewProposal } from "../../domain/schedule/booking/proposals.js";
-import { formatDayAndTime } from "../../domain/time/format.js";
+import { actOf } from "../../domain/schedule/booking/acts.js";
+import { reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -26,11 +25,9 @@ export const useReview = (proposal) => useQuery(reviewProposal, proposal, useNow
 export function useSaveProposal(onSaved, send = dispatch) {
   const business = useBusiness();
   return useAction(async (proposal) => {
-    const { lead, dates } = phone.read(reviewProposal, proposal, phone.now());
+    const review = phone.read(reviewProposal, proposal, phone.now());
     await send(proposal);
-    const verb = isMove(proposal) ? "Moved" : "Booked";
-    const what = dates.length > 1 ? `${countOf(dates.length, "date")}, from` : isMove(proposal) ? "to" : "for";
-    onSaved?.(lead);
-    afterPaint(() => toast.success(`${verb} ${what} ${formatDayAndTime(lead.start, business)}`));
+    onSaved?.(review.lead);
+    if (review.lead) afterPaint(() => toast.success(actOf(proposal, review).done(review, business)));
   });
 }

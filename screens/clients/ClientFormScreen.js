@@ -21,6 +21,7 @@ const typedValuesOf = (client, business) => ({
   phone: client.phone ? formatPhoneNumber(client.phone, business) : "",
   email: client.email ?? "",
   tags: client.tags.join(", "),
+  alert: client.alert ?? "",
   notes: client.notes,
   marketingOptIn: client.marketingOptIn,
   rebookAfterDays: String(client.rebookAfterDays ?? ""),
@@ -50,6 +51,7 @@ function ClientEditor({ client, navigation }) {
         />
       </Card>
       <Card>
+        <Field label="Alert" hint="Such as an allergy. It shows on every appointment." {...form.field("alert")} />
         <Field label="Tags" hint="Separate them with commas." {...form.field("tags")} />
         <Field label="Notes" multiline hint="The client never sees these." {...form.field("notes")} />
       </Card>

@@ -8,6 +8,7 @@ import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import RowGroup from "../../components/RowGroup.js";
 import Sheet from "../../components/Sheet.js";
+import Text from "../../components/Text.js";
 import { colleaguesFor } from "../../domain/schedule/agenda/colleagues.js";
 import { countOf } from "../../domain/core/words.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -40,8 +41,8 @@ function ReassignSheet({ entry, onPick, onClose }) {
   );
 }
 
-/** The appointments under time off or calendar blocks. Each leaves the list as it is reassigned, moved or cancelled. */
-export default function AffectedAppointments({ entries }) {
+/** Appointments that have lost their member or room. Each leaves the list as it is reassigned, moved or cancelled. */
+export default function AffectedAppointments({ entries, explains = false }) {
   const navigation = useNavigation();
   const mayReassign = useMay("allSchedules");
   const { cancel, sheet } = useStatusActions();
@@ -72,6 +73,7 @@ export default function AffectedAppointments({ entries }) {
       )}
       {entries.slice(0, shown).map((entry) => (
         <EntryCard key={entry.id} dated entry={entry}>
+          {explains && <Text variant="caption">{entry.whyBlocked}</Text>}
           <Row wrap>
             {mayReassign && action("Reassign", entry, () => setReassigning(entry))}
             {action("Move", entry, () => navigation.navigate("Reschedule", { id: entry.id }))}

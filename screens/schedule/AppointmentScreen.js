@@ -1,53 +1,51 @@
 import AppointmentStatus from "../../components/AppointmentStatus.js";
+import Avatar from "../../components/Avatar.js";
+import ClientAlert from "../../components/ClientAlert.js";
 import EmptyState from "../../components/EmptyState.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
+import { phoneOf } from "../../domain/clients/phoneNumber.js";
 import { entryWithVisit } from "../../domain/schedule/agenda/entries.js";
-import { isOpen } from "../../domain/schedule/heldTime.js";
+import { holdsTime } from "../../domain/schedule/heldTime.js";
+import { clientWithVisits, describeVisits } from "../../domain/schedule/visits.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
 import FailedNotice from "../marketing/FailedNotice.js";
-import { ActionTiles, NextStep } from "./detail/Actions.js";
-import ClientCard from "./detail/ClientCard.js";
+import RoomRow from "../rooms/RoomRow.js";
+import Actions from "./detail/Actions.js";
 import Facts from "./detail/Facts.js";
+import MainAction from "./detail/MainAction.js";
+import Notes from "./detail/Notes.js";
 import { useStatusActions } from "./useStatusActions.js";
 
-export default function AppointmentScreen({ route, navigation }) {
-  const entry = useQuery(entryWithVisit, route.params?.id);
-  const client = useRecord("clients", entry?.clientId);
+/** A page on a phone, and a panel beside the diary at a desk. */
+function AppointmentDetail({ entry, navigation }) {
+  const business = useBusiness();
+  const client = useQuery(clientWithVisits, entry.clientId);
+  const usesRoom = useRecord("services", entry.serviceId)?.resourceIds?.length > 0 && holdsTime(entry);
   const actions = useStatusActions();
-  if (!entry) {
-    return (
-      <Page title="Appointment">
-        <EmptyState
-          icon="calendar-outline"
-          title="This appointment is not on this phone"
-          message="It may have moved to a colleague, or be more than 90 days old."
-        />
-      </Page>
-    );
-  }
-
   return (
     <Page
-      title="Appointment"
-
-      footer={<NextStep entry={entry} client={client} actions={actions} />}
+      title={entry.clientName}
+      subtitle={client && describeVisits(client, business)}
+      footer={<MainAction entry={entry} client={client} actions={actions} />}
     >
-      {entry.blocked && (
-        <Notice
-          tone="danger"
-          message={`${entry.staffName} is no longer free then.`}
-          action="Move"
-          onPress={() => navigation.navigate("Reschedule", { id: entry.id })}
-        />
-      )}
-      {entry.override && isOpen(entry) && <Notice tone="warning" message="The owner chose to double-book this." />}
+      <ClientAlert client={client} />
+      <Notice
+        tone="warning"
+        message={entry.whyBlocked}
+        action="Move"
+        onPress={() => navigation.navigate("Reschedule", { id: entry.id })}
+      />
+      {entry.doubleBooked && <Notice tone="warning" message="The owner chose to double-book this." />}
       <FailedNotice appointmentId={entry.id} />
-      <ClientCard entry={entry} client={client} />
-      <Facts entry={entry} />
-      <ActionTiles entry={entry} actions={actions} />
+      <Facts entry={entry} actions={actions}>
+        {usesRoom && <RoomRow appointment={entry} />}
+      </Facts>
+      <Notes entry={entry} client={client} />
+      <Actions entry={entry} client={client} actions={actions} />
       <RowGroup title="Also in this visit">
         {entry.restOfVisit.map(({ id, serviceName, times, staffName, status }) => (
           <ListRow
@@ -58,8 +56,34 @@ export default function AppointmentScreen({ route, navigation }) {
             onPress={() => navigation.setParams({ id })}
           />
         ))}
+        {entry.withColleagues.map(({ times, staffName }) => (
+          <ListRow key={`${times} ${staffName}`} title={`With ${staffName}`} subtitle={times} />
+        ))}
       </RowGroup>
+      {client && (
+        <ListRow
+          card
+          leading={<Avatar name={client.name} />}
+          title="Client record"
+          subtitle={phoneOf(client, business) || client.email}
+          onPress={() => navigation.navigate("Client", { id: client.id })}
+        />
+      )}
       {actions.sheet}
+    </Page>
+  );
+}
+
+export default function AppointmentScreen({ route, navigation }) {
+  const entry = useQuery(entryWithVisit, route.params?.id);
+  if (entry) return <AppointmentDetail key={entry.id} entry={entry} navigation={navigation} />;
+  return (
+    <Page title="Appointment">
+      <EmptyState
+        icon="calendar-outline"
+        title="This appointment is not on this phone"
+        message="It may have moved to a colleague, or be more than 90 days old."
+      />
     </Page>
   );
 }

@@ -3,9 +3,12 @@ import { act, renderHook } from "@testing-library/react-native";
 import { phone } from "../../store/phone.js";
 import { useStatusActions } from "./useStatusActions.js";
 
-jest.mock("../../store/phone.js", () => ({ phone: { dispatch: jest.fn(async () => {}), now: Date.now } }));
+jest.mock("../../store/phone.js", () => ({
+  phone: { dispatch: jest.fn(async () => {}), read: () => ({ clashes: [] }), now: Date.now },
+}));
 jest.mock("../../hooks/useBusiness.js", () => ({ useBusiness: () => ({ timeZone: "America/New_York" }) }));
 jest.mock("./CancelSheet.js", () => () => null);
+jest.mock("./ConfirmingSheet.js", () => () => null);
 jest.mock("sonner-native", () => ({ toast: { success() {} } }));
 jest.useFakeTimers();
 

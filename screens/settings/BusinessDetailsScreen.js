@@ -11,7 +11,10 @@ import { countryOptions } from "../../domain/business/countries.js";
 import { usesClock24 } from "../../domain/time/customs.js";
 import { formatTimeOfDay } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
-import { useRecordForm } from "../../hooks/useRecordForm.js";
+import { useForm } from "../../hooks/useForm.js";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
+import { phone } from "../../store/phone.js";
+import ZoneChangeQuestion from "./ZoneChangeQuestion.js";
 
 const AFTERNOON = 14 * 60 + 30;
 
@@ -19,7 +22,17 @@ export default function BusinessDetailsScreen() {
   const business = useBusiness();
   const { name, address = "", country = null, clock24 = null, timeZone, currency } = business;
   const [countries] = useState(() => countryOptions(country));
-  const form = useRecordForm("business.save", business, { name, address, country, clock24, timeZone, currency });
+  const form = useForm(
+    { name, address, country, clock24, timeZone, currency, keepWallTimes: true },
+    {
+      async onSubmit({ keepWallTimes }, changed) {
+        if (form.dirty)
+          await phone.dispatch("business.save", { ...changed, ...(changed.timeZone && { keepWallTimes }) });
+        leave();
+      },
+    },
+  );
+  const leave = useLeaveGuard(form.dirty);
 
   return (
     <FormPage title="Business details" form={form}>
@@ -41,10 +54,13 @@ export default function BusinessDetailsScreen() {
         />
       </Card>
       {form.values.timeZone !== timeZone && (
-        <Notice tone="warning" message="Booked appointments keep their moment, so their clock times will shift." />
+        <ZoneChangeQuestion timeZone={form.values.timeZone} {...form.field("keepWallTimes")} />
       )}
       {form.values.currency !== currency && (
-        <Notice tone="warning" message="Prices are not converted. Check each one afterwards." />
+        <Notice
+          tone="warning"
+          message="Prices keep their figures: no exchange rate is applied. Check each one afterwards."
+        />
       )}
     </FormPage>
   );

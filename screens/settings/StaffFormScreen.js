@@ -2,7 +2,6 @@ import Card from "../../components/Card.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import Field from "../../components/Field.js";
 import FormPage from "../../components/FormPage.js";
-import Notice from "../../components/Notice.js";
 import RowGroup from "../../components/RowGroup.js";
 import SwitchList from "../../components/SwitchList.js";
 import SwitchRow from "../../components/SwitchRow.js";
@@ -13,6 +12,7 @@ import { parsePercent } from "../../domain/money/typedNumbers.js";
 import { orWhenEmpty } from "../../hooks/useForm.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
+import LeavingNotice from "./LeavingNotice.js";
 import MemberHours from "../roster/MemberHours.js";
 
 const ROLES = Object.entries(ROLE_NAMES).map(([value, title]) => ({ value, title }));
@@ -111,9 +111,7 @@ export default function StaffFormScreen({ route }) {
           <SwitchRow title="On the team" {...form.field("active")} />
         </RowGroup>
       )}
-      {member?.active && !active && (
-        <Notice tone="warning" message="Saving signs them out at once. Move their future appointments first." />
-      )}
+      {member?.active && !active && <LeavingNotice staffId={member.id} />}
     </FormPage>
   );
 }

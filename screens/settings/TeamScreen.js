@@ -8,6 +8,7 @@ import { byName, takesAppointments } from "../../domain/business/queries.js";
 import { ROLE_NAMES } from "../../domain/core/capabilities.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
+import ToMoveNotice from "../schedule/ToMoveNotice.js";
 
 // Staff are sent no colleague's rate.
 const summaryOf = ({ role, commissionPct, hours, rota, bookable }) =>
@@ -42,6 +43,7 @@ export default function TeamScreen({ navigation }) {
       title="Staff"
       footer={mayEdit && <Button icon="add" title="Add staff" onPress={() => navigation.navigate("StaffForm")} />}
     >
+      <ToMoveNotice />
       <RowGroup>{team.filter(({ active }) => active).map(rowOf)}</RowGroup>
       {mayEdit && <RowGroup title="Former staff">{team.filter(({ active }) => !active).map(rowOf)}</RowGroup>}
     </Page>

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
 import { proposeVisit } from "../../domain/schedule/booking/drafts.js";
-import { reviewProposal, skipping, waysRound } from "../../domain/schedule/booking/proposals.js";
+import { waysRound, waysRoundDate } from "../../domain/schedule/booking/otherTimes.js";
+import { choosing, reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { openSchedule } from "../testing/openSchedule.js";
 import { startTestServer } from "../testing/startTestServer.js";
@@ -69,7 +70,7 @@ test("a series shows its clashes before saving, and can leave those dates out", 
   );
   assert.equal((await salon.owner.attempt(series.type, series.data)).status, 409);
 
-  await salon.owner.change(series.type, skipping(series, [2]).data);
+  await salon.owner.change(series.type, { ...series.data, repeat: { ...series.data.repeat, skip: [2] } });
   assert.deepEqual((await salon.appointments()).filter(({ seriesId }) => seriesId).map(timeOf), [
     "Tue 2 March, 10:00 am",
     "Tue 9 March, 10:00 am",
@@ -153,5 +154,57 @@ test("with nobody free at the very time, a colleague who is free sooner comes fi
   assert.deepEqual(
     ways.slice(0, 2).map((way) => `${timeOf(way).split(", ")[1]} ${way.memberName}`),
     ["11:00 am Chloe", "1:15 pm Ana"],
+  );
+});
+
+test("following dates take the new time or member itself, though this one was changed alone before", async () => {
+  const salon = await open();
+  const { owner, at } = salon;
+  const [ben, chloe] = [await salon.addMember("Ben"), await salon.addMember("Chloe")];
+  await owner.change("visit.book", {
+    id: newId(),
+    items: [salon.booking("10:00")],
+    repeat: { everyWeeks: 2, count: 3 },
+  });
+  const [{ id }] = await salon.appointments();
+  async function aloneThenFollowing(alone, following) {
+    await owner.change("appointment.move", { id, ...alone });
+    const data = { id, ...following, scope: "following" };
+    const { dates } = await read(salon, reviewProposal, { type: "appointment.move", data }, now());
+    await owner.change("appointment.move", data);
+    assert.deepEqual(dates.map(timeOf), (await salon.appointments()).map(timeOf));
+    return dates.map((date) => `${timeOf(date)} ${date.memberName}`);
+  }
+
+  assert.deepEqual(await aloneThenFollowing({ start: at("15:00") }, { start: at("11:00") }), [
+    "Tue 2 March, 11:00 am Ana",
+    "Tue 16 March, 11:00 am Ana",
+    "Tue 30 March, 11:00 am Ana",
+  ]);
+  await aloneThenFollowing({ staffId: ben }, { staffId: chloe });
+  assert.deepEqual(
+    await aloneThenFollowing({ start: at("11:00", "2027-03-05") }, { start: at("09:00", "2027-03-03") }),
+    ["Wed 3 March, 9:00 am Chloe", "Wed 17 March, 9:00 am Chloe", "Wed 31 March, 9:00 am Chloe"],
+  );
+  await aloneThenFollowing({ staffId: ben }, { staffId: ben });
+  assert.ok((await salon.appointments()).every(({ staffId }) => staffId === ben));
+});
+
+test("each clashing date of a series is skipped, or takes another time or member, by itself", async () => {
+  const salon = await open();
+  const ben = await salon.addMember("Ben");
+  for (const day of ["09", "16", "23"]) await salon.book("10:00", { start: salon.at("10:00", `2027-03-${day}`) });
+  const series = weekly([salon.booking("10:00")], 5);
+  const waysOn = (occurrence) => read(salon, waysRoundDate, series, occurrence, { now: now() });
+  const choices = [(await waysOn(1))[0], (await waysOn(2))[1], { occurrence: 3, skip: true }];
+  await salon.owner.change(series.type, choosing(series, choices).data);
+  assert.deepEqual(
+    (await salon.appointments()).filter(({ seriesId }) => seriesId).map((one) => [timeOf(one), one.staffId]),
+    [
+      ["Tue 2 March, 10:00 am", salon.ana],
+      ["Tue 9 March, 10:00 am", ben],
+      ["Tue 16 March, 11:00 am", salon.ana],
+      ["Tue 30 March, 10:00 am", salon.ana],
+    ],
   );
 });

@@ -2,6 +2,7 @@ import { followWaitlist } from "../../domain/schedule/waitlistMatches.js";
 import { inviteNewStaff } from "../auth/invitations.js";
 import { endSessionsOfLeavers } from "../auth/membership.js";
 import { shareRoomHolds } from "../booking/shareRoomHolds.js";
+import { shareVisitTimes } from "../booking/shareVisitTimes.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepUnsubscribes, renewLinks, restoreBookedClients } from "../clients/clientReactions.js";
 import { keepImageBytes } from "../images/imageStore.js";
@@ -28,6 +29,7 @@ export const reactions = [
   deliverMessages,
   shareThreads,
   shareRoomHolds,
+  shareVisitTimes,
   ({ ctx, run }) => run(followWaitlist(ctx)),
   sendClientNotices,
   alertMerchant,

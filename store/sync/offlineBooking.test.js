@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { waysRound } from "../../domain/schedule/booking/proposals.js";
+import { waysRound } from "../../domain/schedule/booking/otherTimes.js";
+import { reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { standInsFor } from "../../domain/schedule/booking/standIns.js";
 import { openSchedule } from "../../server/testing/openSchedule.js";
 import { assertFields } from "../../server/testing/openShop.js";
@@ -217,4 +218,24 @@ test("a refused cancellation says whose appointment it was, and when", async () 
   await day.owner.change("appointment.setStatus", { id: day.id, status: "completed" });
   await day.reconnect();
   assertFields(day.phone.refused()[0].about, { names: ["Jo Walker", "Cut"], start: day.at("10:00") });
+});
+
+test("staff are cautioned about a colleague's part of a visit, and cannot cancel the whole by halves", async () => {
+  const salon = await openSchedule(server, "2027-01-14");
+  const ben = await salon.addStaff();
+  const items = [salon.booking("10:00"), salon.booking("11:00", { staffId: ben.user.staffId })];
+  await salon.owner.change("visit.book", { id: newId(), clientId: (await salon.addClient()).id, items });
+  const phone = await createTestPhone(server, { session: ben, now });
+  const { id } = items[1];
+  const cautionsAt = (clock) =>
+    phone.read(reviewProposal, { type: "appointment.move", data: { id, start: salon.at(clock) } }, now()).cautions;
+  assert.deepEqual([cautionsAt("10:30"), cautionsAt("12:00")], [["The client has another appointment then."], []]);
+
+  const cancel = { id, status: "cancelled", scope: "visit" };
+  assert.equal((await ben.attempt("appointment.setStatus", cancel)).status, 403);
+  await ben.change("appointment.setStatus", { ...cancel, ownOnly: true });
+  assert.deepEqual(
+    (await salon.appointments()).map(({ status }) => status),
+    ["confirmed", "cancelled"],
+  );
 });

@@ -6,6 +6,7 @@ import { appointmentsUnder, isDoubleBooked } from "../conflicts.js";
 import { byStart, END_OF_TIME, isOpen } from "../heldTime.js";
 import { priceOf } from "../prices.js";
 import { rangeOf, sharedTime } from "../ranges.js";
+import { canReinstate, isRefunded } from "../status.js";
 import { blocksDuring, expectedAppointments, whyStranded } from "../stranded.js";
 import { formatTimeRange } from "../../time/format.js";
 import { toMs } from "../../time/units.js";
@@ -84,24 +85,41 @@ export function* entriesOf(db, appointments) {
   return entries;
 }
 
+function* paymentOf(db, appointment) {
+  if (appointment.saleId) return (yield* isRefunded(db, appointment)) ? "refunded" : "paid";
+  return appointment.status === "completed" ? "not paid" : null;
+}
+
 /** One appointment with the others of its visit, or null. */
 export function* entryWithVisit(db, id) {
   const appointment = yield* db.get("appointments", id);
   if (!appointment) return null;
   const [entry] = yield* entriesOf(db, [appointment]);
   const visit = yield* entriesOf(db, yield* db.find("appointments", "visitId", appointment.visitId));
-  return { ...entry, restOfVisit: visit.filter((other) => other.id !== id) };
+  const withColleagues = [];
+  for (const { staffId, start, end } of appointment.colleagueParts ?? []) {
+    if (visit.some((part) => part.staffId === staffId)) continue;
+    const times = formatTimeRange(start, end, yield* db.business());
+    withColleagues.push({ times, staffName: (yield* db.get("staff", staffId))?.name });
+  }
+  return {
+    ...entry,
+    withColleagues,
+    restOfVisit: visit.filter((other) => other.id !== id),
+    canReopen: yield* canReinstate(db, appointment),
+    payment: yield* paymentOf(db, appointment),
+  };
 }
 
 export function* pendingEntries(db) {
   return yield* entriesOf(db, yield* db.find("appointments", "pending", "yes"));
 }
 
-/** The appointments to come that have lost their member or their room, for one member or for everyone. */
-export function* entriesToMove(db, now, staffId) {
+/** The appointments to come that have lost their member or their room. */
+export function* entriesToMove(db, now) {
   const blocks = yield* blocksDuring(db, toMs(now) - kinds.appointments.longest, END_OF_TIME);
   const stranded = [];
-  for (const appointment of yield* expectedAppointments(db, now, { staffId })) {
+  for (const appointment of yield* expectedAppointments(db, now)) {
     if (yield* whyStranded(db, appointment, blocks)) stranded.push(appointment);
   }
   return yield* entriesOf(db, stranded);

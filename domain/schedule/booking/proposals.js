@@ -1,8 +1,6 @@
 import { parseInput } from "../../core/fields.js";
 import { invalid, Refusal } from "../../core/refusal.js";
-import { addMinutes, minutesBetween } from "../../time/units.js";
-import { appointmentChanges } from "../appointmentChanges.js";
-import { alternativesTo, nextOpenings } from "../availability.js";
+import { appointmentChanges, newAppointmentDefaults } from "../appointmentChanges.js";
 import { checkPlacements, hasConflict } from "../conflicts.js";
 import { planEdit } from "../editChanges.js";
 import { END_OF_TIME, holdsTime } from "../heldTime.js";
@@ -11,6 +9,7 @@ import { whoIsTold } from "../notices.js";
 import { planVisit } from "../placements.js";
 import { priceOf } from "../prices.js";
 import { checkMember } from "../savePlacements.js";
+import { hasBegun } from "../status.js";
 import { planReinstatement, takingStatus, wasDecided } from "../statusChanges.js";
 
 // A proposal is an act on appointments that is still being chosen: the `{ type, data }` of its change.
@@ -21,7 +20,7 @@ export const isMove = ({ type }) => type === "appointment.move";
 /** Whether the proposal chooses a time, so that another could be offered. */
 export const choosesTime = ({ type }) => type === "appointment.move" || type.endsWith(".book");
 
-const itemsOf = ({ type, data }) => (type === "visit.book" ? data.items : [data]);
+export const itemsOf = ({ type, data }) => (type === "visit.book" ? data.items : [data]);
 
 /** By type: the appointments as the change would leave them. */
 const PLANS = {
@@ -37,7 +36,7 @@ const PLANS = {
   },
 };
 
-function* plan(db, proposal, now) {
+export function* plan(db, proposal, now) {
   const data = parseInput(appointmentChanges[proposal.type].input, proposal.data);
   const placements = yield* PLANS[proposal.type](db, data, now);
   if (!placements.length) throw invalid("That would change nothing.");
@@ -46,7 +45,7 @@ function* plan(db, proposal, now) {
 }
 
 /** A query's result, or `orElse(message)` while the proposal is one that could not be saved at any time. */
-function* unlessRefused(steps, orElse) {
+export function* unlessRefused(steps, orElse) {
   try {
     return yield* steps;
   } catch (error) {
@@ -55,18 +54,11 @@ function* unlessRefused(steps, orElse) {
   }
 }
 
-/** The proposal with its lead at an opening, `{ start, staffId }`, and the rest following. */
-export function atOpening(proposal, lead, opening) {
-  const minutes = minutesBetween(lead.start, opening.start);
-  const shift = (item) => ({
-    ...item,
-    start: addMinutes(item.start ?? lead.start, minutes),
-    end: item.end && addMinutes(item.end, minutes),
-    staffId: (item.staffId ?? lead.staffId) === lead.staffId ? opening.staffId : item.staffId,
-  });
-  const { type, data } = proposal;
-  return { type, data: type === "visit.book" ? { ...data, items: data.items.map(shift) } : shift(data) };
-}
+/** The proposal with or without its notice to the client. */
+export const telling = ({ type, data }, tells) => ({ type, data: tells ? data : { ...data, notify: false } });
+
+/** Whether each clashing date of a proposal can go its own way. */
+export const isSeries = (proposal, { dates }) => choosesTime(proposal) && dates.length > 1;
 
 /** The proposal with an override of the clashes in its review, and of no others. */
 export const overridden = ({ type, data }, { clashes }) => ({
@@ -79,12 +71,6 @@ export function choosing({ type, data }, choices) {
   const others = data.exceptions?.filter(({ occurrence }) => !choices.some((own) => own.occurrence === occurrence));
   return { type, data: { ...data, exceptions: [...(others ?? []), ...choices] } };
 }
-
-export const skipping = (proposal, occurrences) =>
-  choosing(
-    proposal,
-    occurrences.map((occurrence) => ({ occurrence, skip: true })),
-  );
 
 /** "Farah Khan · Blow-dry" */
 export function* titleOf(db, { clientId, serviceId }) {
@@ -103,9 +89,14 @@ function datesOf(checks) {
   const dates = new Map();
   for (const { placement, member, conflicts, cautions } of checks) {
     const { occurrence, start, end } = placement;
-    const earlier = dates.get(occurrence) ?? { occurrence, start, memberName: member.name };
+    const earlier = dates.get(occurrence) ?? { occurrence, start, memberName: member.name, cautions: [] };
     const clash = earlier.clash ?? conflicts[0]?.headline ?? null;
-    dates.set(occurrence, { ...earlier, end, clash, caution: earlier.caution ?? cautions[0] });
+    dates.set(occurrence, {
+      ...earlier,
+      end,
+      clash,
+      cautions: [...earlier.cautions, ...cautions],
+    });
   }
   return [...dates.values()];
 }
@@ -113,7 +104,10 @@ function datesOf(checks) {
 /** A check, less what an act that chooses no time need not ask about again. */
 function inQuestion(check, before) {
   const { placement, conflicts } = check;
-  if (!before || Object.keys(differences(before, placement)).length) return check;
+  if (before?.start !== placement.start) return check;
+  if (Object.keys(differences(before, placement)).length) {
+    return { ...check, cautions: check.cautions.filter(({ code }) => code !== "past") };
+  }
   const takesTime = !holdsTime(before) || before.serviceId !== placement.serviceId;
   const isAsked = (conflict) => takesTime || (before.status !== placement.status && !wasDecided(placement, conflict));
   return { ...check, cautions: [], conflicts: holdsTime(placement) ? conflicts.filter(isAsked) : [] };
@@ -124,9 +118,10 @@ function* review(db, proposal, now) {
   const [checks, writes, clashes, changes] = [[], [], [], new Set()];
   let totalCents = 0;
   for (const found of yield* checkPlacements(db, placements, now)) {
-    const { placement: after } = found;
+    const after = { status: newAppointmentDefaults.status, ...found.placement };
     const before = proposal.type.endsWith(".book") ? null : yield* db.get("appointments", after.id);
-    if (choosesTime(proposal)) yield* checkMember(db, after, before);
+    const confirms = after.status === "confirmed" && before?.status !== "confirmed" && !hasBegun(after, now);
+    if (choosesTime(proposal) || confirms) yield* checkMember(db, after, before);
     const check = inQuestion(found, before);
     checks.push(check);
     writes.push({ before, after });
@@ -149,6 +144,7 @@ function* review(db, proposal, now) {
     told: yield* whoIsTold(db, writes, now),
     title: yield* titleOf(db, lead),
     headline: clashes[0]?.headline,
+    memberName: checks.find(({ placement }) => placement.id === lead.id).member.name,
     busyMember: firstClash?.member,
     cautions: [...new Set(ofThisVisit.flatMap(({ cautions }) => cautions.map(({ message }) => message)))],
   };
@@ -165,47 +161,3 @@ export const reviewProposal = (db, proposal, now) =>
     told: [],
     changes: [],
   }));
-
-function* named(db, opening) {
-  return { ...opening, memberName: (yield* db.need("staff", opening.staffId)).name };
-}
-
-function* fittingAlternatives(db, proposal, { staffIds, now }) {
-  const { lead, visit } = yield* plan(db, proposal);
-  const ways = [];
-  for (const opening of yield* alternativesTo(db, { visit, lead, staffIds, now })) {
-    const instead = atOpening(proposal, lead, opening);
-    const checks = yield* checkPlacements(db, (yield* plan(db, instead)).placements, now);
-    if (!checks.some(hasConflict)) ways.push({ ...(yield* named(db, opening)), proposal: instead });
-  }
-  return ways;
-}
-
-/** The nearest openings at which the whole proposal fits, every date of a series included. */
-export const waysRound = (db, proposal, search) => unlessRefused(fittingAlternatives(db, proposal, search), () => []);
-
-function* choicesOnDate(db, proposal, occurrence, { staffIds, now }) {
-  const checks = yield* checkPlacements(db, (yield* plan(db, proposal)).placements, now);
-  const ofDate = checks.filter(({ placement }) => placement.occurrence === occurrence);
-  const visit = ofDate.map(({ placement }) => placement);
-  const part = ofDate.findIndex(hasConflict);
-  const choices = [];
-  for (const opening of part < 0 ? [] : yield* alternativesTo(db, { visit, lead: visit[part], staffIds, now })) {
-    choices.push(yield* named(db, { occurrence, part, start: opening.start, staffId: opening.staffId }));
-  }
-  return choices;
-}
-
-/** The other members and times that are free for one clashing date of a series, as choices with a `memberName`. */
-export const waysRoundDate = (db, proposal, occurrence, search) =>
-  unlessRefused(choicesOnDate(db, proposal, occurrence, search), () => []);
-
-function* firstOpenings(db, proposal, search) {
-  const { lead, visit } = yield* plan(db, proposal);
-  const openings = [];
-  for (const opening of yield* nextOpenings(db, { visit, lead, ...search })) openings.push(yield* named(db, opening));
-  return openings;
-}
-
-/** "Next free": the first `count` openings for the proposal's visit `from` a date. Null while it has an error. */
-export const nextFree = (db, proposal, search) => unlessRefused(firstOpenings(db, proposal, search), () => null);

@@ -4,6 +4,7 @@ import Button from "../../../components/Button.js";
 import ListRow from "../../../components/ListRow.js";
 import Sheet from "../../../components/Sheet.js";
 import Stepper from "../../../components/Stepper.js";
+import { customPriceOf } from "../../../domain/clients/customPrice.js";
 import { limits } from "../../../domain/core/limits.js";
 import { priceFor } from "../../../domain/schedule/prices.js";
 import { formatDuration } from "../../../domain/time/format.js";
@@ -18,12 +19,9 @@ export default function PartRow({ part: { service, staffId, minutes }, clientId,
   const money = useMoney();
   const member = useRecord("staff", staffId);
   const priceCents = useQuery(priceFor, clientId, service, staffId);
+  const custom = useQuery(customPriceOf, clientId, service.id);
   const [open, setOpen] = useState(false);
-  const notes = [
-    minutes > 0 && formatDuration(minutes),
-    member.name,
-    priceCents !== service.priceCents && "custom price",
-  ];
+  const notes = [minutes > 0 && formatDuration(minutes), member.name, custom && "custom price"];
 
   return (
     <>

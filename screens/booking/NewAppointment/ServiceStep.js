@@ -18,14 +18,15 @@ export default function ServiceStep({ clientId, staffId, onPick, onCancel }) {
   }
 
   const options = menu.map((offer) => {
-    const { service, member, priceCents } = offer;
+    const { service, member, durationMin, isCustom, priceCents } = offer;
     const notes = [
-      formatDuration(service.durationMin),
+      formatDuration(durationMin),
       member.id !== staffId && `with ${member.name}`,
-      priceCents !== service.priceCents && "custom price",
+      isCustom && "custom price",
     ];
     return {
       value: service.id,
+      category: service.category,
       icon: "cut-outline",
       title: service.name,
       subtitle: notes.filter(Boolean).join(" · "),

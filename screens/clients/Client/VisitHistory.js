@@ -6,6 +6,7 @@ import ListRow from "../../../components/ListRow.js";
 import Notice from "../../../components/Notice.js";
 import RowGroup from "../../../components/RowGroup.js";
 import Spinner from "../../../components/Spinner.js";
+import Text from "../../../components/Text.js";
 import { historyOf } from "../../../domain/clients/history.js";
 import { limits } from "../../../domain/core/limits.js";
 import { formatDay, formatTime } from "../../../domain/time/format.js";
@@ -31,7 +32,9 @@ function VisitRow({ visit }) {
       subtitle={`${formatDay(visit.start, business, "D MMM YYYY")}, ${formatTime(visit.start, business)} · ${visit.staffName}`}
       trailing={<AppointmentStatus status={visit.status} />}
       onPress={route && (() => navigation.navigate(...route))}
-    />
+    >
+      {visit.note ? <Text numberOfLines={3}>{visit.note}</Text> : null}
+    </ListRow>
   );
 }
 

@@ -1,72 +1,47 @@
 import { useNavigation } from "@react-navigation/native";
 
-import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import Tile from "../../../components/Tile.js";
-import { isOpen } from "../../../domain/schedule/heldTime.js";
-import { canBecome } from "../../../domain/schedule/status.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import { isExpected } from "../../../domain/schedule/heldTime.js";
+import { hasBegun } from "../../../domain/schedule/status.js";
+import { useNow } from "../../../hooks/useNow.js";
+import { useCall } from "../../clients/useCall.js";
 
 /** The lesser actions that an appointment's status allows. */
-export function ActionTiles({ entry, actions }) {
+export default function Actions({ entry, client, actions }) {
   const navigation = useNavigation();
-  if (!isOpen(entry)) return null;
-  const cancel = entry.status === "requested" ? "Decline" : "Cancel";
+  const now = useNow();
+  const call = useCall(client?.phone);
+  const open = (screen) => () => navigation.navigate(screen, { id: entry.id });
+  const message = () => navigation.navigate("Thread", { clientId: entry.clientId });
+  const tiles = [
+    isExpected(entry, now) && (
+      <Tile key="move" icon="swap-horizontal-outline" title="Reschedule" onPress={open("Reschedule")} />
+    ),
+    entry.canReopen && (
+      <Tile key="reopen" icon="refresh-outline" title="Reopen" onPress={() => actions.reopen(entry)} />
+    ),
+    !entry.saleId && <Tile key="edit" icon="create-outline" title="Edit" onPress={open("EditAppointment")} />,
+    client && <Tile key="message" icon="chatbubble-outline" title="Message" label="Message client" onPress={message} />,
+    client?.phone && <Tile key="call" icon="call-outline" title="Call" label="Call client" onPress={call} />,
+  ].filter(Boolean);
   return (
-    <Row even>
-      <Tile
-        icon="calendar-outline"
-        title="Reschedule"
-        onPress={() => navigation.navigate("Reschedule", { id: entry.id })}
-      />
-      {canBecome(entry, "no_show") && (
-        <Tile icon="eye-off-outline" title="No-show" onPress={() => actions.noShow(entry)} />
+    <>
+      {tiles.length > 0 && <Row even>{tiles}</Row>}
+      {entry.status === "confirmed" && (
+        <Row even>
+          <Tile
+            icon="checkmark-done"
+            title="Mark complete"
+            disabled={actions.busy}
+            onPress={() => actions.complete(entry)}
+          />
+          {hasBegun(entry, now) && !entry.arrivedAt && (
+            <Tile icon="eye-off-outline" title="No-show" onPress={() => actions.noShow(entry)} />
+          )}
+          <Tile icon="close-circle-outline" title="Cancel" onPress={() => actions.cancel(entry)} />
+        </Row>
       )}
-      <Tile icon="close-circle-outline" title={cancel} onPress={() => actions.cancel(entry)} />
-    </Row>
-  );
-}
-
-/** The next step for an appointment. */
-export function NextStep({ entry, client, actions }) {
-  const navigation = useNavigation();
-  const sale = useRecord("sales", entry.saleId);
-  const { id, status, staffId, serviceId } = entry;
-  if (status === "requested") return <Button title="Accept" onPress={() => actions.accept(entry)} />;
-
-  const unpaid = !entry.saleId && (status === "confirmed" || status === "completed");
-  const bookAgain = () =>
-    navigation.navigate("NewAppointment", {
-      staffId,
-      serviceId,
-      ...(client && { clientId: client.id }),
-      ...(client && status === "completed" && { nextVisit: "yes" }),
-    });
-  return (
-    <Row even>
-      {status === "confirmed" && (
-        <Button
-          compact
-          variant="secondary"
-          title="Mark complete"
-          disabled={actions.busy}
-          onPress={() => actions.complete(entry)}
-        />
-      )}
-      {sale && (
-        <Button
-          compact
-          variant="secondary"
-          title="View sale"
-          onPress={() => navigation.navigate("Sale", { id: sale.id })}
-        />
-      )}
-      {status !== "confirmed" && (
-        <Button compact variant={unpaid ? "secondary" : "primary"} title="Book again" onPress={bookAgain} />
-      )}
-      {unpaid && (
-        <Button compact title="Check out" onPress={() => navigation.navigate("Checkout", { appointmentId: id })} />
-      )}
-    </Row>
+    </>
   );
 }

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import TellClient from "../../booking/TellClient.js";
+import { useReview } from "../../booking/useProposal.js";
+
+function Answer({ entry, actions }) {
+  const [tells, setTells] = useState(true);
+  const { told } = useReview({ type: "appointment.setStatus", data: { id: entry.id, status: "confirmed" } });
+  return (
+    <>
+      <TellClient told={told} value={tells} onChange={setTells} />
+      <Row even>
+        <Button variant="secondary" title="Decline" onPress={() => actions.cancel(entry, tells)} />
+        <Button title="Accept" onPress={() => actions.accept(entry, tells)} />
+      </Row>
+    </>
+  );
+}
+
+/** The next step for an appointment. */
+export default function MainAction({ entry, client, actions }) {
+  const navigation = useNavigation();
+  const sale = useRecord("sales", entry.saleId);
+  const { id, status, staffId, serviceId } = entry;
+  if (status === "requested") return <Answer entry={entry} actions={actions} />;
+
+  const checkOut = <Button title="Check out" onPress={() => navigation.navigate("Checkout", { appointmentId: id })} />;
+  if (status === "confirmed") return checkOut;
+
+  const unpaid = !entry.saleId && status === "completed";
+  const bookAgain = () =>
+    navigation.navigate("NewAppointment", {
+      staffId,
+      serviceId,
+      ...(client && { clientId: client.id }),
+      ...(client && status === "completed" && { nextVisit: "yes", after: id }),
+    });
+  return (
+    <Row even>
+      {sale && (
+        <Button variant="secondary" title="View sale" onPress={() => navigation.navigate("Sale", { id: sale.id })} />
+      )}
+      <Button variant={unpaid ? "secondary" : "primary"} title="Book again" onPress={bookAgain} />
+      {unpaid && checkOut}
+    </Row>
+  );
+}
