@@ -1,6 +1,7 @@
 import Fastify from "fastify";
 
 import { limits } from "../domain/core/limits.js";
+import { HOUR } from "../domain/time/units.js";
 import { loadSigner } from "./auth/signingKey.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { createDeliveryWorker } from "./delivery/createDeliveryWorker.js";
@@ -14,6 +15,8 @@ import { protect } from "./http/protections.js";
 import { logOptions, logRequests } from "./http/requestLog.js";
 import { checkProtocol } from "./http/versions.js";
 import { createJobRunner } from "./jobs/createJobRunner.js";
+import { createPoller } from "./jobs/createPoller.js";
+import { pruneSome } from "./jobs/prune.js";
 import { createRealtime } from "./realtime/createRealtime.js";
 import { createRecordStore } from "./records/createRecordStore.js";
 import { routeGroups } from "./routes.js";
@@ -36,11 +39,13 @@ export async function createServer(settings, { now = Date.now, logStream } = {})
   services.records = createRecordStore(services);
   services.realtime = createRealtime(app.server, services);
   services.delivery = createDeliveryWorker(services);
+  await services.delivery.unblock();
   services.jobs = createJobRunner(services);
+  services.pruning = createPoller("Pruning", () => pruneSome(services), app.log, HOUR);
 
   // The first close hook runs last, after every route group has stopped its own work.
   app.addHook("onClose", async () => {
-    await services.delivery.stop();
+    await Promise.all([services.delivery.stop(), services.pruning.stop()]);
     await services.db.destroy();
   });
   finishRequestsOnClose(app);

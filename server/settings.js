@@ -2,6 +2,8 @@ import path from "node:path";
 
 import proxyAddress from "@fastify/proxy-addr";
 
+import { gatewayBody } from "./delivery/gatewayBody.js";
+
 const LOOPBACK = "127.0.0.1";
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
 
@@ -20,13 +22,18 @@ export function readSettings(env) {
     publicUrl,
     localMode: !publicUrl,
     rateLimits: Boolean(publicUrl),
+    openSignUps: readChoice(env, "SIGN_UPS", ["first", "open"], publicUrl ? "first" : "open") === "open",
     trustedProxies: publicUrl ? readProxies(env.TRUSTED_PROXIES || "loopback") : [],
     logLevel: readChoice(env, "LOG_LEVEL", LOG_LEVELS, publicUrl ? "info" : "warn"),
     dataDir: path.resolve(env.DATA_DIR || "data"),
     databaseUrl: env.DATABASE_URL || null,
     databaseTimeout: readCount(env, "DATABASE_TIMEOUT_MS", 4000),
-    smtpUrl: env.SMTP_URL || null,
+    smtpUrl: env.SMTP_URL ? readSmtpUrl(env.SMTP_URL) : null,
     smsGatewayUrl: env.SMS_GATEWAY_URL || null,
+    smsGatewayBody: readGatewayBody(env.SMS_GATEWAY_BODY || '{"to": "{to}", "text": "{text}"}'),
+    smsGatewayHeaders: readGatewayHeaders(env.SMS_GATEWAY_HEADERS || "{}"),
+    sendTimeout: readCount(env, "SEND_TIMEOUT_MS", 20_000),
+    sendsPerDay: { sms: readCount(env, "TEXTS_PER_DAY", 1000), email: readCount(env, "EMAILS_PER_DAY", 10_000) },
     mailFrom: env.MAIL_FROM || `no-reply@${publicUrl ? new URL(publicUrl).hostname : "localhost"}`,
     supportEmail: env.SUPPORT_EMAIL || null,
     appId: env.APP_ID || "com.example.chairside",
@@ -55,6 +62,30 @@ function readProxies(value) {
     return listed(value);
   } catch (cause) {
     throw new Error("TRUSTED_PROXIES must list addresses or ranges, such as 10.0.0.5,172.18.0.0/16.", { cause });
+  }
+}
+
+function readSmtpUrl(value) {
+  if (/^smtps?:\/\//i.test(value) && URL.canParse(value)) return value;
+  throw new Error("SMTP_URL must look like smtps://user:password@mail.example.com, with the password percent-encoded.");
+}
+
+function readGatewayBody(template) {
+  const problem = "SMS_GATEWAY_BODY must be JSON or a form, and hold {text} and either {to} or {digits}.";
+  if (!template.includes("{text}") || !/\{(to|digits)\}/.test(template)) throw new Error(problem);
+  try {
+    gatewayBody(template, { to: "" });
+    return template;
+  } catch (cause) {
+    throw new Error(problem, { cause });
+  }
+}
+
+function readGatewayHeaders(value) {
+  try {
+    return Object.fromEntries(new Headers(JSON.parse(value)));
+  } catch (cause) {
+    throw new Error('SMS_GATEWAY_HEADERS must be JSON, such as {"Authorization": "token"}.', { cause });
   }
 }
 

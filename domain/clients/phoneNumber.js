@@ -2,11 +2,11 @@ import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString, 
 
 import { invalid } from "../core/refusal.js";
 
-const DEFAULT_COUNTRY = "US";
+export const countryOf = (business) => business.country ?? "US";
 
 /** `{ phone, phoneExtension }`, the number in E.164, from any ordinary way of typing it in the business's country. */
 export function parsePhone(typed, business) {
-  const defaultCountry = business.country ?? DEFAULT_COUNTRY;
+  const defaultCountry = countryOf(business);
   // The country's own international prefix comes first, though people write 00 everywhere.
   const readings = [...new Set([typed, typed.replace(/^\D*00/, "+")])]
     .map((text) => parsePhoneNumberFromString(text, { defaultCountry }))
@@ -25,7 +25,7 @@ export function parsePhoneNumber(typed, business) {
 
 export function formatPhoneNumber(e164, business, extension) {
   const number = new PhoneNumber(e164);
-  const country = business.country ?? DEFAULT_COUNTRY;
+  const country = countryOf(business);
   const isLocal = isSupportedCountry(country) && number.countryCallingCode === getCountryCallingCode(country);
   const digits = isLocal ? number.formatNational() : number.formatInternational();
   return extension ? `${digits} ext. ${extension}` : digits;

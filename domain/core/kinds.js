@@ -63,6 +63,7 @@ export const kinds = {
     label: "service",
     keys: { search: ({ name, active, listed }) => (active && listed !== false ? searchable(name) : null) },
   },
+  bookingCallers: { label: "network that booked", viewers: nobody, serverOnly: true },
   supportRequests: { label: "support request", serverOnly: true },
 
   clients: { label: "client", keys: { ...by("email", "phone"), ...heldIf("creditCents") }, large: true },

@@ -54,8 +54,21 @@ export function* orderCampaign(ctx, { sendAt, ...fields }, { reachesNobody }) {
   return yield* saveCampaign(ctx, { ...fields, state: "scheduled", sendAt: sendAt ?? ctx.now });
 }
 
+/** What has not left stays unsent. A campaign that has not begun becomes a draft, and one that is over stays as it is. */
+export function* stopCampaign(ctx, campaignId) {
+  const campaign = yield* ctx.need("campaigns", campaignId);
+  if (campaign.state !== "scheduled" || campaign.stoppedAt) return;
+  const stopped = campaign.startedAt ? { stoppedAt: ctx.now, queuedUpTo: null } : { state: "draft", sendAt: null };
+  ctx.put("campaigns", { ...campaign, ...stopped });
+}
+
+export function* isStopped(db, campaignId) {
+  return Boolean((yield* db.get("campaigns", campaignId))?.stoppedAt);
+}
+
 /** The stored state, made exact: "sending" while messages leave, "saved" when they reached only the local outbox. */
-export function progressOf({ state, startedAt, results }) {
+export function progressOf({ state, startedAt, stoppedAt, results }) {
+  if (stoppedAt) return state === "scheduled" ? "stopping" : "stopped";
   if (state === "scheduled" && startedAt) return "sending";
   return state === "sent" && results.saved ? "saved" : state;
 }

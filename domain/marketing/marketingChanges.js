@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { id } from "../core/fields.js";
 import { saveFields } from "../core/saveFields.js";
-import { campaignDraft, saveCampaign, unstartedCampaign } from "./campaigns.js";
+import { campaignDraft, saveCampaign, stopCampaign, unstartedCampaign } from "./campaigns.js";
 
 const ownersOnly = { who: "market", refusal: "Only the owner can change marketing." };
 
@@ -23,6 +23,13 @@ export const marketingChanges = {
     input: campaignDraft,
     describe: ({ name }) => `Save campaign ${name}`,
     apply: (ctx, fields) => saveCampaign(ctx, { ...fields, state: "draft", sendAt: null }),
+  },
+
+  "campaign.stop": {
+    ...ownersOnly,
+    input: z.object({ id }),
+    describe: () => "Stop a campaign",
+    apply: (ctx, data) => stopCampaign(ctx, data.id),
   },
 
   "campaign.delete": {

@@ -10,17 +10,35 @@ import { countOf } from "../../domain/core/words.js";
 import { describeAudience } from "../../domain/marketing/audience.js";
 import { progressOf } from "../../domain/marketing/campaigns.js";
 import { formatDay } from "../../domain/time/format.js";
+import { useAction } from "../../hooks/useAction.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { confirm } from "../../store/confirm.js";
+import { phone } from "../../store/phone.js";
 import CampaignPreview from "./CampaignPreview.js";
 import { SEND_CHANNELS, SEND_STATES } from "./sendLooks.js";
+
+const STOP_QUESTION = {
+  title: "Stop this campaign?",
+  message: "Clients who have not had it yet will not get it. It cannot be resumed.",
+  confirmLabel: "Stop campaign",
+  cancelLabel: "Keep sending",
+  icon: "stop-circle-outline",
+  danger: true,
+};
 
 export default function CampaignReport({ campaign }) {
   const navigation = useNavigation();
   const business = useBusiness();
   const { id, name, channel, audience, startedAt, recipients, results = {}, error } = campaign;
-  const footer = (
-    <Button title="Use again" variant="secondary" onPress={() => navigation.push("Campaign", { copyOf: id })} />
-  );
+  const [stop, stopping] = useAction(async () => {
+    if (await confirm(STOP_QUESTION)) await phone.dispatchOnline([{ type: "campaign.stop", data: { id } }]);
+  });
+  const footer =
+    progressOf(campaign) === "sending" ? (
+      <Button title="Stop sending" variant="danger" busy={stopping} onPress={stop} />
+    ) : (
+      <Button title="Use again" variant="secondary" onPress={() => navigation.push("Campaign", { copyOf: id })} />
+    );
 
   return (
     <Page title="Campaign" footer={footer}>

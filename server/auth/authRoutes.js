@@ -21,11 +21,12 @@ export function authRoutes(app, services) {
 
   app.post("/auth/email-code", { config: { access: "public", perMinute: 30 } }, async (request, reply) => {
     const input = parseInput(codeRequest, request.body);
+    const caller = services.callerOf(request.raw);
     if (input.code === undefined) {
-      await sendSignInCode(services, input.email);
+      await sendSignInCode(services, input.email, caller);
       return reply.code(202).send({});
     }
-    await redeemSignInCode(services, input.email, String(input.code).replace(/[\s-]/g, ""));
+    await redeemSignInCode(services, input.email, String(input.code).replace(/[\s-]/g, ""), caller);
     return startSession(services, input.email);
   });
 

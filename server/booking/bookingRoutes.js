@@ -6,6 +6,7 @@ import { bookingRequest, requestBooking } from "../../domain/presence/outsideBoo
 import { daysBetween } from "../../domain/time/dates.js";
 import { createSlotFinder } from "./createSlotFinder.js";
 import { requirePublicBusiness } from "./publicBusiness.js";
+import { writeForVisitor } from "./writeForVisitor.js";
 
 const slotsQuery = z
   .object({ serviceId: id, staffId: clearable(id).optional(), from: localDate('"from"'), to: localDate('"to"') })
@@ -19,7 +20,7 @@ const slotsQuery = z
 const slotAsJson = ({ start, staffId }) => `{"start":"${start}","staffId":"${staffId}"}`;
 
 export function bookingRoutes(app, services) {
-  const { records, now } = services;
+  const { now } = services;
   const findSlots = createSlotFinder(services.db);
 
   app.get("/public/businesses/:id/slots", { config: { access: "public", perMinute: 120 } }, async (request, reply) => {
@@ -34,7 +35,8 @@ export function bookingRoutes(app, services) {
     async (request, reply) => {
       await requirePublicBusiness(services, request.params.id);
       const booking = parseInput(bookingRequest, request.body);
-      const appointment = await records.write(request.params.id, (ctx) => requestBooking(ctx, booking));
+      const visit = { businessId: request.params.id, typed: booking };
+      const appointment = await writeForVisitor(services, request, visit, (ctx) => requestBooking(ctx, booking));
       // No price and no client: the answer must not show whether a contact is already known.
       const { id, serviceId, staffId, start, end, status, source } = appointment;
       return reply.code(201).send({ id, serviceId, staffId, start, end, status, source });

@@ -1,7 +1,9 @@
+import { UNSENT } from "../delivery/deliveryQueue.js";
+
 /** Once its last message has left or failed for good, gives a campaign its counts. It fails only if it reached nobody. */
 export async function settleCampaign({ trx, commit }, { businessId, aboutId }) {
   const rows = trx.selectFrom("deliveries").where((eb) => eb.and({ aboutId, aboutKind: "campaigns", businessId }));
-  if (await rows.select("id").where("state", "=", "queued").limit(1).executeTakeFirst()) return;
+  if (await rows.select("id").where("state", "in", UNSENT).limit(1).executeTakeFirst()) return;
 
   const groups = await rows
     .select(({ fn }) => ["state", fn.countAll().as("count"), fn.max("error").as("error")])
@@ -18,6 +20,7 @@ export async function settleCampaign({ trx, commit }, { businessId, aboutId }) {
   await commit(function* (ctx) {
     const campaign = yield* ctx.need("campaigns", aboutId);
     if (campaign.queuedUpTo) return;
-    ctx.put("campaigns", { ...campaign, state: failed ? "failed" : "sent", results, error });
+    const stoppedUnsent = campaign.stoppedAt && results.sent + results.saved === 0;
+    ctx.put("campaigns", { ...campaign, state: failed || stoppedUnsent ? "failed" : "sent", results, error });
   });
 }

@@ -1,14 +1,23 @@
+import { setImmediate } from "node:timers/promises";
+
 import { sql } from "kysely";
 
-import { HOUR, MINUTE } from "../../domain/time/units.js";
+import { MINUTE } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
 import { createPoller } from "../jobs/createPoller.js";
-import { isUnwanted } from "./isUnwanted.js";
 import { markOutcome } from "./markOutcome.js";
+import { trySending } from "./trySending.js";
 
-const RETRY_DELAYS = [10_000, MINUTE, 5 * MINUTE, 30 * MINUTE, 2 * HOUR];
 const LEASE = 2 * MINUTE;
-const BATCH = 10;
+const BLOCKED_AT_A_TIME = 500;
+
+// Each lane runs by itself, so a notice never waits for a campaign, nor a text for the mail server.
+const LANES = [
+  { channel: "email", bulk: 0, atOnce: 2 },
+  { channel: "email", bulk: 1, atOnce: 1 },
+  { channel: "sms", bulk: 0, atOnce: 4 },
+  { channel: "sms", bulk: 1, atOnce: 2 },
+];
 
 // After an outage, "you are booked" must not arrive after "it is cancelled".
 const isFirstInLine = (eb) =>
@@ -25,41 +34,55 @@ const isFirstInLine = (eb) =>
     ),
   );
 
-const claimDue = precompiled((db, { time, leaseEnd }) => {
-  const due = db.selectFrom("deliveries as next").select("next.id").where("next.dueAt", "<=", time);
+const dueIn = (db, { channel, bulk, time }) =>
+  db
+    .selectFrom("deliveries as next")
+    .select("next.id")
+    .where("next.channel", "=", channel)
+    .where("next.bulk", "=", bulk)
+    .where("next.dueAt", "<=", time);
+
+const claimDue = precompiled((db, slot) => {
+  const due = dueIn(db, slot).where("next.businessId", ">", slot.lastServed).where(isFirstInLine);
   const sample = db
     .selectFrom("businessClocks")
     .select("sample")
     .where("businessId", "=", sql.ref("deliveries.businessId"));
   return db
     .updateTable("deliveries")
-    .set((eb) => ({ dueAt: leaseEnd, attempts: eb("attempts", "+", 1) }))
-    .where("id", "in", due.where(isFirstInLine).orderBy("next.dueAt").limit(BATCH))
-    .where("dueAt", "<=", time)
+    .set((eb) => ({ dueAt: slot.leaseEnd, attempts: eb("attempts", "+", 1) }))
+    .where("id", "in", due.orderBy("next.businessId").orderBy("next.dueAt").limit(slot.atOnce))
+    .where("dueAt", "<=", slot.time)
     .returningAll()
     .returning(sample.as("sample"));
 });
 
-const storeOutcome = precompiled((db, { id, state, dueAt, error }) =>
-  db.updateTable("deliveries").set({ state, dueAt, error }).where("id", "=", id),
+const storeOutcome = precompiled((db, { id, state, dueAt, error, attempts }) =>
+  db.updateTable("deliveries").set({ state, dueAt, error, attempts }).where("id", "=", id),
 );
 
+/** What blocks one message of a campaign blocks the rest, which need not each find that out. */
+const blockOthers = (db, time, { businessId, channel, bulk }, { dueAt, error }) =>
+  db
+    .updateTable("deliveries")
+    .set({ dueAt, error })
+    .where(
+      "id",
+      "in",
+      dueIn(db, { channel, bulk, time }).where("next.businessId", "=", businessId).limit(BLOCKED_AT_A_TIME),
+    )
+    .where("dueAt", "<=", time)
+    .execute();
+
 /** Sends what is due. A row is claimed with a lease, so several processes can share the queue. */
-export function createDeliveryWorker({ db, now, transport, records }) {
-  function send({ id, channel, recipient, subject, text, attempts, sample }) {
-    return transport.send({ id, channel, to: recipient, subject, text }, { outboxOnly: Boolean(sample) }).then(
-      (state) => ({ state, dueAt: null, error: null }),
-      ({ message, code, permanent }) => {
-        const error = message || code;
-        const delay = !permanent && RETRY_DELAYS[attempts - 1];
-        return delay ? { state: "queued", dueAt: now() + delay, error } : { state: "failed", dueAt: null, error };
-      },
-    );
-  }
+export function createDeliveryWorker(services) {
+  const { db, log, now, records } = services;
 
   async function attempt(row) {
-    const outcome = (await isUnwanted(records, row)) ? { state: "skipped", dueAt: null, error: null } : await send(row);
-    const store = (connection) => storeOutcome(connection, { id: row.id, ...outcome });
+    const { isBlocked, ...outcome } = await trySending(services, row);
+    const attempts = isBlocked ? 0 : row.attempts;
+    const store = (connection) => storeOutcome(connection, { id: row.id, attempts, ...outcome });
+    if (isBlocked && row.bulk) await blockOthers(db, now(), row, outcome);
     if (outcome.state === "queued" || !row.aboutKind) return store(db);
     return records.transact(row.businessId, async (transaction) => {
       await store(transaction.trx);
@@ -67,9 +90,39 @@ export function createDeliveryWorker({ db, now, transport, records }) {
     });
   }
 
-  return createPoller("Delivery", async () => {
-    const claimed = await claimDue(db, { time: now(), leaseEnd: now() + LEASE });
-    await Promise.all(claimed.map(attempt));
-    return claimed.length > 0;
-  });
+  /** Goes round the businesses in the order of their ids, a few messages from each. */
+  function serve(lane) {
+    let lastServed = "";
+    return async () => {
+      const wentRound = !lastServed;
+      const claimed = await claimDue(db, { ...lane, lastServed, time: now(), leaseEnd: now() + LEASE });
+      const served = claimed.map(({ businessId }) => businessId).sort();
+      lastServed = claimed.length < lane.atOnce ? "" : served.at(-1);
+      await Promise.all(claimed.map(attempt));
+      await setImmediate();
+      return claimed.length > 0 || !wentRound;
+    };
+  }
+
+  const lanes = LANES.map((lane) => ({ ...lane, ...createPoller("Delivery", serve(lane), log) }));
+  return {
+    /** Wakes the lanes of these rows, or all. Resolves once what is due in them has been tried. */
+    wake(rows = LANES) {
+      const needed = lanes.filter((lane) => rows.some((row) => row.channel === lane.channel && row.bulk === lane.bulk));
+      return Promise.all(needed.map((lane) => lane.wake()));
+    },
+    /** New settings come with a start, so what they blocked is tried again then. */
+    unblock: () =>
+      db
+        .updateTable("deliveries")
+        .set({ dueAt: now() })
+        .where("dueAt", ">", now())
+        .where("attempts", "=", 0)
+        .where("error", "is not", null)
+        .execute(),
+    async stop() {
+      await Promise.all(lanes.map((lane) => lane.stop()));
+      services.transport.close();
+    },
+  };
 }

@@ -2,25 +2,33 @@ import { randomUUID } from "node:crypto";
 
 const ROWS_PER_STATEMENT = 200;
 
-function rowOf({ id = randomUUID(), businessId, channel, to, subject = null, text, about, delay = 0 }, queuedAt) {
+/** A message is "held" after a restore that cannot tell whether it left. */
+export const UNSENT = ["queued", "held"];
+
+function rowOf({ id, businessId, channel, to, subject = null, text, headers, about, purpose = null }, queuedAt) {
   return {
-    id,
+    id: id ?? randomUUID(),
+    stopsRepeat: Number(Boolean(id)),
     businessId,
     channel,
     recipient: to,
     subject,
     text,
+    headers: headers ? JSON.stringify(headers) : null,
+    purpose,
+    bulk: Number(purpose === "campaign"),
     queuedAt,
     aboutKind: about?.kind ?? null,
     aboutId: about?.id ?? null,
     state: "queued",
-    dueAt: queuedAt + delay,
+    dueAt: queuedAt,
   };
 }
 
 /**
  * Stores emails and texts inside a transaction, to leave after the commit. A repeated `id` is
- * queued once. `about`, as `{ kind, id }`, names a record to mark with how it ended.
+ * queued once. `about`, as `{ kind, id }`, names a record to mark with how it ended. A `purpose`
+ * of "campaign" or "invitation" has a quota of its own, and `headers` are for email.
  */
 export async function queueDeliveries({ trx, afterCommit, services }, messages) {
   const rows = messages.map((message) => rowOf(message, services.now()));
@@ -31,11 +39,11 @@ export async function queueDeliveries({ trx, afterCommit, services }, messages) 
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  afterCommit.push(services.delivery.wake);
+  afterCommit.push(() => services.delivery.wake(rows));
 }
 
 export const queueDelivery = (transaction, message) => queueDeliveries(transaction, [message]);
 
 /** Takes back a message that has not left yet. */
 export const withdrawDelivery = ({ trx }, id) =>
-  trx.deleteFrom("deliveries").where("id", "=", id).where("state", "=", "queued").execute();
+  trx.deleteFrom("deliveries").where("id", "=", id).where("state", "in", UNSENT).execute();

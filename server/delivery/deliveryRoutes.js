@@ -7,6 +7,7 @@ export function deliveryRoutes(app, { db }) {
       .selectFrom("deliveries")
       .select(["id", "channel", "recipient", "subject", "state", "error", "queuedAt"])
       .where("businessId", "=", actor.businessId)
+      .where("state", "<>", "forgotten")
       .orderBy("queuedAt", "desc")
       .limit(LISTED)
       .execute(),

@@ -1,7 +1,7 @@
 const POLL_INTERVAL = 5000;
 
-/** Calls `step` until it gives false, every few seconds and when woken. Two rounds never overlap. */
-export function createPoller(name, step, log = console) {
+/** Calls `step` until it gives false, at each interval and when woken. Two rounds never overlap. */
+export function createPoller(name, step, log, interval = POLL_INTERVAL) {
   let running = Promise.resolve();
   let waiting = null;
   let stopped = false;
@@ -19,7 +19,7 @@ export function createPoller(name, step, log = console) {
     return waiting;
   }
 
-  const timer = setInterval(wake, POLL_INTERVAL).unref();
+  const timer = setInterval(wake, interval).unref();
   return {
     wake,
     async stop() {

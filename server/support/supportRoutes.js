@@ -18,12 +18,13 @@ function* storeRequest(ctx, request, { staffId, email }) {
   return { ...stored, businessName: business.name };
 }
 
-function emailOf({ id, businessId, businessName, kind, name, email, phone, preferredTime, text }) {
+export function emailOf({ id, businessId, businessName, kind, name, email, phone, preferredTime, text }) {
   const lines = [`From: ${name} <${email}>`, phone && `Phone: ${phone}`, preferredTime && `When: ${preferredTime}`];
   return {
     id: deriveId("support", businessId, id),
     businessId,
     channel: "email",
+    headers: { "Reply-To": email },
     subject: `${SUBJECTS[kind]} from ${businessName}`,
     text: `${lines.filter(Boolean).join("\n")}\n\n${text}`.trim(),
   };

@@ -4,12 +4,13 @@ import { definitionOf, openChange } from "../../domain/applyChange.js";
 import { parseInput } from "../../domain/core/fields.js";
 import { clash, forbidden } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
+import { checkSignUp } from "../auth/checkSignUp.js";
 import { claimMembership } from "../auth/membership.js";
 import { readRecords } from "../records/lookups.js";
 import { commitRun } from "./commitRun.js";
 
 /** A user with no business can make one change only: the one that sets it up. */
-export async function foundBusiness({ records, now }, user, input, sample) {
+export async function foundBusiness({ records, now, settings }, user, input, sample) {
   const change = openChange(input, toIso(now()));
   if (change.type !== "business.setup") throw forbidden("Set up your business first.");
   const { id: businessId, ownerStaffId: staffId } = parseInput(definitionOf(change.type).input, change.data);
@@ -23,6 +24,7 @@ export async function foundBusiness({ records, now }, user, input, sample) {
     if (member?.active || !(await claimMembership(trx, from, { businessId, staffId }))) {
       throw clash("already_set_up", "This account already has a business. Sign in again to open it.");
     }
+    await checkSignUp(trx, settings);
     const created = await trx
       .insertInto("businessClocks")
       .values({ businessId, epoch: randomUUID(), sample: Number(sample) })

@@ -9,6 +9,7 @@ import { dateReviews, indexLongSpans, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 import { addKeyColumns, reindex } from "./reindex.js";
+import { addDeliveryLanes, createQuotas, dateAppliedChanges, keepCodesByCaller } from "./upkeep.js";
 
 /** Applied in name order. A released migration never changes; add another. */
 export function migrations(engine) {
@@ -32,6 +33,10 @@ export function migrations(engine) {
     "017-balances-held": reindex("giftCards", "clientPackages"),
     "018-day-books": addDayBooks,
     "019-sale-words": createSaleWords,
+    "020-quotas": createQuotas,
+    "021-delivery-lanes": addDeliveryLanes,
+    "022-codes-by-caller": keepCodesByCaller,
+    "023-change-dates": dateAppliedChanges,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
