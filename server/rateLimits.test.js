@@ -9,7 +9,7 @@ import { startTestServer } from "./testing/startTestServer.js";
 import { newId } from "./testing/testClient.js";
 
 // A server on the internet, with default settings. Its mail goes to the outbox, where the test client reads it.
-let time = Date.parse("2027-06-01T12:00:00Z");
+const time = Date.parse("2027-06-01T12:00:00Z");
 const env = { ...(await startCarriers({ after })).env, PUBLIC_URL: "https://salon.example.com" };
 const server = await startTestServer({ env, now: () => time });
 after(() => server.close());

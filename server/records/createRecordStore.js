@@ -77,7 +77,7 @@ export function createRecordStore(services) {
         return { result, clock };
       }
 
-      const result = await work({ trx, commit, run, afterCommit });
+      const result = await work({ trx, commit, run, afterCommit, stored });
       const clock = Math.max(firstClock, nextClock - 1);
       if (clock > firstClock) {
         await trx.updateTable("businessClocks").set({ clock }).where("businessId", "=", businessId).execute();

@@ -51,15 +51,6 @@ export function readSyncPage({ db, now }, actor, { since, trimTo, only }) {
     });
 }
 
-/** About how many records a phone's first sync brings. It counts a few rows that are never sent. */
-export async function firstSyncSize({ db, now }, actor) {
-  const { records } = await rowsFor(db, actor, actor.clock, now())
-    .select(({ fn }) => fn.countAll().as("records"))
-    .where("clock", ">", 0)
-    .executeTakeFirstOrThrow();
-  return { records };
-}
-
 function rowsFor(db, actor, trimTo, now) {
   const oldest = now - limits.historyDaysOnPhone * DAY;
   const overseen = KINDS.filter((kind) => seesAll(actor, kind));

@@ -7,7 +7,8 @@ import { limits } from "../../domain/core/limits.js";
 import { CHANGES_MEDIA_TYPE, PROTOCOL, PROTOCOL_HEADER } from "../../domain/core/protocol.js";
 import { todayAtAGlance } from "../../domain/schedule/agenda/todayAtAGlance.js";
 import { applyChanges } from "./applyChanges.js";
-import { firstSyncSize, readSyncPage } from "./readSyncPage.js";
+import { firstSyncSize } from "./firstSyncSize.js";
+import { readSyncPage } from "./readSyncPage.js";
 
 const batch = z.object({
   changes: z
@@ -43,7 +44,10 @@ export function syncRoutes(app, services) {
   app.addContentTypeParser(CHANGES_MEDIA_TYPE, { parseAs: "string" }, app.getDefaultJsonParser("error", "error"));
 
   app.post("/changes", { config: { access: "changes" } }, async ({ actor, body }, reply) => {
-    const { refusal, ...outcome } = await applyChanges(services, actor, parseInput(batch, body).changes);
+    const { changes } = parseInput(batch, body);
+    const { refusal, ...outcome } = await applyChanges(services, actor, changes, {
+      mostRecords: limits.recordsPerBatch,
+    });
     return refusal ? reply.code(refusal.status).send({ ...outcome, error: refusal.toJSON() }) : outcome;
   });
 
