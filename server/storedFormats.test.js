@@ -81,6 +81,16 @@ test("the first release's cache and queue open whole offline, and the queue land
   assert.ok(restarted.all("appointments").some(({ start }) => start === "2027-01-07T18:00:00.000Z"));
   assert.equal(restarted.all("products")[0].stock, 4);
   assertFields((await owner.get("/till?date=2027-01-05")).body, { takenCents: 41820, refundedCents: 2160 });
+  assertFields((await owner.get("/books?from=2027-01-01&to=2027-01-31")).body, {
+    revenueCents: 5000 + 20000 + 2000,
+    taxCents: 2160,
+    tipCents: 500,
+    prepaidCents: 10000,
+    unsettledCents: 0,
+    moneyCents: 41820 - 2160,
+  });
+  assert.equal((await owner.get("/books/owed")).body.totalCents, 10000 + 20000);
+  assert.equal((await owner.get("/sales?q=walk&method=cash")).body.sales.length, 2);
   assert.equal((await server.request("GET", clientPath)).status, 200);
 });
 

@@ -4,47 +4,16 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { applyChange } from "../applyChange.js";
-import { ChangeContext } from "../core/ChangeContext.js";
-import { answers, RecordReader, runSync } from "../core/RecordReader.js";
-import { Refusal } from "../core/refusal.js";
+import { businessInMemory } from "../../server/testing/businessInMemory.js";
 import { sum } from "../money/arithmetic.js";
 import { saleDetails } from "./sale/queries.js";
 import { refundableQty } from "./refund/refundPlan.js";
 
 const NOW = "2027-01-12T15:00:00.000Z";
 
-/** A business in memory. `attempt` runs a change as its owner, and gives its Refusal or null. */
 function openBooks(currency, { localMode = true } = {}) {
   const [businessId, staffId, clientId, service, product, offer] = Array.from({ length: 6 }, () => randomUUID());
-  const tables = {};
-  const all = (kind) => [...(tables[kind]?.values() ?? [])];
-  const answer = (lookup) =>
-    lookup.op === "get"
-      ? (tables[lookup.kind]?.get(lookup.id) ?? null)
-      : all(lookup.kind).filter((record) => answers(lookup, record));
-
-  function attempt(type, data) {
-    const actor = { userId: "ana", staffId, role: "owner", active: true };
-    const ctx = new ChangeContext({
-      businessId,
-      actor,
-      changeId: randomUUID(),
-      at: NOW,
-      now: NOW,
-      onServer: true,
-      localMode,
-    });
-    try {
-      runSync(applyChange(ctx, { type, data }), answer);
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
-    for (const { kind, id, after } of ctx.writes) (tables[kind] ??= new Map())[after ? "set" : "delete"](id, after);
-    return null;
-  }
-  const change = (type, data) => assert.ifError(attempt(type, data));
+  const { all, attempt, change, read } = businessInMemory({ businessId, staffId, localMode, now: () => NOW });
 
   const basics = { name: "Salon", timeZone: "UTC", currency, taxRatePct: 0, hours: { mon: [["09:00", "17:00"]] } };
   change("business.setup", { id: businessId, ownerStaffId: staffId, ownerName: "Ana", ...basics });
@@ -67,7 +36,7 @@ function openBooks(currency, { localMode = true } = {}) {
     all,
     attempt,
     change,
-    detailsOf: ({ id }) => runSync(saleDetails(new RecordReader(businessId), id), answer),
+    detailsOf: ({ id }) => read(saleDetails, id),
     saleFrom: ({ lines, ...terms }) => ({
       id: randomUUID(),
       clientId,
@@ -96,12 +65,14 @@ const cartsUpTo = (dearest) =>
         qty: fc.integer({ min: 1, max: 4 }),
         unitCents: fc.integer({ min: 1, max: dearest }),
         taxable: fc.boolean(),
+        taxRatePct: fc.option(rate, { freq: 2 }),
       }),
       { minLength: 1, maxLength: 5 },
     ),
     discountType: fc.constant("percent"),
     discountValue: rate,
     taxRatePct: rate,
+    pricesIncludeTax: fc.boolean(),
     tipCents: fc.nat(dearest),
   });
 
@@ -119,7 +90,7 @@ for (const [currency, dearest] of Object.entries(CURRENCIES)) {
         assert.equal(sum(lines, (line) => line.netCents + line.taxCents) + sale.tipCents, sale.totalCents);
         assert.equal(
           sum(lines, (line) => line.netCents),
-          sale.subtotalCents - sale.discountCents,
+          sale.subtotalCents - sale.discountCents - (sale.pricesIncludeTax ? sale.taxCents : 0),
         );
 
         books.change("payment.record", paymentFor(sale, { amountCents: sale.totalCents }));

@@ -1,15 +1,11 @@
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
 import Text from "../../components/Text.js";
-import { describeReturn, paymentTitle } from "../../domain/checkout/receipts/figures.js";
-import { formatDayAndTime } from "../../domain/time/format.js";
+import { describeReturn } from "../../domain/checkout/receipts/figures.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
-import { dotted, METHOD_ICONS } from "./saleWords.js";
-
-const PAYMENT_STATES = {
-  pending: { words: "Waiting for the card", tone: "warning" },
-  failed: { words: "Not charged", tone: "danger" },
-};
+import PaymentRow from "./PaymentRow.js";
+import { dotted } from "./saleWords.js";
+import { whenMade } from "./whenMade.js";
 
 function refundTitle({ kind, lines, tipCents }) {
   if (kind !== "items") return kind === "void" ? "Returned on voiding" : "Overpayment";
@@ -23,7 +19,6 @@ function refundTitle({ kind, lines, tipCents }) {
 export default function SaleMoney({ details: { payments, refunds } }) {
   const money = useMoney();
   const business = useBusiness();
-  const when = ({ createdAt }) => formatDayAndTime(createdAt, business);
   const howReturned = ({ returns }) =>
     returns.map((part) => (
       <Text key={part.paymentId} variant="caption">
@@ -35,19 +30,7 @@ export default function SaleMoney({ details: { payments, refunds } }) {
     <>
       <RowGroup title="Payments">
         {payments.map((payment) => (
-          <ListRow
-            key={payment.id}
-            icon={METHOD_ICONS[payment.method]}
-            tone={PAYMENT_STATES[payment.status]?.tone}
-            title={paymentTitle(payment)}
-            subtitle={[
-              dotted(PAYMENT_STATES[payment.status]?.words, payment.declineReason),
-              dotted(payment.practice && "Practice", when(payment)),
-            ]
-              .filter(Boolean)
-              .join("\n")}
-            value={money(payment.amountCents)}
-          />
+          <PaymentRow key={payment.id} payment={payment} />
         ))}
       </RowGroup>
       <RowGroup title="Refunds">
@@ -57,7 +40,7 @@ export default function SaleMoney({ details: { payments, refunds } }) {
             icon="return-down-back-outline"
             tone="pink"
             title={refundTitle(refund)}
-            subtitle={dotted(when(refund), refund.reason)}
+            subtitle={dotted(whenMade(refund.createdAt, business), refund.reason)}
             value={money(-refund.amountCents)}
           >
             {howReturned(refund)}

@@ -1,10 +1,14 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { saleHistory } from "../../domain/checkout/sale/history.js";
+import { saleTitle } from "../../domain/checkout/sale/Scrutiny.js";
 import { limits } from "../../domain/core/limits.js";
+import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
 import { sellForCash } from "../testing/sellForCash.js";
 import { startTestServer } from "../testing/startTestServer.js";
+import { newId } from "../testing/testClient.js";
 
 // Half past ten at night on 14 March in New York, the day that its clocks change.
 let time = Date.parse("2027-03-15T02:30:00Z");
@@ -93,6 +97,65 @@ test("old sales are found by client, item or total, a page at a time", async () 
   const stranger = (await openShop(server)).owner;
   assert.deepEqual(idsOf(await search({}, stranger)), []);
   await assertRefused(stranger.get(`/sales/${hers.id}`), 404);
+});
+
+test("phone and server narrow sales alike, by date, member, method, number and card", async (t) => {
+  const shop = await openShop(server);
+  const { staffId } = (await shop.addStaff()).user;
+  await sellForCash(shop.owner, [shop.shampoo()], { at: "2027-01-05T15:00:00Z" });
+  await shop.pay(await shop.open([shop.cut({ staffId })]), { method: "card_manual", last4: "4242" });
+  const split = await shop.open([shop.cut(), shop.shampoo()]);
+  await shop.pay(split, { method: "card_manual", last4: "1881", status: "failed" });
+  await shop.pay(split, { method: "check", amountCents: 560 });
+  await shop.pay(split, { amountCents: 7000 });
+  const phone = await createTestPhone(server, { session: shop.owner, now: () => time });
+  t.after(phone.close);
+
+  for (const [{ q = "", ...narrowing }, numbers] of [
+    [{ q: "4242" }, [2]],
+    [{ q: "jo 4242" }, [2]],
+    [{ q: "sham 4242" }, []],
+    [{ q: "1881" }, []],
+    [{ q: "Receipt #3" }, [3]],
+    [{ q: "zebra" }, []],
+    [{ staffId }, [2]],
+    [{ method: "cash" }, [3, 1]],
+    [{ method: "cash", staffId }, []],
+    [{ from: "2027-01-05", to: "2027-01-05" }, [1]],
+    [{ q: "sham", method: "check", from: TODAY, to: TODAY }, [3]],
+  ]) {
+    const fromServer = (await shop.owner.get("/sales", { params: { q, ...narrowing } })).body;
+    const found = [fromServer, phone.read(saleHistory, "all", q, 50, narrowing)];
+    assert.deepEqual(
+      found.map(({ sales }) => sales.map(({ number }) => number)),
+      [numbers, numbers],
+      JSON.stringify([q, narrowing]),
+    );
+  }
+
+  const underReview = await shop.open([shop.cut()], { clientId: newId(), alreadyTaken: true });
+  await phone.sync();
+  assertFields(phone.read(saleHistory, "open", "", 50).sales[0], { id: underReview.id, needsReview: true });
+
+  phone.link.down = true;
+  const offline = [shop.cart([shop.cut()]), shop.cart([shop.shampoo()], { clientId: null })];
+  for (const cart of offline) await phone.dispatch("sale.save", cart);
+  assert.deepEqual(
+    offline.map(({ id }) => saleTitle(phone.get("sales", id))),
+    ["Sale to Jo Walker", "Sale of Shampoo"],
+  );
+});
+
+test("a name that no sale bears any longer leaves the search's words", async () => {
+  const shop = await openShop(server);
+  const sold = await shop.stored(await shop.sell([shop.cut()]));
+  await shop.sell([shop.cut()], { clientId: (await shop.addClient({ name: "Al Walker" })).id });
+  await server.services.records.write(shop.business.id, function* (ctx) {
+    ctx.put("sales", { ...(yield* ctx.need("sales", sold.id)), clientName: "Kim Lee" });
+  });
+  const rows = server.services.db.selectFrom("saleWords").select("word").where("businessId", "=", shop.business.id);
+  const words = (await rows.execute()).map(({ word }) => word).filter((word) => /^[a-z]+$/.test(word));
+  assert.deepEqual(words.sort(), ["al", "cut", "kim", "lee", "walker"]);
 });
 
 test("the sample salon has sales, a refund and a gift card", async () => {

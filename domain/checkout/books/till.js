@@ -37,7 +37,7 @@ export function* lastFloatBefore(db, date) {
 function dueAtDayEnd(business, date, entries) {
   const isDue = (part, { at }) => {
     const moved = movedAt(part, { createdAt: at });
-    return !part.practice && (!moved || bookDateOf(business, moved) > date);
+    return !part.practice && (!moved || bookDateOf(business, moved) !== date);
   };
   const parts = entries.flatMap((entry) => entry.returns?.filter((part) => isDue(part, entry)) ?? []);
   return sum(parts, ({ amountCents }) => amountCents);

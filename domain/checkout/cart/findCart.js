@@ -1,4 +1,4 @@
-import { saleDetails } from "../sale/queries.js";
+import { refundedSaleId, saleDetails } from "../sale/queries.js";
 import { depositRoom } from "../sale/deposits.js";
 import { CATALOGUES } from "../sale/saleLines.js";
 import { deriveId } from "../../core/ids.js";
@@ -8,7 +8,15 @@ import { toMs } from "../../time/units.js";
 import { dateOf, rangeOfDates } from "../../time/zone.js";
 import { addAppointment, addLine, emptyCart } from "./edits.js";
 
-const awaitsPayment = ({ saleId, status }) => !saleId && (status === "confirmed" || status === "completed");
+function* awaitingPayment(db, appointments) {
+  const unpaid = [];
+  for (const appointment of appointments) {
+    if (appointment.saleId || !["confirmed", "completed"].includes(appointment.status)) continue;
+    if (!(yield* refundedSaleId(db, appointment))) unpaid.push(appointment);
+  }
+  return unpaid;
+}
+
 const earliestFirst = (a, b) => a.start.localeCompare(b.start);
 
 /** A saved line as a cart holds it. It follows the catalogue again, unless the owner set its price and is the one resuming. */
@@ -50,10 +58,8 @@ function* openSaleIdOf(db, appointmentId) {
 
 /** The appointment and the unpaid rest of its visit. */
 function* unpaidVisit(db, appointment) {
-  const visit = yield* db.find("appointments", "visitId", appointment.visitId);
-  return [appointment, ...visit.filter((part) => part.id !== appointment.id && awaitsPayment(part))].sort(
-    earliestFirst,
-  );
+  const visit = yield* awaitingPayment(db, yield* db.find("appointments", "visitId", appointment.visitId));
+  return [appointment, ...visit.filter((part) => part.id !== appointment.id)].sort(earliestFirst);
 }
 
 function* cartOfVisit(db, id, appointment) {
@@ -150,7 +156,7 @@ export function* findCart(db, from, { kept, awaitedIds, newId, staffId, setsPric
 export function* unpaidCount(db, date, now) {
   const appointments = yield* db.during("appointments", ...rangeOfDates(date, date, (yield* db.business()).timeZone));
   const isOver = ({ status, end }) => status === "completed" || toMs(end) <= now;
-  return appointments.filter((appointment) => awaitsPayment(appointment) && isOver(appointment)).length;
+  return (yield* awaitingPayment(db, appointments.filter(isOver))).length;
 }
 
 /**
@@ -163,8 +169,9 @@ export function* appointmentsToAdd(db, inCartIds, now) {
   const first = yield* db.get("appointments", inCartIds[0]);
   const found = new Map();
   for (const date of new Set([today, first ? dateOf(first.start, timeZone) : today])) {
-    for (const appointment of yield* db.during("appointments", ...rangeOfDates(date, date, timeZone))) {
-      if (!awaitsPayment(appointment) || inCartIds.includes(appointment.id)) continue;
+    const ofDay = yield* db.during("appointments", ...rangeOfDates(date, date, timeZone));
+    for (const appointment of yield* awaitingPayment(db, ofDay)) {
+      if (inCartIds.includes(appointment.id)) continue;
       found.set(appointment.id, {
         ...appointment,
         clientName: (yield* db.get("clients", appointment.clientId))?.name ?? "Walk-in",
