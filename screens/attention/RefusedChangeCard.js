@@ -9,11 +9,12 @@ import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { carriesMoney } from "../../domain/applyChange.js";
 import { countOf } from "../../domain/core/words.js";
-import { describeChange } from "../../domain/describeChange.js";
+import { describeChange, subjectOf } from "../../domain/describeChange.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
+import { useQuery } from "../../hooks/useRecords.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { fixFor } from "./fixes.js";
@@ -21,7 +22,9 @@ import { fixFor } from "./fixes.js";
 const UNSHOWN = "A fault in the app stops this from showing. It is kept, and goes to the server with a connection.";
 
 export default function RefusedChangeCard({ entry }) {
-  const { change, error, about: { names = [], start, amountCents } = {} } = entry;
+  const { change, error } = entry;
+  const asItIsNow = useQuery(subjectOf, { type: change.type, data: entry.about ? {} : change.data });
+  const { names, start, amountCents } = entry.about ?? asItIsNow;
   const business = useBusiness();
   const money = useMoney();
   const waiting = usePhoneState(
@@ -30,7 +33,7 @@ export default function RefusedChangeCard({ entry }) {
     ),
   );
   const Fix = fixFor(entry);
-  const subject = [...names, start && formatDayAndTime(start, business), amountCents && money(amountCents)];
+  const subject = [...names, amountCents && money(amountCents)];
 
   const [retry, retrying] = useAction(() => phone.retry(change.id));
   const [discard] = useAction(async () => {
@@ -50,6 +53,7 @@ export default function RefusedChangeCard({ entry }) {
     <Card>
       <ListRow icon="arrow-undo-outline" tone="danger" title={describeChange(change)}>
         {subject.some(Boolean) && <Text>{subject.filter(Boolean).join(" · ")}</Text>}
+        {start && <Text>{formatDayAndTime(start, business)}</Text>}
         <Text variant="caption">Made {formatDayAndTime(change.updatedAt, business)}</Text>
       </ListRow>
       <Notice tone="danger" message={error?.message ?? UNSHOWN} />

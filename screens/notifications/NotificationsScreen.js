@@ -15,9 +15,11 @@ import { phone } from "../../store/phone.js";
 import { colors, radii } from "../../theme/index.js";
 import { notificationLooks } from "./notificationLooks.js";
 
+const FROM_A_NEWER_SERVER = { title: "Notification", icon: "notifications-outline" };
+
 function NotificationRow({ notification: { kind, text, read, createdAt }, onPress }) {
   const business = useBusiness();
-  const { title, icon, tone } = notificationLooks[kind];
+  const { title, icon, tone } = notificationLooks[kind] ?? FROM_A_NEWER_SERVER;
   const when = formatDayAndTime(createdAt, business);
   return (
     <ListRow
@@ -43,7 +45,7 @@ export default function NotificationsScreen({ navigation }) {
 
   function open({ id, kind, refId, read }) {
     if (!read) markRead([id]);
-    navigation.navigate(...notificationLooks[kind].route(refId));
+    if (notificationLooks[kind]) navigation.navigate(...notificationLooks[kind].route(refId));
   }
 
   return (

@@ -9,7 +9,7 @@ import { stillWaiting } from "../../domain/schedule/waitlist.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
-import { usePhoneState } from "../../hooks/usePhoneState.js";
+import { useAttentionCount } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
 import { askToSignOut } from "./exits.js";
@@ -38,7 +38,7 @@ export default function MoreScreen({ navigation }) {
   const me = useMe();
   const low = useQuery(lowStockCount);
   const waiting = useQuery(stillWaiting, useToday()).length;
-  const refused = usePhoneState((state) => state.queue.filter(({ error }) => error).length);
+  const refused = useAttentionCount();
   const [signOut, signingOut] = useAction(askToSignOut);
 
   return (

@@ -1,4 +1,4 @@
-import { carriesMoney } from "../../domain/applyChange.js";
+import { carriesMoney, definitionOf } from "../../domain/applyChange.js";
 import { idsIn } from "./idsIn.js";
 import { QueueRows } from "./QueueRows.js";
 
@@ -37,30 +37,54 @@ export class ChangeQueue {
     await this.rows.erase([...gone]).catch(console.warn);
   }
 
-  // These three work in memory. `rows` is the disk.
+  // The rest work in memory. `rows` is the disk.
 
   insert(entries) {
-    this.entries = [...this.entries, ...entries].sort(byOrder);
+    const goLast = entries.every(({ order }, index) => order > (entries[index - 1] ?? this.entries.at(-1))?.order);
+    this.entries = this.entries.concat(entries);
+    if (!goLast) this.entries.sort(byOrder);
   }
 
   /** Adds to entries the fields that `marks` maps their change ids to, and gives those entries. */
   mark(marks) {
     const marked = [];
-    this.entries = this.entries.map((entry) => {
-      if (!marks.has(entry.change.id)) return entry;
-      marked.push({ ...entry, ...marks.get(entry.change.id) });
-      return marked.at(-1);
-    });
+    const entries = (this.entries = this.entries.slice());
+    for (let index = 0; index < entries.length && marked.length < marks.size; index += 1) {
+      const mark = marks.get(entries[index].change.id);
+      if (mark) marked.push((entries[index] = { ...entries[index], ...mark }));
+    }
     return marked;
+  }
+
+  /** Marks entries as the server answered for them, and gives those. */
+  noteAnswer({ applied, clocks, refused, error }) {
+    const marks = new Map(applied.map((id, index) => [id, { clock: clocks[index] }]));
+    const entry = refused && this.find(refused);
+    if (entry) marks.set(refused, { error });
+    // A move may have been refused before its booking was. It now waits with it.
+    const isOvertaken = entry && this.entries.findLast((other) => other.error)?.order > entry.order;
+    if (isOvertaken) for (const id of idsOf(this.waitingOn(entry))) marks.set(id, { error: undefined });
+    return this.mark(marks);
   }
 
   drop(entries) {
     const ids = new Set(idsOf(entries));
-    this.entries = this.entries.filter(({ change }) => !ids.has(change.id));
+    if (ids.size) this.entries = this.entries.filter(({ change }) => !ids.has(change.id));
   }
 
   find(changeId) {
     return this.entries.find(({ change }) => change.id === changeId);
+  }
+
+  /** The entries that these new ones make pointless. */
+  supersededBy(entries) {
+    if (!entries.some(({ change }) => definitionOf(change.type).supersedes)) return [];
+    return this.entries.filter(
+      (earlier) =>
+        !earlier.clock &&
+        (earlier.error || !carriesMoney(earlier.change)) &&
+        entries.some(({ change }) => definitionOf(change.type).supersedes?.(change.data, earlier.change)),
+    );
   }
 
   /** The later entries that name a record which `refused` would have made. Money never waits. */

@@ -1,21 +1,16 @@
-import { applyChange, carriesMoney, definitionOf, openChange } from "../../domain/applyChange.js";
-import { ChangeContext } from "../../domain/core/ChangeContext.js";
-import { isPartialOnPhone } from "../../domain/core/kinds.js";
 import { RecordReader, runSync } from "../../domain/core/RecordReader.js";
 import { Refusal } from "../../domain/core/refusal.js";
 import { subjectOf } from "../../domain/describeChange.js";
 import { DAY, toIso } from "../../domain/time/units.js";
 import { agedRecords } from "./agedRecords.js";
 import { ChangeQueue, idsOf } from "./ChangeQueue.js";
+import { dryRun } from "./dryRun.js";
 import { readForSchedule } from "./readForSchedule.js";
 import { RecordCache } from "./RecordCache.js";
 import { Tables } from "./Tables.js";
 
 const storageFull = () =>
   new Refusal(507, "storage_full", "This could not be saved on the phone. Free some space and try again.");
-
-const needsServerData = (error) =>
-  error.code === "not_found" && error.details?.kind && isPartialOnPhone(error.details.kind);
 
 /** One member's copy of their business: the confirmed records, with their queued changes replayed on top. */
 export class Replica {
@@ -85,23 +80,13 @@ export class Replica {
 
   /** The writes that a change would make now. Throws its Refusal, and changes nothing. */
   preview(change) {
-    const now = toIso(this.now());
-    const ctx = new ChangeContext({
-      businessId: this.user.businessId,
-      actor: this.actor,
-      onServer: false,
+    const { actor, user } = this;
+    return dryRun(this.tables, change, {
+      businessId: user.businessId,
+      actor,
       localMode: this.isLocalMode(),
-      changeId: change.id,
-      at: openChange(change, now).at,
-      now,
+      now: toIso(this.now()),
     });
-    try {
-      runSync(applyChange(ctx, change), this.tables.answer);
-    } catch (error) {
-      if (needsServerData(error)) return [];
-      throw error;
-    }
-    return ctx.writes;
   }
 
   /**
@@ -111,7 +96,7 @@ export class Replica {
   async add(drafts, { serverDecides = false, replacing, overruled = [] } = {}) {
     const entries = this.#enter(drafts, { serverDecides, replacing });
     if (!entries.length) return entries;
-    const obsolete = [...(replacing ? [replacing] : []), ...overruled, ...this.#supersededBy(entries)];
+    const obsolete = [...(replacing ? [replacing] : []), ...overruled, ...this.queue.supersededBy(entries)];
     if (obsolete.length) entries[0].replaces = idsOf(obsolete);
     this.queue.drop(obsolete);
     this.queue.insert(entries);
@@ -145,16 +130,10 @@ export class Replica {
    * Takes the server's answer to a batch. An applied change stays on top until a sync reflects it,
    * and a refused one until `revertRefused`, so that many refusals cost one replay.
    */
-  async acknowledge({ applied, clocks, refused, error }) {
-    const marks = new Map(applied.map((id, index) => [id, { clock: clocks[index] }]));
-    const entry = this.queue.find(refused);
-    if (entry) marks.set(refused, { error });
-    // A move may have been refused before its booking was. It now waits with it.
-    const isOvertaken = entry && this.queue.entries.findLast((other) => other.error)?.order > entry.order;
-    if (isOvertaken) for (const id of idsOf(this.queue.waitingOn(entry))) marks.set(id, { error: undefined });
-    this.#showsRefused ||= Boolean(refused);
-    const marked = this.queue.mark(marks);
-    if (!refused) this.onChange();
+  async acknowledge(answer) {
+    const marked = this.queue.noteAnswer(answer);
+    if (answer.refused) this.#showsRefused = true;
+    else this.onChange();
     // Should this write fail, the changes are sent again and get the same answer.
     await this.queue.rows.update(marked).catch(console.warn);
   }
@@ -263,15 +242,6 @@ export class Replica {
       if (drafts.length > 1) this.#replay();
       throw error;
     }
-  }
-
-  #supersededBy(entries) {
-    return this.queue.entries.filter(
-      (earlier) =>
-        !earlier.clock &&
-        (earlier.error || !carriesMoney(earlier.change)) &&
-        entries.some(({ change }) => definitionOf(change.type).supersedes?.(change.data, earlier.change)),
-    );
   }
 
   #replay() {

@@ -6,6 +6,13 @@ import { idsIn } from "./idsIn.js";
 // Keeps a batch of large changes well under the server's body limit.
 const BATCH_CHARACTERS = limits.bodyBytes / 4;
 
+/** Whether a booking might fare otherwise after this, as after a new price, a member leaving or time off. */
+const altersTheGround = ({ type, data }) =>
+  changeDefinitions[type]?.who !== "member" ||
+  data.override ||
+  type === "timeOff.save" ||
+  type === "calendarBlocks.replace";
+
 /**
  * Gathers into one run each booking or move and the later changes of mind about it, so that only the
  * outcome is judged and told to the client. A run takes the place of its last change. It stops gathering
@@ -14,7 +21,7 @@ const BATCH_CHARACTERS = limits.bodyBytes / 4;
 function inRuns(entries) {
   const runs = new Set();
   const gathering = new Map();
-  let lastOnSchedule = null;
+  let previous = null;
   const close = (run) => run?.ids.forEach((id) => gathering.get(id) === run && gathering.delete(id));
 
   for (const { change, creates } of entries) {
@@ -25,14 +32,11 @@ function inRuns(entries) {
     const run = joined || { changes: [], books, ids: books ? creates : [change.data.id] };
 
     if (gathering.size && !joined) for (const id of idsIn(change)) close(gathering.get(id));
-    // Such as a new price, a merge or a member leaving.
-    if (changeDefinitions[change.type]?.who !== "member") gathering.clear();
-    if (books || amends) {
-      // A move frees a time, which this change may have taken.
-      if (lastOnSchedule !== run && !lastOnSchedule?.books) close(lastOnSchedule);
-      lastOnSchedule = run;
-      for (const id of run.ids) gathering.set(id, run);
-    }
+    if (altersTheGround(change)) gathering.clear();
+    // A move frees a time, which the next change may have taken.
+    if (previous !== run && !previous?.books) close(previous);
+    previous = run;
+    if (books || amends) for (const id of run.ids) gathering.set(id, run);
     run.changes.push(change);
     runs.delete(run);
     runs.add(run);

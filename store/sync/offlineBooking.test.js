@@ -111,6 +111,20 @@ test("no change of mind that leaves the booking on a taken time gets it in", asy
   }
 });
 
+test("a booking keeps its place ahead of time off or an override that was laid over it", async () => {
+  const layers = [
+    (day) => ["timeOff.save", { id: newId(), staffId: day.ana, start: day.at("09:00"), end: day.at("12:00") }],
+    (day) => ["appointment.book", day.booking("10:00", { override: true })],
+  ];
+  for (const layerOver of layers) {
+    const day = await bookedOffline();
+    await day.phone.dispatch(...layerOver(day));
+    await day.phone.dispatch("appointment.save", { id: day.id, note: "Fringe" });
+    await day.reconnect();
+    assert.deepEqual([(await day.stored()).note, day.queue()], ["Fringe", []]);
+  }
+});
+
 test("a booking whose reply was lost is not made again by the move that follows it", async () => {
   const day = await bookedOffline();
   Object.assign(day.phone.link, { down: false, loseReplies: true });
