@@ -32,6 +32,8 @@ export const limits = {
   advanceDays: 10 * 366,
   daysSearched: 183,
   waitlistDays: 366,
+  waitingFromOutside: 200,
+  requestNoteLength: 500,
   stockUnits: 1_000_000,
   barcodeLength: 64,
   passkeysPerUser: 50,

@@ -1,6 +1,8 @@
+import { policyOf } from "../business/policy.js";
 import { clash, notFound } from "../core/refusal.js";
+import { countOf } from "../core/words.js";
 import { byStart, isExpected, isOpen } from "../schedule/heldTime.js";
-import { toMs } from "../time/units.js";
+import { HOUR, toMs } from "../time/units.js";
 
 // What a client can do with their own appointments, through their link.
 
@@ -17,13 +19,25 @@ export function* ownAppointment(db, clientId, appointmentId) {
   return appointment;
 }
 
-export const clientMayCancel = (appointment, now) => isOpen(appointment) && toMs(appointment.start) > now;
+export function describeCutOff(business) {
+  const hours = policyOf(business).cancelNoticeHours;
+  return hours ? `You can move or cancel online until ${countOf(hours, "hour")} before the start.` : null;
+}
+
+/** Why a client can no longer cancel or move an appointment themselves, or null while they can. */
+export function whyFixed(appointment, business, now) {
+  const left = toMs(appointment.start) - toMs(now);
+  if (appointment.status === "cancelled") return "This appointment is cancelled.";
+  if (left <= 0) return "This appointment has already begun, so it can no longer be changed here.";
+  const ask = `To change it now, please message ${business.name}.`;
+  if (!isOpen(appointment)) return `This appointment has been settled. ${ask}`;
+  return left < policyOf(business).cancelNoticeHours * HOUR ? `${describeCutOff(business)} ${ask}` : null;
+}
 
 export function* cancelOwnAppointment(ctx, clientId, appointmentId) {
   const appointment = yield* ownAppointment(ctx, clientId, appointmentId);
   if (appointment.status === "cancelled") return;
-  if (!clientMayCancel(appointment, toMs(ctx.now))) {
-    throw clash("too_late", "This appointment has already begun, so it can no longer be cancelled here.");
-  }
+  const reason = whyFixed(appointment, yield* ctx.business(), ctx.now);
+  if (reason) throw clash("too_late", reason);
   ctx.put("appointments", { ...appointment, status: "cancelled", cancelReason: "Cancelled by the client" });
 }

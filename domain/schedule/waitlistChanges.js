@@ -22,7 +22,7 @@ export const waitlistFields = z.object({
     .max(WEEKDAYS.length)
     .nullable(),
   partOfDay: clearable(z.enum(Object.keys(PARTS_OF_DAY), "Choose morning, afternoon or evening.")),
-  note: clearable(optionalText("The note", 500)),
+  note: clearable(optionalText("The note", limits.requestNoteLength)),
 });
 
 export function* saveWaitlistEntry(ctx, fields) {

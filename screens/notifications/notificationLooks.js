@@ -29,5 +29,15 @@ export const notificationLooks = {
   },
   review: { title: "Review", choice: "Reviews", icon: "star-outline", route: () => ["ClientReviews"] },
   money_held: { title: "Money not saved", icon: "cash-outline", tone: "danger", route: () => ["Till"] },
+  client_move: { title: "Moved by the client", icon: "swap-horizontal-outline", route: byId("Appointment") },
+  request_waiting: {
+    title: "Request still waiting",
+    icon: "time-outline",
+    tone: "warning",
+    route: byId("Appointment"),
+  },
+  request_lapsed: { title: "Request lapsed", icon: "close-circle-outline", tone: "danger", route: byId("Appointment") },
+  waitlist_join: { title: "Joined the waitlist", icon: "hourglass-outline", route: byId("Waitlist") },
+  waitlist_match: { title: "A time has freed up", icon: "hourglass-outline", tone: "success", route: byId("Waitlist") },
   review_sale: { title: "Sale to review", icon: "receipt-outline", tone: "warning", route: byId("Sale") },
 };

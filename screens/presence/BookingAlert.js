@@ -29,8 +29,9 @@ const DROP = { from: -60, duration: 180 };
 function DroppedCard({ request, onView, onDone }) {
   const insets = useSafeAreaInsets();
   const business = useBusiness();
-  const { id, clientName, serviceName, staffName, start, source, count } = request;
-  const title = count > 1 ? `${count} new booking requests` : "New booking request";
+  const { id, clientName, serviceName, staffName, start, source, count, autoAccepted } = request;
+  const what = autoAccepted ? "booking" : "booking request";
+  const title = count > 1 ? `${count} new ${what}s` : `New ${what}`;
   const offset = useSharedValue(DROP.from);
   const dropping = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -61,8 +62,8 @@ function DroppedCard({ request, onView, onDone }) {
         <Pill tone="warning" icon="time-outline" title={formatDayAndTime(start, business)} />
         <Pill icon={CHANNEL_LOOKS[source].icon} title={CHANNEL_LOOKS[source].title} />
       </Row>
-      {count > 1 ? (
-        <Button compact title="See all requests" onPress={onView} />
+      {count > 1 || autoAccepted ? (
+        <Button compact title={autoAccepted ? "View" : "See all requests"} onPress={onView} />
       ) : (
         <Row even>
           <Button compact variant="secondary" title="View" onPress={onView} />
@@ -91,11 +92,11 @@ export default function BookingAlert() {
     [],
   );
 
-  function view({ id, count }) {
+  function view({ id, count, autoAccepted }) {
     dismiss();
     // It was about the screen that is now covered.
     withdrawQuestion();
-    if (count > 1) navigation.navigate("Requests");
+    if (count > 1) navigation.navigate(autoAccepted ? "Notifications" : "Requests");
     else navigation.navigate("Appointment", { id });
   }
 

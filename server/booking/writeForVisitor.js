@@ -34,13 +34,31 @@ function* countBooking(ctx, id, booked) {
   ctx.put("bookingCallers", { id, bookings: [...counted, { id: booked.id, status: booked.status }] });
 }
 
+function* countWait(ctx, id, entry) {
+  const waiting = [];
+  for (const entryId of (yield* ctx.get("bookingCallers", id))?.entryIds ?? []) {
+    if (toMs((yield* ctx.get("waitlist", entryId))?.to) > toMs(ctx.now) - 2 * DAY) waiting.push(entryId);
+  }
+  if (waiting.length >= limits.openRequestsPerCaller) {
+    throw new Refusal(
+      429,
+      "too_many_requests",
+      "Many people on your network are waiting. Please contact the business.",
+    );
+  }
+  ctx.put("bookingCallers", { id, entryIds: [...waiting, entry.id] });
+}
+
 /** Runs a `rule` for someone outside the team, within the limits on strangers. `typed` is the contact they gave, if asked. */
 export function writeForVisitor({ records, sign, callerOf }, request, { businessId, typed }, rule) {
   return records.write(businessId, function* (ctx) {
     if (typed) yield* checkContact(ctx, typed);
     const result = yield* rule(ctx);
-    const booked = ctx.writes.find(({ kind, before }) => kind === "appointments" && !before)?.after;
-    if (booked && !ctx.localMode) yield* countBooking(ctx, deriveId(sign("caller", callerOf(request.raw))), booked);
+    if (ctx.localMode) return result;
+    const made = (wanted) => ctx.writes.find(({ kind, before }) => kind === wanted && !before)?.after;
+    const [booked, entry, caller] = [made("appointments"), made("waitlist"), sign("caller", callerOf(request.raw))];
+    if (booked) yield* countBooking(ctx, deriveId(caller), booked);
+    if (entry) yield* countWait(ctx, deriveId(caller, "waitlist"), entry);
     return result;
   });
 }

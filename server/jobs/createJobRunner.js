@@ -7,6 +7,7 @@ import { DatabaseUnavailable } from "../database/DatabaseUnavailable.js";
 import { unusedImageJob } from "../images/unusedImages.js";
 import { rebookingJob, reminderJob, reviewRequestJob } from "../notices/automations.js";
 import { merchantEmailJob } from "../notices/merchantEmails.js";
+import { requestLapseJob, requestReminderJob } from "../notices/unansweredRequests.js";
 import { createPoller } from "./createPoller.js";
 
 const BATCH = 50;
@@ -19,6 +20,8 @@ const jobKinds = {
   rebooking: rebookingJob,
   reviewRequest: reviewRequestJob,
   merchantEmail: merchantEmailJob,
+  requestReminder: requestReminderJob,
+  requestLapse: requestLapseJob,
   campaign: campaignJob,
   unusedImage: unusedImageJob,
 };

@@ -11,6 +11,21 @@ const itsAppointment = ({ refId }) => `Appointment?id=${refId}`;
 /** The notifications that are also emailed, by kind. Those with the same `batchOf` make one email. */
 const EMAILS = {
   new_booking: { subject: "New booking request", invitation: "Accept or decline it", pathOf: () => "Requests" },
+  request_waiting: {
+    subject: "A request is still waiting",
+    invitation: "Accept or decline it",
+    pathOf: () => "Requests",
+  },
+  client_move: {
+    subject: "A client has moved their appointment",
+    invitation: "See the appointment",
+    pathOf: itsAppointment,
+  },
+  waitlist_match: {
+    subject: "A time has freed up for a waiting client",
+    invitation: "Book or message them",
+    pathOf: ({ refId }) => `Waitlist?id=${refId}`,
+  },
   cancel: { subject: "A client has cancelled", invitation: "See the appointment", pathOf: itsAppointment },
   message: {
     subject: "New message from a client",
@@ -20,6 +35,8 @@ const EMAILS = {
   },
   review: { subject: "New review", invitation: "Read and reply", pathOf: () => "ClientReviews" },
 };
+
+const ACCEPTED_BOOKING = { subject: "New booking", invitation: "See the appointment", pathOf: itsAppointment };
 
 /** A reaction: whether any phone is connected can be asked only outside the transaction, so a job does it. */
 export async function scheduleMerchantEmails(transaction) {
@@ -62,7 +79,8 @@ export const merchantEmailJob = {
     const { notification, members } = await run(unreadNotification(db, id));
     if (!members.length) return;
     const { businessId, kind, text } = notification;
-    const { subject, invitation, pathOf, batchOf } = EMAILS[kind];
+    const isAccepted = kind === "new_booking" && (await run(db.get("appointments", notification.refId)))?.autoAccepted;
+    const { subject, invitation, pathOf, batchOf } = isAccepted ? ACCEPTED_BOOKING : EMAILS[kind];
     await queueDeliveries(
       transaction,
       members.map((member) => ({

@@ -53,6 +53,6 @@ export function* appointmentNotice(db, event, writes) {
   if (writes.length > listed.length) lines.push(`and ${countOf(writes.length - listed.length, "later appointment")}`);
   if (business.address && !isOff) lines.push(business.address);
   const member = yield* db.need("staff", listed[0].after.staffId);
-  const invitation = isOff ? "Book again" : "See, cancel or reply";
+  const invitation = isOff ? "Book again" : "Add to calendar, move, cancel or reply";
   return { subject: HEADLINES[event](business.name, member.name), lines, invitation };
 }

@@ -255,7 +255,12 @@ a.card:hover {
   text-decoration: none;
   cursor: pointer;
 }
+.chip small {
+  font-size: 11px;
+  font-weight: 400;
+}
 .even .chip {
+  flex-direction: column;
   font-size: 12px;
   border-radius: 16px;
   padding: 0;

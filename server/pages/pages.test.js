@@ -4,34 +4,13 @@ import { test } from "node:test";
 import sharp from "sharp";
 
 import { DAY } from "../../domain/time/units.js";
-import { startSalonOnClock } from "../testing/startSalonOnClock.js";
+import { FRIDAY, openPages } from "../testing/openPages.js";
 import { newId } from "../testing/testClient.js";
-import { clientLink } from "./clientLink.js";
 
-const FRIDAY = "2027-06-04T14:00:00.000Z";
 const MARKUP = `</script><i>"x"</i>`;
 
-async function openSalon(t, business) {
-  const salon = await startSalonOnClock(t, business);
-  const { request, services } = salon.server;
-  const home = `/book/${salon.business.id}`;
-  const post = (path, fields) => request("POST", path, new URLSearchParams(fields));
-  return Object.assign(salon, {
-    home,
-    post,
-    get: (path) => request("GET", path),
-    linkOf: (client) => new URL(clientLink(services, { ...client, businessId: salon.business.id })).pathname,
-    ask: (fields, { base = home, source = "marketplace" } = {}) =>
-      post(`${base}/time?serviceId=${salon.service.id}&date=2027-06-04&source=${source}`, {
-        attempt: newId(),
-        start: FRIDAY,
-        ...fields,
-      }),
-  });
-}
-
 test("the marketplace finds a business by name, description or shown service", async (t) => {
-  const salon = await openSalon(t, { name: "Café Élan" });
+  const salon = await openPages(t, { name: "Café Élan" });
   await salon.server.createSalon({ name: "Barber Bros" });
   await salon.owner.change("profile.save", { description: "Curl specialists" });
   const { id } = await salon.owner.change("service.save", {
@@ -53,7 +32,7 @@ test("the marketplace finds a business by name, description or shown service", a
 });
 
 test("a channel's link sets the source, books once if sent twice, and closes when turned off", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const page = (await salon.get(`${salon.home}?source=social`)).body;
   assert.match(page, /property="og:title" content="Test Salon"/);
   assert.equal(JSON.parse(page.match(/ld\+json">(.*?)<\/script>/)[1]).makesOffer[0].price, "50.00");
@@ -73,7 +52,7 @@ test("a channel's link sets the source, books once if sent twice, and closes whe
 });
 
 test("a slot taken meanwhile, or a missing contact, says so and keeps what was typed", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const incomplete = await salon.ask({ name: "Sam Lee" });
   assert.equal(incomplete.status, 422);
   assert.match(incomplete.body, /Enter an email address or a mobile number/);
@@ -86,7 +65,7 @@ test("a slot taken meanwhile, or a missing contact, says so and keeps what was t
 });
 
 test("a custom price shows behind the client's link, and typing their email reveals nothing", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const jo = await salon.addClient({ email: "jo@example.com" });
   await salon.owner.change("clientPrice.save", {
     id: newId(),
@@ -97,7 +76,7 @@ test("a custom price shows behind the client's link, and typing their email reve
 
   const pages = [];
   for (const email of [jo.email, "stranger@example.com"]) {
-    pages.push((await salon.ask({ name: jo.name, email })).body);
+    pages.push((await salon.ask({ name: jo.name, email })).body.replace(/[\w-]+\.ics/, ""));
     for (const appointment of await salon.owner.records("appointments"))
       await salon.setStatus(appointment, "cancelled");
   }
@@ -110,7 +89,7 @@ test("a custom price shows behind the client's link, and typing their email reve
 });
 
 test("a client cancels their own appointment, and their link opens nothing of another's", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const [jo, sam] = [await salon.addClient(), await salon.addClient({ name: "Sam" })];
   const { id } = await salon.book(jo, FRIDAY);
   const statusOf = async () => (await salon.owner.record("appointments", id)).status;
@@ -130,7 +109,7 @@ test("a client cancels their own appointment, and their link opens nothing of an
 });
 
 test("only a client who has visited can review, once, and markup stays text on every page", async (t) => {
-  const salon = await openSalon(t, { name: MARKUP, ownerName: MARKUP });
+  const salon = await openPages(t, { name: MARKUP, ownerName: MARKUP });
   const jo = await salon.addClient({ name: MARKUP });
   const link = salon.linkOf(jo);
   assert.equal((await salon.post(`${link}/review`, { rating: 5 })).status, 403);
@@ -160,7 +139,7 @@ test("only a client who has visited can review, once, and markup stays text on e
 });
 
 test("a photo is public only while it is on the profile", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: "purple" } })
     .jpeg()
     .toBuffer();
@@ -174,7 +153,7 @@ test("a photo is public only while it is on the profile", async (t) => {
 });
 
 test("a mistyped address or form gets a page that explains", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const time = `${salon.home}/time?serviceId=${salon.service.id}`;
   const answers = [
     ...[
@@ -196,7 +175,7 @@ test("a mistyped address or form gets a page that explains", async (t) => {
 });
 
 test("a link ends after 400 days, and can still unsubscribe", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const { get, post, linkOf } = salon;
   const jo = await salon.addClient({ email: "jo@example.com", marketingOptIn: true });
   const links = [linkOf(jo)];
@@ -212,11 +191,11 @@ test("a link ends after 400 days, and can still unsubscribe", async (t) => {
   const pages = [await get(`${links[0]}/unsubscribe`), await post(`${links[0]}/unsubscribe`)].map(({ body }) => body);
   assert.match(pages[1], /You are unsubscribed/);
   assert.doesNotMatch(pages.join(), /Walker|\/c\//);
-  assert.match((await get(links[2])).body, /Get news and offers/);
+  assert.match((await get(links[1])).body, /Get news and offers/);
 });
 
 test("a link ends when withdrawn or when its own address is replaced, and a new one is sent", async (t) => {
-  const salon = await openSalon(t);
+  const salon = await openPages(t);
   const { id } = await salon.addClient({ email: "jo@example.com", phone: "212 555 0100" });
   await salon.book({ id }, FRIDAY);
   const statusOf = async (link) => (await salon.get(link)).status;

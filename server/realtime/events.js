@@ -1,5 +1,6 @@
 import { kinds } from "../../domain/core/kinds.js";
 import { fellLow } from "../../domain/inventory/stock.js";
+import { arrivesFromOutside } from "../../domain/presence/arrivedRequests.js";
 
 /** The socket events that one write causes, by kind, as `[name, payload]`. */
 export const eventsByKind = {
@@ -8,7 +9,7 @@ export const eventsByKind = {
     before?.state !== "sent" && [message.sender === "client" ? "message.received" : "message.sent", { message }],
   products: ({ before, after }) => fellLow(before, after) && ["stock.low", { product: kinds.products.redact(after) }],
   appointments: ({ before, after: appointment }) => [
-    !before && appointment.status === "requested" ? "booking.requested" : "appointment.updated",
+    arrivesFromOutside({ before, after: appointment }) ? "booking.requested" : "appointment.updated",
     { appointment },
   ],
 };

@@ -12,6 +12,7 @@ import { scheduleAutomations } from "../notices/automations.js";
 import { sendClientNotices } from "../notices/clientNotices.js";
 import { alertMerchant } from "../notices/merchantAlerts.js";
 import { scheduleMerchantEmails } from "../notices/merchantEmails.js";
+import { watchRequests } from "../notices/unansweredRequests.js";
 
 /*
  * What only the server does about a change, in order and inside its transaction. Each gets
@@ -33,6 +34,7 @@ export const reactions = [
   ({ ctx, run }) => run(followWaitlist(ctx)),
   sendClientNotices,
   alertMerchant,
+  watchRequests,
   scheduleMerchantEmails,
   scheduleAutomations,
   scheduleCampaigns,

@@ -9,6 +9,7 @@ import { dateReviews, indexLongSpans, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 import { addKeyColumns, reindex } from "./reindex.js";
+import { watchWaitingRequests } from "./requests.js";
 import { addDeliveryLanes, createQuotas, dateAppliedChanges, keepCodesByCaller } from "./upkeep.js";
 
 /** Applied in name order. A released migration never changes; add another. */
@@ -37,6 +38,7 @@ export function migrations(engine) {
     "021-delivery-lanes": addDeliveryLanes,
     "022-codes-by-caller": keepCodesByCaller,
     "023-change-dates": dateAppliedChanges,
+    "024-waiting-requests": watchWaitingRequests,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

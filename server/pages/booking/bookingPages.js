@@ -2,18 +2,20 @@ import { z } from "zod";
 
 import { id, localDate, parseInput } from "../../../domain/core/fields.js";
 import { html } from "../../../domain/core/html.js";
-import { deriveId } from "../../../domain/core/ids.js";
-import { invalid, notFound, Refusal } from "../../../domain/core/refusal.js";
+import { notFound, Refusal } from "../../../domain/core/refusal.js";
 import { offersFor } from "../../../domain/presence/offers.js";
+import { outsideBooking } from "../../../domain/presence/outsideBooking.js";
+import { ownAppointment } from "../../../domain/presence/ownAppointments.js";
 import { profilePhotosOf } from "../../../domain/presence/presenceChanges.js";
-import { bookingRequest, requestBooking } from "../../../domain/presence/outsideBooking.js";
+import { writeForVisitor } from "../../booking/writeForVisitor.js";
 import { noSuchImage, sendImage } from "../../images/imageStore.js";
-import { describeAppointment } from "../../notices/noticeText.js";
+import { calendarOf, sendCalendar } from "../calendarFile.js";
 import { sendPage, servePages } from "../layout.js";
 import { formFields } from "../parts.js";
 import { businessPage } from "./businessPage.js";
-import { timePage } from "./timePage.js";
+import { timeForm } from "./timePage.js";
 import { knownVisitor, publicVisitor } from "./visitor.js";
+import { waitlistForm } from "./waitlistPage.js";
 
 const ENTRANCES = [
   { base: "/book/:businessId", access: "public", identify: publicVisitor },
@@ -29,29 +31,18 @@ async function readChoice({ records }, { business, client }, query) {
   return { offer, date, staffId: offer.team.find((member) => member.id === query.staffId)?.id };
 }
 
-function* submit(ctx, { client, source }, { offer, staffId }, { attempt, start, ...contact }) {
-  if (!start) throw invalid("Choose a time.", "start");
-  // Sending the form twice books once, while going back and choosing another time is a new request.
-  const bookingId = deriveId(parseInput(id, attempt), parseInput(bookingRequest.shape.start, start));
-  const who = client ? { name: client.name } : contact;
-  const request = parseInput(bookingRequest, { ...who, id: bookingId, serviceId: offer.id, staffId, start, source });
-  if (!client && !request.email && !request.phone) throw invalid("Enter an email address or a mobile number.", "email");
-  return yield* describeAppointment(ctx, yield* requestBooking(ctx, request, { clientId: client?.id }));
-}
-
-// The same for a stranger and for someone who typed a client's contact: no price, no link.
-function requestedPage({ business, client, home, link }, summary) {
+// The same for a stranger and for someone who typed a client's contact: no price, no client's link.
+function outcomePage({ business, client, home, link }, { title, summary, explanation, calendar }) {
   const next = client ? home : { href: link(), label: `Back to ${business.name}` };
-  const body = html`<h1>Request sent</h1>
+  const body = html`<h1>${title}</h1>
     <div class="card">
       <h2>${business.name}</h2>
       <p><strong>${summary}</strong></p>
-      <p class="muted">
-        The time is held for you. You will hear by email or text when it is confirmed, with a link to see or cancel it.
-      </p>
+      <p class="muted">${explanation}</p>
     </div>
+    ${calendar && html`<a class="button" href="${calendar}">Add to calendar</a>`}
     <a class="button secondary" href="${next.href}">${next.label}</a>`;
-  return { title: "Request sent", body };
+  return { title, body };
 }
 
 export async function bookingPages(app, services) {
@@ -64,24 +55,36 @@ export async function bookingPages(app, services) {
       sendPage(reply, await businessPage(services, await identify(services, request))),
     );
 
-    app.get(`${base}/time`, reading, async (request, reply) => {
-      const visitor = await identify(services, request);
-      return sendPage(reply, await timePage(services, visitor, await readChoice(services, visitor, request.query)));
-    });
+    for (const { path, fields, page, submit } of [timeForm, waitlistForm]) {
+      app.get(base + path, reading, async (request, reply) => {
+        const visitor = await identify(services, request);
+        return sendPage(reply, await page(services, visitor, await readChoice(services, visitor, request.query)));
+      });
 
-    app.post(`${base}/time`, { config: { access, perMinute: 10 } }, async (request, reply) => {
-      const visitor = await identify(services, request);
-      const choice = await readChoice(services, visitor, request.query);
-      const entered = formFields(request.body, ["attempt", "start", "name", "email", "phone"]);
-      try {
-        const summary = await services.records.write(visitor.business.id, (ctx) =>
-          submit(ctx, visitor, choice, entered),
-        );
-        return sendPage(reply, requestedPage(visitor, summary));
-      } catch (refusal) {
-        if (!(refusal instanceof Refusal)) throw refusal;
-        return sendPage(reply, await timePage(services, visitor, { ...choice, entered, refusal }));
-      }
+      app.post(base + path, { config: { access, perMinute: 10 } }, async (request, reply) => {
+        const visitor = await identify(services, request);
+        const choice = await readChoice(services, visitor, request.query);
+        const entered = formFields(request.body, ["attempt", ...fields]);
+        try {
+          const asker = { businessId: visitor.business.id, typed: !visitor.client && entered };
+          const outcome = await writeForVisitor(services, request, asker, (ctx) =>
+            submit(ctx, visitor, choice, entered),
+          );
+          return sendPage(reply, outcomePage(visitor, outcome));
+        } catch (refusal) {
+          if (!(refusal instanceof Refusal)) throw refusal;
+          return sendPage(reply, await page(services, visitor, { ...choice, entered, refusal }));
+        }
+      });
+    }
+
+    app.get(`${base}/calendar/:id.ics`, reading, async (request, reply) => {
+      const { business, client } = await identify(services, request);
+      const calendar = await services.records.read(business.id, function* (db) {
+        const { id } = request.params;
+        return yield* calendarOf(db, client ? yield* ownAppointment(db, client.id, id) : yield* outsideBooking(db, id));
+      });
+      return sendCalendar(reply, calendar);
     });
   }
 

@@ -31,9 +31,9 @@ export async function publicVisitor(services, { params, query }) {
   };
 }
 
-/** A client who came by their own link, and so sees their own prices. */
+/** A client who came by their own link, and so sees their own prices. That is the business's own web page, not the marketplace. */
 export async function knownVisitor(services, { params }) {
   const { business, client, path } = await openClientLink(services, params.token);
   const home = { href: path, label: "Your appointments" };
-  return { business, client, source: "marketplace", home, link: linkUnder(`${path}/book`) };
+  return { business, client, source: "web", home, link: linkUnder(`${path}/book`) };
 }

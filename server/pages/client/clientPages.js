@@ -1,16 +1,19 @@
-import { parseInput } from "../../../domain/core/fields.js";
+import { localDate, parseInput } from "../../../domain/core/fields.js";
 import { html } from "../../../domain/core/html.js";
 import { limits } from "../../../domain/core/limits.js";
 import { Refusal } from "../../../domain/core/refusal.js";
 import { countOf } from "../../../domain/core/words.js";
 import { setConsent } from "../../../domain/marketing/consent.js";
 import { cancelOwnAppointment, ownAppointment } from "../../../domain/presence/ownAppointments.js";
+import { moveOwnVisit } from "../../../domain/presence/ownMoves.js";
 import { leaveReview, publicName, RATINGS, reviewBy, reviewFields } from "../../../domain/presence/reviews.js";
 import { describeAppointment } from "../../notices/noticeText.js";
+import { parseChosenStart } from "../booking/timePage.js";
 import { openClientLink } from "../clientLink.js";
 import { sendPage, servePages } from "../layout.js";
 import { field, formFields, notice } from "../parts.js";
 import { homePage, outcomeNotice } from "./homePage.js";
+import { movePage } from "./movePage.js";
 
 /** Mail scanners open links, so each action is a page that asks, and only its button changes anything. */
 const askingPage = ({ path }, { title, content, button, status }) => ({
@@ -88,6 +91,24 @@ export async function clientPages(app, services) {
   route("post", "/cancel/:id", (visitor, { params }, reply) =>
     perform(visitor, reply, "cancelled", cancelOwnAppointment, params.id),
   );
+
+  const showMove = (db, visitor, { params, query }, refusal) =>
+    movePage(db, visitor, {
+      id: params.id,
+      date: parseInput(localDate("The date").optional(), query.date),
+      now: now(),
+      refusal,
+    });
+  show("/move/:id", showMove);
+  route("post", "/move/:id", async (visitor, request, reply) => {
+    try {
+      const start = parseChosenStart(formFields(request.body, ["start"]).start);
+      return await perform(visitor, reply, "moved", moveOwnVisit, request.params.id, start);
+    } catch (refusal) {
+      if (!(refusal instanceof Refusal)) throw refusal;
+      return sendPage(reply, await records.read(visitor.business.id, showMove, visitor, request, refusal));
+    }
+  });
 
   show("/unsubscribe", function* (db, visitor) {
     const content = html`<p>

@@ -1,13 +1,14 @@
-import { customPriceOf } from "../../../domain/clients/customPrice.js";
 import { html } from "../../../domain/core/html.js";
 import { hasUnsubscribed } from "../../../domain/marketing/consent.js";
 import { formatMoney } from "../../../domain/money/currency.js";
-import { appointmentsAhead, clientMayCancel } from "../../../domain/presence/ownAppointments.js";
+import { appointmentsAhead, whyFixed } from "../../../domain/presence/ownAppointments.js";
+import { priceOf } from "../../../domain/schedule/prices.js";
 import { formatDayAndTime } from "../../../domain/time/format.js";
 import { notice } from "../parts.js";
 
 const OUTCOMES = new Map([
   ["cancelled", "Your appointment is cancelled."],
+  ["moved", "Your appointment has moved."],
   ["reviewed", "Thank you. Your review is published."],
   ["unsubscribed", "You are unsubscribed. You will still hear about your own appointments."],
   ["subscribed", "You will get news and offers."],
@@ -15,20 +16,23 @@ const OUTCOMES = new Map([
 
 export const outcomeNotice = (done) => OUTCOMES.has(done) && notice(OUTCOMES.get(done), "success");
 
-function* appointmentArticle(db, { business, client, path }, appointment, now) {
+function* appointmentArticle(db, { business, path }, appointment, now) {
   const service = yield* db.need("services", appointment.serviceId);
   const member = yield* db.need("staff", appointment.staffId);
-  const { priceCents } = (yield* customPriceOf(db, client.id, service.id)) ?? appointment;
+  const priceCents = yield* priceOf(db, appointment);
+  const fixed = whyFixed(appointment, business, now);
   const [tone, status] = appointment.status === "requested" ? ["warning", "Requested"] : ["success", "Confirmed"];
   return html`<article class="card">
     <div class="row">
       <h3>${formatDayAndTime(appointment.start, business)}</h3>
       <span class="pill ${tone}">${status}</span>
     </div>
-    <div class="row">
-      <p class="muted">${service.name} with ${member.name} · ${formatMoney(priceCents, business.currency)}</p>
-      ${clientMayCancel(appointment, now) && html`<a class="chip" href="${path}/cancel/${appointment.id}">Cancel</a>`}
+    <p class="muted">${service.name} with ${member.name} · ${formatMoney(priceCents, business.currency)}</p>
+    <div class="chips">
+      ${!fixed && html`<a class="chip" href="${path}/move/${appointment.id}">Move</a> <a class="chip" href="${path}/cancel/${appointment.id}">Cancel</a>`}
+      <a class="chip" href="${path}/book/calendar/${appointment.id}.ics">Add to calendar</a>
     </div>
+    ${fixed && html`<p class="muted">${fixed}</p>`}
   </article>`;
 }
 
