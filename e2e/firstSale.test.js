@@ -3,33 +3,13 @@ import assert from "node:assert/strict";
 import { addDays } from "../domain/time/dates.js";
 import { dateOf } from "../domain/time/zone.js";
 import { journey } from "./support/journey.js";
-import { signInAs } from "./support/steps.js";
+import { bookFirstClient, setUpSalon } from "./support/steps.js";
 
 journey("a new merchant sets up, books, takes cash, and finds it all after a restart", async ({ server, open }) => {
   const date = addDays(dateOf(Date.now(), "America/New_York"), 1);
   const app = await open();
-  await signInAs(app, server, "ana@example.com");
-  await app.type("Business name", "Ana's Studio");
-  await app.type("Your name", "Ana");
-  await app.type("Sales tax", "8");
-  await app.tap("Continue");
-  await app.tap("Continue");
-  await app.type("Service name", "Cut and style");
-  await app.type("Price", "50");
-  await app.tap("Continue");
-  await app.tap("Continue");
-  await app.tap("Open my schedule");
-  await app.see("No appointments — tap + to add one");
-
-  await app.tap("Add");
-  await app.tap("New appointment");
-  await app.tap("New client");
-  await app.type("Name", "Jo Walker");
-  await app.tap("Add client");
-  await app.tap("Cut and style");
-  await app.type("Date", date);
-  await app.type("Start", "10:00");
-  await app.tap("Save appointment");
+  await setUpSalon(app, server, "Sales tax", "8");
+  await bookFirstClient(app, date, "10:00");
 
   await app.tap(/Jo Walker/);
   await app.tap("Check out");

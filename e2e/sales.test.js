@@ -128,7 +128,7 @@ journey("the sample salon's sales, till and earnings have figures in them", asyn
   await app.screenshot("sales list");
   await app.page.goto(`${server.url}/app/Till`);
   await app.tap("Previous day");
-  await app.see(/^Taken, [1-9]\d* sales closed$/);
+  await app.see(/^[1-9]\d* sales, after discounts and refunds$/);
   await app.screenshot("sales till sample");
   await app.page.goto(`${server.url}/app/Earnings`);
   await app.tap("Choose dates");

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { spawnServer } from "../../server/testing/spawnServer.js";
+import { startTestServer } from "../../server/testing/startTestServer.js";
 import { launchBrowser } from "./browser.js";
 import { drive } from "./drive.js";
 
@@ -29,11 +30,11 @@ export function contextOptions(server, session) {
 /**
  * A test in Chromium against a real server of its own. `open({ as, path, ...contextOptions })` gives
  * a phone-sized page, signed in as a test client's user when `as` is given. The journey fails on
- * any console error, and on any request to another host.
+ * any console error, and on any request to another host. `now` is the server's clock, which the app follows.
  */
-export function journey(name, steps, { env, browserArgs } = {}) {
+export function journey(name, steps, { env, browserArgs, now } = {}) {
   test(name, { timeout: TIMEOUT }, async (t) => {
-    const server = await spawnServer(env);
+    const server = await (now ? startTestServer({ env, now }) : spawnServer(env));
     t.after(() => server.close());
     const browser = await launchBrowser(browserArgs);
     t.after(() => browser.close());
@@ -63,7 +64,7 @@ export function journey(name, steps, { env, browserArgs } = {}) {
     } catch (error) {
       const page = browser.contexts().at(-1)?.pages().at(-1);
       if (page) await drive(page).screenshot(`failed ${name}`);
-      t.diagnostic([...faults, server.output().slice(-2000)].join("\n"));
+      t.diagnostic([...faults, server.output?.().slice(-2000)].join("\n"));
       throw error;
     }
     assert.deepEqual(faults, []);

@@ -22,12 +22,17 @@ const ROLE_HINTS = {
   owner: "Sees and changes everything, prices and compensation included.",
 };
 
+const optionalRate = orWhenEmpty(0, parsePercent);
+
+const RateField = (props) => <Field kind="decimal" placeholder="0" suffix="%" {...props} />;
+
 function valuesOf(member) {
   const {
     name = "",
     email,
     role = "staff",
     commissionPct,
+    productCommissionPct,
     hours = null,
     rota = null,
     serviceIds = null,
@@ -40,6 +45,7 @@ function valuesOf(member) {
     email: email ?? "",
     role,
     commissionPct: String(commissionPct ?? ""),
+    productCommissionPct: String(productCommissionPct || ""),
     bookable,
     hours,
     rota,
@@ -64,7 +70,10 @@ function OwnServices({ value, onChange, error }) {
 
 export default function StaffFormScreen({ route }) {
   const member = useRecord("staff", route.params?.id);
-  const form = useRecordForm("staff.save", member, valuesOf(member), { commissionPct: orWhenEmpty(0, parsePercent) });
+  const form = useRecordForm("staff.save", member, valuesOf(member), {
+    commissionPct: optionalRate,
+    productCommissionPct: optionalRate,
+  });
   const { email, role, active, bookable = may({ role }, "serveClients") } = form.values;
   const hasJoined = Boolean(member?.userId);
   const invites = !hasJoined && email.trim() !== "" && email !== member?.email;
@@ -84,14 +93,12 @@ export default function StaffFormScreen({ route }) {
           hint={hasJoined ? "They sign in with this, so it cannot change" : "Leave empty if they will not use the app"}
           {...form.field("email")}
         />
-        <Field
+        <RateField
           label="Commission"
-          kind="decimal"
-          placeholder="0"
-          suffix="%"
-          hint="Of their services, after discounts"
+          hint="Of their services, after discounts and without tax"
           {...form.field("commissionPct")}
         />
+        <RateField label="Commission on products" {...form.field("productCommissionPct")} />
         <Text variant="label">Role</Text>
         <ChipChoice label="Role" options={ROLES} {...form.field("role")} />
         <Text variant="caption">{ROLE_HINTS[role]}</Text>
