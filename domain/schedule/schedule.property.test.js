@@ -3,10 +3,8 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { applyChange } from "../applyChange.js";
-import { ChangeContext } from "../core/ChangeContext.js";
 import { deriveId } from "../core/ids.js";
-import { runSync } from "../core/RecordReader.js";
+import { openBusiness } from "../testing/openBusiness.js";
 import { freeSlots } from "./availability.js";
 
 // The model is a plain set of busy minutes, counted from midnight in New York on this day.
@@ -47,25 +45,10 @@ function isFree(model, wanted, busy = busyMinutes(model, wanted.staffId, wanted.
   return minutesHeld(wanted).every((minute) => !busy.has(minute));
 }
 
-/** One context stands in for the store, since it reads its own writes. */
-function openBusiness() {
-  const actor = { userId: "user", staffId: TEAM[0], role: "owner", active: true };
-  const ctx = new ChangeContext({ businessId: deriveId("business"), actor, at: NOW, now: NOW });
-  const run = (steps) => runSync(steps, ({ op }) => (op === "get" ? null : []));
-  const change = (type, data) => run(applyChange(ctx, { type, data }));
-  change("business.setup", {
-    id: ctx.businessId,
-    name: "Salon",
-    timeZone: "America/New_York",
-    currency: "USD",
-    taxRatePct: 0,
-    hours: { tue: [["09:00", "17:00"]] },
-    ownerStaffId: TEAM[0],
-    ownerName: "Ana",
-  });
-  change("staff.save", { id: TEAM[1], name: "Ben" });
+function openSalon() {
+  const { change, read } = openBusiness({ now: NOW, team: TEAM, hours: { tue: [["09:00", "17:00"]] } });
   for (const service of SERVICES) change("service.save", service);
-  return { change, slots: (query) => run(freeSlots(ctx, { ...query, from: DATE, to: DATE, now: NOW })) };
+  return { change, slots: (query) => read(freeSlots, { ...query, from: DATE, to: DATE, now: NOW }) };
 }
 
 const fives = (min, max) => fc.integer({ min: min / 5, max: max / 5 }).map((count) => count * 5);
@@ -121,7 +104,7 @@ function play({ change }, model, { action, staffId, service, start, length, targ
 
 test("random bookings, moves, cancellations and blocks agree with a minute-by-minute check", () => {
   const property = fc.property(fc.array(step, { minLength: 5, maxLength: 30, size: "max" }), (steps) => {
-    const business = openBusiness();
+    const business = openSalon();
     const model = new Map();
     steps.forEach((next, index) => play(business, model, next, deriveId("step", index)));
 

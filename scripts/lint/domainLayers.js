@@ -30,6 +30,7 @@ const LAYERS = [
   "clientRemoval",
   "moving",
   "administration",
+  "testing",
 ];
 
 /** A file directly in domain/ gathers the layers, so it is above them all. */

@@ -6,6 +6,7 @@ import { planAppointments } from "./planAppointments.js";
 import { planMarketing } from "./planMarketing.js";
 import { planMessages } from "./planMessages.js";
 import { planProducts } from "./planProducts.js";
+import { planRosters } from "./planRosters.js";
 import { planSales } from "./planSales.js";
 
 const SERVICES = [
@@ -26,7 +27,7 @@ const withId = (fields) => ({ id: randomUUID(), ...fields });
 /** An invented salon around today's date: its `changes`, as `{ type, data, at? }`, and outside booking `requests`. */
 export function planSampleSalon({ now, timeZone }) {
   const [owner, ...team] = ["Ana", "Ben", "Chloe"].map((name) => withId({ name, commissionPct: 40 }));
-  const services = SERVICES.map(withId);
+  const services = SERVICES.map((service) => withId({ ...service, category: "Hair" }));
   const products = planProducts();
   const clients = CLIENTS.map((name, index) =>
     withId({
@@ -59,6 +60,7 @@ export function planSampleSalon({ now, timeZone }) {
     ...saveEach("client.save", clients),
     ...planMarketing(),
     ...planMessages({ clients, now }),
+    ...planRosters({ now, business, team: [owner, ...team], services, clients }),
     ...schedule.changes,
     ...planSales({ now, taxRatePct: business.taxRatePct, completed: schedule.completed, services, products }),
   ];

@@ -69,6 +69,12 @@ export const actions = {
   cancel: (turn) =>
     turn.phone.dispatch("appointment.setStatus", { id: anyOf(turn, "appointments")?.id, status: "cancelled" }),
 
+  changeRoom: (turn) =>
+    turn.phone.dispatch("appointment.setResource", {
+      id: anyOf(turn, "appointments")?.id,
+      resourceId: anyOf(turn, "resources").id,
+    }),
+
   addClient: ({ phone }) => phone.dispatch("client.save", { id: phone.newId(), name: "Walk-in" }),
 
   editClient: (turn) =>

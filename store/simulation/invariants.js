@@ -6,6 +6,8 @@ import { creditOf, heldFor } from "../../domain/checkout/sale/credit.js";
 import { kinds } from "../../domain/core/kinds.js";
 import { sum } from "../../domain/money/arithmetic.js";
 import { heldRanges, holdsTime } from "../../domain/schedule/heldTime.js";
+import { sharedTime } from "../../domain/schedule/ranges.js";
+import { roomHoldOf, roomRangeOf } from "../../domain/schedule/rooms.js";
 import { everythingSeenBy } from "../../server/testing/busySalon.js";
 
 const byId = (records = []) => Object.fromEntries(records.map((record) => [record.id, record]));
@@ -95,6 +97,19 @@ function nobodyIsDoubleBooked({ appointments = [] }) {
   }
 }
 
+function noRoomIsHeldTwice({ appointments = [], resourceHolds = [] }) {
+  assert.deepEqual(
+    byId(resourceHolds.map(({ businessId, updatedAt, ...hold }) => hold)),
+    byId(appointments.map(roomHoldOf).filter(Boolean)),
+  );
+  const held = appointments.filter((appointment) => holdsTime(appointment) && !appointment.override);
+  for (const [index, a] of held.entries()) {
+    assert.ok(a.resourceId, `${a.id} has no room.`);
+    const sharers = held.slice(index + 1).filter(({ resourceId }) => resourceId === a.resourceId);
+    assert.equal(sharedTime([roomRangeOf(a)], sharers.map(roomRangeOf)), 0, `${a.id} shares its room.`);
+  }
+}
+
 export async function checkInvariants(seats, world) {
   await phonesShowTheServer(seats);
   nothingIsLeftUnsent(seats, world);
@@ -102,6 +117,7 @@ export async function checkInvariants(seats, world) {
   balancesAddUp(world, records);
   creditAddsUp(records);
   nobodyIsDoubleBooked(records);
+  noRoomIsHeldTwice(records);
 }
 
 /** What a restore must not change, once the phones have returned what it lost. */

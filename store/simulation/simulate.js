@@ -43,6 +43,9 @@ function unreliable(random, world) {
 async function openSalon(server, world) {
   const { owner, service, addStaff, addClient } = await server.createSalon();
   await addClient();
+  const resourceIds = [newId(), newId()];
+  for (const id of resourceIds) await owner.change("resource.save", { id, name: "Room" });
+  await owner.change("service.save", { id: service.id, resourceIds });
   await owner.change("service.save", {
     id: newId(),
     name: "Colour",
@@ -51,6 +54,7 @@ async function openSalon(server, world) {
     gapStartMin: 30,
     gapMin: 30,
     bufferMin: 10,
+    resourceIds: resourceIds.slice(0, 1),
   });
   await owner.change("product.save", {
     id: newId(),
