@@ -6,6 +6,7 @@ import RowGroup from "../../components/RowGroup.js";
 import { activeServices, byName } from "../../domain/business/queries.js";
 import { servicesIn } from "../../domain/schedule/rooms.js";
 import { useQuery, useRecords } from "../../hooks/useRecords.js";
+import ToMoveNotice from "../schedule/ToMoveNotice.js";
 
 export default function RoomsScreen({ navigation }) {
   const rooms = [...useRecords("resources")].sort(byName);
@@ -30,6 +31,7 @@ export default function RoomsScreen({ navigation }) {
       title="Rooms and equipment"
       footer={<Button icon="add" title="Add a room" onPress={() => navigation.navigate("RoomForm")} />}
     >
+      <ToMoveNotice />
       <RowGroup>{rooms.filter(({ active }) => active).map(rowOf)}</RowGroup>
       <RowGroup title="Out of use">{rooms.filter(({ active }) => !active).map(rowOf)}</RowGroup>
       {rooms.length === 0 && (

@@ -14,6 +14,7 @@ import { useBusiness } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
+import ToMoveNotice from "../schedule/ToMoveNotice.js";
 import RosterGrid from "./RosterGrid.js";
 import ShiftSheet from "./ShiftSheet.js";
 
@@ -41,6 +42,7 @@ export default function RosterScreen({ route: { params = {} }, navigation }) {
         </Text>
         <IconButton plain icon="chevron-forward" label="Next week" onPress={() => setDate(weeksAfter(date, 1))} />
       </Row>
+      <ToMoveNotice />
       <RosterGrid rows={rows} dates={dates} today={today} onPick={mayEdit ? setEditing : null} />
       <Text variant="caption" center>
         {mayEdit ? "Tap a day to change it. " : ""}A star marks hours for that day only.

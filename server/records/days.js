@@ -1,5 +1,6 @@
 import { policyOf } from "../../domain/business/policy.js";
 import { kinds } from "../../domain/core/kinds.js";
+import { STANDING_KINDS } from "../../domain/schedule/freeTime.js";
 import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
 
@@ -15,8 +16,7 @@ export const EVERY_DAY = -1_000_000;
 const openingOf = (business) => business && JSON.stringify([business.hours, business.timeZone, policyOf(business)]);
 
 const bearsOnEveryDay = ({ kind, before, after }) =>
-  ["staff", "services", "timeOff", "calendarBlocks", "shifts", "closures", "resources"].includes(kind) ||
-  (kind === "businesses" && openingOf(before) !== openingOf(after));
+  STANDING_KINDS.includes(kind) || (kind === "businesses" && openingOf(before) !== openingOf(after));
 
 export const dayNumberOf = (time) => Math.floor(time / DAY);
 
