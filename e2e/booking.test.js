@@ -189,3 +189,43 @@ journey("a booking made offline that loses its slot is settled from Needs attent
   const [, settled] = await appointmentsOnce(salon, ({ length }) => length === 2);
   assert.equal(settled.start, salon.at("10:00"));
 });
+
+journey(
+  "the desk changes its mind: undo, reopen, edit and a quiet move, beside a colleague",
+  async ({ server, open }) => {
+    const salon = await openTomorrow(server);
+    const ben = await salon.addMember("Ben");
+    const colour = await salon.addService();
+    const { id: clientId } = await salon.addClient({ email: "jo@example.com", alert: "Allergic to PPD" });
+    const { id } = await salon.book("10:00", { clientId, start: salon.at("10:00", addDays(salon.date, 7)) });
+    const desk = await salon.addStaff({ name: "Rita", role: "desk" });
+    const app = await open({ as: desk, path: `/app/Appointment?id=${id}` });
+    await app.tap("Continue");
+    await app.see("Allergic to PPD");
+
+    await app.page.context().setOffline(true);
+    for (const name of ["Cancel", "Tell the client"]) await app.tap(name);
+    await app.see("Jo Walker will not be told.");
+    for (const name of ["Cancel appointment", "Undo", "Mark complete", "Mark complete"]) await app.tap(name);
+    await app.see(/^1 visit · last/);
+    for (const name of ["Reopen", "Reopen appointment", "Add a note"]) await app.tap(name);
+    await app.see("No visits yet");
+    await app.type("Note for this visit", "Cooler than last time.");
+    for (const name of ["Save note", "Edit", "Service", "Colour", "Save changes"]) await app.tap(name);
+    await app.page.context().setOffline(false);
+    await appointmentsOnce(salon, ([saved]) => saved.serviceId === colour.id);
+
+    await app.tap("Reschedule");
+    await app.type("Start", "10:15");
+    await salon.owner.change("appointment.move", { id, staffId: ben, notify: false });
+    await app.see(/^Now .* with Ben/);
+    for (const name of ["Tell the client", "Move appointment"]) await app.tap(name);
+    await app.see("10:15 – 11:45 am · Ben");
+    const [{ status, staffId, note }] = await appointmentsOnce(salon, ([saved]) => saved.movedAt);
+    assert.deepEqual([status, staffId, note], ["confirmed", ben, "Cooler than last time."]);
+    assert.deepEqual(
+      server.outbox().flatMap(({ to, subject }) => (to === "jo@example.com" ? [subject] : [])),
+      ["Your appointment at Test Salon is confirmed", "Your appointment at Test Salon has changed"],
+    );
+  },
+);
