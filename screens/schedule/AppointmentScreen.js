@@ -9,9 +9,13 @@ import RowGroup from "../../components/RowGroup.js";
 import { phoneOf } from "../../domain/clients/phoneNumber.js";
 import { entryWithVisit } from "../../domain/schedule/agenda/entries.js";
 import { holdsTime } from "../../domain/schedule/heldTime.js";
+import { isOpen } from "../../domain/schedule/heldTime.js";
 import { clientWithVisits, describeVisits } from "../../domain/schedule/visits.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
+import DepositOutcome from "../checkout/deposit/DepositOutcome.js";
+import DepositRow, { hasDepositRow } from "../checkout/deposit/DepositRow.js";
+import TakeDeposit from "../checkout/deposit/TakeDeposit.js";
 import FailedNotice from "../marketing/FailedNotice.js";
 import RoomRow from "../rooms/RoomRow.js";
 import Actions from "./detail/Actions.js";
@@ -41,11 +45,14 @@ function AppointmentDetail({ entry, navigation }) {
       />
       {entry.doubleBooked && <Notice tone="warning" message="The owner chose to double-book this." />}
       <FailedNotice appointmentId={entry.id} />
+      <DepositOutcome appointment={entry} />
       <Facts entry={entry} actions={actions}>
         {usesRoom && <RoomRow appointment={entry} />}
+        {hasDepositRow(entry) && <DepositRow appointment={entry} />}
       </Facts>
       <Notes entry={entry} client={client} />
       <Actions entry={entry} client={client} actions={actions} />
+      {isOpen(entry) && !entry.arrivedAt && <TakeDeposit appointment={entry} />}
       <RowGroup title="Also in this visit">
         {entry.restOfVisit.map(({ id, serviceName, times, staffName, status }) => (
           <ListRow

@@ -10,7 +10,6 @@ import { useAction } from "../../../hooks/useAction.js";
 import { useAwaited } from "../../../hooks/useAwaited.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
 import { useMay } from "../../../hooks/usePhoneState.js";
-import { useRecord } from "../../../hooks/useRecords.js";
 import { answered } from "../../../store/checkout/awaited.js";
 import { phone } from "../../../store/phone.js";
 import AwaitedNotice from "../../sales/AwaitedNotice.js";
@@ -48,7 +47,6 @@ function Choices({ appointment: { id, depositCents, depositSaleIds } }) {
 }
 
 /** Asks what becomes of the deposit of a cancelled or missed appointment, until someone says. */
-export default function DepositOutcome({ appointmentId }) {
-  const appointment = useRecord("appointments", appointmentId);
-  return appointment?.depositCents > 0 && appointment.status in FEE_NAMES && <Choices appointment={appointment} />;
+export default function DepositOutcome({ appointment }) {
+  return appointment.depositCents > 0 && appointment.status in FEE_NAMES && <Choices appointment={appointment} />;
 }

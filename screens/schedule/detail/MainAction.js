@@ -6,6 +6,7 @@ import Row from "../../../components/Row.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import TellClient from "../../booking/TellClient.js";
 import { useReview } from "../../booking/useProposal.js";
+import CheckOutButton from "../../checkout/deposit/CheckOutButton.js";
 
 function Answer({ entry, actions }) {
   const [tells, setTells] = useState(true);
@@ -28,8 +29,7 @@ export default function MainAction({ entry, client, actions }) {
   const { id, status, staffId, serviceId } = entry;
   if (status === "requested") return <Answer entry={entry} actions={actions} />;
 
-  const checkOut = <Button title="Check out" onPress={() => navigation.navigate("Checkout", { appointmentId: id })} />;
-  if (status === "confirmed") return checkOut;
+  if (status === "confirmed") return <CheckOutButton showsDue appointment={entry} />;
 
   const unpaid = !entry.saleId && status === "completed";
   const bookAgain = () =>
@@ -45,7 +45,7 @@ export default function MainAction({ entry, client, actions }) {
         <Button variant="secondary" title="View sale" onPress={() => navigation.navigate("Sale", { id: sale.id })} />
       )}
       <Button variant={unpaid ? "secondary" : "primary"} title="Book again" onPress={bookAgain} />
-      {unpaid && checkOut}
+      {unpaid && <CheckOutButton appointment={entry} />}
     </Row>
   );
 }
