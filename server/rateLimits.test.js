@@ -9,7 +9,7 @@ import { startTestServer } from "./testing/startTestServer.js";
 import { newId } from "./testing/testClient.js";
 
 // A server on the internet, with default settings. Its mail goes to the outbox, where the test client reads it.
-const time = Date.parse("2027-06-01T12:00:00Z");
+let time = Date.parse("2027-06-01T12:00:00Z");
 const env = { ...(await startCarriers({ after })).env, PUBLIC_URL: "https://salon.example.com" };
 const server = await startTestServer({ env, now: () => time });
 after(() => server.close());
@@ -112,4 +112,11 @@ test("one network has five requests waiting, however many contacts it makes up",
   assert.equal((await book("203.0.113.41")).status, 201);
   await owner.change("appointment.setStatus", { id: first.body.id, status: "confirmed" });
   assert.deepEqual(await statusesOf(2, () => book("203.0.113.40")), [201, 429]);
+});
+
+test("bookings that are accepted automatically count for a day", async () => {
+  await owner.change("business.save", { autoAccept: true });
+  assert.deepEqual(await statusesOf(6, () => book("203.0.113.50")), [...Array(5).fill(201), 429]);
+  time += DAY;
+  assert.equal((await book("203.0.113.50")).status, 201);
 });

@@ -8,3 +8,5 @@ export async function sendCampaign(order) {
 }
 
 export const sendNoticeAgain = (appointmentId) => phone.api.post("/notify", { id: phone.newId(), appointmentId });
+
+export const settleHeldSends = (send) => phone.api.post("/deliveries/held", { send });

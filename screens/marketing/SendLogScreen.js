@@ -14,11 +14,13 @@ import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { space } from "../../theme/index.js";
+import HeldSends from "./HeldSends.js";
 import { SEND_STATES } from "./sendLooks.js";
 
 export default function SendLogScreen() {
   const business = useBusiness();
   const { data, error, retry } = useServerQuery("/deliveries");
+  const held = data?.held ? <HeldSends onSettled={retry} /> : null;
   const empty = data ? (
     <EmptyState
       icon="paper-plane-outline"
@@ -37,7 +39,7 @@ export default function SendLogScreen() {
     >
       <List
         items={data?.deliveries ?? []}
-        header={error ? <Notice tone="danger" message={error} action="Try again" onPress={retry} /> : null}
+        header={error ? <Notice tone="danger" message={error} action="Try again" onPress={retry} /> : held}
         empty={empty || null}
         renderItem={({ recipient, subject, queuedAt, state, error: cause }) => (
           <ListRow card title={recipient} subtitle={cause ?? subject}>

@@ -1,7 +1,15 @@
+import { z } from "zod";
+
+import { parseInput } from "../../domain/core/fields.js";
+import { countHeldSends, settleHeldSends } from "./heldSends.js";
+
 const LISTED = 100;
 
+const choice = z.object({ send: z.boolean() });
+
 /** The latest emails and texts, and how each stands. Their text holds clients' links, so it stays here. */
-export function deliveryRoutes(app, { db }) {
+export function deliveryRoutes(app, services) {
+  const { db } = services;
   app.get("/deliveries", { config: { access: "market" } }, async ({ actor }) => ({
     deliveries: await db
       .selectFrom("deliveries")
@@ -11,5 +19,11 @@ export function deliveryRoutes(app, { db }) {
       .orderBy("queuedAt", "desc")
       .limit(LISTED)
       .execute(),
+    held: await countHeldSends(db, actor.businessId),
   }));
+
+  app.post("/deliveries/held", { config: { access: "market", perMinute: 10 } }, async ({ actor, body }) => {
+    await settleHeldSends(services, actor.businessId, parseInput(choice, body));
+    return {};
+  });
 }
