@@ -1,7 +1,7 @@
 import valid from "card-validator";
 
-// Groups of digits, and any letters that they hang on to, as in an IBAN.
-const DIGIT_RUN = /(\b[A-Z]{2}\d\d ?)?\d+(?:[\s.-]{1,3}\d+)*/g;
+// Ids and IBANs are matched whole and passed over, since a stretch of their digits can pass for a card's.
+const DIGIT_RUN = /([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|\b[A-Z]{2}\d\d(?: ?\d{4}){3,})|\d+(?:[\s.-]{1,3}\d+)*/gi;
 const AS_ON_A_CARD = /^(1[4-9]|4,4,4,4(,3)?|4,4,4,3|4,6,[45]|8,8)$/;
 const MOST_GROUPS = 5;
 
@@ -13,8 +13,8 @@ function isCardNumber(groups) {
   return isValid && !(card.type === "maestro" && digits.startsWith("60"));
 }
 
-function maskRun(run, ibanStart) {
-  if (ibanStart || run.length < 14) return run;
+function maskRun(run, passedOver) {
+  if (passedOver || run.length < 14) return run;
   const pieces = run.split(/(\D+)/);
   for (let first = 0; first < pieces.length; first += 2) {
     const groups = [];

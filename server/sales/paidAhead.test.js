@@ -238,5 +238,5 @@ test("card numbers are found as people type them, and other long numbers are lef
     assert.equal(maskCardNumbers(`in 2027 ${card} 123 ok`), `in 2027 •••• ${card.slice(-4)} 123 ok`);
   }
   const others = ["4242424242424241", "+49 1512 3456 7890", "415 555 0123 415 555 0124", "DE89 4242 4242 4242 4242 00"];
-  for (const other of others) assert.equal(maskCardNumbers(other), other);
+  for (const other of [...others, "abcd4242-4242-4242-4242-abcdefabcdef"]) assert.equal(maskCardNumbers(other), other);
 });
