@@ -11,7 +11,7 @@ journey("acceptance 4, a custom price is the line price, and exact cash takes th
   const salon = await server.createSalon();
   const { owner, service } = salon;
   const client = await salon.addClient({ email: "jo@example.com" });
-  const appointment = await bookTomorrow(salon, { clientId: client.id });
+  const appointment = await bookTomorrow(salon, { clientId: client.id, start: new Date().toISOString() });
   await owner.change("clientPrice.save", { id: newId(), clientId: client.id, serviceId: service.id, priceCents: 4000 });
 
   const app = await open({ as: owner, path: `/app/Appointment?id=${appointment.id}` });
@@ -24,7 +24,7 @@ journey("acceptance 4, a custom price is the line price, and exact cash takes th
 
   await app.tap("Email");
   await app.tap("Send");
-  await app.see("The receipt was saved locally");
+  await app.see("was saved locally");
   assert.match(server.outbox().find(({ subject }) => subject?.startsWith("Receipt")).text, /Total: \$43\.20/);
   await app.screenshot("checkout receipt");
   await app.tap("PDF or print");
@@ -220,6 +220,6 @@ journey("on a tablet, a package is sold, and its session pays for one of two peo
   await app.tap("Text");
   await app.type("Phone number", "212 555 0100");
   await app.tap("Send");
-  await app.see("The receipt was saved locally");
+  await app.see("was saved locally");
   assert.equal((await owner.records("clientPackages"))[0].remaining, 4);
 });

@@ -37,6 +37,7 @@ journey(
     await app.tap("Back");
 
     await app.tap("Check out");
+    await app.tap("No, check out now");
     await app.tap("Cut");
     await app.tap("Service, Cut");
     await app.tap("Colour");
@@ -57,7 +58,7 @@ journey(
     await app.see("will be sent when the phone is back online");
     await app.screenshot("day receipt kept");
     await server.start();
-    await app.see("The receipt was saved locally");
+    await app.see("The text was saved locally");
     const [sale] = await salon.owner.records("sales");
     assert.deepEqual([sale.status, sale.needsReview], ["paid", false]);
     assert.equal((await salon.owner.record("appointments", id)).saleId, sale.id);
@@ -106,6 +107,7 @@ journey(
     assert.match(server.outbox().at(-1).text, /is confirmed/);
 
     await app.tap("Check out");
+    await app.tap("No, check out now");
     await app.tap("Split");
     await app.tap("Card reader");
     await app.tap("Pair a reader");

@@ -13,6 +13,7 @@ journey("a new merchant sets up, books, takes cash, and finds it all after a res
 
   await app.tap(/Jo Walker/);
   await app.tap("Check out");
+  await app.tap("No, check out now");
   await app.tap("Cash");
   await app.tap("Take $54.00");
   await app.see(/^Receipt \d+$/);

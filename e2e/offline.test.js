@@ -38,7 +38,7 @@ journey(
     for (const name of ["Kim Lee", "Cut", "Save appointment"]) await app.tap(name);
     await app.seeNo("Save appointment");
     await goTo(`Appointment?id=${visit.id}`);
-    for (const name of ["Check out", "Cash", "Take $54.00"]) await app.tap(name);
+    for (const name of ["Check out", "No, check out now", "Cash", "Take $54.00"]) await app.tap(name);
     await app.see("Book the next visit");
 
     await goTo("Schedule?date=2031-01-06");

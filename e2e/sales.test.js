@@ -118,7 +118,7 @@ journey("staff see their own earnings, and an old sale comes from the server", a
   await app.tap("Email");
   await app.type("Email address", "jo@example.com");
   await app.tap("Send");
-  await app.see("The receipt was saved locally");
+  await app.see("was saved locally");
 });
 
 journey("the sample salon's sales, till and earnings have figures in them", async ({ server, open }) => {

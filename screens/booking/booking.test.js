@@ -38,6 +38,7 @@ test("acceptance 2 and 5, a clash saves only once overridden, and is then checke
   await app.tap("List");
   await app.tap(/Jo Walker/);
   await app.tap("Check out");
+  await app.tap("No, check out now");
   await app.type("Discount", "10");
   await app.tap("Custom");
   await app.type("Tip amount", "18.00");

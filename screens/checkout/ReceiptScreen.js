@@ -66,7 +66,7 @@ export default function ReceiptScreen({ route, navigation }) {
   const finish = () => navigation.pop(navigation.getState().routes.at(-2)?.name === "Appointment" ? 2 : 1);
   const footer = (
     <>
-      {clientId && (
+      {clientId && !receipt.isBookedAhead && (
         <Button
           variant="secondary"
           icon="calendar-outline"

@@ -9,12 +9,14 @@ import FormPage from "../../components/FormPage.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
+import { isPaidElsewhere } from "../../domain/checkout/cart/describeLine.js";
 import { amountForCard } from "../../domain/checkout/payment/cardAmounts.js";
 import { clash } from "../../domain/core/refusal.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useCanPractise } from "../../hooks/useCardReader.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard.js";
+import { useQuery } from "../../hooks/useRecords.js";
 import { readTypedCard } from "../../reader/typedCard.js";
 import { cardDesk } from "../../store/cards/cards.js";
 import { phone } from "../../store/phone.js";
@@ -45,8 +47,9 @@ function TypedCardFields({ form }) {
 }
 
 /** Why the amount that this screen opened with must no longer be asked for, or null. */
-function whyNotDue({ sale, dueCents, pending }, amountCents, money) {
+function whyNotDue({ sale, dueCents, pending }, paidElsewhere, amountCents, money) {
   if (sale.status !== "open") return `This sale has been ${sale.status}`;
+  if (paidElsewhere) return "Another sale has taken money for this appointment";
   if (pending) return "Another card payment is in progress";
   return dueCents < amountCents ? `Only ${money(dueCents)} is due now` : null;
 }
@@ -60,6 +63,7 @@ function ManualCard({ params, details }) {
   const returnToSale = useReturnToSale(saleId);
   const [way, setWay] = useState(isPractice ? "typed" : "terminal");
   const [isPaying, setPaying] = useState(false);
+  const paidElsewhere = useQuery(isPaidElsewhere, saleId);
   const [paymentId] = useState(phone.newId);
   const [amountCents] = useState(() => amountForCard(params.amountCents, details.dueCents));
 
@@ -99,13 +103,13 @@ function ManualCard({ params, details }) {
     );
   }
 
-  const notDue = !isPaying && whyNotDue(details, amountCents, money);
+  const notDue = !isPaying && whyNotDue(details, paidElsewhere, amountCents, money);
   if (notDue) {
     return (
       <Page title={TITLE} footer={<Button title="Back to the sale" onPress={() => leave(returnToSale)} />}>
         <EmptyState icon="hand-left-outline" tone="warning" title={notDue} message="Do not charge the card.">
           {amountCents > 0 && !isTyped && (
-            <Button compact variant="secondary" title={`${amount} was already charged`} onPress={onTerminal.submit} />
+            <Button compact variant="secondary" title={`I already did: record ${amount}`} onPress={onTerminal.submit} />
           )}
         </EmptyState>
       </Page>
@@ -126,7 +130,7 @@ function ManualCard({ params, details }) {
       ) : (
         <Notice message={`Take ${amount} on your own card terminal, then record it here.`} />
       )}
-      <Card>{isTyped ? <TypedCardFields form={typed} /> : <ApprovalFields form={onTerminal} />}</Card>
+      <Card>{isTyped ? <TypedCardFields form={typed} /> : <ApprovalFields optional form={onTerminal} />}</Card>
       <SaleBalance details={details} />
     </FormPage>
   );

@@ -45,11 +45,11 @@ function AppointmentDetail({ entry, navigation }) {
       />
       {entry.doubleBooked && <Notice tone="warning" message="The owner chose to double-book this." />}
       <FailedNotice appointmentId={entry.id} />
-      <DepositOutcome appointment={entry} />
       <Facts entry={entry} actions={actions}>
         {usesRoom && <RoomRow appointment={entry} />}
         {hasDepositRow(entry) && <DepositRow appointment={entry} />}
       </Facts>
+      <DepositOutcome appointment={entry} />
       <Notes entry={entry} client={client} />
       <Actions entry={entry} client={client} actions={actions} />
       {isOpen(entry) && !entry.arrivedAt && <TakeDeposit appointment={entry} />}

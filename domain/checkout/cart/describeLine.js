@@ -27,6 +27,15 @@ function* paidElsewhere(db, saleId, appointment) {
   return null;
 }
 
+/** Whether another sale has taken money for any of a saved sale's appointments. */
+export function* isPaidElsewhere(db, saleId) {
+  for (const { appointmentId } of yield* db.find("saleLines", "saleId", saleId)) {
+    const appointment = yield* db.get("appointments", appointmentId);
+    if (appointment && (yield* paidElsewhere(db, saleId, appointment))) return true;
+  }
+  return false;
+}
+
 function* serviceFacts(db, sale, line) {
   const appointment = yield* db.get("appointments", line.appointmentId);
   const clientId = appointment ? appointment.clientId : sale.clientId;

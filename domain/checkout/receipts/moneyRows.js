@@ -1,5 +1,6 @@
 import { countOf } from "../../core/words.js";
 import { sum } from "../../money/arithmetic.js";
+import { isDeposit } from "../sale/deposits.js";
 import { codeEnding } from "../sale/giftCards.js";
 import { clientPackageIdOf } from "../sale/packages.js";
 import { describeReturn, paymentRows } from "./figures.js";
@@ -27,7 +28,7 @@ export function moneyRows(details, money) {
 }
 
 /** How a paid sale stands, as `{ state, title, amount, detail? }`. Only money that has gone back counts as refunded. */
-export function outcomeOf({ sale, refunds }, money) {
+export function outcomeOf({ sale, lines, refunds }, money) {
   const parts = refunds.flatMap(({ kind, returns }) => (kind === "items" ? returns : []));
   const owed = parts.filter((part) => !wentThrough(part));
   const back = totalOf(parts.filter(wentThrough));
@@ -38,7 +39,7 @@ export function outcomeOf({ sale, refunds }, money) {
   }
   if (sale.status === "refunded" && back >= sale.totalCents)
     return { state: "refunded", title: "Refunded", amount: money(back) };
-  if (!back) return { state: "paid", title: "Paid in full", amount: total };
+  if (!back) return { state: "paid", title: lines.every(isDeposit) ? "Deposit paid" : "Paid in full", amount: total };
   const kept = money(Math.max(0, sale.totalCents - back));
   return { state: "part", title: "Part refunded", amount: kept, detail: `${total} paid, ${money(back)} refunded` };
 }
@@ -68,7 +69,7 @@ export function* balanceRows(db, { sale, lines, payments, refunds }, money) {
   }
   for (const line of lines) {
     if (line.topUp) yield* giftCard(line.refId, codeEnding(line.code), line.leftCents);
-    if (line.kind === "deposit") yield* credit(line.leftCents);
+    if (isDeposit(line)) yield* credit(line.leftCents);
     if (line.kind === "package") yield* sessions(clientPackageIdOf(line), (held) => held.sessions);
   }
   for (const line of lines) if (line.clientPackageId) yield* sessions(line.clientPackageId, () => line.sessionsLeft);

@@ -66,6 +66,7 @@ export function* receiptOf(db, saleId) {
     payments: moneyRows(details, money),
     balances: yield* balanceRows(db, details, money),
     lastChange: last && changeOf(last) && outcome.state === "paid" ? money(changeOf(last)) : null,
+    isBookedAhead: lines.some(({ bookedFor }) => bookedFor),
     nextVisit: firstService ? { serviceId: firstService.refId, staffId: firstService.staffId } : null,
   };
 }

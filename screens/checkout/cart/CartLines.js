@@ -10,7 +10,7 @@ import Stepper from "../../../components/Stepper.js";
 import Text from "../../../components/Text.js";
 import { changeLine, setQuantity } from "../../../domain/checkout/cart/edits.js";
 import { countOf } from "../../../domain/core/words.js";
-import { formatDayAndTime } from "../../../domain/time/format.js";
+import { formatDay } from "../../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { space } from "../../../theme/index.js";
 import LineForm from "./LineForm.js";
@@ -20,8 +20,8 @@ import { stockWarning } from "./stockWarning.js";
 function detailsOf(line, hasStepper, money, business) {
   const details = [
     ...[line.clientName, line.staffName, line.code],
-    line.bookedFor && formatDayAndTime(line.bookedFor, business),
-    line.kind === "custom" && !line.taxable && "not taxed",
+    line.bookedFor && formatDay(line.bookedFor, business),
+    line.kind === "custom" && !line.taxable && "Not taxed",
     line.clientPackageId ? "package session" : line.hasCustomPrice && "custom price",
     hasStepper && `${line.stock} in stock`,
     line.qty > 1 && (hasStepper ? `${money(line.unitCents)} each` : `${line.qty} × ${money(line.unitCents)}`),

@@ -29,6 +29,7 @@ export default function CashForm({ askedCents, onTake }) {
           confirmLabel: "Yes, take it",
           cancelLabel: "Correct the amount",
           icon: "cash-outline",
+          danger: true,
         };
         if (!isAbsurdCash(cash, currency) || (await confirm(query))) await onTake(cash);
       },
