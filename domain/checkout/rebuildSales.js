@@ -1,11 +1,12 @@
 import { may } from "../core/capabilities.js";
+import { movedAt } from "./books/entries.js";
 import { saleDetails } from "./sale/queries.js";
 
 // What a phone gives back to a server that was restored from an older backup.
 
 export function* moneyMoved(db) {
   const payments = (yield* db.all("payments")).filter(({ status }) => status === "succeeded");
-  return { payments, refunds: yield* db.all("refunds") };
+  return { payments, refunds: yield* db.all("refunds"), tillMoves: yield* db.all("tillMoves") };
 }
 
 /** An owner's phone returns everyone's payments and refunds, and a staff member's phone their own. */
@@ -22,8 +23,6 @@ export function* namedBySales(db, payments) {
   return named;
 }
 
-const movedAt = (payment) => payment?.settledAt ?? payment?.createdAt;
-
 function* stepsToRingUp(db, { sale, lines }, lostIds) {
   const client = lostIds.has(sale.clientId) && (yield* db.get("clients", sale.clientId));
   const alreadyTaken = sale.totalCents > 0;
@@ -38,10 +37,10 @@ function* stepsToRingUp(db, { sale, lines }, lostIds) {
 }
 
 /**
- * The changes that bring back lost payments and refunds, in the order that they happened. Each has the
+ * The changes that bring back lost money, in the order that it moved. Each has the
  * id of the record that it is `about`. `lostIds` also holds the clients and appointments that are gone.
  */
-export function* changesToRebuild(db, { payments, refunds }, lostIds) {
+export function* changesToRebuild(db, { payments, refunds, tillMoves }, lostIds) {
   const events = [];
   for (const payment of payments) {
     const details = yield* saleDetails(db, payment.saleId);
@@ -55,9 +54,16 @@ export function* changesToRebuild(db, { payments, refunds }, lostIds) {
   for (const refund of refunds) {
     // Two phones' clocks may disagree, but a refund always follows its sale's closing and its own payments.
     const times = [refund.createdAt, (yield* db.get("sales", refund.saleId))?.closedAt];
-    for (const { paymentId } of refund.returns) times.push(movedAt(yield* db.get("payments", paymentId)));
+    for (const { paymentId } of refund.returns) {
+      const payment = yield* db.get("payments", paymentId);
+      if (payment) times.push(movedAt(payment));
+    }
     const steps = [{ about: refund.id, type: "refund.restore", data: refund }];
     events.push({ at: refund.createdAt, after: times.filter(Boolean).sort().at(-1), steps });
+  }
+  for (const move of tillMoves) {
+    const steps = [{ about: move.id, type: "till.move", data: move }];
+    events.push({ at: move.createdAt, after: move.createdAt, steps });
   }
 
   const changes = new Map();
@@ -70,6 +76,7 @@ export function* changesToRebuild(db, { payments, refunds }, lostIds) {
 const stands = {
   payments: ({ status }) => status === "succeeded",
   refunds: ({ returns }) => returns.every(({ status }) => status === "succeeded"),
+  tillMoves: () => true,
   clients: () => true,
   appointments: () => true,
 };

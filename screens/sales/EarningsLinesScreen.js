@@ -21,10 +21,11 @@ function LineRow({ line, onPress }) {
   const { sale, items, commissionCents, tipCents } = line;
   const rates = [line.serviceCents && line.commissionPct, line.productCents && line.productCommissionPct];
   const itemWords = ({ name, qty, cents }) => `${qty > 1 ? `${qty} × ` : ""}${name} ${money(cents)}`;
-  const earned = dotted(
-    commissionCents && `Commission at ${rates.filter(Boolean).join("% and ")}% ${money(commissionCents)}`,
-    tipCents && `Tip ${money(tipCents)}`,
-  );
+  const details = [
+    items.map(itemWords).join(", "),
+    commissionCents && `Commission at ${rates.filter(Boolean).join("% and ")}%: ${money(commissionCents)}`,
+    tipCents && `Tip: ${money(tipCents)}`,
+  ];
   return (
     <ListRow
       card
@@ -33,7 +34,7 @@ function LineRow({ line, onPress }) {
       value={money(line.earnedCents)}
       onPress={sale ? onPress : undefined}
     >
-      <Text variant="caption">{[items.map(itemWords).join(", "), earned].filter(Boolean).join("\n")}</Text>
+      <Text variant="caption">{details.filter(Boolean).join("\n")}</Text>
     </ListRow>
   );
 }

@@ -50,6 +50,8 @@ export default function TillCount({ report, onDirty, onDone }) {
   const floatCents = soFar(parsers.floatCents, form.values.floatCents) ?? 0;
   const countedCents = soFar(parsers.countedCents, form.values.countedCents);
   const { expectedCents, differenceCents } = countTill(report.drawerCents, floatCents, countedCents);
+  const hasCount = form.values.countedCents.trim() !== "";
+  const savesFloat = !hasCount && !byNotes && floatCents !== till?.floatCents;
   const closeTitle = till?.closedAt ? "Save the new count" : "Close the till";
 
   return (
@@ -78,6 +80,7 @@ export default function TillCount({ report, onDirty, onDone }) {
         <AmountRow key={row.label} {...row} />
       ))}
       <AmountRow strong label="Expected in the drawer" value={money(expectedCents)} />
+      {byNotes && differenceCents !== null && <AmountRow label="Counted" value={money(countedCents)} />}
       {differenceCents !== null && (
         <AmountRow strong label="Difference" value={differenceWords(differenceCents, business)} />
       )}
@@ -86,7 +89,8 @@ export default function TillCount({ report, onDirty, onDone }) {
       )}
       <Notice tone="danger" message={form.error} />
       <Button
-        title={form.values.countedCents.trim() ? closeTitle : "Save the float"}
+        title={savesFloat ? "Save the float" : closeTitle}
+        disabled={!savesFloat && !hasCount}
         busy={form.busy}
         onPress={form.submit}
       />

@@ -62,6 +62,24 @@ for (const first of ["owner", "staff member"]) {
   });
 }
 
+test("the books are the same after a restore, with credit, tax in the prices and cash paid out", async () => {
+  const shop = await openShop(server);
+  const { owner } = shop;
+  const restore = await backUpInMemory(server);
+  await shop.sell([shop.lineOf("deposit", shop.client.id, 3000)]);
+  const sale = await shop.open([shop.cut(), shop.shampoo({ taxRatePct: 7 })], { pricesIncludeTax: true });
+  await shop.pay(sale, { method: "credit", amountCents: 2000 });
+  await owner.change("payment.correct", { id: (await shop.pay(sale, { amountCents: 5000 })).id, method: "check" });
+  await owner.change("till.move", { id: newId(), amountCents: -1200, reason: "Milk" });
+
+  const year = new Date().getUTCFullYear();
+  const books = async () => (await owner.get(`/books?from=${year - 1}-12-31&to=${year + 1}-01-01`)).body;
+  const before = await books();
+  assertFields(before, { moneyCents: 8000, prepaidCents: 1000, paidOutCents: 1200 });
+  await restoreUnder([await phoneOf(owner)], restore);
+  assert.deepEqual(await books(), before);
+});
+
 test("a card refund that went through after the backup is not asked for again", async () => {
   const shop = await openShop(server);
   const sale = await shop.open([shop.cut()]);

@@ -93,6 +93,14 @@ test("old sales are found by client, item or total, a page at a time", async () 
   const second = await search({ before: first.sales.at(-1).closedAt, afterId: first.sales.at(-1).id });
   assert.deepEqual([first.more, second.more, second.sales.length], [true, false, 1]);
   assert.ok(!idsOf(first).includes(idsOf(second)[0]));
+  await sellForCash(shop.owner, [shop.cut()]);
+  const fifth = await search({ q: "5" });
+  const rest = await search({ q: "5", before: fifth.sales.at(-1).closedAt, afterId: fifth.sales.at(-1).id });
+  assert.deepEqual(
+    [fifth.sales[0].number, new Set([...idsOf(fifth), ...idsOf(rest)]).size, rest.sales.length],
+    [5, 101, 1],
+  );
+  assert.deepEqual(idsOf(await search({ q: "5" }, ben)), []);
 
   const stranger = (await openShop(server)).owner;
   assert.deepEqual(idsOf(await search({}, stranger)), []);

@@ -42,23 +42,28 @@ async function salesWith(db, actor, words, [from, to], last) {
   return found.map(({ body }) => JSON.parse(body));
 }
 
-/** Where a match can be, latest first. */
-async function spansToSearch(db, businessId, { from, to }, starts) {
-  const worded = await spansWithWords(db, businessId, starts);
-  const dated = bookSpans(await readRecords(db, businessId, (reader) => reader.business()), from, to).reverse();
-  if (!worded) return dated;
-  return worded
-    .flatMap(([start, end]) => dated.map((span) => [Math.max(start, span[0]), Math.min(end, span[1])]))
-    .filter(([start, end]) => start < end);
+function overlap(a, b) {
+  const [from, to] = [Math.max(a[0], b[0]), Math.min(a[1], b[1])];
+  return from < to ? [[from, to]] : [];
 }
 
-/** The matches, newest first, some at a time. */
-async function* matchingSales(db, actor, { q, before, afterId = "", ...narrowing }) {
+const datedSpans = async (db, businessId, { from, to }) =>
+  bookSpans(await readRecords(db, businessId, (reader) => reader.business()), from, to).reverse();
+
+/** Where a match can be, latest first. */
+async function spansToSearch(db, businessId, query) {
+  const worded = await spansWithWords(db, businessId, [...searchWordsOf(query.q), ...tagsWanted(query)]);
+  const dated = await datedSpans(db, businessId, query);
+  return worded?.flatMap((period) => dated.flatMap((span) => overlap(period, span))) ?? dated;
+}
+
+/** The matches in these spans, newest first, some at a time. */
+async function* matchingSales(db, actor, { q, before, afterId = "", ...narrowing }, spans) {
   const [words, wanted] = [searchWordsOf(q), tagsWanted(narrowing)];
   const inText = words.filter((word) => !couldEndCard(word));
   const needsTags = wanted.length > 0 || inText.length < words.length;
   let last = before && { closedAt: before, id: afterId };
-  for (const span of await spansToSearch(db, actor.businessId, narrowing, [...words, ...wanted])) {
+  for (const span of spans) {
     let sales;
     do {
       sales = await salesWith(db, actor, inText, span, last);
@@ -69,10 +74,29 @@ async function* matchingSales(db, actor, { q, before, afterId = "", ...narrowing
   }
 }
 
-/** One page of the closed sales that `actor` may see, newest first. `before` and `afterId` say where it starts. */
+/** The sale whose number was typed, if it fits the rest of the search. */
+async function numberedSale(db, actor, query) {
+  const number = searchWordsOf(query.q).join(" ");
+  if (!/^\d+$/.test(number)) return null;
+  const [sale] = await readRecords(db, actor.businessId, (reader) => reader.find("sales", "number", number));
+  if (!sale?.closedAt) return null;
+  const moment = toMs(sale.closedAt);
+  const spans = (await datedSpans(db, actor.businessId, query)).flatMap((span) => overlap(span, [moment, moment + 1]));
+  for await (const sales of matchingSales(db, actor, query, spans))
+    if (sales.some((match) => match.id === sale.id)) return sale;
+  return null;
+}
+
+/**
+ * One page of the closed sales that `actor` may see, newest first. `before` and `afterId` say where it starts.
+ * A typed number puts its own sale at the top of the first page.
+ */
 export async function searchSales(db, actor, query) {
-  const found = [];
-  for await (const sales of matchingSales(db, actor, query)) if (found.push(...sales) >= PAGE) break;
+  const numbered = await numberedSale(db, actor, query);
+  const found = numbered && !query.afterId ? [numbered] : [];
+  for await (const sales of matchingSales(db, actor, query, await spansToSearch(db, actor.businessId, query))) {
+    if (found.push(...sales.filter((sale) => sale.id !== numbered?.id)) >= PAGE) break;
+  }
   return {
     sales: found.slice(0, limits.salesListed).map((sale) => redactFor(actor, "sales", sale)),
     more: found.length >= PAGE,
