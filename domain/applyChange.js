@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { changeDefinitions } from "./changes.js";
 import { joinLateBookings } from "./checkout/sale/lateBookings.js";
+import { followMerges } from "./clientRemoval/followMerges.js";
 import { id, instant, parseInput } from "./core/fields.js";
 import { forbidden, invalid } from "./core/refusal.js";
 import { booksAppointment, judgingClashesLast } from "./schedule/amendments.js";
@@ -30,7 +31,7 @@ export function* applyChange(ctx, { type, data }) {
     throw forbidden("You are no longer a member of this business.");
   }
   ctx.require(definition.who, definition.refusal);
-  yield* definition.apply(ctx, parseInput(definition.input, data));
+  yield* definition.apply(ctx, yield* followMerges(ctx, type, parseInput(definition.input, data)));
   if (booksAppointment({ type })) yield* joinLateBookings(ctx);
 }
 

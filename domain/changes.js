@@ -2,6 +2,7 @@ import { businessChanges } from "./administration/businessChanges.js";
 import { serviceChanges } from "./administration/serviceChanges.js";
 import { staffChanges } from "./administration/staffChanges.js";
 import { checkoutChanges } from "./checkout/checkoutChanges.js";
+import { clientMerging } from "./clientRemoval/mergeClients.js";
 import { clientChanges } from "./clients/clientChanges.js";
 import { clientDeletion } from "./clientRemoval/deleteClient.js";
 import { clientPhotoChanges } from "./clients/photoChanges.js";
@@ -43,6 +44,7 @@ export const changeDefinitions = {
   ...notificationChanges,
   ...clientChanges,
   ...clientDeletion,
+  ...clientMerging,
   ...clientPhotoChanges,
   ...clientLinkChanges,
   ...messageChanges,

@@ -8,7 +8,7 @@ import { searchClients } from "./search.js";
 import { parseTags } from "./tags.js";
 
 const inParts = (clients) => [0, 1, 2].map((part) => clients.filter((_, index) => index % 3 === part));
-const search = (clients, ...args) => runSync(searchClients(new RecordReader(), ...args), () => inParts(clients));
+const search = (clients, ...args) => runSync(searchClients(new RecordReader("salon"), ...args), () => inParts(clients));
 const namesFor = (...args) => search(CLIENTS, ...args).map(({ name }) => name);
 
 const CLIENTS = [
@@ -25,10 +25,18 @@ test("clients are listed by last visit, then by name, with the archived apart", 
 });
 
 test("a name or number is found whatever its case, accents, order or punctuation", () => {
-  for (const typed of ["ZOE", "o'neill", "oneill zo", "(212) 555-01", "+1 212 555 0100", "0100"]) {
+  for (const typed of [
+    "ZOE",
+    "o'neill",
+    "oneill zo",
+    "(212) 555-01",
+    "+1 212 555 0100",
+    "0100",
+    "212 555 0100 ext. 12",
+  ]) {
     assert.deepEqual(namesFor(typed), ["Zoë O’Neill"], typed);
   }
-  for (const typed of ["anne marie", "Anne-Marie", "gross", "020 7946", "0044 20"]) {
+  for (const typed of ["anne marie", "Anne-Marie", "gross", "020 7946", "0044 20", "011 44 20 7946 0958"]) {
     assert.deepEqual(namesFor(typed), ["Anne-Marie Groß"], typed);
   }
   assert.deepEqual(namesFor("李"), ["李雷"]);

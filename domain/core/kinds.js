@@ -14,6 +14,7 @@ import { fold } from "./search.js";
  *   parent     takes its viewers and age from this record; `key` is one of its own keys
  *   redact     the record as someone gets it who lacks the capability in `wholeFor`
  *   agesAt     when it became history; phones skip what is older than 90 days
+ *   anonymous  with a `clientId` key: the fields to blank when that client goes; without it, the record goes too
  *   large      sharded in the phone's cache
  *   serverOnly never leaves the server
  */
@@ -68,11 +69,13 @@ export const kinds = {
 
   clients: { label: "client", keys: { ...by("email", "phone"), ...heldIf("creditCents") }, large: true },
   clientPrices: { label: "custom price", keys: by("clientId"), large: true },
+  formerClients: { label: "merged or erased client", keys: by("mergedInto") },
   unsubscribes: { label: "unsubscribed address", viewers: nobody, serverOnly: true },
   images: { label: "photo", viewers: nobody, serverOnly: true },
 
   appointments: {
     label: "appointment",
+    anonymous: { note: null, cancelReason: null, typedContact: null, delivery: null },
     keys: {
       ...by("clientId", "seriesId", "visitId"),
       pending: ({ status }) => (status === "requested" ? "yes" : null),
@@ -124,6 +127,7 @@ export const kinds = {
 
   sales: {
     label: "sale",
+    anonymous: { clientId: null, clientName: null, delivery: null, deliveries: {} },
     keys: {
       ...by("clientId"),
       attention: attentionOf,
@@ -180,6 +184,7 @@ export const kinds = {
   packages: { label: "package" },
   clientPackages: {
     label: "client's package",
+    anonymous: {},
     keys: { ...by("clientId", "purchasedSaleId"), ...heldIf("remaining") },
     large: true,
   },
@@ -209,7 +214,7 @@ export const kinds = {
   },
   notifications: {
     label: "notification",
-    keys: by("refId"),
+    keys: by("refId", "clientId"),
     viewers: (notification) => notification.staffIds ?? [],
     overseer: "allSchedules",
     agesAt: timeOf("createdAt"),

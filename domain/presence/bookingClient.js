@@ -53,3 +53,11 @@ export function unknownPartOf({ email, phone, phoneExtension }, client) {
 
 /** An appointment's `typedContact`, which gets no notices until the team adopts it. */
 export const typedContactOf = (request, client, business) => unknownPartOf(contactIn(request, business), client);
+
+/** What a client typed at their latest booking that their record still lacks, or null. */
+export function* contactToAdopt(db, clientId) {
+  const client = yield* db.get("clients", clientId);
+  const appointments = yield* db.find("appointments", "clientId", clientId);
+  const latest = appointments.reduce((a, b) => (a?.createdAt > b.createdAt ? a : b), null);
+  return client && latest?.typedContact ? unknownPartOf(latest.typedContact, client) : null;
+}

@@ -71,6 +71,7 @@ function* announceMatch(ctx, entry, { start, parts: [{ staffId }] }, business) {
     id: deriveId(entry.id, "match", start),
     kind: "waitlist_match",
     refId: entry.id,
+    clientId: client.id,
     text: `${client.name} is waiting for ${yield* servicesWaitedFor(ctx, entry)}. ${opening}`,
     staffIds: kinds.waitlist.viewers(entry).filter((viewer) => viewer === staffId),
   });

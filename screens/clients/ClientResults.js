@@ -12,13 +12,13 @@ import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useOpenedBeside } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
-function summaryOf({ phone, lastVisitAt }, business) {
+function summaryOf({ phone, phoneExtension, lastVisitAt }, business) {
   const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business, "D MMM YYYY")}` : "No visits yet";
-  return phone ? `${formatPhoneNumber(phone, business)}\n${visit}` : visit;
+  return phone ? `${formatPhoneNumber(phone, business, phoneExtension)}\n${visit}` : visit;
 }
 
 /** The clients that match `search`, by last visit. More are found as the list is scrolled. */
-export default function ClientResults({ search, archived = false, empty, onPick }) {
+export default function ClientResults({ search, archived = false, exceptId, empty, onPick }) {
   const business = useBusiness();
   const opened = useOpenedBeside("Client");
   const searched = useDeferredValue(search);
@@ -30,7 +30,7 @@ export default function ClientResults({ search, archived = false, empty, onPick 
 
   return (
     <List
-      items={clients}
+      items={exceptId ? clients.filter(({ id }) => id !== exceptId) : clients}
       onEndReached={() => grow(clients)}
       renderItem={(client) => (
         <ListRow

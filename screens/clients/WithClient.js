@@ -1,10 +1,11 @@
 import EmptyState from "../../components/EmptyState.js";
 import Page from "../../components/Page.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { currentClient } from "../../domain/clients/formerClients.js";
+import { useQuery } from "../../hooks/useRecords.js";
 
-/** Draws `children(client)`, or a page that says the client is gone. */
+/** Draws `children(client)`, following a merge, or a page that says the client is gone. */
 export default function WithClient({ id, children }) {
-  const client = useRecord("clients", id);
+  const client = useQuery(currentClient, id);
   if (client) return children(client);
   return (
     <Page title="Client">

@@ -1,4 +1,5 @@
 import { settleCampaign } from "../campaigns/settleCampaign.js";
+import { forgetPartingNotice } from "../clients/forgetDeliveries.js";
 import { markReceipt } from "../receipts/markReceipt.js";
 
 /** Gives the record `delivery: { state, error }`, its state being "sent", "saved" or "failed". */
@@ -12,10 +13,15 @@ const mark =
 
 const leaveUnmarked = () => {};
 
+// Notices nearly always arrive, so only a failure, and its repair, are worth syncing to every phone.
+const markNotice = mark({ when: (appointment, { state }) => state === "failed" || Boolean(appointment.delivery) });
+
 const markers = {
   messages: mark({ fieldsFor: ({ state }) => ({ state: state === "failed" ? "failed" : "sent" }) }),
-  // Notices nearly always arrive, so only a failure, and its repair, are worth syncing to every phone.
-  appointments: mark({ when: (appointment, { state }) => state === "failed" || Boolean(appointment.delivery) }),
+  async appointments(transaction, row, outcome) {
+    await markNotice(transaction, row, outcome);
+    await forgetPartingNotice(transaction, row);
+  },
   sales: markReceipt,
   campaigns: settleCampaign,
   clients: leaveUnmarked,

@@ -36,6 +36,11 @@ export async function scheduleAutomations(transaction) {
 
   for (const { kind, id, before, after } of ctx.writes) {
     if (kind !== "clients") continue;
+    if (after && after.mergedAt !== before?.mergedAt) {
+      // Whatever was due by now has already gone to one of the two.
+      await scheduleJob(transaction, "rebooking", id, rebookingTime(after) > now ? rebookingTime(after) : null);
+      continue;
+    }
     if (rebookingTime(before) !== rebookingTime(after))
       await scheduleJob(transaction, "rebooking", id, rebookingTime(after));
     if (after && (after.lastVisitAt ?? null) !== (before?.lastVisitAt ?? null)) {

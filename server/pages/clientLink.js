@@ -36,13 +36,18 @@ export function unsubscribeLink(services, client, address) {
   return `${link}/unsubscribe`;
 }
 
-function isCurrent(services, client, stamp) {
+/** `former` is the client whom the link names, if they have been merged into `client`. */
+function isCurrent(services, client, stamp, former) {
   const [day, version, mark] = stamp.split("-");
   const reachedThem = mark
     ? channelsOf(client).some((channel) => markOf(services, addressOn(channel, client)) === mark)
-    : !client.contactReplacedAt;
+    : !client.contactReplacedAt && !former;
   const age = dayNumberOf(services.now()) - parseInt(day, 36);
-  return reachedThem && parseInt(version, 36) === linkVersionOf(client) && age <= limits.clientLinkDays;
+  return (
+    reachedThem &&
+    parseInt(version, 36) + (former?.linkOffset ?? 0) === linkVersionOf(client) &&
+    age <= limits.clientLinkDays
+  );
 }
 
 /**
@@ -56,8 +61,9 @@ export async function openClientLink(services, token, { evenIfEnded = false } = 
   if (!expected || !timingSafeEqual(Buffer.from(token), Buffer.from(expected))) throw broken();
   await requirePublicBusiness(services, businessId);
   return services.records.read(businessId, function* (db) {
-    const client = yield* db.get("clients", clientId);
-    const current = client && isCurrent(services, client, stamp);
+    const former = yield* db.get("formerClients", clientId);
+    const client = yield* db.get("clients", former?.mergedInto ?? clientId);
+    const current = client && isCurrent(services, client, stamp, former);
     if (!client || !(current || evenIfEnded)) throw broken();
     return { business: yield* db.business(), client, path: current ? `/c/${token}` : null };
   });

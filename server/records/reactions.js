@@ -5,6 +5,7 @@ import { shareRoomHolds } from "../booking/shareRoomHolds.js";
 import { shareVisitTimes } from "../booking/shareVisitTimes.js";
 import { scheduleCampaigns } from "../campaigns/campaignJob.js";
 import { keepUnsubscribes, renewLinks, restoreBookedClients } from "../clients/clientReactions.js";
+import { forgetDeliveries } from "../clients/forgetDeliveries.js";
 import { keepImageBytes } from "../images/imageStore.js";
 import { watchUnusedImages } from "../images/unusedImages.js";
 import { deliverMessages, shareThreads } from "../messages/messageReactions.js";
@@ -38,4 +39,5 @@ export const reactions = [
   scheduleMerchantEmails,
   scheduleAutomations,
   scheduleCampaigns,
+  forgetDeliveries,
 ];

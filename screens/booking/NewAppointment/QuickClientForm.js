@@ -4,7 +4,7 @@ import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import Field from "../../../components/Field.js";
 import Notice from "../../../components/Notice.js";
-import { clientsWithNumber } from "../../../domain/clients/sameNumber.js";
+import { clientsLike } from "../../../domain/clients/duplicates.js";
 import { useForm } from "../../../hooks/useForm.js";
 import { useQuery } from "../../../hooks/useRecords.js";
 import { phone } from "../../../store/phone.js";
@@ -24,7 +24,7 @@ export default function QuickClientForm({ searched, onAdded, onDirty, onCancel }
     },
   );
 
-  const known = useQuery(clientsWithNumber, form.values.phone);
+  const known = useQuery(clientsLike, form.values);
   const hasName = searchedField === "name" && searched !== "";
 
   useEffect(() => {
@@ -36,7 +36,7 @@ export default function QuickClientForm({ searched, onAdded, onDirty, onCancel }
     <Card title="New client">
       <Field label="Name" kind="name" autoFocus={!hasName} {...form.field("name")} />
       <Field label="Phone" kind="phone" autoFocus={hasName} {...form.field("phone")} />
-      <ClientChoices title="Already a client with this number" clients={known} onPick={onAdded} />
+      <ClientChoices title="Already a client?" clients={known} onPick={onAdded} />
       <Field label="Email" kind="email" hint="Reminders need a phone or an email." {...form.field("email")} />
       <Notice tone="danger" message={form.error} />
       <Button title="Add client" busy={form.busy} onPress={form.submit} />

@@ -23,7 +23,7 @@ export default function RemoveClientButton({ client: { id, name, archived }, onR
   });
   const [remove] = useAction(async () => {
     const cancels = upcoming.length ? `This cancels ${countOf(upcoming.length, "upcoming appointment")}. ` : "";
-    const message = `${cancels}Their notes, photos and messages are deleted for good.`;
+    const message = `${cancels}Their notes, photos, messages and review are deleted for good.`;
     if (!(await confirm({ title: `Delete ${name}?`, message, confirmLabel: "Delete", danger: true }))) return;
     await phone.dispatch("client.delete", { id });
     onRemoved();

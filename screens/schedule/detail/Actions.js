@@ -11,7 +11,7 @@ import { useCall } from "../../clients/useCall.js";
 export default function Actions({ entry, client, actions }) {
   const navigation = useNavigation();
   const now = useNow();
-  const call = useCall(client?.phone);
+  const call = useCall(client);
   const open = (screen) => () => navigation.navigate(screen, { id: entry.id });
   const message = () => navigation.navigate("Thread", { clientId: entry.clientId });
   const tiles = [

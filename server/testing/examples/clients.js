@@ -12,6 +12,7 @@ export const clientExamples = {
   "client.delete": ofNewClient,
   "client.erase": ofNewClient,
   "client.merge": async (salon) => ({ ...(await ofNewClient(salon)), intoId: (await salon.addClient()).id }),
+  "client.keepApart": async (salon) => ({ ...(await ofNewClient(salon)), otherId: salon.client.id }),
   "client.withdrawLinks": ofNewClient,
   "client.addPhoto": async ({ client, make, me }) => ({ id: client.id, imageId: (await make("image.add", {}, me)).id }),
   "client.removePhoto": ({ make }) => make("client.addPhoto"),
