@@ -37,7 +37,6 @@ export class Table {
   version = 0;
   shards = new Map();
   #indexes = new Map();
-  #spans = new WeakMap();
   #list = null;
 
   constructor(kind) {
@@ -90,18 +89,12 @@ export class Table {
       days < this.all().length
         ? Array.from({ length: days }, (_, offset) => this.find(BY_DAY, firstDay + offset)).flat()
         : this.all();
-    return nearby.filter((record) => isDuring(lookup, this.#spanOf(record)));
-  }
-
-  /** Kept, since reading dates is most of a look-up's work. */
-  #spanOf(record) {
-    if (!this.#spans.has(record)) this.#spans.set(record, this.kind.span(record));
-    return this.#spans.get(record);
+    return nearby.filter((record) => isDuring(lookup, this.kind.span(record)));
   }
 
   #keyOf(name, record) {
     if (name !== BY_DAY) return this.kind.keys[name](record);
-    const span = this.#spanOf(record);
+    const span = this.kind.span(record);
     return span && Math.floor(span[0] / DAY);
   }
 
