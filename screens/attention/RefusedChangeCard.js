@@ -1,4 +1,3 @@
-import { toast } from "sonner-native";
 import { useShallow } from "zustand/react/shallow";
 
 import Button from "../../components/Button.js";
@@ -11,7 +10,8 @@ import { carriesMoney } from "../../domain/applyChange.js";
 import { countOf } from "../../domain/core/words.js";
 import { describeChange, subjectOf } from "../../domain/describeChange.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
-import { messageOf, useAction } from "../../hooks/useAction.js";
+import { offerUndo } from "../../hooks/offerUndo.js";
+import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { usePhoneState } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -40,13 +40,7 @@ export default function RefusedChangeCard({ entry }) {
     const message = `This also discards ${countOf(waiting.length, "change")} waiting on it.`;
     const question = { title: "Discard this change?", message, confirmLabel: "Discard all", danger: true };
     if (waiting.length && !(await confirm(question))) return;
-    const undo = await phone.discard(change.id);
-    const onClick = () =>
-      undo().then(
-        () => toast.dismiss(),
-        (fault) => toast.error(messageOf(fault)),
-      );
-    toast("Discarded", { duration: 8000, action: { label: "Undo", onClick } });
+    offerUndo("Discarded", await phone.discard(change.id));
   });
 
   return (
