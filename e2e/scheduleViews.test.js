@@ -52,7 +52,7 @@ journey("a long press drags or resizes an appointment, and nothing moves until c
   const app = await open({ as: owner, path });
   const finger = await fingerOn(app.page);
   let card = await boxOf(app, "Ivo Petrov");
-  const [hour, column] = [card.height, card.width];
+  const [hour, column] = [card.height + 2, card.width + 4];
 
   await finger.hold({ x: card.x + 30, y: card.y + 20 });
   await finger.slide({ right: column, down: hour / 2 });
@@ -135,7 +135,7 @@ journey("a sick day: time off lists its appointments, to reassign, move or cance
   await app.tap("Done");
   await app.see("To be moved");
   await app.screenshot("schedule-sick-day");
-  await app.text("Sick").click();
+  await app.tap("Time off, Sick");
 
   await app.tap("Reassign Dana Reyes");
   await app.see("Ana is already booked");
@@ -170,7 +170,7 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   const dana = await book("Dana Reyes", "Ana", "09:00");
   await book("Eli Moreau", "Ana", "10:00", { serviceId: colour.id });
   await book("Jo Walker", "Ben", "09:30", { end: at("09:45") });
-  const kemi = await book("Kemi Adeyemi", "Chloe", "11:00");
+  await book("Kemi Adeyemi", "Chloe", "11:00");
   await book("Wolfeschlegelsteinhausen Bergerdorff", "Chloe", "11:30", { override: true });
   await book("Vera Novak", "Dev", "10:00");
   const blocks = [{ deviceEventId: "e1", start: at("13:00"), end: at("14:00") }];
@@ -219,7 +219,7 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.tap("List");
   await app.see("Busy · Ana");
   await app.tap("Filter by member");
-  await app.tap("Everyone");
+  await app.tap("Show everyone");
   await app.see("Jo Walker");
   await app.screenshot("schedule-list");
 
@@ -245,10 +245,11 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.seeNo("Reschedule");
   await app.control("Check out").waitFor();
 
-  await app.page.goto(`${server.url}/app/Appointment?id=${kemi}`);
+  const missed = await book("Omar Diaz", "Ben", "10:00", { start: toIso(instantAt(addDays(date, -8), 600, ZONE)) });
+  await app.page.goto(`${server.url}/app/Appointment?id=${missed}`);
   await app.tap("No-show");
   await app.tap("Mark no-show");
-  await saved(kemi, { status: "no_show" });
+  await saved(missed, { status: "no_show" });
 });
 
 journey("staff see only their own day, also offline, and a bad address breaks nothing", async ({ server, open }) => {
@@ -274,7 +275,7 @@ journey("staff see only their own day, also offline, and a bad address breaks no
   await app.tap("Mark complete");
   await app.tap("Back");
   await app.see("Offline. 1 change saved on this phone.");
-  await app.see("Not paid");
+  await app.see("Unpaid");
   await app.screenshot("schedule-staff-offline");
   await server.start();
   await saved(eli, { status: "completed" });

@@ -24,6 +24,9 @@ function control(name) {
   return screen.findAllByRole(TAPPABLE, { name: pattern }).then((matches) => matches.at(-1));
 }
 
+/** A touch as a phone reports it, some way down an element. */
+export const touchOn = (element, locationY) => ({ target: { id: element.props.id }, nativeEvent: { locationY } });
+
 /** Renders the whole app, signed in as a test client's user when `as` is given, with the verbs of the browser journeys. */
 export async function openApp({ as } = {}) {
   // Loaded late, because the app reads its server's address as it loads.
@@ -43,7 +46,7 @@ export async function openApp({ as } = {}) {
     async tap(name) {
       const target = await control(name);
       // The handler's promise is dropped: it may be waiting for the answer to a question.
-      await act(async () => void fireEvent.press(target));
+      await act(async () => void fireEvent.press(target, touchOn(target)));
     },
     type: async (label, value) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), value),
     see: (words) => screen.findAllByText(words, { exact: false }),

@@ -31,3 +31,6 @@ export const tones = {
   pink: { text: "#BE185D", fill: "#FFE1F0" },
   blocked: { text: "#4B5563", fill: "#F3F4F6" },
 };
+
+/** The faint border around a fill of this tone. */
+export const edgeOf = (tone) => `${tone.text}40`;

@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 
 import { colors } from "./colors.js";
 
-export { colors, tones } from "./colors.js";
+export { colors, edgeOf, tones } from "./colors.js";
 export { fills, inks } from "./paints.js";
 export { fontFiles, fonts, type } from "./type.js";
 

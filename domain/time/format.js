@@ -28,6 +28,15 @@ export function formatTimeOfDay(minutes, business = {}) {
 /** "1 pm", "1:30 pm" or "13:00", where room is short. */
 export const formatHour = (minutes, business) => formatTimeOfDay(minutes, business).replace(":00 ", " ");
 
+/** "1:30" or "13:30", where the hours are drawn beside it. */
+export const formatClock = (minutes, business) => formatTimeOfDay(minutes, business).split(" ")[0];
+
+/** "9–5:30" or "9–17:30" */
+export function formatHoursBriefly(from, to, business) {
+  const [opens, closes] = [from, to].map((minutes) => formatClock(minutes, business).replace(/^0|:00$/g, ""));
+  return `${opens}–${closes === "0" ? 24 : closes}`;
+}
+
 export const formatTime = (instant, business) => formatTimeOfDay(minutesOf(instant, zoneOf(business)), business);
 
 export const formatDay = (instant, business, pattern) =>
@@ -47,3 +56,6 @@ export function formatDuration(minutes) {
   const hours = `${Math.floor(minutes / 60)} h`;
   return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
 }
+
+/** "½ h", "2 h", "2½ h", rounded down. */
+export const formatDurationBriefly = (minutes) => `${Math.floor(minutes / 60) || ""}${minutes % 60 >= 30 ? "½" : ""} h`;

@@ -54,8 +54,8 @@ function StatusChips({ entries, value, onChange }) {
 }
 
 /** A day in time order, cancellations included. */
-export default function ListView({ date, staffId, onSwipe }) {
-  const { entries, blocks } = useQuery(dayList, date, staffId);
+export default function ListView({ date, staffIds, onSwipe }) {
+  const { entries, blocks } = useQuery(dayList, date, staffIds);
   const actions = useStatusActions();
   const [wanted, setWanted] = useState(null);
   const matching = entries.filter((entry) => entry.status === wanted);

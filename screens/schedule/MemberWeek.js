@@ -1,5 +1,4 @@
 import { columnsOn } from "../../domain/schedule/agenda/columns.js";
-import { usePaneWidth } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import NothingBooked from "./NothingBooked.js";
 import Timeline from "./timeline/Timeline.js";
@@ -7,12 +6,11 @@ import WeekdayHeadings from "./WeekdayHeadings.js";
 
 /** One member's week, with a column for each day. */
 export default function MemberWeek({ dates, today, staffId, onOpenDay, ...timeline }) {
-  const width = usePaneWidth();
-  const columns = useQuery(columnsOn, dates, staffId);
+  const columns = useQuery(columnsOn, dates, [staffId]);
   return (
     <>
       <WeekdayHeadings dates={dates} today={today} onOpenDay={onOpenDay} />
-      <Timeline columns={columns} width={width} {...timeline} />
+      <Timeline columns={columns} {...timeline} />
       {columns.every(({ cards }) => !cards.length) && <NothingBooked />}
     </>
   );

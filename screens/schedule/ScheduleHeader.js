@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
@@ -8,34 +8,27 @@ import Icon from "../../components/Icon.js";
 import IconButton from "../../components/IconButton.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
+import { describeDate, describeWeek } from "../../domain/schedule/agenda/periods.js";
+import { formatDate } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
-import { useUnreadNotifications } from "../../hooks/useNotifications.js";
-import { colors, cornerDisc, layout, space } from "../../theme/index.js";
-
-const GRADIENT = { colors: [colors.primary, colors.pressed], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+import { brandGradient, colors, cornerDisc, layout, space } from "../../theme/index.js";
+import Bell from "./Bell.js";
+import WeekStepper from "./WeekStepper.js";
+import WeekStrip from "./WeekStrip.js";
 
 const HeaderButton = (props) => <IconButton plain color={colors.onPrimary} {...props} />;
 
 const LightStatusBar = () => useIsFocused() && <StatusBar style="light" />;
 
-function Bell() {
-  const navigation = useNavigation();
-  return (
-    <HeaderButton
-      icon="notifications-outline"
-      label="Notifications"
-      count={useUnreadNotifications()}
-      onPress={() => navigation.navigate("Notifications")}
-    />
-  );
-}
-
 /** The purple top of the schedule. A button whose handler is not given is left out. */
-export default function ScheduleHeader({ period, onJump, onToday, onFilter, children }) {
+export default function ScheduleHeader({ date, dates, today, isWeek, onPick, onStepWeek, ...buttons }) {
+  const { onJump, onToday, onFind, onFilter } = buttons;
   const insets = useSafeAreaInsets();
-  const { name } = useBusiness();
+  const business = useBusiness();
+  const { name } = business;
+  const period = isWeek ? formatDate(date, business, "MMMM YYYY") : describeDate(date, today, business);
   return (
-    <LinearGradient {...GRADIENT} style={[styles.header, { paddingTop: insets.top + space.between }]}>
+    <LinearGradient {...brandGradient} style={[styles.header, { paddingTop: insets.top + space.between }]}>
       <LightStatusBar />
       <View style={styles.disc} />
       <View style={styles.top}>
@@ -51,10 +44,15 @@ export default function ScheduleHeader({ period, onJump, onToday, onFilter, chil
           </View>
         </Touchable>
         {onToday && <HeaderButton icon="today-outline" label="Today" onPress={onToday} />}
+        {onFind && <HeaderButton icon="search-outline" label="Find a time" onPress={onFind} />}
         {onFilter && <HeaderButton icon="people-outline" label="Filter by member" onPress={onFilter} />}
-        <Bell />
+        <Bell plain color={colors.onPrimary} />
       </View>
-      {children}
+      {isWeek ? (
+        <WeekStepper title={describeWeek(dates, business)} onStep={onStepWeek} />
+      ) : (
+        <WeekStrip dates={dates} selected={date} today={today} onPick={onPick} onSwipe={onStepWeek} />
+      )}
     </LinearGradient>
   );
 }

@@ -1,143 +1,97 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
 
-import { statusLooks } from "../../components/AppointmentStatus.js";
-import Icon from "../../components/Icon.js";
-import OutOfSight from "../../components/OutOfSight.js";
-import Text from "../../components/Text.js";
-import Touchable from "../../components/Touchable.js";
-import { teamWeek } from "../../domain/schedule/agenda/teamWeek.js";
+import TapSurface, { useTarget } from "../../components/TapSurface.js";
 import { countOf } from "../../domain/core/words.js";
-import { formatHour, formatDate } from "../../domain/time/format.js";
+import { teamWeek } from "../../domain/schedule/agenda/teamWeek.js";
+import { formatDate, formatDurationBriefly } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { useNow } from "../../hooks/useNow.js";
+import { usePaneWidth } from "../../hooks/usePane.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { colors, layout, space, tones } from "../../theme/index.js";
+import { colors, fonts, layout, space } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
 import Swipeable from "./Swipeable.js";
-import { GUTTER, LINE, MOST_TEXT_SCALE } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
+import WeekBars, { Legend } from "./WeekBars.js";
 import WeekdayHeadings from "./WeekdayHeadings.js";
 
-const HEIGHT = 96;
-const INSET = 3;
-// The least that the header and the bars take.
-const ABOVE_AND_BELOW = 280;
+const WORDY_FROM = 700;
+const NAMES = { narrowest: 64, widest: 130 };
 
-const solid = (kind, { text }) => ({ kind, fill: text, fillOpacity: 0.36 });
-// A request is only pencilled in.
-const outlined = (kind, { fill, text }) => ({ kind, fill, stroke: text });
-const PAINTS = [
-  { kind: "open", fill: colors.card, stroke: colors.outline },
-  solid("blocked", tones.blocked),
-  ...Object.entries(statusLooks).map(([status, { tone }]) =>
-    (status === "requested" ? outlined : solid)(status, tones[tone]),
-  ),
-];
-
-function roundedBox(x, y, width, height) {
-  const r = Math.min(3, height / 2);
-  const [across, down] = [width - 2 * r, height - 2 * r];
-  const corner = (dx, dy) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
-  return `M${x + r} ${y}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`;
+function sizesFor(width) {
+  const names = Math.min(NAMES.widest, Math.max(NAMES.narrowest, width - 7 * layout.touch - space.tight));
+  const isWordy = width >= WORDY_FROM;
+  return { names, day: (width - names - space.tight) / 7, row: isWordy ? 58 : 52, isWordy };
 }
 
-/** A member's seven days in miniature. One path for each colour keeps a full week quick to draw. */
-function Bars({ days, hours, width }) {
-  const dayWidth = width / days.length;
-  const y = (minute) => ((minute - hours.from) / (hours.to - hours.from)) * HEIGHT + 0.5;
-  const outline = (kind) => {
-    const inset = kind === "open" ? INSET : INSET + 2;
-    const boxes = days.flatMap(({ bars }, index) =>
-      (bars[kind] ?? []).map(({ from, to }) =>
-        roundedBox(index * dayWidth + inset, y(from), dayWidth - 2 * inset, Math.max(1, y(to) - y(from) - 1.5)),
-      ),
-    );
-    return boxes.join("");
-  };
-  return (
-    <Svg aria-hidden width={width} height={HEIGHT} style={styles.bars}>
-      {PAINTS.map(({ kind, ...paint }) => {
-        const path = outline(kind);
-        return path ? <Path key={kind} d={path} {...paint} /> : null;
-      })}
-    </Svg>
-  );
+function wordsFor({ off, count, freeMin }, isWordy) {
+  if (off) return { rest: "Off" };
+  if (!count) return { rest: freeMin ? "Free" : "None" };
+  const free = freeMin ? `${formatDurationBriefly(freeMin)}${isWordy ? " free" : ""}` : "Full";
+  return { figure: `${count}${isWordy ? " booked" : ""}`, rest: freeMin === null ? "" : free };
 }
 
-const whenEmpty = ({ bars }) => (bars.open.length ? (bars.blocked ? "None" : "Free") : "Off");
-
-function MemberRow({ row: { member, days, count }, hours, dayNames, width, onOpenMember, onOpenDay }) {
-  const business = useBusiness();
+function DayCell({ path, name, day, isWordy }) {
+  const { figure, rest } = wordsFor(day, isWordy);
+  const label = [name, figure && countOf(day.count, "appointment"), wordsFor(day, true).rest]
+    .filter(Boolean)
+    .join(", ");
   return (
-    <View style={styles.row}>
-      <Touchable
-        label={`${member.name}, ${countOf(count, "appointment")}, open their week`}
-        onPress={() => onOpenMember(member.id)}
-        style={styles.member}
-      >
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.name}>
-          {member.name}
-        </Text>
-        <Text variant="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-          {countOf(count, "appointment")}
-        </Text>
-        <Icon name="chevron-forward" size={16} color={colors.fieldBorder} />
-      </Touchable>
-      <View style={styles.days}>
-        <View aria-hidden style={styles.hours}>
-          <SmallText>{formatHour(hours.from, business)}</SmallText>
-          <SmallText>{formatHour(hours.to, business)}</SmallText>
-        </View>
-        <Bars days={days} hours={hours} width={width - GUTTER} />
-        {days.map((day, index) => (
-          <Touchable
-            key={index}
-            label={`${member.name}, ${dayNames[index]}, ${day.count ? countOf(day.count, "appointment") : whenEmpty(day)}`}
-            onPress={() => onOpenDay(day.date, member.id)}
-            style={styles.day}
-          >
-            <SmallText center>{day.count || whenEmpty(day)}</SmallText>
-          </Touchable>
-        ))}
-      </View>
+    <View {...useTarget(path, label)} style={styles.day}>
+      <SmallText aria-hidden center numberOfLines={2}>
+        {figure && <Text style={styles.figure}>{figure}</Text>}
+        {figure && rest ? `\n${rest}` : rest}
+      </SmallText>
     </View>
   );
 }
 
-function Legend({ statuses }) {
-  const swatches = PAINTS.filter(({ kind }) => statuses.includes(kind));
+function MemberRow({ row: { name, days, count }, index, dayNames, sizes }) {
+  const label = `${name}, ${countOf(count, "appointment")}, open their week`;
   return (
-    <View aria-hidden style={styles.legend}>
-      {swatches.map(({ kind, fill, stroke = fill, fillOpacity = 1 }) => (
-        <View key={kind} style={styles.key}>
-          <View style={[styles.swatch, { backgroundColor: fill, borderColor: stroke, opacity: fillOpacity }]} />
-          <Text variant="caption">{statusLooks[kind]?.title ?? "Blocked"}</Text>
-        </View>
+    <View style={[styles.row, { height: sizes.row }]}>
+      <View {...useTarget(`${index}`, label)} style={[styles.member, { width: sizes.names }]}>
+        <SmallText strong numberOfLines={2} style={sizes.isWordy && styles.name}>
+          {name}
+        </SmallText>
+      </View>
+      {days.map((day, at) => (
+        <DayCell key={at} path={`${index}/${at}`} name={`${name}, ${dayNames[at]}`} day={day} isWordy={sizes.isWordy} />
       ))}
     </View>
   );
 }
 
-/** The whole team's week at a glance: who is full, and where the gaps are. */
-export default function TeamWeek({ dates, today, onSwipe, onOpenMember, onOpenDay }) {
+/** The team's week as a table: how much each has booked on each day, and where the gaps are. */
+export default function TeamWeek({ dates, today, staffIds, onSwipe, onOpenMember, onOpenDay }) {
   const business = useBusiness();
-  const { width, height } = useWindowDimensions();
-  const { rows, hours, shown } = useQuery(teamWeek, dates);
+  const sizes = sizesFor(usePaneWidth());
+  const { rows, hours, shown } = useQuery(teamWeek, dates, staffIds, useNow());
   const dayNames = dates.map((date) => formatDate(date, business));
-  const members = rows.map((row) => (
-    <MemberRow key={row.member.id} row={row} {...{ hours, dayNames, width, onOpenMember, onOpenDay }} />
-  ));
-  const inSight = Math.ceil((height - ABOVE_AND_BELOW) / (HEIGHT + layout.touch + LINE));
+
+  const open = ([row, day]) => (day ? onOpenDay(dates[day], rows[row].staffId) : onOpenMember(rows[row].staffId));
+  function renderPressed([row, day]) {
+    const across = day ? { left: sizes.names + day * sizes.day, width: sizes.day } : { left: 0, right: 0 };
+    return <View style={[styles.pressed, across, { top: row * sizes.row, height: sizes.row }]} />;
+  }
+
   return (
     <>
-      <WeekdayHeadings dates={dates} today={today} onOpenDay={onOpenDay} />
+      <WeekdayHeadings
+        dates={dates}
+        today={today}
+        onOpenDay={onOpenDay}
+        style={[styles.row, { paddingLeft: sizes.names }]}
+      />
       <ScrollView showsVerticalScrollIndicator={false}>
         <Swipeable onSwipe={onSwipe} style={styles.team}>
-          {members.slice(0, inSight)}
-          <OutOfSight>
-            {members.slice(inSight)}
-            <Legend statuses={shown} />
-          </OutOfSight>
+          <WeekBars rows={rows} hours={hours} sizes={sizes} />
+          <TapSurface onPress={open} renderPressed={renderPressed}>
+            {rows.map((row, index) => (
+              <MemberRow key={index} index={index} row={row} dayNames={dayNames} sizes={sizes} />
+            ))}
+          </TapSurface>
+          <Legend kinds={shown} hours={hours} />
         </Swipeable>
       </ScrollView>
       {rows.every(({ count }) => !count) && <NothingBooked />}
@@ -146,27 +100,11 @@ export default function TeamWeek({ dates, today, onSwipe, onOpenMember, onOpenDa
 }
 
 const styles = StyleSheet.create({
-  team: { paddingBottom: 40 },
-  row: { borderTopWidth: 1, borderTopColor: colors.outline, paddingBottom: space.tight },
-  member: {
-    minHeight: layout.touch,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.tight,
-    paddingHorizontal: space.between,
-  },
-  name: { flex: 1 },
-  days: { flexDirection: "row" },
-  hours: { width: GUTTER, height: HEIGHT, alignItems: "flex-end", justifyContent: "space-between", paddingRight: 3 },
-  bars: { position: "absolute", left: GUTTER },
-  day: { flex: 1, paddingTop: HEIGHT + 2 },
-  legend: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: space.between,
-    padding: space.between,
-  },
-  key: { flexDirection: "row", alignItems: "center", gap: space.tight },
-  swatch: { width: 14, height: 10, borderRadius: 3, borderWidth: 1 },
+  team: { paddingBottom: space.section },
+  row: { flexDirection: "row", paddingRight: space.tight },
+  member: { justifyContent: "center", paddingLeft: space.chip },
+  name: { paddingLeft: 10, fontSize: 14, lineHeight: 19 },
+  day: { flex: 1, justifyContent: "center", paddingBottom: 9 },
+  figure: { fontFamily: fonts.semibold, fontSize: 13, color: colors.text },
+  pressed: { position: "absolute", borderRadius: 10, backgroundColor: colors.shadow, pointerEvents: "none" },
 });

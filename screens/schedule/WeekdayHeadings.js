@@ -8,10 +8,10 @@ import { GUTTER } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
 
 /** The heads of a week's columns. Each opens its day. */
-export default function WeekdayHeadings({ dates, today, onOpenDay }) {
+export default function WeekdayHeadings({ dates, today, onOpenDay, style }) {
   const business = useBusiness();
   return (
-    <View style={styles.headings}>
+    <View style={[styles.headings, style]}>
       {dates.map((date, index) => (
         <Touchable key={index} label={formatDate(date, business)} onPress={() => onOpenDay(date)} style={styles.day}>
           <SmallText>{formatDate(date, business, "ddd")}</SmallText>

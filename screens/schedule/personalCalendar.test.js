@@ -6,7 +6,7 @@ import { addDays } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { toIso } from "../../domain/time/units.js";
 import { dateOf, instantAt } from "../../domain/time/zone.js";
-import { openApp, serverForThisFile } from "../../testing/nativeApp.js";
+import { openApp, serverForThisFile, touchOn } from "../../testing/nativeApp.js";
 import { tones } from "../../theme/index.js";
 import { SCALE } from "./timeline/metrics.js";
 
@@ -58,7 +58,8 @@ test("acceptance 10, calendar block: a personal event shows grey, and booking ov
   expect(JSON.stringify(stored)).not.toContain("Dentist");
 
   const column = `Book with Ana, ${formatDate(date, {})}`;
-  fireEvent(await app.control(column), "pressIn", { nativeEvent: { locationY: 14.5 * 60 * SCALE + 1 } });
+  const slots = await app.control(column);
+  fireEvent(slots, "pressIn", touchOn(slots, 14.5 * 60 * SCALE + 1));
   await app.tap(column);
   await app.tap("Walk-in");
   await app.tap("Cut");

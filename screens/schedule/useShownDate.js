@@ -6,12 +6,14 @@ import { shownDate } from "../../store/shownDate.js";
 import { afterPaint } from "../../utils/afterPaint.js";
 import { stopAll } from "../../utils/stopAll.js";
 
+const NO_LEAP = {};
+
 /**
  * The day on show. It follows today until another is chosen, by hand or by the route's `date`. `jump` is
- * renewed by each leap, as against a step, and holds the route's `minute` and `memberId`, which are to be in view.
+ * renewed by each leap, as against a step, and holds the `minute` and `memberId`, which are to be in view.
  */
 export function useShownDate({ route: { params }, navigation }, today) {
-  const [{ chosen, jump, heeded }, setState] = useState({ chosen: null, jump: {}, heeded: null });
+  const [{ chosen, jump, heeded }, setState] = useState({ chosen: null, jump: NO_LEAP, heeded: null });
   if (isDate(params?.date) && params !== heeded) {
     setState({
       chosen: params.date,
@@ -32,7 +34,9 @@ export function useShownDate({ route: { params }, navigation }, today) {
     return stopAll([cover.subscribe(follow), () => publish(false)]);
   }, [cover, chosen]);
 
-  const go = (date, leap) =>
-    isDate(date) && setState((state) => ({ ...state, chosen: date === today ? null : date, ...leap }));
-  return { date: chosen ?? today, jump, stepTo: (date) => go(date), jumpTo: (date) => go(date, { jump: {} }) };
+  function go(date, leap) {
+    // A step forgets the minute of the last leap, so that the new day opens at its own start.
+    if (isDate(date)) setState((state) => ({ ...state, chosen: date === today ? null : date, jump: leap ?? NO_LEAP }));
+  }
+  return { date: chosen ?? today, jump, stepTo: (date) => go(date), jumpTo: (date, place) => go(date, { ...place }) };
 }

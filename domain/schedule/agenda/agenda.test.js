@@ -5,9 +5,9 @@ import { Tables } from "../../../store/sync/Tables.js";
 import { RecordReader, runSync } from "../../core/RecordReader.js";
 import { WEEKDAYS } from "../../time/dates.js";
 import { colleaguesFor } from "./colleagues.js";
-import { columnsOn } from "./columns.js";
+import { columnsOn, pageOfDay } from "./columns.js";
 import { dayList, visibleTeam } from "./entries.js";
-import { dropTarget, grabAt, slotAround, startOfSlot } from "./gridPositions.js";
+import { beyondView, dropTarget, firstMinuteToShow, grabAt, slotAround, startOfSlot } from "./gridPositions.js";
 import { judgeDrop } from "./judgeDrop.js";
 import { inLanes } from "./lanes.js";
 import { pagesOf } from "./memberPages.js";
@@ -18,6 +18,7 @@ import { periodOfTimes, timesOfPeriod, wholeDay } from "./timeOffTimes.js";
 const timeZone = "America/New_York";
 const DATE = "2027-06-01";
 const NOW = Date.parse("2027-01-01");
+const ONE_PAGE = { most: 10, turns: 0 };
 const june = (day, clock) => new Date(`2027-06-0${day}T${clock}-04:00`).toISOString();
 const places = (items) => items.map(({ from, to }) => [from / 60, to / 60]);
 
@@ -41,7 +42,7 @@ function salon() {
   return {
     add,
     read,
-    column: (date = DATE, staffId = "ana") => read(columnsOn, [date], staffId)[0],
+    column: (date = DATE, staffId = "ana") => read(columnsOn, [date], [staffId])[0],
     book: (id, start, end, more) =>
       add("appointments", { id, start, end, staffId: "ana", serviceId: "cut", status: "confirmed", ...more }),
   };
@@ -81,11 +82,89 @@ test("a block overnight shows on both days, and marks the appointment under it",
   );
 });
 
-test("closed hours and breaks are shaded", () => {
-  assert.deepEqual(places(salon().column().closed), [
-    [0, 9],
-    [12, 13],
-    [17, 24],
+test("a column has the hours of its date, and names a late start", () => {
+  const { add, column, read } = salon();
+  assert.deepEqual(
+    [
+      column().hours,
+      column()
+        .working.flat()
+        .map((minute) => minute / 60),
+    ],
+    ["9–5", [9, 12, 13, 17]],
+  );
+  add("shifts", { id: "s", staffId: "ben", date: DATE, ranges: [["10:30", "17:00"]] });
+  const [, ben] = read(columnsOn, [DATE]);
+  assert.deepEqual([ben.hours, ben.captions.map(({ words }) => words)], ["10:30–5", [["From 10:30 am"]]]);
+});
+
+test("the day leaves out whoever is off or takes no appointments, until they have one", () => {
+  const { add, book, read } = salon();
+  const names = (staffIds) =>
+    read(pageOfDay, DATE, staffIds, ONE_PAGE)
+      .columns.map(({ name }) => name)
+      .join();
+  add("staff", { id: "rae", name: "Rae", active: true, bookable: false, createdAt: "3" });
+  assert.equal(names(), "Ana,Ben");
+  add("timeOff", { id: "t", staffId: "ben", start: june(1, "08:00"), end: june(1, "18:00") });
+  book("a", june(1, "10:00"), june(1, "11:00"), { staffId: "ben", status: "cancelled" });
+  assert.deepEqual([names(), names(["ben"])], ["Ana", "Ben"]);
+  add("shifts", { id: "s", staffId: "ana", date: DATE, ranges: [] });
+  assert.equal(names(), "Ana,Ben", "A day on which everyone is off can still be booked.");
+  book("a", june(1, "10:00"), june(1, "11:00"), { staffId: "ben" });
+  book("b", june(1, "10:00"), june(1, "11:00"), { staffId: "rae" });
+  assert.equal(names(), "Ben,Rae");
+});
+
+test("a room's column holds a visit through its gap, and shows a colleague's without a name", () => {
+  const { add, book, column, read } = salon();
+  add("resources", { id: "r", name: "Room 1", active: true });
+  book("a", june(1, "10:00"), june(1, "11:30"), { resourceId: "r", gapStartMin: 30, gapMin: 30 });
+  add("resourceHolds", { id: "h", resourceId: "r", start: june(1, "14:00"), end: june(1, "15:00") });
+  const [room] = read(pageOfDay, DATE, null, { ...ONE_PAGE, byRoom: true }).columns;
+  assert.deepEqual([places(room.cards), places(room.blocks)], [[[10, 11.5]], [[14, 15]]]);
+  assert.deepEqual([room.cards[0].where, column().cards[0].where, room.blocks[0].title], ["Ana", "Room 1", "In use"]);
+  assert.equal(dropTarget(grabAt(room, 0.5, 610), room, 640).move.staffId, "ana");
+});
+
+test("a day opens at its first appointment, today at now, and counts what is out of view", () => {
+  const { book, column } = salon();
+  const opensAt = (now) => firstMinuteToShow([column()], Date.parse(now)) + 20;
+  assert.equal(opensAt("2027-05-31T19:45Z"), 9 * 60);
+  book("a", june(1, "11:00"), june(1, "12:00"));
+  book("b", june(1, "16:00"), june(1, "17:00"));
+  assert.deepEqual(["2027-05-31T19:45Z", june(1, "15:00"), june(1, "22:00")].map(opensAt), [11 * 60, 14 * 60, 11 * 60]);
+  const beyond = (from, to) => beyondView([column()], { from: from * 60, to: to * 60 });
+  assert.deepEqual(beyond(14, 18), { side: "earlier", count: 1, minute: 640 });
+  assert.deepEqual(beyond(5, 9), { side: "later", count: 2, minute: 640 });
+  assert.equal(beyond(10, 14), null);
+});
+
+test("a new booking leaves every other card as it was", () => {
+  const { book, column } = salon();
+  book("z", june(1, "11:00"), june(1, "12:00"), { createdAt: "1" });
+  const before = column().cards;
+  book("a", june(1, "09:00"), june(1, "10:00"), { createdAt: "2" });
+  assert.deepEqual(column().cards.slice(1), before);
+});
+
+test("a gap is called free to book only where nothing covers it", () => {
+  const { add, book, column } = salon();
+  book("colour", june(1, "10:00"), june(1, "11:30"), { gapStartMin: 30, gapMin: 30 });
+  assert.deepEqual(column().captions, [{ at: 630, words: ["Processing", "free to book"] }]);
+  add("timeOff", { id: "t", staffId: "ana", start: june(1, "10:30"), end: june(1, "11:00") });
+  assert.deepEqual(column().captions, []);
+});
+
+test("the week's free time leaves out short gaps and what has passed", () => {
+  const { book, read } = salon();
+  book("a", june(1, "13:15"), june(1, "16:00"));
+  const freeAt = (now) => read(teamWeek, [DATE], ["ana"], Date.parse(now)).rows[0].days[0].freeMin;
+  assert.deepEqual([june(1, "06:00"), june(1, "11:00"), june(1, "16:45"), june(2, "06:00")].map(freeAt), [
+    240,
+    120,
+    0,
+    null,
   ]);
 });
 
@@ -185,7 +264,7 @@ test("the team's week counts each day without cancellations, and stretches to a 
   const { book, read } = salon();
   book("a", june(1, "19:00"), june(1, "19:30"));
   book("b", june(2, "10:00"), june(2, "11:00"), { status: "cancelled" });
-  const { rows, hours } = read(teamWeek, weekAround(DATE));
+  const { rows, hours } = read(teamWeek, weekAround(DATE), null, NOW);
   assert.deepEqual(
     rows[0].days.map(({ count }) => count),
     [0, 1, 0, 0, 0, 0, 0],

@@ -22,7 +22,7 @@ export const SOURCE_NAMES = {
   web: "Website",
 };
 
-export const BLOCK_NAMES = { timeOff: "Time off", calendarBlocks: "Busy" };
+export const BLOCK_NAMES = { timeOff: "Time off", calendarBlocks: "Busy", resourceHolds: "In use" };
 
 /** The members whose schedules this member may see. */
 export function* visibleTeam(db, staffId) {
@@ -61,6 +61,7 @@ export function* entryOf(db, appointment, business, blocks = []) {
     ...marks,
     serviceName: (yield* db.get("services", appointment.serviceId))?.name ?? "Service",
     staffName: (yield* db.get("staff", appointment.staffId))?.name ?? "A former member",
+    roomName: (yield* db.get("resources", appointment.resourceId))?.name,
     times: formatTimeRange(appointment.start, appointment.end, business),
     remark: remarkOn(appointment, marks),
     whyBlocked,
@@ -129,12 +130,13 @@ export function* entriesUnder(db, block) {
   return block.start && block.start < block.end ? yield* entriesOf(db, yield* appointmentsUnder(db, block)) : [];
 }
 
-/** A day as a list in time order: its `entries` and its `blocks`, for one member or for everyone. */
-export function* dayList(db, date, staffId) {
+/** A day as a list in time order: its `entries` and its `blocks`, for some members or for everyone. */
+export function* dayList(db, date, staffIds) {
   const business = yield* db.business();
   const { timeZone } = business;
   const range = rangeOfDates(date, date, timeZone);
-  const shown = (record) => (!staffId || record.staffId === staffId) && sharedTime([rangeOf(record)], [range]) > 0;
+  const shown = (record) =>
+    (!staffIds || staffIds.includes(record.staffId)) && sharedTime([rangeOf(record)], [range]) > 0;
   const blocks = [];
   for (const block of (yield* blocksDuring(db, ...range)).filter(shown)) {
     const staffName = (yield* db.get("staff", block.staffId))?.name;

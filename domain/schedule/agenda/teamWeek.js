@@ -1,41 +1,45 @@
 import { sum } from "../../money/arithmetic.js";
+import { heldRanges, holdsTime } from "../heldTime.js";
 import { rangeOf } from "../ranges.js";
-import { workingMinutes } from "../workingHours.js";
-import { diariesOn, gridOf } from "./onGrid.js";
+import { diariesOn, isOff, timeAround } from "./diaries.js";
+import { hoursCovering } from "./gridPositions.js";
+import { gridOf } from "./onGrid.js";
 
-const USUAL_DAY = { from: 9 * 60, to: 17 * 60 };
-
-function hoursCovering(bars) {
-  if (!bars.length) return USUAL_DAY;
-  const from = bars.reduce((earliest, bar) => Math.min(earliest, bar.from), Infinity);
-  const to = bars.reduce((latest, bar) => Math.max(latest, bar.to), 0);
-  return { from: Math.floor(from / 60) * 60, to: Math.ceil(to / 60) * 60 };
-}
+// A shorter gap is not counted as free time.
+const SHORTEST_GAP = 30;
 
 function addBar(bars, kind, bar) {
   if (bar && bar.from < bar.to) (bars[kind] ??= []).push(bar);
 }
 
 /**
- * The team's week in outline, without reading a single client. Each day has a `count`, and `bars`
- * by kind: "open", "blocked" or a status. `hours` covers them all, and `shown` lists the kinds in use.
+ * The team's week in outline, without reading a single client. Each day has a `count`, whether it is `off`, the
+ * `freeMin` left after `now` (null once it is over), and `bars` by kind: "open", "blocked" or a status.
+ * `hours` covers all the bars, and `shown` lists the kinds in use.
  */
-export function* teamWeek(db, dates) {
-  const business = yield* db.business();
-  const grids = dates.map((date) => gridOf(date, business.timeZone));
-  const diaries = yield* diariesOn(db, dates);
+export function* teamWeek(db, dates, staffIds, now) {
+  const { timeZone } = yield* db.business();
+  const grids = dates.map((date) => gridOf(date, timeZone));
+  const diaries = yield* diariesOn(db, dates, staffIds);
 
-  const rows = diaries.map(({ member, appointments }) => {
-    const kept = appointments.filter(({ status }) => status !== "cancelled");
+  const rows = diaries.map((diary) => {
+    const kept = diary.appointments.filter(({ status }) => status !== "cancelled");
     const ranges = kept.map(rangeOf);
+    const held = [...kept.filter(holdsTime).flatMap(heldRanges), ...diary.blocks.map(rangeOf)];
     const days = dates.map((date, index) => {
-      const bars = {};
-      kept.forEach(({ status }, at) => addBar(bars, status, grids[index](ranges[at])));
-      const count = sum(Object.values(bars), (list) => list.length);
-      const open = workingMinutes(business, member, date).map(([from, to]) => ({ from, to }));
-      return { date, count, bars: { ...bars, open } };
+      const [onGrid, working, bars] = [grids[index], diary.workingOn[date], {}];
+      kept.forEach(({ status }, at) => addBar(bars, status, onGrid(ranges[at])));
+      const ahead = timeAround(working, [onGrid([0, now])]);
+      const gaps = timeAround(ahead, held.map(onGrid)).filter(([from, to]) => to - from >= SHORTEST_GAP);
+      return {
+        date,
+        count: sum(Object.values(bars), (list) => list.length),
+        off: isOff(diary, date, onGrid),
+        freeMin: ahead.length ? sum(gaps, ([from, to]) => to - from) : null,
+        bars: { ...bars, open: working.map(([from, to]) => ({ from, to })) },
+      };
     });
-    return { member, days, count: kept.length };
+    return { staffId: diary.id, name: diary.name, days, count: kept.length };
   });
 
   const everyDay = rows.flatMap(({ days }) => days);
@@ -47,7 +51,5 @@ export function* teamWeek(db, dates) {
     }
   });
 
-  const shown = new Set(everyDay.flatMap(({ bars }) => Object.keys(bars)));
-  shown.delete("open");
-  return { rows, hours, shown: [...shown] };
+  return { rows, hours, shown: [...new Set(everyDay.flatMap(({ bars }) => Object.keys(bars)))] };
 }

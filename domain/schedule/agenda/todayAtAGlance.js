@@ -7,7 +7,7 @@ import { dateOf } from "../../time/zone.js";
 export function* todayAtAGlance(db, actor, now) {
   const business = yield* db.business();
   const date = dateOf(now, business.timeZone);
-  const { entries } = yield* dayList(db, date, may(actor, "allSchedules") ? null : actor.staffId);
+  const { entries } = yield* dayList(db, date, may(actor, "allSchedules") ? null : [actor.staffId]);
   const appointments = entries
     .filter(({ status }) => status !== "cancelled")
     .map(({ id, start, end, status, times, clientName, serviceName, staffName }) => ({

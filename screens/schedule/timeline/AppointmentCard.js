@@ -1,92 +1,104 @@
-import { StyleSheet, View } from "react-native";
+import equal from "fast-deep-equal/es6/index.js";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
 
-import { statusLooks } from "../../../components/AppointmentStatus.js";
-import Icon from "../../../components/Icon.js";
-import Touchable from "../../../components/Touchable.js";
-import { colors, fills, radii, tones } from "../../../theme/index.js";
-import { band, LINE, ROOMY_FROM } from "./metrics.js";
-import SmallText from "./SmallText.js";
+import { glyphFont, glyphOf } from "../../../components/Icon.js";
+import { useTarget } from "../../../components/TapSurface.js";
+import { colors, edgeOf, fonts, inks, tones } from "../../../theme/index.js";
+import { hasArrived, lookOf, spokenMarks } from "../entryMarks.js";
+import { faceOf, widthOfSigns } from "./cardFace.js";
+import { CORNER, frameOf, LINE, MOST_TEXT_SCALE } from "./metrics.js";
 
-const TIMED_FROM = 160;
-const PADDING = 3;
-const MARGIN = 2;
+// What a card's borders and padding take from its width and height.
+const ACROSS = 10;
+const DOWN = 5;
 
-export default function AppointmentCard({ card, columnWidth, lifted, onPress }) {
-  const { entry, isFinish, resizable } = card;
-  const look = statusLooks[entry.status];
-  const { text, fill } = tones[look.tone];
-  const { top, height } = band(card);
-  const width = columnWidth * card.width;
-  const place = { top: top + 1, height: height - 1, left: columnWidth * card.left + MARGIN, width: width - 2 * MARGIN };
-  const lines = Math.floor((height - 2 * PADDING) / LINE);
-  const roomy = width >= ROOMY_FROM;
-  const details = isFinish ? ["Finish"] : [entry.serviceName, entry.remark].filter(Boolean);
-  const spoken = [entry.clientName, ...details, entry.times, `with ${entry.staffName}`, look.title];
-  const written = width >= TIMED_FROM ? [...details, entry.times] : details;
+const paintsFor = (sign, name = colors.text, details = colors.secondary, urgent = colors.dangerText) => ({
+  sign: inks[sign],
+  name: inks[name],
+  details: inks[details],
+  urgent: inks[urgent],
+});
+const ON_SOLID = paintsFor(colors.onPrimary, colors.onPrimary, colors.onPrimary, tones.warning.fill);
+
+function spoken({ entry, isFinish }) {
+  const what = isFinish ? ["Finish"] : [entry.serviceName, ...spokenMarks(entry)];
+  const where = [`with ${entry.staffName}`, entry.roomName && `in ${entry.roomName}`].filter(Boolean);
+  return [entry.clientName, ...what, entry.times, ...where, lookOf(entry).title].join(", ");
+}
+
+/** One view and two texts, with no handler of its own: a day has a hundred of these. */
+function AppointmentCard({ card, path, columnWidth, textScale }) {
+  const { tone } = lookOf(card.entry);
+  const isSolid = hasArrived(card.entry) && !card.isFinish;
+  const paints = isSolid ? ON_SOLID : paintsFor(tones[tone].text);
+  const frame = frameOf(card, columnWidth);
+  const lines = Math.max(1, Math.floor((frame.height - DOWN) / (LINE * textScale)));
+  const face = faceOf(card, (frame.width - ACROSS) / textScale, lines);
 
   return (
-    <View style={[styles.card, !roomy && styles.tight, lifted && styles.lifted, fills[fill], edges[look.tone], place]}>
-      <SmallText
+    <View {...useTarget(path, spoken(card))} style={[styles.card, isSolid ? styles.solid : grounds[tone], frame]}>
+      <Text
         aria-hidden
-        strong={roomy}
-        color={text}
-        ellipsizeMode={roomy ? "tail" : "clip"}
-        style={roomy && styles.besideIcon}
+        numberOfLines={face.isNarrow ? 1 : lines}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        style={[
+          styles.words,
+          paints.details,
+          lines === 1 && !face.isNarrow && { marginRight: widthOfSigns(face) * textScale },
+        ]}
       >
-        {roomy ? entry.shortName : entry.firstName}
-      </SmallText>
-      {(roomy || lines > 1) && (
-        <Icon
-          name={entry.blocked ? "warning" : look.icon}
-          size={12}
-          color={entry.blocked ? colors.danger : text}
-          style={roomy && styles.corner}
-        />
-      )}
-      {roomy &&
-        written.slice(0, Math.max(0, lines - 1)).map((line, index) => (
-          <SmallText key={index} aria-hidden color={text}>
-            {line}
-          </SmallText>
-        ))}
-      {resizable && lines > 1 && <View style={[styles.grip, fills[text]]} />}
-      {/* Over the words rather than round them, since it is read out in full and they abbreviate. */}
-      <Touchable
-        label={spoken.join(", ")}
-        onPress={() => onPress(entry.id)}
-        style={styles.cover}
-        pressedStyle={styles.pressed}
-      />
+        <Text style={paints.sign}>{face.time}</Text>
+        <Text style={[styles.name, paints.name]}>{face.name}</Text>
+        {face.details}
+      </Text>
+      <Text
+        aria-hidden
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        style={[styles.signs, face.isNarrow ? styles.under : styles.corner, paints.sign]}
+      >
+        {face.word ? <Text style={styles.words}>{`${face.word} `}</Text> : null}
+        {face.urgent.length > 0 && <Text style={paints.urgent}>{face.urgent.map(glyphOf).join("")}</Text>}
+        {face.icons.map(glyphOf).join("")}
+      </Text>
     </View>
   );
 }
 
-const edges = StyleSheet.create(
-  Object.fromEntries(Object.entries(tones).map(([tone, { text }]) => [tone, { borderLeftColor: text }])),
+export default memo(AppointmentCard, equal);
+
+const grounds = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(tones).map(([name, tone]) => [
+      name,
+      { backgroundColor: tone.fill, borderColor: edgeOf(tone), borderLeftColor: tone.text },
+    ]),
+  ),
 );
 
 const styles = StyleSheet.create({
-  cover: { position: "absolute", inset: 0 },
-  pressed: { opacity: 0.3, backgroundColor: colors.page },
-  lifted: { opacity: 0.35 },
   card: {
     position: "absolute",
     overflow: "hidden",
-    paddingTop: PADDING,
-    paddingHorizontal: 6,
-    borderRadius: 10,
+    paddingTop: 3,
+    paddingLeft: 4,
+    paddingRight: 1,
+    borderRadius: CORNER,
+    borderWidth: 1,
     borderLeftWidth: 3,
   },
-  tight: { paddingLeft: 3, paddingRight: 0, borderRadius: 7, borderLeftWidth: 2 },
-  corner: { position: "absolute", top: PADDING + 1, left: 6 },
-  besideIcon: { paddingLeft: 15 },
-  grip: {
-    position: "absolute",
-    bottom: 3,
-    alignSelf: "center",
-    width: 16,
-    height: 3,
-    borderRadius: radii.round,
-    opacity: 0.25,
+  solid: { backgroundColor: colors.pressed, borderColor: colors.pressed, borderLeftColor: colors.deep },
+  words: {
+    flexShrink: 0,
+    fontFamily: fonts.regular,
+    fontSize: 11,
+    lineHeight: LINE,
+    letterSpacing: 0,
+    textAlign: "left",
+    pointerEvents: "none",
   },
+  name: { fontFamily: fonts.semibold, fontSize: 12 },
+  signs: { ...glyphFont, fontSize: 12, lineHeight: LINE, letterSpacing: 1, pointerEvents: "none" },
+  corner: { position: "absolute", top: 3, right: 2 },
+  under: { marginTop: 4, textAlign: "left" },
 });

@@ -2,53 +2,42 @@ import equal from "fast-deep-equal/es6/index.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTarget } from "../../../components/TapSurface.js";
 import { colors } from "../../../theme/index.js";
 import AppointmentCard from "./AppointmentCard.js";
 import BlockedTime from "./BlockedTime.js";
-import EmptySlots from "./EmptySlots.js";
-import { band, LINE, ROOMY_FROM } from "./metrics.js";
+import { ROOMY_FROM, SCALE } from "./metrics.js";
 import SmallText from "./SmallText.js";
 
-function Closed({ from, to }) {
-  return <View style={[styles.closed, band({ from, to })]} />;
-}
+// A narrower column keeps only the first line of a caption.
+const WORDY_FROM = 80;
 
-/** A processing gap or clean-up: the dotted tail of an appointment. */
-function Interlude({ interlude, worded }) {
-  const place = band(interlude);
-  const lines = worded ? interlude.words.slice(0, Math.floor(place.height / (LINE + 4))) : [];
+/** One member's or room's day. Its parts are keyed by number, so a change of day reuses their views. */
+function Column({ column, index, label, width, textScale }) {
   return (
-    <View style={[styles.interlude, place]}>
-      {lines.map((line) => (
-        <SmallText key={line} color={colors.pressed}>
-          {line}
-        </SmallText>
+    <View style={{ width }}>
+      <View {...useTarget(`${index}/slot`, label)} style={StyleSheet.absoluteFill} />
+      {column.blocks.map((block, at) => (
+        <BlockedTime key={at} path={`${index}/block/${at}`} block={block} columnWidth={width} />
       ))}
-    </View>
-  );
-}
-
-/** One member's day. Cards are keyed by position, so a change of day reuses their views. */
-function Column({ column, width, liftedId, actions }) {
-  return (
-    <View style={[styles.column, { width }]}>
-      {column.closed.map((stretch, index) => (
-        <Closed key={index} {...stretch} />
-      ))}
-      <EmptySlots column={column} onPick={actions.book} />
-      {column.blocks.map((block, index) => (
-        <BlockedTime key={index} block={block} columnWidth={width} onOpenTimeOff={actions.openTimeOff} />
-      ))}
-      {column.interludes.map((interlude, index) => (
-        <Interlude key={index} interlude={interlude} worded={width >= ROOMY_FROM} />
-      ))}
-      {column.cards.map((card, index) => (
+      {width >= ROOMY_FROM &&
+        column.captions.map(({ at, words }, key) => (
+          <SmallText
+            key={key}
+            color={colors.pressed}
+            numberOfLines={words.length}
+            style={[styles.caption, { top: at * SCALE }]}
+          >
+            {width >= WORDY_FROM ? words.join("\n") : words[0]}
+          </SmallText>
+        ))}
+      {column.cards.map((card) => (
         <AppointmentCard
-          key={index}
+          key={card.serial}
+          path={`${index}/card/${card.serial}`}
           card={card}
           columnWidth={width}
-          lifted={card.entry.id === liftedId}
-          onPress={actions.openAppointment}
+          textScale={textScale}
         />
       ))}
     </View>
@@ -58,17 +47,5 @@ function Column({ column, width, liftedId, actions }) {
 export default memo(Column, equal);
 
 const styles = StyleSheet.create({
-  column: { borderLeftWidth: 1, borderLeftColor: colors.hairline },
-  closed: { position: "absolute", left: 0, right: 0, backgroundColor: colors.closed },
-  interlude: {
-    position: "absolute",
-    left: 2,
-    right: 2,
-    paddingTop: 3,
-    paddingLeft: 6,
-    borderLeftWidth: 3,
-    borderStyle: "dotted",
-    borderColor: colors.pressed,
-    pointerEvents: "none",
-  },
+  caption: { position: "absolute", left: 8, right: 0, marginTop: 3 },
 });

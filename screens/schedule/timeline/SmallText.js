@@ -1,22 +1,23 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text } from "react-native";
 
-import Text from "../../../components/Text.js";
+import { colors, fonts, inks } from "../../../theme/index.js";
 import { LINE, MOST_TEXT_SCALE } from "./metrics.js";
 
-/** One line of text inside the grid, where height stands for time and cannot grow. */
-export default function SmallText({ strong = false, style, ...props }) {
+/** A line of text inside the grid, where height stands for time and cannot grow. Touches pass through it. */
+export default function SmallText({ strong = false, center = false, color, style, ...props }) {
+  const ink = inks[color ?? (strong ? colors.text : colors.secondary)];
   return (
     <Text
-      variant={strong ? "captionStrong" : "caption"}
       numberOfLines={1}
       maxFontSizeMultiplier={MOST_TEXT_SCALE}
-      style={[strong ? styles.strong : styles.plain, style]}
+      style={[styles.plain, strong && styles.strong, center && styles.center, ink, style]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  strong: { lineHeight: LINE },
-  plain: { fontSize: 11, lineHeight: LINE },
+  plain: { fontFamily: fonts.regular, fontSize: 11, lineHeight: LINE, textAlign: "left", pointerEvents: "none" },
+  strong: { fontFamily: fonts.semibold, fontSize: 12 },
+  center: { textAlign: "center" },
 });

@@ -1,14 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { toast } from "sonner-native";
-import { createStore, useStore } from "zustand";
+import { createStore } from "zustand/vanilla";
 
 import { dropTarget, grabAt, within } from "../../../domain/schedule/agenda/gridPositions.js";
 import { judgeDrop } from "../../../domain/schedule/agenda/judgeDrop.js";
 import { useLatest } from "../../../hooks/useLatest.js";
 import { phone } from "../../../store/phone.js";
+import { stopAll } from "../../../utils/stopAll.js";
 import { swallowClick, useScrollLock } from "../gestureGuards";
-import { DAY_HEIGHT, GUTTER, SCALE } from "./metrics.js";
+import { GUTTER, SCALE } from "./metrics.js";
 
 const LONG_PRESS = 300;
 const TICK = 30;
@@ -18,7 +19,7 @@ const SIDE_EDGE = 20;
 const TICKS_TO_TURN = 25;
 
 /**
- * Long-press and drag, as one gesture for the whole grid. Gives the gesture, the `liftedId`, and
+ * Long-press and drag, as one gesture for the whole grid. Gives the gesture and
  * `drags`, a store of the drag in progress, so that each move draws only the preview again. Held near
  * an edge, it scrolls the day or turns to more members.
  */
@@ -26,7 +27,6 @@ export function useDrag({ scroller, viewport, ...options }) {
   const latest = useLatest(options);
   const held = useRef(null);
   const [drags] = useState(() => createStore(() => null));
-  const liftedId = useStore(drags, (drag) => drag?.entry.id);
   useScrollLock(scroller, held);
 
   const { gesture, tick } = useMemo(() => {
@@ -41,7 +41,7 @@ export function useDrag({ scroller, viewport, ...options }) {
       if (!hold) return;
       hold.finger = finger;
       const { minute, columnIndex: under } = locate(finger);
-      const columnIndex = hold.grab.resizing ? hold.columnIndex : under;
+      const columnIndex = hold.staysInColumn ? hold.columnIndex : under;
       const target = dropTarget(hold.grab, latest.current.columns[columnIndex], minute);
       if (JSON.stringify(target) === JSON.stringify(hold.target)) return;
       const verdict = phone.read(judgeDrop, target.move, phone.now());
@@ -51,9 +51,12 @@ export function useDrag({ scroller, viewport, ...options }) {
 
     function start({ x, y }) {
       const { across, columnIndex, minute } = locate({ x, y });
-      const grab = grabAt(latest.current.columns[columnIndex], across - columnIndex, minute);
+      const column = latest.current.columns[columnIndex];
+      const grab = column && grabAt(column, across - columnIndex, minute);
       if (!grab || !phone.state.getState().loaded) return;
-      held.current = { grab, columnIndex, startY: y, ticksAtSide: 0 };
+      // A move names a time and a member. The room follows by itself.
+      const staysInColumn = grab.resizing || !column.staffId;
+      held.current = { grab, columnIndex, staysInColumn, startY: y, ticksAtSide: 0 };
       follow({ x, y });
     }
 
@@ -69,20 +72,19 @@ export function useDrag({ scroller, viewport, ...options }) {
     }
 
     function scrollAtEdge({ finger, startY }) {
-      const { offset, height } = viewport.current;
+      const { offset, height } = viewport;
       const up = finger.y - offset < SCROLL_EDGE && finger.y < startY - SCROLL_STEP;
       const down = offset + height - finger.y < SCROLL_EDGE && finger.y > startY + SCROLL_STEP;
       if (!up && !down) return 0;
-      viewport.current.offset = within(offset + (up ? -SCROLL_STEP : SCROLL_STEP), 0, DAY_HEIGHT - height);
-      scroller.current.scrollTo({ y: viewport.current.offset, animated: false });
-      return viewport.current.offset - offset;
+      viewport.scrollTo(offset + (up ? -SCROLL_STEP : SCROLL_STEP));
+      return viewport.offset - offset;
     }
 
     function turnAtSide(hold) {
       const { columns, columnWidth, onTurn } = latest.current;
       const { x } = hold.finger;
       const side = x < GUTTER ? -1 : Number(x > GUTTER + columns.length * columnWidth - SIDE_EDGE);
-      hold.ticksAtSide = side && !hold.grab.resizing ? hold.ticksAtSide + 1 : 0;
+      hold.ticksAtSide = side && !hold.staysInColumn ? hold.ticksAtSide + 1 : 0;
       if (hold.ticksAtSide < TICKS_TO_TURN) return;
       hold.ticksAtSide = 0;
       onTurn?.(side);
@@ -102,13 +104,17 @@ export function useDrag({ scroller, viewport, ...options }) {
         follow({ x: hold.finger.x, y: hold.finger.y + scrollAtEdge(hold) });
       },
     };
-  }, [drags, latest, scroller, viewport]);
+  }, [drags, latest, viewport]);
 
   useEffect(() => {
-    if (!liftedId) return undefined;
-    const timer = setInterval(tick, TICK);
-    return () => clearInterval(timer);
-  }, [liftedId, tick]);
+    let timer;
+    const stopTicking = () => clearInterval(timer);
+    const unsubscribe = drags.subscribe((drag, before) => {
+      if (!drag) stopTicking();
+      else if (!before) timer = setInterval(tick, TICK);
+    });
+    return stopAll([unsubscribe, stopTicking]);
+  }, [drags, tick]);
 
-  return { gesture, drags, liftedId };
+  return { gesture, drags };
 }
