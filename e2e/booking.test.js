@@ -97,7 +97,7 @@ journey("staff add a client in place, cannot override, and take the next free ti
   await app.tap("Add client");
   await app.see("Enter a full phone number");
   await app.type("Phone", "212 555 0199");
-  await app.see("Already a client with this number");
+  await app.see("Already a client?");
   await app.screenshot("booking-known-number");
   await app.tap("Back");
   await app.tap("Keep editing");

@@ -100,3 +100,49 @@ journey("a client is added, edited, and given a custom price and a photo", async
   await other.tap("Remove");
   await app.control("Open photo 1").waitFor({ state: "detached" });
 });
+
+journey(
+  "a late invitation is taken up, a duplicate merged and erased, and the member let go",
+  async ({ server, open }) => {
+    const { owner, business, service, addClient } = await server.createSalon();
+    const jo = await addClient({ email: "jo@example.com", notes: "Likes tea" });
+    await sellForCash(owner, [{ refId: service.id, unitCents: 5000 }], { clientId: jo.id });
+    const partner = (await server.createSalon({ name: "Started by mistake" })).owner;
+    const place = await owner.change("staff.save", {
+      id: newId(),
+      name: "Bea",
+      email: partner.user.email,
+      role: "owner",
+    });
+
+    const app = await open({ as: partner, path: "/app/Settings" });
+    await app.tap(business.name);
+    await app.screenshot("clients give up");
+    await app.tap("Give up and join");
+    await app.control(`Business details ${business.name}`).waitFor();
+
+    await app.goTo("ClientForm");
+    await app.type("Name", "Jo");
+    await app.type("Phone", "011 44 20 7946 0958 x12");
+    await app.type("Email", "Jo@example.com");
+    await app.see("Already a client?");
+    await app.screenshot("clients already");
+    await app.tap("Save client");
+    await app.tap("Possible duplicate of Jo Walker");
+    await app.see("After merging");
+    await app.screenshot("clients merge");
+    await app.tap("Merge clients");
+    await app.tap("Merge");
+    for (const words of ["Clients merged", "Likes tea", "+44 20 7946 0958 ext. 12"]) await app.see(words);
+
+    await app.tap("Erase personal data");
+    await app.screenshot("clients erase");
+    await app.tap("Erase for good");
+    await app.see("Client erased");
+    assert.deepEqual([await owner.records("clients"), (await owner.records("sales"))[0].clientName], [[], null]);
+
+    await owner.change("staff.save", { id: place.id, active: false });
+    await app.see(`You are no longer on the team at ${business.name}`);
+    await app.screenshot("clients farewell");
+  },
+);

@@ -25,9 +25,11 @@ journey(
     await visitor.screenshot("outside business");
     await visitor.tap("Book Cut");
     await visitor.tap("Later week");
+    await visitor.page.waitForLoadState();
+    await visitor.type("Your name", "Gus Tanaka");
+    await visitor.tap("Later week");
     await visitor.tap("10:00 am");
     await visitor.screenshot("outside time");
-    await visitor.type("Your name", "Gus Tanaka");
     await visitor.type("Email", "gus@example.com");
     await visitor.tap("Request this time");
 
@@ -102,6 +104,11 @@ journey("the owner sends a campaign, and answers the review of a client who got 
   const copied = await app.page.evaluate(() => navigator.clipboard.readText());
   await app.screenshot("outside presence");
   await app.tap("Profile");
+  await app.tap("Cut");
+  await app.tap("Back");
+  await app.tap("Discard");
+  await app.tap("Profile");
+  assert.equal(await app.control("Cut").getAttribute("aria-checked"), "true");
   await app.type("Description", "Cuts and colour.");
   await app.tap("Add photo");
   await chooseFromLibrary(app, await cameraPhoto());

@@ -19,8 +19,8 @@ journey(
     await app.type("Sign-in code", code === "000000" ? "111111" : "000000");
     await app.see("That code is not right");
     await inspect("sign-in-code");
+    assert.equal(await app.field("Sign-in code").inputValue(), "");
     await app.type("Sign-in code", code);
-    await app.tap("Sign in");
 
     await app.type("Business name", "Ana's Studio");
     await app.tap("Continue");
@@ -48,6 +48,9 @@ journey(
     await app.tap("Continue");
 
     await app.type("Name", "Ben");
+    await app.tap("Continue");
+    await app.see("Check the details of Ben.");
+    await inspect("setup-team");
     await app.type("Email", "ben@example.com");
     await app.tap("Continue");
 

@@ -48,7 +48,7 @@ export function createPhone(device) {
     if (session.user.businessId) {
       workspace = await openWorkspace({ device, api, state, session, clock, emit, onSignedOut: leave });
     }
-    state.setState({ user: session.user, role: session.user.role });
+    state.setState({ user: session.user, role: session.user.role, farewell: null });
     const loading = workspace?.start();
     state.setState({ started: true });
     await loading;

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { may, ROLES } from "../core/capabilities.js";
-import { clearable, email, id, parseInput, percent, text } from "../core/fields.js";
-import { clash, invalid } from "../core/refusal.js";
+import { clearable, email, id, percent, text } from "../core/fields.js";
+import { clash } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { rota, weeklyHours } from "../business/hours.js";
 import { watchingAppointments } from "../schedule/stranded.js";
@@ -26,17 +26,6 @@ function* checkAnOwnerRemains(ctx) {
   if (!team.some((member) => isActiveOwner(member) && member.userId)) {
     throw clash("last_owner", "A business needs an owner. Make someone else an owner first.");
   }
-}
-
-const invitation = z.object({ email, name: text("Each person's name") });
-
-/** The filled-in rows of a list of people to invite, checked. */
-export function checkInvitations(rows, ownEmail) {
-  const filled = rows.filter((row) => row.name.trim() || row.email.trim()).map((row) => parseInput(invitation, row));
-  const addresses = [ownEmail, ...filled.map((row) => row.email)];
-  const repeated = addresses.find((address, index) => addresses.indexOf(address) < index);
-  if (repeated) throw invalid(`${repeated} is already on the team.`);
-  return filled;
 }
 
 const SCHEDULING_FIELDS = ["active", "role", "bookable", "rota", "hours", "serviceIds"];

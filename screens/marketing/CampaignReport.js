@@ -33,6 +33,7 @@ export default function CampaignReport({ campaign }) {
   const [stop, stopping] = useAction(async () => {
     if (await confirm(STOP_QUESTION)) await phone.dispatchOnline([{ type: "campaign.stop", data: { id } }]);
   });
+  const showFailures = () => navigation.navigate("SendLog", { failedIn: id });
   const footer =
     progressOf(campaign) === "sending" ? (
       <Button title="Stop sending" variant="danger" busy={stopping} onPress={stop} />
@@ -52,7 +53,16 @@ export default function CampaignReport({ campaign }) {
         />
         <ListRow icon="people-outline" title={describeAudience(audience)} value={countOf(recipients, "client")} />
         {Object.entries(results).map(
-          ([state, count]) => count > 0 && <ListRow key={state} {...SEND_STATES[state]} value={String(count)} />,
+          ([state, count]) =>
+            count > 0 && (
+              <ListRow
+                key={state}
+                {...SEND_STATES[state]}
+                value={String(count)}
+                onPress={state === "failed" ? showFailures : undefined}
+                subtitle={state === "failed" && "See who, and why"}
+              />
+            ),
         )}
       </RowGroup>
       <CampaignPreview campaign={campaign} />

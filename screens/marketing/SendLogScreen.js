@@ -17,14 +17,15 @@ import { space } from "../../theme/index.js";
 import HeldSends from "./HeldSends.js";
 import { SEND_STATES } from "./sendLooks.js";
 
-export default function SendLogScreen() {
+export default function SendLogScreen({ route }) {
+  const failedIn = route.params?.failedIn;
   const business = useBusiness();
-  const { data, error, retry } = useServerQuery("/deliveries");
+  const { data, error, retry } = useServerQuery("/deliveries", { failedIn });
   const held = data?.held ? <HeldSends onSettled={retry} /> : null;
   const empty = data ? (
     <EmptyState
       icon="paper-plane-outline"
-      title="Nothing sent yet"
+      title={failedIn ? "These are no longer kept" : "Nothing sent yet"}
       message="Notices, reminders, receipts and campaigns appear here."
     />
   ) : (
@@ -33,7 +34,7 @@ export default function SendLogScreen() {
 
   return (
     <Page
-      title="Emails and texts"
+      title={failedIn ? "Not delivered" : "Emails and texts"}
       action={<IconButton icon="refresh" label="Refresh" onPress={retry} />}
       scroll={false}
     >

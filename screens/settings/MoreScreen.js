@@ -29,6 +29,7 @@ const GROWTH = [
   { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", needs: "market" },
   { screen: "Presence", icon: "globe-outline", title: "Web presence", needs: "market" },
 ];
+const DATA = [{ screen: "DuplicateClients", icon: "git-merge-outline", title: "Duplicate clients", needs: "moveData" }];
 const ATTENTION = { screen: "NeedsAttention", icon: "alert-circle-outline", title: "Needs attention" };
 
 const flagged = (link, count, subtitle) => (count ? { ...link, tone: "warning", subtitle } : link);
@@ -54,6 +55,7 @@ export default function MoreScreen({ navigation }) {
       <LinkGroup title="Diary" links={[{ ...WAITLIST, subtitle: waiting > 0 && `${waiting} waiting` }, ROSTER]} />
       <LinkGroup title="What you sell" links={[flagged(INVENTORY, low, `${low} low in stock`), ...OFFERS]} />
       <LinkGroup title="Finding clients" links={GROWTH} />
+      <LinkGroup title="Your data" links={DATA} />
       <LinkGroup
         title="This phone"
         links={[...THIS_PHONE, flagged(ATTENTION, refused, `${countOf(refused, "change")} not saved`)]}

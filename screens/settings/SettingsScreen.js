@@ -4,8 +4,9 @@ import Text from "../../components/Text.js";
 import { describeWeek } from "../../domain/business/hours.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import Invitations from "../auth/Invitations.js";
 import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
-import { askToLeave } from "./exits.js";
+import { askToJoin, askToLeave } from "./exits.js";
 import LinkGroup from "./LinkGroup.js";
 
 const YOURS = [
@@ -44,6 +45,7 @@ export default function SettingsScreen() {
 
   return (
     <Page title="Settings">
+      <Invitations onJoin={(invitation) => askToJoin(invitation, business)} />
       <LinkGroup
         title="Business"
         links={[...linksOf(business).map((link) => ({ ...link, needs: "manageBusiness", readable: true })), TEAM]}

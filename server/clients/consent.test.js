@@ -120,6 +120,11 @@ test("one bad address does not fail a campaign, and can be found", async (t) => 
 
   const { state, results, error } = await salon.owner.record("campaigns", campaign.id);
   assert.deepEqual([state, results, error], ["sent", { sent: 1, saved: 0, failed: 1 }, null]);
+  const { deliveries } = (await salon.owner.get(`/deliveries?failedIn=${campaign.id}`)).body;
+  assert.deepEqual(
+    deliveries.map(({ recipient }) => recipient),
+    ["gone@example.com"],
+  );
 });
 
 test("a booking from outside joins the one client whom its contact and name fit, and changes no contact", async (t) => {
