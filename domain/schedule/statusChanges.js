@@ -16,9 +16,11 @@ const STATUS_ACTIONS = {
   no_show: "Mark a no-show",
 };
 
-/** While an appointment held its time, another could overlap it only by someone's decision. Time off asks nobody. */
-export const wasDecided = (appointment, { kind, record }) =>
-  kind === "appointments" || kind === "resources" || wasOverridden(appointment, record);
+/** Whether the owner already chose a conflict of an appointment that holds its time. Nothing else is booked over a request. */
+export function wasDecided(appointment, { kind, record }) {
+  if (kind === "timeOff" || kind === "calendarBlocks") return wasOverridden(appointment, record);
+  return appointment.status === "requested" || Boolean(appointment.override || record.override);
+}
 
 /** The appointments that the data of `appointment.setStatus` changes. */
 export function* takingStatus(db, data) {

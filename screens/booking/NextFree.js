@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import Card from "../../components/Card.js";
@@ -15,7 +15,7 @@ import { useIsWide } from "../../hooks/useIsWide.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { layout, space } from "../../theme/index.js";
-import ChipStrip from "./ChipStrip.js";
+import ChipStrip, { useInSight } from "./ChipStrip.js";
 import { useBookableStaffIds } from "./useProposal.js";
 
 // About a whole working day.
@@ -57,10 +57,13 @@ export default function NextFree({
     onMember(staffId);
   }
 
-  const times = useRef(null);
+  const strip = useInSight();
   const isChosen = ({ start, staffId }) => start === lead.start && staffId === lead.staffId;
-  const bringIntoSight = ({ nativeEvent: { layout: chip } }) =>
-    times.current?.scrollTo({ x: Math.max(0, chip.x - chip.width - space.section), animated: false });
+
+  function pick(opening) {
+    strip.leaveToFinger();
+    onPick(opening);
+  }
 
   const memberChip = ({ id, name }) => (
     <Chip key={id} title={name} selected={!anyone && id === lead.staffId} onPress={() => choose(id)} />
@@ -71,8 +74,8 @@ export default function NextFree({
       tone="brand"
       title={`${timeSeenFrom(date, opening.start, business)}${anyone ? ` · ${opening.memberName}` : ""}`}
       selected={isChosen(opening)}
-      onLayout={isChosen(opening) ? bringIntoSight : undefined}
-      onPress={() => onPick(opening)}
+      onLayout={isChosen(opening) ? strip.onChosenLayout : undefined}
+      onPress={() => pick(opening)}
     />
   );
 
@@ -91,7 +94,7 @@ export default function NextFree({
       )}
       {children}
       {openings?.length ? (
-        <ChipStrip ref={times} label="Free times">
+        <ChipStrip {...strip.props} label="Free times">
           {openings.slice(0, inSight).map(timeChip)}
           <OutOfSight>{openings.slice(inSight).map(timeChip)}</OutOfSight>
         </ChipStrip>

@@ -108,11 +108,14 @@ test("a visit that is paid early keeps its time and reminder, can move, and is n
 
 test("a completed visit that has begun is only a caution for the team", async () => {
   const salon = await open();
-  await salon.setStatus(await salon.bookJo("10:00", TODAY, { end: salon.at("13:00", TODAY) }), "completed");
+  const { id } = await salon.bookJo("10:00", TODAY, { end: salon.at("13:00", TODAY) });
+  await salon.setStatus({ id }, "completed");
   const next = salon.booking("12:00", { start: salon.at("12:00", TODAY) });
   assert.equal((await salon.askToBook("12:00", { start: next.start })).status, 409);
   assert.deepEqual((await salon.review("appointment.book", next)).cautions, ["This overlaps a completed appointment."]);
   assert.equal(await salon.statusOf("appointment.book", next), 200);
+  assert.equal((await salon.review("appointment.reinstate", { id })).clashes.length, 1);
+  assert.equal(await salon.statusOf("appointment.reinstate", { id }), 409);
 });
 
 test("a no-show needs a start that has passed, and Accept and a move need a member who is there", async () => {

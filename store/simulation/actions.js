@@ -69,6 +69,17 @@ export const actions = {
   cancel: (turn) =>
     turn.phone.dispatch("appointment.setStatus", { id: anyOf(turn, "appointments")?.id, status: "cancelled" }),
 
+  resize: (turn) =>
+    turn.phone.dispatch("appointment.move", {
+      id: anyOf(turn, "appointments")?.id,
+      durationMin: 30 + turn.random.below(4) * 30,
+    }),
+
+  reinstate: (turn) =>
+    turn.phone.dispatch("appointment.reinstate", {
+      id: anyOf(turn, "appointments", ({ status }) => status === "cancelled")?.id,
+    }),
+
   changeRoom: (turn) =>
     turn.phone.dispatch("appointment.setResource", {
       id: anyOf(turn, "appointments")?.id,

@@ -109,7 +109,7 @@ function inQuestion(check, before) {
     return { ...check, cautions: check.cautions.filter(({ code }) => code !== "past") };
   }
   const takesTime = !holdsTime(before) || before.serviceId !== placement.serviceId;
-  const isAsked = (conflict) => takesTime || (before.status !== placement.status && !wasDecided(placement, conflict));
+  const isAsked = (conflict) => takesTime || (before.status !== placement.status && !wasDecided(before, conflict));
   return { ...check, cautions: [], conflicts: holdsTime(placement) ? conflicts.filter(isAsked) : [] };
 }
 

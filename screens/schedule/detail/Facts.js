@@ -34,7 +34,7 @@ function StatusRow({ entry, isToday, actions }) {
       <ListRow
         icon="enter-outline"
         title={`Arrived ${formatTime(arrivedAt, business)}`}
-        subtitle={line(title, SOURCE_NAMES[entry.source])}
+        subtitle={origin}
         mark={
           <IconButton plain icon="arrow-undo-outline" label="Not here yet" disabled={actions.busy} onPress={undo} />
         }
