@@ -1,15 +1,12 @@
 import AppointmentStatus from "../../components/AppointmentStatus.js";
-import Avatar from "../../components/Avatar.js";
 import ClientAlert from "../../components/ClientAlert.js";
 import EmptyState from "../../components/EmptyState.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
-import { phoneOf } from "../../domain/clients/phoneNumber.js";
 import { entryWithVisit } from "../../domain/schedule/agenda/entries.js";
-import { holdsTime } from "../../domain/schedule/heldTime.js";
-import { isOpen } from "../../domain/schedule/heldTime.js";
+import { holdsTime, isOpen } from "../../domain/schedule/heldTime.js";
 import { clientWithVisits, describeVisits } from "../../domain/schedule/visits.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
@@ -19,6 +16,7 @@ import TakeDeposit from "../checkout/deposit/TakeDeposit.js";
 import FailedNotice from "../marketing/FailedNotice.js";
 import RoomRow from "../rooms/RoomRow.js";
 import Actions from "./detail/Actions.js";
+import ClientRow from "./detail/ClientRow.js";
 import Facts from "./detail/Facts.js";
 import MainAction from "./detail/MainAction.js";
 import Notes from "./detail/Notes.js";
@@ -67,15 +65,7 @@ function AppointmentDetail({ entry, navigation }) {
           <ListRow key={`${times} ${staffName}`} title={`With ${staffName}`} subtitle={times} />
         ))}
       </RowGroup>
-      {client && (
-        <ListRow
-          card
-          leading={<Avatar name={client.name} />}
-          title="Client record"
-          subtitle={phoneOf(client, business) || client.email}
-          onPress={() => navigation.navigate("Client", { id: client.id })}
-        />
-      )}
+      {client && <ClientRow client={client} />}
       {actions.sheet}
     </Page>
   );

@@ -5,13 +5,11 @@ import Tile from "../../../components/Tile.js";
 import { isExpected } from "../../../domain/schedule/heldTime.js";
 import { hasBegun } from "../../../domain/schedule/status.js";
 import { useNow } from "../../../hooks/useNow.js";
-import { useCall } from "../../clients/useCall.js";
 
 /** The lesser actions that an appointment's status allows. */
 export default function Actions({ entry, client, actions }) {
   const navigation = useNavigation();
   const now = useNow();
-  const call = useCall(client);
   const open = (screen) => () => navigation.navigate(screen, { id: entry.id });
   const message = () => navigation.navigate("Thread", { clientId: entry.clientId });
   const tiles = [
@@ -23,7 +21,6 @@ export default function Actions({ entry, client, actions }) {
     ),
     !entry.saleId && <Tile key="edit" icon="create-outline" title="Edit" onPress={open("EditAppointment")} />,
     client && <Tile key="message" icon="chatbubble-outline" title="Message" label="Message client" onPress={message} />,
-    client?.phone && <Tile key="call" icon="call-outline" title="Call" label="Call client" onPress={call} />,
   ].filter(Boolean);
   return (
     <>
