@@ -8,6 +8,7 @@ import Text from "../../components/Text.js";
 import Tile from "../../components/Tile.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { phone } from "../../store/phone.js";
+import ClientCredit from "../checkout/deposit/ClientCredit.js";
 import ClientFacts from "./Client/ClientFacts.js";
 import ClientHeading from "./Client/ClientHeading.js";
 import CustomPriceRows from "./Client/CustomPriceRows.js";
@@ -44,6 +45,7 @@ function ClientPage({ client, navigation }) {
         </Card>
       ) : null}
       <ClientFacts client={client} onEdit={edit} />
+      <ClientCredit clientId={id} />
       <VisitHistory key={id} clientId={id} />
       <CustomPriceRows clientId={id} onOpenPrices={open("CustomPrices")} />
       <Card title="Photos">
