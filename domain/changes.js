@@ -1,4 +1,5 @@
 import { businessChanges } from "./administration/businessChanges.js";
+import { restoreChanges } from "./administration/restoreChanges.js";
 import { serviceChanges } from "./administration/serviceChanges.js";
 import { staffChanges } from "./administration/staffChanges.js";
 import { checkoutChanges } from "./checkout/checkoutChanges.js";
@@ -34,6 +35,7 @@ export const changeDefinitions = {
   ...businessChanges,
   ...staffChanges,
   ...serviceChanges,
+  ...restoreChanges,
   ...checkoutChanges,
   ...appointmentChanges,
   ...blockChanges,

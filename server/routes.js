@@ -1,6 +1,7 @@
 import { analyticsRoutes } from "./analytics/analyticsRoutes.js";
 import { authRoutes } from "./auth/authRoutes.js";
 import { invitationRoutes } from "./auth/invitationRoutes.js";
+import { backupRoutes } from "./backup/backupRoutes.js";
 import { bookingRoutes } from "./booking/bookingRoutes.js";
 import { booksRoutes } from "./books/booksRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
@@ -44,6 +45,7 @@ export const routeGroups = [
   campaignRoutes,
   notifyRoutes,
   deliveryRoutes,
+  backupRoutes,
   marketplacePage,
   bookingPages,
   clientPages,

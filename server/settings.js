@@ -16,6 +16,8 @@ export function readSettings(env) {
   const port = Number(env.PORT || 4000);
   if (!Number.isInteger(port) || port < 0 || port > 65535) throw new Error(`PORT "${env.PORT}" is not a port number.`);
 
+  const dataDir = path.resolve(env.DATA_DIR || "data");
+
   return {
     port,
     host: (publicUrl && env.HOST) || LOOPBACK,
@@ -25,7 +27,9 @@ export function readSettings(env) {
     openSignUps: readChoice(env, "SIGN_UPS", ["first", "open"], publicUrl ? "first" : "open") === "open",
     trustedProxies: publicUrl ? readProxies(env.TRUSTED_PROXIES || "loopback") : [],
     logLevel: readChoice(env, "LOG_LEVEL", LOG_LEVELS, publicUrl ? "info" : "warn"),
-    dataDir: path.resolve(env.DATA_DIR || "data"),
+    dataDir,
+    backupDir: path.resolve(env.BACKUP_DIR || path.join(dataDir, "backups")),
+    backupsKept: readCount(env, "BACKUPS_KEPT", 7),
     databaseUrl: env.DATABASE_URL || null,
     databaseTimeout: readCount(env, "DATABASE_TIMEOUT_MS", 4000),
     smtpUrl: env.SMTP_URL ? readSmtpUrl(env.SMTP_URL) : null,

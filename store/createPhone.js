@@ -114,10 +114,13 @@ export function createPhone(device) {
       await phone.signIn({ token: session.token, user: (await api.get("/auth/me")).user });
     },
 
-    async signOut() {
+    async signOut({ leftBusiness = false } = {}) {
+      // The records stay, for this user alone, unless the server is known to have them. It may need restoring.
+      const mayErase = leftBusiness || (state.getState().online && (await workspace?.sync()));
       // Offline, the token is simply forgotten; the server's copy runs out by itself.
       const told = Promise.allSettled([api.post("/auth/sign-out")]);
-      await (await leave())?.replica.cache.clear();
+      const closed = await leave();
+      if (mayErase) await closed?.replica.cache.clear();
       await told;
     },
 

@@ -16,12 +16,12 @@ export async function leaveBusiness() {
   await phone.sync();
   const change = { id: phone.newId(), type: "staff.leave", updatedAt: toIso(phone.now()), data: {} };
   await phone.api.post("/changes", { changes: [change] });
-  await phone.signOut();
+  await phone.signOut({ leftBusiness: true });
 }
 
 /** Takes up an invitation. With `leave`, the present membership ends first. */
 export async function joinBusiness(businessId, { leave = false } = {}) {
   const session = await phone.api.post("/auth/invitations/accept", { businessId, leave });
-  if (leave) await phone.signOut();
+  if (leave) await phone.signOut({ leftBusiness: true });
   await phone.signIn(session);
 }

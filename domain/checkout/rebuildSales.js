@@ -23,7 +23,7 @@ export function* namedBySales(db, payments) {
   return named;
 }
 
-function* stepsToRingUp(db, { sale, lines }, lostIds) {
+function* stepsToRingUp(db, { sale, lines }, lostIds, last) {
   const client = lostIds.has(sale.clientId) && (yield* db.get("clients", sale.clientId));
   const alreadyTaken = sale.totalCents > 0;
   // With no money taken, a lost appointment would refuse the sale, and its package session would stay unspent.
@@ -32,7 +32,11 @@ function* stepsToRingUp(db, { sale, lines }, lostIds) {
   );
   return [
     ...(client ? [{ about: client.id, type: "client.save", data: client }] : []),
-    { about: sale.id, type: "sale.save", data: { ...sale, lines: kept, alreadyTaken } },
+    {
+      about: sale.id,
+      type: "sale.save",
+      data: { ...sale, lines: kept, alreadyTaken, former: { number: sale.number, last } },
+    },
   ];
 }
 
@@ -42,12 +46,13 @@ function* stepsToRingUp(db, { sale, lines }, lostIds) {
  */
 export function* changesToRebuild(db, { payments, refunds, tillMoves }, lostIds) {
   const events = [];
+  const lastNumber = (yield* db.all("sales")).reduce((last, { number }) => Math.max(last, number), 0);
   for (const payment of payments) {
     const details = yield* saleDetails(db, payment.saleId);
     if (!details) continue;
     // A sale that still has a payment was frozen with these lines.
     const isFrozen = details.payments.some(({ id, status }) => status === "succeeded" && !lostIds.has(id));
-    const steps = isFrozen ? [] : yield* stepsToRingUp(db, details, lostIds);
+    const steps = isFrozen ? [] : yield* stepsToRingUp(db, details, lostIds, lastNumber);
     steps.push({ about: payment.id, type: "payment.record", data: { ...payment, alreadyTaken: true, restored: true } });
     events.push({ at: movedAt(payment), after: movedAt(payment), steps });
   }

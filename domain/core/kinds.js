@@ -65,6 +65,7 @@ export const kinds = {
     keys: { search: ({ name, active, listed }) => (active && listed !== false ? searchable(name) : null) },
   },
   bookingCallers: { label: "network that booked", viewers: nobody, serverOnly: true },
+  restores: { label: "restore", viewers: nobody, serverOnly: true },
   supportRequests: { label: "support request", serverOnly: true },
 
   clients: { label: "client", keys: { ...by("email", "phone"), ...heldIf("creditCents") }, large: true },

@@ -3,6 +3,7 @@ import { kinds } from "../core/kinds.js";
 import { countOf } from "../core/words.js";
 import { notify } from "../notifications/notify.js";
 import { toMs } from "../time/units.js";
+import { checkPlacement, hasConflict } from "./conflicts.js";
 import { byStart, END_OF_TIME, heldRanges, isExpected, isOpen, wasOverridden } from "./heldTime.js";
 import { rangeOf, sharedTime } from "./ranges.js";
 import { lacksRoom } from "./rooms.js";
@@ -15,6 +16,7 @@ const REASONS = {
   blocked: (name) => `${name} is no longer free then.`,
   service: (name) => `${name} no longer performs this service.`,
   hours: (name) => `${name} is no longer working then.`,
+  clash: () => "It came back after a restore, and clashes with another appointment.",
   room: () => "It has no room.",
 };
 
@@ -60,6 +62,9 @@ export function* whyStranded(db, appointment, blocks) {
   if (!reason && appointment.strandedBy) {
     const reasons = yield* laterReasons(db, appointment, member, yield* rosterAround(db, appointment));
     reason = reasons.find((found) => appointment.strandedBy.includes(found));
+  }
+  if (!reason && appointment.strandedBy?.includes("clash")) {
+    reason = hasConflict(yield* checkPlacement(db, appointment, appointment.updatedAt)) && "clash";
   }
   return reason ? REASONS[reason](member.name) : null;
 }

@@ -28,6 +28,7 @@ export const notificationLooks = {
     route: byId("ProductForm"),
   },
   review: { title: "Review", choice: "Reviews", icon: "star-outline", route: () => ["ClientReviews"] },
+  sends_held: { title: "Messages held", icon: "pause-circle-outline", tone: "warning", route: () => ["SendLog"] },
   money_held: { title: "Money not saved", icon: "cash-outline", tone: "danger", route: () => ["Till"] },
   client_move: { title: "Moved by the client", icon: "swap-horizontal-outline", route: byId("Appointment") },
   request_waiting: {

@@ -7,6 +7,7 @@ import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import Invitations from "../auth/Invitations.js";
 import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
 import { askToJoin, askToLeave } from "./exits.js";
+import LastBackup from "./LastBackup.js";
 import LinkGroup from "./LinkGroup.js";
 
 const YOURS = [
@@ -53,6 +54,7 @@ export default function SettingsScreen() {
       <LinkGroup title="Booking" links={BOOKING} />
       <LinkGroup title="What you sell" links={OFFERS} />
       <LinkGroup title="You and this phone" links={[...YOURS, ...THIS_PHONE]} />
+      <LastBackup />
       <LinkGroup title="Help" links={HELP} />
       <Text variant="caption" center>
         Signed in as {me.email}

@@ -1,25 +1,50 @@
-import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { chmod, copyFile, mkdtemp, rename, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { mkdtemp, open, rename, rm } from "node:fs/promises";
 import path from "node:path";
+import { Worker } from "node:worker_threads";
 
-import { sql } from "kysely";
-
-import { openDatabase, SQLITE_FILE } from "../database/openDatabase.js";
+import { SQLITE_FILE } from "../database/openDatabase.js";
+import { withDatabase } from "../database/withDatabase.js";
 import { copyTables } from "./copyTables.js";
 
 // A backup is one SQLite file, whichever database the server uses, so it also moves data between the two.
 
-async function withDatabase(settings, work) {
-  const database = await openDatabase({ ...settings, databaseTimeout: 0 });
-  return work(database).finally(() => database.db.destroy());
-}
+export const SCRATCH_PREFIX = "unfinished-";
 
-async function inScratchFolder(parent, work) {
-  const dataDir = await mkdtemp(path.join(parent, "backup-"));
+export async function inScratchFolder(parent, work) {
+  const dataDir = await mkdtemp(path.join(parent, SCRATCH_PREFIX));
   return work(dataDir).finally(() => rm(dataDir, { recursive: true }));
 }
+
+/** Writes a backup, whole or not at all. On PostgreSQL it reads through the transaction `from`. */
+export const writeSnapshot = (settings, target, from) =>
+  inScratchFolder(path.dirname(target), async (dataDir) => {
+    const snapshot = path.join(dataDir, SQLITE_FILE);
+    if (settings.databaseUrl) {
+      await withDatabase({ dataDir }, ({ db }) =>
+        db.transaction().execute((to) => copyTables({ from, to, fromPostgres: true })),
+      );
+    } else {
+      const workerData = { source: path.join(settings.dataDir, SQLITE_FILE), target: snapshot };
+      await once(new Worker(new URL("snapshotWorker.js", import.meta.url), { workerData }), "exit");
+    }
+    const file = await open(snapshot, "r+");
+    await Promise.all([file.chmod(0o600), file.sync()]).finally(() => file.close());
+    await rename(snapshot, target);
+  });
+
+export function noteBackup(db, time) {
+  const value = new Date(time).toISOString();
+  return db
+    .insertInto("secrets")
+    .values({ name: "lastBackupAt", value })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
+    .execute();
+}
+
+export const lastBackupAt = async (db) =>
+  (await db.selectFrom("secrets").select("value").where("name", "=", "lastBackupAt").executeTakeFirst())?.value ?? null;
 
 /** Writes one snapshot of everything to a new file, while the server runs. */
 export async function backUp(settings, file) {
@@ -28,46 +53,10 @@ export async function backUp(settings, file) {
   if (!settings.databaseUrl && !existsSync(path.join(settings.dataDir, SQLITE_FILE))) {
     throw new Error(`There is no database in ${settings.dataDir}. Check DATA_DIR.`);
   }
-
-  await inScratchFolder(path.dirname(target), async (dataDir) => {
-    const snapshot = path.join(dataDir, SQLITE_FILE);
-    await withDatabase(settings, ({ db, pool }) => {
-      if (!pool) return sql`vacuum into ${snapshot}`.execute(db);
-      const reading = db.transaction().setIsolationLevel("repeatable read");
-      return withDatabase({ dataDir }, (copy) =>
-        reading.execute((from) => copy.db.transaction().execute((to) => copyTables({ from, to, fromPostgres: true }))),
-      );
-    });
-    await chmod(snapshot, 0o600);
-    await rename(snapshot, target);
+  await withDatabase(settings, async ({ db }) => {
+    const reading = db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only");
+    await reading.execute((from) => writeSnapshot(settings, target, from));
+    await noteBackup(db, Date.now());
   });
   return target;
-}
-
-/** Replaces everything with a backup's contents, in one transaction. Gives the number of records. */
-export function restore(settings, file) {
-  return inScratchFolder(tmpdir(), async (dataDir) => {
-    // Opening migrates an older backup, so that is done to a copy.
-    await copyFile(file, path.join(dataDir, SQLITE_FILE));
-    return withDatabase({ dataDir }, async ({ db: from }) => {
-      if (!(await from.selectFrom("secrets").select("name").executeTakeFirst()))
-        throw new Error(`${file} is not a backup.`);
-      return withDatabase(settings, ({ db }) =>
-        db.transaction().execute(async (to) => {
-          const counts = await copyTables({ from, to });
-          await startNewEpoch(to);
-          return counts.records;
-        }),
-      );
-    });
-  });
-}
-
-/** Makes every phone sync afresh. */
-export function startNewEpoch(trx) {
-  const now = Date.now();
-  return trx
-    .updateTable("businessClocks")
-    .set({ epoch: randomUUID(), clock: sql`case when "clock" < ${now} then ${now} else "clock" + 1 end` })
-    .execute();
 }

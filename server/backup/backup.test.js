@@ -21,7 +21,7 @@ async function runningServer(t) {
   return { server, file, command, ...(await server.createSalon()) };
 }
 
-test("a backup and a restore work while the server runs, and phones sync afresh", async (t) => {
+test("a backup and a restore work while the server runs, and phones return what it lacks", async (t) => {
   const { server, command, owner, addClient } = await runningServer(t);
   await addClient({ name: "Before" });
   await command("backup");
@@ -29,11 +29,10 @@ test("a backup and a restore work while the server runs, and phones sync afresh"
   const phone = await createTestPhone(server, { session: owner });
 
   await command("restore");
+  const names = (clients) => clients.map(({ name }) => name).sort();
+  assert.deepEqual(names(await owner.records("clients")), ["Before"]);
   await phone.sync();
-  assert.deepEqual(
-    phone.all("clients").map(({ name }) => name),
-    ["Before"],
-  );
+  assert.deepEqual(names(await owner.records("clients")), ["After", "Before"]);
 });
 
 test("a file that is no backup restores nothing, and a backup overwrites nothing", async (t) => {

@@ -12,8 +12,12 @@ async function* pagesFromPostgres(trx, table) {
   await sql`close page_cursor`.execute(trx);
 }
 
-async function* pagesFromSqlite(db, table) {
-  const inOrder = db.selectFrom(table).selectAll().select("rowid as position").orderBy("rowid").limit(ROWS_AT_A_TIME);
+export async function* pagesFromSqlite(db, table, narrow = (rows) => rows) {
+  const inOrder = narrow(db.selectFrom(table))
+    .selectAll()
+    .select("rowid as position")
+    .orderBy("rowid")
+    .limit(ROWS_AT_A_TIME);
   for (let after = 0; ;) {
     const rows = await inOrder.where("rowid", ">", after).execute();
     if (!rows.length) break;

@@ -5,7 +5,7 @@ import { invalid } from "../../domain/core/refusal.js";
 import { colors } from "../../theme/colors.js";
 import { createTurns } from "../createTurns.js";
 
-const DECODING_BYTES = 150e6;
+const DECODING_BYTES = 80e6;
 // The app's own uploads are within this, and do not wait behind a client's whole photo.
 const SMALL_PIXELS = 4e6;
 

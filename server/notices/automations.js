@@ -53,7 +53,9 @@ export async function scheduleAutomations(transaction) {
 function reviewTime(ctx, before, client) {
   const now = toMs(ctx.now);
   const isNewVisit = client.lastVisitAt && !(client.lastVisitAt < before?.lastVisitAt);
-  if (!isNewVisit || now - toMs(client.lastVisitAt) >= REVIEW_REQUEST_WITHIN) return null;
+  // Whether a visit that a restore lost was asked about is not known.
+  const isReturned = ctx.writes.some(({ after }) => after?.returnedAsOf === ctx.at);
+  if (!isNewVisit || isReturned || now - toMs(client.lastVisitAt) >= REVIEW_REQUEST_WITHIN) return null;
   const visit = upcomingWrites(ctx).filter(({ after }) => after.clientId === client.id && after.status === "completed");
   const ahead = visit.filter(({ after }) => after.start > ctx.now);
   return Math.max(now, ...ahead.map(({ after }) => toMs(after.end))) + REVIEW_REQUEST_AFTER;

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
+import { RETURNED_KINDS } from "../../domain/administration/returnedRecords.js";
 import { missingAmong, REBUILT_KINDS } from "../../domain/checkout/rebuildSales.js";
-import { id, parseInput } from "../../domain/core/fields.js";
+import { id, instant, parseInput } from "../../domain/core/fields.js";
 import { kinds } from "../../domain/core/kinds.js";
 import { limits } from "../../domain/core/limits.js";
 import { CHANGES_MEDIA_TYPE, PROTOCOL, PROTOCOL_HEADER } from "../../domain/core/protocol.js";
@@ -9,6 +10,7 @@ import { todayAtAGlance } from "../../domain/schedule/agenda/todayAtAGlance.js";
 import { applyChanges } from "./applyChanges.js";
 import { firstSyncSize } from "./firstSyncSize.js";
 import { readSyncPage } from "./readSyncPage.js";
+import { recordsBehind } from "./recordsBehind.js";
 
 const batch = z.object({
   changes: z
@@ -29,6 +31,11 @@ const syncQuery = z.object({
 });
 
 const idList = z.object({ kind: z.enum(REBUILT_KINDS).default("payments"), ids: z.array(id).max(limits.idsPerCheck) });
+
+const copyList = z.object({
+  kind: z.enum(RETURNED_KINDS),
+  copies: z.array(z.object({ id, updatedAt: instant("updatedAt") })).max(limits.idsPerCheck),
+});
 
 const nothingNew = (until) => ({ records: {}, removed: {}, appliedChanges: [], until, more: false });
 
@@ -55,6 +62,10 @@ export function syncRoutes(app, services) {
     const { kind, ids } = parseInput(idList, body);
     return { missing: await services.records.read(actor.businessId, missingAmong, kind, ids) };
   });
+
+  app.post("/sync/behind", { config: { access: "member" } }, async ({ actor, body }) => ({
+    behind: await recordsBehind(services, actor.businessId, parseInput(copyList, body)),
+  }));
 
   app.get("/sync/size", { config: { access: "member", perMinute: 60 } }, ({ actor }) => firstSyncSize(services, actor));
 

@@ -1,16 +1,15 @@
-import { startNewEpoch } from "../backup/backup.js";
 import { copyTables } from "../backup/copyTables.js";
+import { readyForUse } from "../backup/restore.js";
 import { openDatabase } from "../database/openDatabase.js";
 
-/** Backs up a test server without a file. Gives the function that restores it, once. */
-export async function backUpInMemory({ services: { db, pool, settings } }) {
-  const { db: copy } = await openDatabase({ dataDir: settings.dataDir, inMemory: true });
-  await db.transaction().execute((from) => copyTables({ from, to: copy, fromPostgres: Boolean(pool) }));
+/** Backs up a test server without a file. Gives the function that restores it, once, as on a new machine. */
+export async function backUpInMemory({ services: { db, pool, now, settings } }) {
+  const { dataDir } = settings;
+  const { db: backup } = await openDatabase({ dataDir, inMemory: true });
+  await db.transaction().execute((from) => copyTables({ from, to: backup, fromPostgres: Boolean(pool) }));
   return async () => {
-    await db.transaction().execute(async (to) => {
-      await copyTables({ from: copy, to });
-      await startNewEpoch(to);
-    });
-    await copy.destroy();
+    await readyForUse({ backup, replaced: null, time: now(), dataDir });
+    await db.transaction().execute((to) => copyTables({ from: backup, to }));
+    await backup.destroy();
   };
 }

@@ -3,7 +3,7 @@ import { isVersionMismatch, PROTOCOL, serverTooOld } from "../../domain/core/pro
 import { Refusal } from "../../domain/core/refusal.js";
 import { connectionNeeded } from "../../utils/api.js";
 import { nextBatch } from "./nextBatch.js";
-import { rescueSales } from "./rescueSales.js";
+import { resumeReturns, returnWhatWasLost } from "./returnWhatWasLost.js";
 
 const FIRST_RETRY = 1000;
 const LONGEST_RETRY = 30_000;
@@ -91,7 +91,7 @@ export function createSyncer({
         if ((page.protocol ?? 1) < PROTOCOL) throw serverTooOld();
         onServerTime(page.serverTime);
         if (page.reset) {
-          await rescueSales(api, replica, page.epoch);
+          await returnWhatWasLost(api, replica, page.epoch);
           unsavedSince = null;
           await replica.startAfresh();
           onProgress({ more: false, records: {} });
@@ -116,6 +116,7 @@ export function createSyncer({
       if (replica.damaged) await replica.startAfresh();
       do await push();
       while (!(await pull()));
+      if (await resumeReturns(replica)) await push();
       await pullSkipped();
       onMismatch(null);
       failures = 0;

@@ -62,6 +62,8 @@ export const saleInput = z.object({
   tipCents: cents("The tip").default(0),
   // Only remembered, so that a resumed cart's tip follows its lines again.
   tipPct: percent("The tip").nullish(),
+  // For a sale that a restore lost: its number, and the last that its phone knows of.
+  former: z.object({ number: z.int().min(1), last: z.int().min(1) }).optional(),
   tipSplit: z
     .array(z.object({ staffId: id, cents: cents("A share of the tip") }))
     .max(limits.linesPerSale)

@@ -48,10 +48,10 @@ function* checkStaffTerms(ctx, scrutiny, { taxRatePct, pricesIncludeTax, coupon 
   }
 }
 
-function* newSale(ctx, id, linkedSaleId = null) {
+function* newSale(ctx, id, { linkedSaleId = null, former }) {
   return {
     id,
-    number: yield* takeSaleNumber(ctx),
+    number: yield* takeSaleNumber(ctx, former),
     linkedSaleId,
     createdAt: ctx.at,
     createdBy: ctx.actor.staffId,
@@ -122,7 +122,7 @@ function* ringUpBeside(ctx, scrutiny, sale, input, why) {
   divertPayments(ctx, sale, id);
   if (yield* ctx.get("sales", id)) return;
   scrutiny.note(`It was first rung up as ${saleTitle(sale).replace("Sale", "sale")}, ${why}.`);
-  yield* ringUp(ctx, scrutiny, yield* newSale(ctx, id, sale.id), input);
+  yield* ringUp(ctx, scrutiny, yield* newSale(ctx, id, { linkedSaleId: sale.id }), input);
 }
 
 function checkInput(input) {
@@ -144,7 +144,7 @@ function* saveSale(ctx, data) {
   const scrutiny = new Scrutiny(ctx, moneyTaken);
 
   const sale = yield* ctx.get("sales", input.id);
-  if (!sale) return yield* ringUp(ctx, scrutiny, yield* newSale(ctx, input.id), input);
+  if (!sale) return yield* ringUp(ctx, scrutiny, yield* newSale(ctx, input.id, { former: input.former }), input);
 
   if (!mayHandle(ctx.actor, sale)) {
     if (!moneyTaken) throw notTheirSale();

@@ -5,7 +5,19 @@ import { newId } from "../testClient.js";
 
 const base64 = (await cameraPhoto({ width: 8, height: 8 })).toString("base64");
 
+const afterRestore = (example) => async (salon) => {
+  await salon.write(function* (ctx) {
+    ctx.put("restores", { id: (yield* ctx.business()).id, restoredAt: ctx.now, backedUpAt: ctx.now });
+  });
+  return example(salon);
+};
+
 export const businessExamples = {
+  "client.restore": afterRestore(async ({ addClient }) => ({ ...(await addClient()), notes: "Likes tea" })),
+  "appointment.restore": afterRestore(async ({ example }) => ({
+    ...(await example("appointment.book")),
+    status: "confirmed",
+  })),
   "business.save": () => ({ address: "1 High Street" }),
   "staff.save": async ({ owner, service }) => ({
     id: (await owner.change("staff.save", { id: newId(), name: "Cleo" })).id,
