@@ -11,11 +11,11 @@ function* editAfterMerge(ctx, edit) {
   // Nor does a late edit bring back someone who was erased.
   const client = former ? yield* ctx.need("clients", former.mergedInto ?? edit.id) : yield* ctx.get("clients", edit.id);
   if (!former && !(client?.mergedAt > ctx.at)) return edit;
-  const added = withRemarksOf(client, edit);
-  const fields = Object.entries(edit)
-    .filter(([field, value]) => !former || (value !== null && field !== "archived"))
-    .map(([field, value]) => [field, added[field] ?? value]);
-  return { ...Object.fromEntries(fields), id: client.id };
+  const remarks = withRemarksOf(client, edit);
+  ctx.put("clients", { ...client, ...remarks });
+  const takesAway = (field, value) => former && (value === null || field === "archived");
+  const others = Object.entries(edit).filter(([field, value]) => !(field in remarks) && !takesAway(field, value));
+  return { ...Object.fromEntries(others), id: client.id };
 }
 
 /** A change's data, with each client who has since been merged replaced by the one who remains. */

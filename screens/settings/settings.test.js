@@ -1,4 +1,7 @@
+import { Image } from "expo-image";
+
 import { sellForCash } from "../../server/testing/sellForCash.js";
+import { UNSENT_RECEIPTS } from "../../store/checkout/createReceiptSender.js";
 import { openApp, serverForThisFile } from "../../testing/nativeApp.js";
 import { loadPasskeyLibrary } from "../../utils/passkeyLibrary";
 
@@ -22,4 +25,21 @@ test("analytics draws on a phone, and a cancelled passkey prompt leaves Sign-in 
   await app.see("No passkey was used.");
   expect(get).toHaveBeenCalledWith(expect.objectContaining({ rpId: "localhost", userVerification: "required" }));
   await app.control("Email me a code");
+});
+
+test("signing out warns of a queued receipt, and a deactivated member's phone drops its photos", async () => {
+  const { owner, addStaff } = await server.createSalon();
+  const ben = await addStaff();
+  const app = await openApp({ as: ben });
+  await app.tap("More");
+  await app.phone.setLocal(UNSENT_RECEIPTS, [{ id: app.phone.newId(), saleId: app.phone.newId(), channel: "email" }]);
+  await app.tap("Sign out");
+  await app.see("1 receipt not sent yet");
+  await app.tap("Stay signed in");
+
+  jest.spyOn(Image, "clearMemoryCache").mockResolvedValue(true);
+  const clearDiskCache = jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
+  await owner.change("staff.save", { id: ben.user.staffId, active: false });
+  await app.see(/You are no longer on the team/);
+  expect(clearDiskCache).toHaveBeenCalled();
 });

@@ -118,7 +118,7 @@ test("changes queued for a merged client land on the one who remains, and take n
   const salon = await startSalonOnClock(t);
   const { owner, service, server } = salon;
   const [first, second] = [await salon.addClient({ name: "Jo" }), await salon.addClient({ name: "jo" })];
-  const jo = await salon.addClient({ email: "jo@example.com", notes: "Likes tea" });
+  const jo = await salon.addClient({ email: "jo@example.com" });
   const desk = await salon.addStaff({ role: "desk" });
   assert.equal((await desk.attempt("client.merge", { id: first.id, intoId: jo.id })).status, 403);
   const phone = await createTestPhone(server, { session: desk, now: server.services.now });
@@ -138,6 +138,7 @@ test("changes queued for a merged client land on the one who remains, and take n
   await phone.dispatch("message.send", { id: newId(), clientId: first.id, text: "Hello" });
   await phone.dispatch("client.save", { id: first.id, notes: "No ammonia", email: "", archived: true });
   await salon.pass(MINUTE);
+  await owner.change("client.save", { id: jo.id, notes: "Likes tea" });
   await owner.change("client.merge", { id: first.id, intoId: second.id });
   await owner.change("client.merge", { id: second.id, intoId: jo.id });
   phone.link.down = false;
