@@ -13,6 +13,7 @@ import { useQuery, useRecord } from "../../hooks/useRecords.js";
 import DepositOutcome from "../checkout/deposit/DepositOutcome.js";
 import DepositRow, { hasDepositRow } from "../checkout/deposit/DepositRow.js";
 import TakeDeposit from "../checkout/deposit/TakeDeposit.js";
+import TypedContactNotice from "../clients/TypedContactNotice.js";
 import FailedNotice from "../marketing/FailedNotice.js";
 import RoomRow from "../rooms/RoomRow.js";
 import Actions from "./detail/Actions.js";
@@ -43,6 +44,7 @@ function AppointmentDetail({ entry, navigation }) {
       />
       {entry.doubleBooked && <Notice tone="warning" message="The owner chose to double-book this." />}
       <FailedNotice appointmentId={entry.id} />
+      {entry.typedContact && <TypedContactNotice clientId={entry.clientId} />}
       <Facts entry={entry} actions={actions}>
         {usesRoom && <RoomRow appointment={entry} />}
         {hasDepositRow(entry) && <DepositRow appointment={entry} />}

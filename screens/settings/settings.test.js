@@ -31,6 +31,7 @@ test("signing out warns of a queued receipt, and a deactivated member's phone dr
   const { owner, addStaff } = await server.createSalon();
   const ben = await addStaff();
   const app = await openApp({ as: ben });
+  await app.tap("Continue");
   await app.tap("More");
   await app.phone.setLocal(UNSENT_RECEIPTS, [{ id: app.phone.newId(), saleId: app.phone.newId(), channel: "email" }]);
   await app.tap("Sign out");
