@@ -5,6 +5,7 @@ import { toIso, toMs } from "../time/units.js";
 import { dateOf } from "../time/zone.js";
 import { barredStarts, isBarred, needsOf, offeredStarts, readObstacles, roomsSuffice } from "./freeTime.js";
 import { placeService } from "./placements.js";
+import { roomsFor } from "./rooms.js";
 import { performs } from "./workingHours.js";
 
 const DAYS_PER_LOOK = [2, 4, 8, 48];
@@ -24,12 +25,14 @@ function* needsByLead(db, team, { visit, lead = visit[0], staffIds, visitWith })
   const handedTo = (staffId) => visit.map((part) => (part.staffId === lead.staffId ? { ...part, staffId } : part));
   const isPerformed = ({ staffId, serviceId }) =>
     team.some((member) => member.id === staffId && performs(member, serviceId));
+  const origin = toMs(lead.start);
+  const rooms = [];
+  for (const part of visit) rooms.push(yield* roomsFor(db, part));
   const byLead = new Map();
   for (const { id } of team.filter((member) => !staffIds || staffIds.includes(member.id))) {
     const placements = visitWith ? yield* visitWith(id) : handedTo(id);
-    if (!placements.every(isPerformed)) continue;
-    byLead.set(id, []);
-    for (const placement of placements) byLead.get(id).push(yield* needsOf(db, placement, toMs(lead.start)));
+    const needs = placements.map((placement, part) => needsOf(placement, rooms[part], origin));
+    if (placements.every(isPerformed)) byLead.set(id, needs);
   }
   return byLead;
 }

@@ -16,6 +16,7 @@ import {
 import { holdsTime } from "./heldTime.js";
 import { placeService } from "./placements.js";
 import { rangeOf, sharedTime } from "./ranges.js";
+import { roomsFor } from "./rooms.js";
 import { performs } from "./workingHours.js";
 
 // A wish is what a client asks for: `{ serviceIds, staffId?, clientId?, weekdays?, partOfDay?, from?, to? }`.
@@ -45,11 +46,9 @@ export function* prepareSearch(db, { serviceIds, staffId: wantedId, staffIds, cl
   const steps = [];
   for (const serviceId of serviceIds) {
     const service = yield* db.get("services", serviceId);
-    const needs = [];
-    for (const { id: staffId } of service?.active ? team.filter((member) => performs(member, serviceId)) : []) {
-      needs.push(yield* needsOf(db, placeService(service, { staffId, start: toIso(0) }), 0));
-    }
-    steps.push(needs);
+    const rooms = yield* roomsFor(db, { serviceId });
+    const performers = service?.active ? team.filter((member) => performs(member, serviceId)) : [];
+    steps.push(performers.map(({ id }) => needsOf(placeService(service, { staffId: id, start: toIso(0) }), rooms, 0)));
   }
   return {
     steps,
@@ -69,8 +68,9 @@ function completeChain(day, chain) {
   const ready = last.start + last.need.working[1];
   // Members who are still cleaning up make one chain's future differ from another's.
   const cleaning = chain.filter(({ start, need }) => start + need.stay[1] > ready);
-  const situation = `${chain.length} ${ready} ${cleaning.map(({ need }) => need.staffId)}`;
-  if (day.deadEnds.has(situation)) return null;
+  const situation = cleaning.length ? `${ready} ${cleaning.map(({ need }) => need.staffId)}` : ready;
+  const deadEnds = (day.deadEnds[chain.length] ??= new Set());
+  if (deadEnds.has(situation)) return null;
 
   const options = day.steps[chain.length];
   const same = options.find(({ need }) => need.staffId === last.need.staffId);
@@ -80,7 +80,7 @@ function completeChain(day, chain) {
     const whole = !isBarred(barred, start) && completeChain(day, [...chain, { need, start }]);
     if (whole) return whole;
   }
-  day.deadEnds.add(situation);
+  deadEnds.add(situation);
   return null;
 }
 
@@ -129,7 +129,7 @@ export function* timesOn(db, search, date) {
     offeredStarts({ ...obstacles, to }, need.staffId, barred, earliest).map((start) => ({ need, start })),
   );
   if (!beginnings.length) return [];
-  const day = { obstacles, steps: [[], ...search.steps.slice(1).map(optionsFor)], deadEnds: new Set() };
+  const day = { obstacles, steps: [[], ...search.steps.slice(1).map(optionsFor)], deadEnds: [] };
   const best = new Map();
   for (const beginning of beginnings) {
     const rival = best.get(beginning.start);

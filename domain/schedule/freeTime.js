@@ -3,7 +3,7 @@ import { MINUTE } from "../time/units.js";
 import { rangeOfDates } from "../time/zone.js";
 import { heldRanges, holdsDuring } from "./heldTime.js";
 import { commonRanges, gapsAround, mergeRanges, rangeOf } from "./ranges.js";
-import { firstFreeRoom, roomHoldsDuring, roomRangeOf, roomsFor } from "./rooms.js";
+import { firstFreeRoom, roomHoldsDuring, roomRangeOf } from "./rooms.js";
 import { hoursOn, readRoster, workingRanges } from "./workingHours.js";
 
 // The parts that every search for free times is made of. They give the same answer as the conflict check,
@@ -15,7 +15,7 @@ const GRID = 15 * MINUTE;
 export const STANDING_KINDS = ["staff", "services", "timeOff", "calendarBlocks", "shifts", "closures", "resources"];
 
 /** What a placement takes, in milliseconds from `origin`: `working` hours, its member's `held` time, a `stay` in one of `rooms`. */
-export function* needsOf(db, placement, origin) {
+export function needsOf(placement, rooms, origin) {
   const relative = ([from, to]) => [from - origin, to - origin];
   return {
     staffId: placement.staffId,
@@ -23,7 +23,7 @@ export function* needsOf(db, placement, origin) {
     working: relative(rangeOf(placement)),
     held: heldRanges(placement).map(relative),
     stay: relative(roomRangeOf(placement)),
-    rooms: yield* roomsFor(db, placement),
+    rooms,
   };
 }
 

@@ -46,14 +46,16 @@ export function* entriesFrom(db, today) {
   return entries.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
-/** Who is still waiting. The server removes an entry once it is booked, and a phone that is offline only hides it. */
-export function* stillWaiting(db, today) {
+/** The server removes an entry once its booking is confirmed. Until then, as offline or for a request, it only rests. */
+export function* isServed(db, entry) {
   const { timeZone } = yield* db.business();
+  const appointments = yield* db.find("appointments", "clientId", entry.clientId);
+  return appointments.some((appointment) => endsWait(appointment, entry, timeZone));
+}
+
+export function* stillWaiting(db, today) {
   const waiting = [];
-  for (const entry of yield* entriesFrom(db, today)) {
-    const appointments = yield* db.find("appointments", "clientId", entry.clientId);
-    if (!appointments.some((appointment) => endsWait(appointment, entry, timeZone))) waiting.push(entry);
-  }
+  for (const entry of yield* entriesFrom(db, today)) if (!(yield* isServed(db, entry))) waiting.push(entry);
   return waiting;
 }
 

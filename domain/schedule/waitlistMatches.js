@@ -9,7 +9,7 @@ import { dateOf, rangeOfDates } from "../time/zone.js";
 import { datesWished, prepareSearch, timesOn } from "./findTime.js";
 import { holdsTime } from "./heldTime.js";
 import { rangeOf, sharedTime } from "./ranges.js";
-import { endsWait, entriesFrom, servicesWaitedFor, wishOf } from "./waitlist.js";
+import { endsWait, entriesFrom, isServed, servicesWaitedFor, wishOf } from "./waitlist.js";
 
 // By kind, the fields whose change can free some time.
 const FREEING_FIELDS = {
@@ -64,7 +64,7 @@ function* newMatchFor(ctx, entry, freed, timeZone) {
 
 function* announceMatch(ctx, entry, { start, parts: [{ staffId }] }, business) {
   const [client, member] = [yield* ctx.get("clients", entry.clientId), yield* ctx.need("staff", staffId)];
-  if (!client) return;
+  if (!client || (yield* isServed(ctx, entry))) return;
   const opening = `${member.name} is now free on ${formatDayAndTime(start, business)}`;
   ctx.put("waitlist", { ...entry, matchStart: start });
   yield* notify(ctx, {
@@ -79,8 +79,8 @@ function* announceMatch(ctx, entry, { start, parts: [{ staffId }] }, business) {
 
 function* endBookedWaits(ctx, writes) {
   for (const { kind, before, after } of writes) {
-    if (kind !== "appointments" || !after?.clientId || after.end < ctx.now) continue;
-    if (["start", "serviceId", "clientId"].every((field) => before?.[field] === after[field])) continue;
+    if (kind !== "appointments" || !after?.clientId || after.status !== "confirmed") continue;
+    if (["status", "start", "serviceId", "clientId"].every((field) => before?.[field] === after[field])) continue;
     for (const entry of yield* ctx.find("waitlist", "clientId", after.clientId)) {
       if (endsWait(after, entry, (yield* ctx.business()).timeZone)) ctx.remove("waitlist", entry.id);
     }

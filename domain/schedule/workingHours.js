@@ -26,7 +26,7 @@ export function* rosterAround(db, { start, end }) {
   return yield* readRoster(db, dateOf(start, timeZone), dateOf(end, timeZone));
 }
 
-export const closureOn = (roster, date) => roster.closures?.find(({ from, to }) => from <= date && date <= to);
+export const closureOn = (roster, date) => roster.closures.find(({ from, to }) => from <= date && date <= to);
 
 /** Which of a rota's weeks a date is in, from 0, or null before the rota begins. */
 export const rotaWeekOn = (rota, date) =>
@@ -43,7 +43,7 @@ export function usualHoursOn(roster, member, date) {
 
 /** The periods that a member begins on a date, as typed, and their `source`: shift, closure, rota, own or business. */
 export function hoursOn(roster, member, date) {
-  const ranges = roster.shifts?.get(date)?.get(member.id);
+  const ranges = roster.shifts.get(date)?.get(member.id);
   return ranges ? { ranges, source: "shift" } : usualHoursOn(roster, member, date);
 }
 

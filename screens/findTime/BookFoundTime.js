@@ -5,6 +5,7 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import { reviewProposal } from "../../domain/schedule/booking/proposals.js";
+import { clientWithVisits } from "../../domain/schedule/visits.js";
 import { formatDay, formatTimeRange } from "../../domain/time/format.js";
 import { useBackButton } from "../../hooks/useBackButton.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
@@ -48,7 +49,7 @@ export default function BookFoundTime({ time, initialClientId, onBack, onSaved }
 
   function pick(id) {
     const { error, clashes, cautions } = phone.read(reviewProposal, proposalFor(id), phone.now());
-    const client = phone.read((db) => db.get("clients", id));
+    const client = phone.read(clientWithVisits, id);
     if (error || clashes.length || cautions.length || client?.alert || client?.noShowCount) setClientId(id);
     else save(proposalFor(id));
   }

@@ -1,12 +1,12 @@
+import ClientAlert from "../../components/ClientAlert.js";
 import ListRow from "../../components/ListRow.js";
-import Notice from "../../components/Notice.js";
+import { clientWithVisits, describeVisits } from "../../domain/schedule/visits.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
-import { useRecord } from "../../hooks/useRecords.js";
-import { describeClient } from "../booking/NewAppointment/describeClient.js";
+import { useQuery } from "../../hooks/useRecords.js";
 
 export default function ChosenClient({ clientId, onChange }) {
   const business = useBusiness();
-  const client = useRecord("clients", clientId);
+  const client = useQuery(clientWithVisits, clientId);
   return (
     <>
       <ListRow
@@ -14,10 +14,10 @@ export default function ChosenClient({ clientId, onChange }) {
         icon={client ? "person-outline" : "walk-outline"}
         accessibilityHint="Changes the client"
         title={client?.name ?? "Walk-in"}
-        subtitle={client && describeClient(client, business)}
+        subtitle={client && describeVisits(client, business)}
         onPress={onChange}
       />
-      <Notice tone="warning" message={client?.alert} />
+      <ClientAlert client={client} />
     </>
   );
 }

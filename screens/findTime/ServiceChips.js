@@ -11,12 +11,13 @@ import { mostBookedServices } from "../../domain/schedule/findTime.js";
 import { useQuery, useRecords } from "../../hooks/useRecords.js";
 import { phone } from "../../store/phone.js";
 
-const AT_HAND = 7;
+const MOST_CHIPS = 7;
 
 /** The services of a visit, in the order that they were tapped. The most booked are at hand, and a sheet has the rest. */
 export default function ServiceChips({ value, onChange }) {
   const services = useQuery(activeServices);
-  const [usualIds] = useState(() => phone.read(mostBookedServices, AT_HAND, phone.now()));
+  const hasMore = services.length > MOST_CHIPS;
+  const [usualIds] = useState(() => phone.read(mostBookedServices, MOST_CHIPS - Number(hasMore), phone.now()));
   const atHand = useRecords("services")
     .filter(({ id }) => usualIds.includes(id) || value.includes(id))
     .sort(byName);
@@ -40,7 +41,7 @@ export default function ServiceChips({ value, onChange }) {
           onPress={() => toggle(id)}
         />
       ))}
-      {services.length > AT_HAND && (
+      {hasMore && (
         <Chip
           tone="brand"
           icon="add"

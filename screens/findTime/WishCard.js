@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Card from "../../components/Card.js";
 import Chip from "../../components/Chip.js";
@@ -12,9 +12,9 @@ import { performs } from "../../domain/schedule/workingHours.js";
 import { WEEKDAY_NAMES, weekdaysOf } from "../../domain/time/dates.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { colors, space } from "../../theme/index.js";
+import { colors, radii, space } from "../../theme/index.js";
+import ChipStrip from "../booking/ChipStrip.js";
 import { useBookableStaffIds } from "../booking/useProposal.js";
-import ChipStrip from "./ChipStrip.js";
 import ServiceChips from "./ServiceChips.js";
 
 const Label = (props) => <Text variant="captionStrong" color={colors.secondary} {...props} />;
@@ -35,7 +35,7 @@ export default function WishCard({ wish: { serviceIds, staffId, weekdays, partOf
       {team.length > 1 && (
         <>
           <Label>With</Label>
-          <ChipStrip role="radiogroup" aria-label="With">
+          <ChipStrip label="With">
             {[{ id: null, name: "Anyone" }, ...team].map(({ id, name }) => (
               <Chip key={id ?? name} title={name} selected={id === staffId} onPress={() => onChange("staffId", id)} />
             ))}
@@ -43,7 +43,7 @@ export default function WishCard({ wish: { serviceIds, staffId, weekdays, partOf
         </>
       )}
       <Label>{weekdays.length || partOfDay ? "Only on" : "Any time, or only on"}</Label>
-      <Row wrap role="group" aria-label="Days" style={styles.days}>
+      <View role="group" aria-label="Days" style={styles.days}>
         {weekdaysOf(business).map((day) => (
           <Chip
             key={day}
@@ -51,11 +51,11 @@ export default function WishCard({ wish: { serviceIds, staffId, weekdays, partOf
             title={WEEKDAY_NAMES[day].slice(0, 3)}
             label={WEEKDAY_NAMES[day]}
             selected={weekdays.includes(day)}
-            style={styles.day}
+            style={[styles.day, !weekdays.includes(day) && styles.unchosen]}
             onPress={() => onChange("weekdays", toggled(weekdays, day))}
           />
         ))}
-      </Row>
+      </View>
       <Row wrap role="group" aria-label="Part of the day">
         {Object.entries(PARTS_OF_DAY).map(([part, { title }]) => (
           <Chip
@@ -75,7 +75,15 @@ export default function WishCard({ wish: { serviceIds, staffId, weekdays, partOf
 const styles = StyleSheet.create({
   card: { gap: space.chip },
   // Seven thumbs need a little of the card's padding.
-  days: { gap: 1, marginHorizontal: -space.between },
+  days: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    marginHorizontal: -10,
+    borderRadius: radii.card,
+    backgroundColor: colors.tint,
+  },
   day: { flexGrow: 1, paddingHorizontal: space.tight },
+  unchosen: { borderColor: colors.tint, backgroundColor: colors.tint },
   part: { flexGrow: 1, paddingHorizontal: space.chip },
 });

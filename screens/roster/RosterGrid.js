@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   cells: { flexDirection: "row", gap: CELL_GAP },
   cell: { flexGrow: 1, flexBasis: 0 },
   filled: { minHeight: 48, justifyContent: "center", borderRadius: 12 },
-  small: { fontSize: 11, lineHeight: 16 },
+  small: { paddingHorizontal: 2, fontSize: 11, lineHeight: 16 },
 });

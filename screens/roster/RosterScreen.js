@@ -34,7 +34,20 @@ export default function RosterScreen({ route: { params = {} }, navigation }) {
   }
 
   return (
-    <Page wide title="Team hours">
+    <Page
+      wide
+      title="Team hours"
+      footer={
+        mayEdit && (
+          <Button
+            variant="secondary"
+            icon="moon-outline"
+            title="Close for some days"
+            onPress={() => navigation.navigate("ClosureForm", { date })}
+          />
+        )
+      }
+    >
       <Row>
         <IconButton plain icon="chevron-back" label="Previous week" onPress={() => setDate(weeksAfter(date, -1))} />
         <Text variant="rowTitle" center aria-live="polite" style={styles.week}>
@@ -58,14 +71,6 @@ export default function RosterScreen({ route: { params = {} }, navigation }) {
           />
         ))}
       </RowGroup>
-      {mayEdit && (
-        <Button
-          variant="secondary"
-          icon="moon-outline"
-          title="Close for some days"
-          onPress={() => navigation.navigate("ClosureForm", { date })}
-        />
-      )}
       {editing && <ShiftSheet {...editing} onEditUsual={editUsualHours} onClose={() => setEditing(null)} />}
     </Page>
   );

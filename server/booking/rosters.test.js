@@ -290,6 +290,16 @@ test("a freed time tells the team once of each entry that fits, and booking it e
   );
 });
 
+test("a client whose request is declined is still waiting, and one whose request is accepted is not", async () => {
+  const { owner, booked, cancel, jo, askToBook } = await openFullDay();
+  await cancel(booked[0]);
+  const request = async () => (await askToBook("09:00", { name: jo.name, email: jo.email })).body;
+  await cancel(await request());
+  assert.equal((await owner.records("waitlist")).length, 1);
+  await owner.change("appointment.setStatus", { id: (await request()).id, status: "confirmed" });
+  assert.deepEqual(await owner.records("waitlist"), []);
+});
+
 test("a move, a shift, a new member and longer hours each free time for the waitlist", async () => {
   const ways = [
     ({ booked, at }) => ["appointment.move", { id: booked[0].id, start: at("09:00", "2027-01-19") }],
