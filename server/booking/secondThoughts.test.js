@@ -164,7 +164,22 @@ test("reinstating checks for conflicts, puts back the reminder, and tells only a
   assertOne(await salon.news(), /^Reminder/);
 });
 
-test("undoing a completion or a no-show puts back the client's figures, and asks for no review", async () => {
+test("a quiet cancellation that is undone on the last day still brings its reminder, once", async () => {
+  const salon = await open();
+  const { id } = await salon.bookJo("10:00");
+  await salon.news();
+  for (const count of [1, 0]) {
+    await salon.setStatus({ id }, "cancelled", { notify: false });
+    time = Date.parse(salon.at("16:00", "2027-01-14"));
+    await salon.owner.change("appointment.reinstate", { id });
+    assert.deepEqual(
+      (await salon.news()).map((text) => text.split(":")[0]),
+      Array(count).fill("Reminder"),
+    );
+  }
+});
+
+test("undoing a completion or a no-show puts back the client's figures, and sends nothing", async () => {
   const salon = await open();
   const figures = async () => {
     const { visitCount, noShowCount, lastVisitAt } = await salon.jo();
@@ -175,6 +190,7 @@ test("undoing a completion or a no-show puts back the client's figures, and asks
   await salon.setStatus(missed, "no_show");
   await salon.setStatus(latest, "completed");
   assert.deepEqual(await figures(), [2, 1, latest.start]);
+  await salon.owner.change("client.save", { id: salon.clientId, rebookAfterDays: 7 });
 
   await salon.owner.change("appointment.reinstate", { id: latest.id, withIds: [missed.id] });
   assert.deepEqual(await figures(), [1, 0, salon.at("10:00", "2026-12-08")]);

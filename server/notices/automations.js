@@ -31,7 +31,10 @@ export async function scheduleAutomations(transaction) {
     const [previous, start] = [heldStart(before), heldStart(after)];
     if (previous === start) continue;
     if (previous) await withdrawDelivery(transaction, reminderIdOf(before));
-    await scheduleJob(transaction, "reminder", id, start && toMs(start) - DAY >= now ? toMs(start) - DAY : null);
+    // A client who never heard of a cancellation hears nothing of its undoing, so their reminder is owed even if late.
+    const bookedAt = before?.cancelledQuietly ? toMs(after.timeSetAt) : now;
+    const dueAt = start && toMs(start) - DAY;
+    await scheduleJob(transaction, "reminder", id, start && dueAt >= bookedAt ? dueAt : null);
   }
 
   for (const { kind, id, before, after } of ctx.writes) {
@@ -41,8 +44,11 @@ export async function scheduleAutomations(transaction) {
       await scheduleJob(transaction, "rebooking", id, rebookingTime(after) > now ? rebookingTime(after) : null);
       continue;
     }
-    if (rebookingTime(before) !== rebookingTime(after))
-      await scheduleJob(transaction, "rebooking", id, rebookingTime(after));
+    if (rebookingTime(before) !== rebookingTime(after)) {
+      // Undoing a visit does not bring back a reminder whose day has passed.
+      const isStale = after?.lastVisitAt < before?.lastVisitAt && rebookingTime(after) < now;
+      await scheduleJob(transaction, "rebooking", id, isStale ? null : rebookingTime(after));
+    }
     if (after && (after.lastVisitAt ?? null) !== (before?.lastVisitAt ?? null)) {
       await scheduleJob(transaction, "reviewRequest", id, reviewTime(ctx, before, after));
     }
