@@ -16,6 +16,8 @@ export const paramsFor = ({ appointment: { id, clientId, serviceId }, saleId, pr
   EditAppointment: { id },
   Reschedule: { id },
   NewAppointment: { clientId, serviceId },
+  FindTime: { clientId, serviceIds: serviceId },
+  WaitlistEntry: { clientId, serviceIds: serviceId },
   Checkout: { appointmentId: id },
   Client: { id: clientId },
   ClientForm: { id: clientId },
