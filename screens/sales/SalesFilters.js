@@ -1,7 +1,7 @@
 import Button from "../../components/Button.js";
 import Chip from "../../components/Chip.js";
 import ChipChoice from "../../components/ChipChoice.js";
-import DateTimeField from "../../components/DateTimeField.js";
+import DateTimeField from "../../components/DateTimeField";
 import Row from "../../components/Row.js";
 import SelectField from "../../components/SelectField.js";
 import { describePeriod, periodAround, reportRange } from "../../domain/analytics/periods.js";

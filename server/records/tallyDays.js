@@ -1,9 +1,8 @@
-import { setImmediate } from "node:timers/promises";
-
 import { bookSpans } from "../../domain/business/pastDetails.js";
 import { RecordReader, runAsync } from "../../domain/core/RecordReader.js";
 import { DAY } from "../../domain/time/units.js";
 import { precompiled } from "../database/precompiled.js";
+import { givingWay } from "../giveWay.js";
 import { dayNumberOf } from "./days.js";
 import { answerFrom, keyColumn } from "./lookups.js";
 
@@ -72,6 +71,7 @@ export function tallyDays({ column, version, count }) {
     const rows = await kept(db, { businessId, first: parts[0].day, last: parts.at(-1).day });
     const stored = new Map(rows.map((row) => [row.day, row]));
     const [tallies, fresh] = [[], []];
+    const giveWay = givingWay();
 
     for (const { day, span } of parts) {
       const isWhole = span[1] - span[0] === DAY;
@@ -80,8 +80,7 @@ export function tallyDays({ column, version, count }) {
       if (known?.version !== version) {
         known = { version, totals: await count(db, businessId, span) };
         if (isWhole) fresh.push({ businessId, day, clock, tally: JSON.stringify(known) });
-        // Other requests get a turn.
-        await setImmediate();
+        await giveWay();
       }
       tallies.push({ span, totals: known.totals });
     }

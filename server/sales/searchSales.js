@@ -8,6 +8,7 @@ import { id, instant, localDate, optionalText } from "../../domain/core/fields.j
 import { redactFor } from "../../domain/core/kinds.js";
 import { limits } from "../../domain/core/limits.js";
 import { toMs } from "../../domain/time/units.js";
+import { givingWay } from "../giveWay.js";
 import { readRecords } from "../records/lookups.js";
 import { hasWordStarting, readTags, SEARCH_COLUMN, spansWithWords } from "./saleWords.js";
 
@@ -62,10 +63,12 @@ async function* matchingSales(db, actor, { q, before, afterId = "", ...narrowing
   const [words, wanted] = [searchWordsOf(q), tagsWanted(narrowing)];
   const inText = words.filter((word) => !couldEndCard(word));
   const needsTags = wanted.length > 0 || inText.length < words.length;
+  const giveWay = givingWay();
   let last = before && { closedAt: before, id: afterId };
   for (const span of spans) {
     let sales;
     do {
+      await giveWay();
       sales = await salesWith(db, actor, inText, span, last);
       last = sales.at(-1) ?? last;
       const tags = needsTags && (await readTags(db, actor.businessId, sales));
