@@ -1,7 +1,8 @@
 import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
-import { useBusiness, useMay } from "../../hooks/useBusiness.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useMay } from "../../hooks/usePhoneState.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 
 function adviceOn({ lastBackupAt, daily, overdue }) {
