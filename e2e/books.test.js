@@ -104,6 +104,11 @@ journey(
     await app.see("$95.00");
     await tapAll(app, "Day", "Previous day");
     await app.see("$100.00");
+    await app.goTo("Schedule?date=2027-02-01");
+    await app.tap(/Jo Walker/);
+    await app.see("Completed · refunded");
+    await app.control("Check out again").waitFor();
+    await app.screenshot("books refunded visit");
   },
   { now: newYork.now },
 );

@@ -28,17 +28,8 @@ export function checkStatusMove(appointment, status, now) {
   }
 }
 
-/** Whether all that was paid for an appointment has been given back. */
-export function* isRefunded(db, { id, saleId }) {
-  if (!saleId) return false;
-  const lines = (yield* db.find("saleLines", "appointmentId", id)).filter((line) => line.saleId === saleId);
-  return lines.length > 0 && lines.every(({ qty, refundedQty }) => refundedQty >= qty);
-}
-
 /** A cancelled, missed or completed appointment can return to confirmed, unless it stands paid. */
-export function* canReinstate(db, appointment) {
-  return !isOpen(appointment) && (!appointment.saleId || (yield* isRefunded(db, appointment)));
-}
+export const canReinstate = (appointment) => !isOpen(appointment) && !appointment.saleId;
 
 /** Marks an appointment completed, and counts the visit. */
 export const completeAppointment = (ctx, appointment) =>

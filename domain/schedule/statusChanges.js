@@ -47,7 +47,7 @@ function cancel(ctx, appointment, { cancelReason = null, notify }) {
 }
 
 function* checkReinstatable(db, appointment, now) {
-  if (!(yield* canReinstate(db, appointment))) {
+  if (!canReinstate(appointment)) {
     const state = appointment.saleId ? "has been paid for" : `is ${STATUS_WORDS[appointment.status]}`;
     throw clash("wrong_status", `This appointment ${state}, so it cannot be reopened.`);
   }
@@ -66,7 +66,13 @@ export function* planReinstatement(db, { id, withIds = [], asRequest }, now) {
     if (appointment.status === "confirmed" || (asRequest && isOpen(appointment))) continue;
     yield* checkReinstatable(db, appointment, now);
     const status = asRequest && appointment.cancelledAs ? "requested" : "confirmed";
-    const cleared = { cancelReason: null, cancelledAs: null, cancelledQuietly: false, completedAt: null, saleId: null };
+    const cleared = {
+      cancelReason: null,
+      cancelledAs: null,
+      cancelledQuietly: false,
+      completedAt: null,
+      refundedSaleId: null,
+    };
     placements.push({ ...appointment, ...cleared, status });
   }
   return placements;

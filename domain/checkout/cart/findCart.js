@@ -1,4 +1,4 @@
-import { refundedSaleId, saleDetails } from "../sale/queries.js";
+import { saleDetails } from "../sale/queries.js";
 import { depositRoom } from "../sale/deposits.js";
 import { CATALOGUES } from "../sale/saleLines.js";
 import { deriveId } from "../../core/ids.js";
@@ -8,15 +8,8 @@ import { toMs } from "../../time/units.js";
 import { dateOf, rangeOfDates } from "../../time/zone.js";
 import { addAppointment, addLine, emptyCart } from "./edits.js";
 
-function* awaitingPayment(db, appointments) {
-  const unpaid = [];
-  for (const appointment of appointments) {
-    if (appointment.saleId || !["confirmed", "completed"].includes(appointment.status)) continue;
-    if (!(yield* refundedSaleId(db, appointment))) unpaid.push(appointment);
-  }
-  return unpaid;
-}
-
+const awaitsPayment = ({ saleId, refundedSaleId, status }) =>
+  !saleId && !refundedSaleId && (status === "confirmed" || status === "completed");
 const earliestFirst = (a, b) => a.start.localeCompare(b.start);
 
 /** A saved line as a cart holds it. It follows the catalogue again, unless the owner set its price and is the one resuming. */
@@ -58,8 +51,10 @@ function* openSaleIdOf(db, appointmentId) {
 
 /** The appointment and the unpaid rest of its visit. */
 function* unpaidVisit(db, appointment) {
-  const visit = yield* awaitingPayment(db, yield* db.find("appointments", "visitId", appointment.visitId));
-  return [appointment, ...visit.filter((part) => part.id !== appointment.id)].sort(earliestFirst);
+  const visit = yield* db.find("appointments", "visitId", appointment.visitId);
+  return [appointment, ...visit.filter((part) => part.id !== appointment.id && awaitsPayment(part))].sort(
+    earliestFirst,
+  );
 }
 
 function* cartOfVisit(db, id, appointment) {
@@ -156,7 +151,7 @@ export function* findCart(db, from, { kept, awaitedIds, newId, staffId, setsPric
 export function* unpaidCount(db, date, now) {
   const appointments = yield* db.during("appointments", ...rangeOfDates(date, date, (yield* db.business()).timeZone));
   const isOver = ({ status, end }) => status === "completed" || toMs(end) <= now;
-  return (yield* awaitingPayment(db, appointments.filter(isOver))).length;
+  return appointments.filter(awaitsPayment).filter(isOver).length;
 }
 
 /**
@@ -170,7 +165,7 @@ export function* appointmentsToAdd(db, inCartIds, now) {
   const found = new Map();
   for (const date of new Set([today, first ? dateOf(first.start, timeZone) : today])) {
     const ofDay = yield* db.during("appointments", ...rangeOfDates(date, date, timeZone));
-    for (const appointment of yield* awaitingPayment(db, ofDay)) {
+    for (const appointment of ofDay.filter(awaitsPayment)) {
       if (inCartIds.includes(appointment.id)) continue;
       found.set(appointment.id, {
         ...appointment,

@@ -26,7 +26,8 @@ function* takeBack(ctx, sale, { lineId, qty, damaged, netCents, taxCents, takenB
 
   const appointment = yield* ctx.get("appointments", line.appointmentId);
   if (appointment?.saleId === line.saleId && line.refundedQty === line.qty) {
-    ctx.put("appointments", { ...appointment, saleId: null });
+    // Nobody is asked to check it out again, but they may, as after ringing it up wrongly.
+    ctx.put("appointments", { ...appointment, saleId: null, refundedSaleId: line.saleId });
   }
   return { ...line, qty, netCents, takenBack };
 }

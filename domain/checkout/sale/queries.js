@@ -34,9 +34,3 @@ export function* saleDetails(db, saleId) {
   const refunds = oldestFirst(yield* db.find("refunds", "saleId", saleId));
   return { sale, lines, payments, refunds, ...balanceOf(sale.totalCents, payments) };
 }
-
-/** The sale that paid for a completed appointment and has given it back, or null. It can be rung up again. */
-export function* refundedSaleId(db, { id, status, saleId }) {
-  if (saleId || status !== "completed") return null;
-  return (yield* db.find("saleLines", "appointmentId", id)).find(({ refundedQty }) => refundedQty)?.saleId ?? null;
-}

@@ -6,7 +6,7 @@ import { appointmentsUnder, isDoubleBooked } from "../conflicts.js";
 import { byStart, END_OF_TIME, isOpen } from "../heldTime.js";
 import { priceOf } from "../prices.js";
 import { rangeOf, sharedTime } from "../ranges.js";
-import { canReinstate, isRefunded } from "../status.js";
+import { canReinstate } from "../status.js";
 import { blocksDuring, expectedAppointments, whyStranded } from "../stranded.js";
 import { formatTimeRange } from "../../time/format.js";
 import { toMs } from "../../time/units.js";
@@ -40,9 +40,10 @@ function namesOf(appointment, client) {
   return { clientName: client.name, shortName, firstName };
 }
 
-function remarkOn({ saleId, status, source, repeatWeeks }, { blocked, doubleBooked }) {
+function remarkOn({ saleId, refundedSaleId, status, source, repeatWeeks }, { blocked, doubleBooked }) {
   if (blocked) return "To be moved";
   if (saleId) return "Paid";
+  if (refundedSaleId) return "Refunded";
   if (status === "completed") return "Not paid";
   if (status === "requested") return SOURCE_NAMES[source];
   if (status !== "confirmed") return null;
@@ -86,8 +87,9 @@ export function* entriesOf(db, appointments) {
   return entries;
 }
 
-function* paymentOf(db, appointment) {
-  if (appointment.saleId) return (yield* isRefunded(db, appointment)) ? "refunded" : "paid";
+function paymentOf(appointment) {
+  if (appointment.saleId) return "paid";
+  if (appointment.refundedSaleId) return "refunded";
   return appointment.status === "completed" ? "not paid" : null;
 }
 
@@ -107,8 +109,8 @@ export function* entryWithVisit(db, id) {
     ...entry,
     withColleagues,
     restOfVisit: visit.filter((other) => other.id !== id),
-    canReopen: yield* canReinstate(db, appointment),
-    payment: yield* paymentOf(db, appointment),
+    canReopen: canReinstate(appointment),
+    payment: paymentOf(appointment),
   };
 }
 

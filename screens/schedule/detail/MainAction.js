@@ -25,13 +25,14 @@ function Answer({ entry, actions }) {
 /** The next step for an appointment. */
 export default function MainAction({ entry, client, actions }) {
   const navigation = useNavigation();
-  const sale = useRecord("sales", entry.saleId);
+  const sale = useRecord("sales", entry.saleId ?? entry.refundedSaleId);
   const { id, status, staffId, serviceId } = entry;
   if (status === "requested") return <Answer entry={entry} actions={actions} />;
 
   if (status === "confirmed") return <CheckOutButton showsDue appointment={entry} />;
 
   const unpaid = !entry.saleId && status === "completed";
+  const toPay = unpaid && !entry.refundedSaleId;
   const bookAgain = () =>
     navigation.navigate("NewAppointment", {
       staffId,
@@ -40,12 +41,15 @@ export default function MainAction({ entry, client, actions }) {
       ...(client && status === "completed" && { nextVisit: "yes", after: id }),
     });
   return (
-    <Row even>
-      {sale && (
-        <Button variant="secondary" title="View sale" onPress={() => navigation.navigate("Sale", { id: sale.id })} />
-      )}
-      <Button variant={unpaid ? "secondary" : "primary"} title="Book again" onPress={bookAgain} />
-      {unpaid && <CheckOutButton appointment={entry} />}
-    </Row>
+    <>
+      {unpaid && !toPay && <CheckOutButton compact variant="plain" title="Check out again" appointment={entry} />}
+      <Row even>
+        {sale && (
+          <Button variant="secondary" title="View sale" onPress={() => navigation.navigate("Sale", { id: sale.id })} />
+        )}
+        <Button variant={toPay ? "secondary" : "primary"} title="Book again" onPress={bookAgain} />
+        {toPay && <CheckOutButton appointment={entry} />}
+      </Row>
+    </>
   );
 }
