@@ -1,5 +1,6 @@
 import { may } from "../core/capabilities.js";
 import { movedAt } from "./books/entries.js";
+import { withoutCardNumbers } from "../core/cardNumbers.js";
 import { saleDetails } from "./sale/queries.js";
 
 // What a phone gives back to a server that was restored from an older backup.
@@ -31,7 +32,7 @@ function* stepsToRingUp(db, { sale, lines }, lostIds, last) {
     !alreadyTaken && lostIds.has(line.appointmentId) ? { ...line, appointmentId: null } : line,
   );
   return [
-    ...(client ? [{ about: client.id, type: "client.save", data: client }] : []),
+    ...(client ? [{ about: client.id, type: "client.save", data: withoutCardNumbers(client) }] : []),
     {
       about: sale.id,
       type: "sale.save",

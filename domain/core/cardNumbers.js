@@ -34,3 +34,7 @@ function maskRun(run, passedOver) {
 export const maskCardNumbers = (text) => text.replace(DIGIT_RUN, maskRun);
 
 export const holdsCardNumber = (text) => maskCardNumbers(text) !== text;
+
+/** A record with them masked in all of its text. */
+export const withoutCardNumbers = (record) =>
+  JSON.parse(JSON.stringify(record), (_key, value) => (typeof value === "string" ? maskCardNumbers(value) : value));

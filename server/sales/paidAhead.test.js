@@ -5,6 +5,7 @@ import { clientPackageIdOf } from "../../domain/checkout/sale/packages.js";
 import { maskCardNumbers } from "../../domain/core/cardNumbers.js";
 import { DAY, toIso } from "../../domain/time/units.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
+import { maskStoredCardNumbers } from "../database/migrations/cardNumbers.js";
 import { backUpInMemory } from "../testing/backUpInMemory.js";
 import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
 import { startTestServer } from "../testing/startTestServer.js";
@@ -230,6 +231,20 @@ test("no field stores a card's number: text is refused, and money that has moved
   await owner.change("refund.settle", { refundId, paymentId, status: "succeeded", alreadyTaken: true, ...slip });
   assertFields((await owner.record("refunds", refundId)).returns[0], { approvalCode: "•••• 4242" });
   assert.doesNotMatch(JSON.stringify((await owner.get("/sync?since=0")).body), /4242 ?4242 ?4242/);
+});
+
+test("upgrading masks a card's number that a refund already holds", async () => {
+  const shop = await openBooked();
+  const sale = await shop.sell([shop.cut()]);
+  const refund = await shop.refund(sale, sale.lines);
+  const withCode = (approvalCode) => [{ ...refund.returns[0], approvalCode }];
+  await server.services.records.transact(shop.business.id, ({ commit }) =>
+    commit(function* (ctx) {
+      ctx.put("refunds", { ...(yield* ctx.need("refunds", refund.id)), returns: withCode("4242424242424242") });
+    }),
+  );
+  await maskStoredCardNumbers(server.services.db);
+  assert.deepEqual((await shop.owner.record("refunds", refund.id)).returns, withCode("•••• 4242"));
 });
 
 test("card numbers are found as people type them, and other long numbers are left alone", () => {

@@ -1,5 +1,6 @@
 import { createAccounts } from "./accounts.js";
 import { addDayBooks, createSaleWords } from "./books.js";
+import { maskStoredCardNumbers } from "./cardNumbers.js";
 import { addEndings, unsubscribeAddresses } from "./consent.js";
 import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
@@ -39,6 +40,7 @@ export function migrations(engine) {
     "022-codes-by-caller": keepCodesByCaller,
     "023-change-dates": dateAppliedChanges,
     "024-waiting-requests": watchWaitingRequests,
+    "025-card-numbers": maskStoredCardNumbers,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
