@@ -16,14 +16,18 @@ const STATES = {
   voided: { title: "Voided", tone: "danger", icon: "close-outline" },
 };
 
+const CARD_REFUND_DUE = { title: "Card refund due", tone: "warning", icon: "card-outline" };
+
 /** The `{ title, tone, icon }` of where a sale stands. */
-export const stateOf = ({ status, refundedCents }) =>
-  status === "paid" && refundedCents ? { ...STATES.refunded, title: "Part refunded" } : STATES[status];
+export function stateOf({ status, refundedCents, refundDueCents }) {
+  if (refundedCents && refundDueCents) return CARD_REFUND_DUE;
+  return status === "paid" && refundedCents ? { ...STATES.refunded, title: "Part refunded" } : STATES[status];
+}
 
 /** What a sale still asks of the owner, in the same shape, or null. */
 export function flagOf({ needsReview, refundDueCents }) {
   if (needsReview) return { title: "Needs review", tone: "warning", icon: "warning-outline" };
-  return refundDueCents ? { title: "Card refund due", tone: "warning", icon: "card-outline" } : null;
+  return refundDueCents ? CARD_REFUND_DUE : null;
 }
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
