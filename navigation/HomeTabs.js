@@ -5,11 +5,18 @@ import ClientsScreen from "../screens/clients/ClientsScreen.js";
 import MessagesScreen from "../screens/messages/MessagesScreen.js";
 import ScheduleScreen from "../screens/schedule/ScheduleScreen.js";
 import MoreScreen from "../screens/settings/MoreScreen.js";
+import { unseen } from "../theme/index.js";
 import BottomBar from "./BottomBar.js";
 import { onceLoaded } from "./OnceLoaded.js";
 
 const Tabs = createBottomTabNavigator();
-const screenOptions = { headerShown: false };
+
+/** A browser would leave the other tabs beneath this one, within a keyboard's reach. */
+function screenOptions({ route, navigation }) {
+  const { routes, index } = navigation.getState();
+  return { headerShown: false, sceneStyle: routes[index].key === route.key ? null : unseen };
+}
+
 const BarUnlessDesk = (props) => !usePane().isDesk && <BottomBar {...props} />;
 const renderBar = (props) => <BarUnlessDesk {...props} />;
 

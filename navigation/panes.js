@@ -69,7 +69,8 @@ export const withPanes = (stack) => ({
       return after(home, { type: "NAVIGATE", payload });
     }
     const host = ["NAVIGATE", "GO_BACK"].includes(action.type) ? hostIndexOf(state, action.source) : -1;
-    if (host < 0 || host === state.index) return after(state, action);
+    const updatesTop = action.payload?.merge && action.payload.name === state.routes[state.index].name;
+    if (host < 0 || host === state.index || updatesTop) return after(state, action);
     const upTo = (index) => stack.getStateForRouteFocus(state, state.routes[index].key);
     return isSameScreen(state.routes[host + 1], action.payload) ? upTo(host + 1) : after(upTo(host), action);
   },

@@ -8,8 +8,6 @@ dayjs.extend(utc);
 
 // Each takes the business, for its `timeZone`, `country` and `clock24`.
 
-const zoneOf = (business) => (typeof business === "string" ? business : business.timeZone);
-
 const withMonthFirst = (pattern) => pattern.replace(/D (M+)/, "$1 D").replace("D Y", "D, Y");
 
 /** "Tue 12 January" or "Tue January 12" from a plain date. Write any other dayjs pattern with the day first. */
@@ -19,7 +17,7 @@ export const formatDate = (date, business, pattern = "ddd D MMMM") =>
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** "1:30 pm" or "13:30" from minutes after midnight. */
-export function formatTimeOfDay(minutes, business = {}) {
+export function formatTimeOfDay(minutes, business) {
   const hour = Math.floor(minutes / 60) % 24;
   if (usesClock24(business)) return `${twoDigits(hour)}:${twoDigits(minutes % 60)}`;
   return `${hour % 12 || 12}:${twoDigits(minutes % 60)} ${hour < 12 ? "am" : "pm"}`;
@@ -37,10 +35,10 @@ export function formatHoursBriefly(from, to, business) {
   return `${opens}–${closes === "0" ? 24 : closes}`;
 }
 
-export const formatTime = (instant, business) => formatTimeOfDay(minutesOf(instant, zoneOf(business)), business);
+export const formatTime = (instant, business) => formatTimeOfDay(minutesOf(instant, business.timeZone), business);
 
 export const formatDay = (instant, business, pattern) =>
-  formatDate(dateOf(instant, zoneOf(business)), business, pattern);
+  formatDate(dateOf(instant, business.timeZone), business, pattern);
 
 /** "Tue 12 January, 1:00 pm" */
 export const formatDayAndTime = (instant, business) =>

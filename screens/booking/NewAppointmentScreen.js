@@ -9,6 +9,7 @@ import ServiceStep from "./NewAppointment/ServiceStep.js";
 import { useBookingDraft } from "./NewAppointment/useBookingDraft.js";
 import VisitForm from "./NewAppointment/VisitForm.js";
 import VisitSummary from "./NewAppointment/VisitSummary.js";
+import Pencil from "./Pencil.js";
 
 export default function NewAppointmentScreen({ route: { params = {} }, navigation }) {
   const { timeZone } = useBusiness();
@@ -36,6 +37,7 @@ export default function NewAppointmentScreen({ route: { params = {} }, navigatio
   }
   return (
     <Page key={clientId === undefined ? "client" : "service"} title="New appointment">
+      {booking.slot && <Pencil placements={[booking.slot]} />}
       <VisitSummary booking={booking} />
       {clientId === undefined ? (
         <ClientStep onPick={(picked) => booking.change({ clientId: picked })} onDirty={setTypingClient} />

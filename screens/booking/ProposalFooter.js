@@ -6,6 +6,7 @@ import { telling } from "../../domain/schedule/booking/proposals.js";
 import { formatDuration } from "../../domain/time/format.js";
 import Cautions from "./Cautions.js";
 import ConflictSheet from "./ConflictSheet.js";
+import Pencil from "./Pencil.js";
 import TellClient from "./TellClient.js";
 import { useSaveProposal } from "./useProposal.js";
 
@@ -31,6 +32,7 @@ export default function ProposalFooter({ proposal, review, title, disabled, wayO
       {clashes && (
         <Notice tone="warning" message={summarise(review)} action="Options" onPress={() => setAsking(true)} />
       )}
+      <Pencil placements={review.visit} />
       <Cautions review={review} />
       <TellClient told={review.told} value={tells} onChange={setTells} />
       <Button

@@ -15,6 +15,7 @@ import { GUTTER, NARROWEST_COLUMN } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
 import Timeline from "./timeline/Timeline.js";
 
+const AVATAR_FROM = 100;
 const FULL_NAME_FROM = 150;
 
 function MoreMembers({ count, onPress }) {
@@ -33,7 +34,7 @@ function MoreMembers({ count, onPress }) {
 function ColumnHeading({ name, hours, isMember, width }) {
   return (
     <View style={styles.member}>
-      {width >= NARROWEST_COLUMN && isMember && <Avatar name={name} size={28} />}
+      {width >= AVATAR_FROM && isMember && <Avatar name={name} size={28} />}
       <View style={styles.name}>
         <SmallText strong style={styles.title}>
           {name}

@@ -37,11 +37,12 @@ function DayCell({ path, name, day, isWordy }) {
     .filter(Boolean)
     .join(", ");
   return (
-    <View {...useTarget(path, label)} style={styles.day}>
+    <View style={styles.day}>
       <SmallText aria-hidden center numberOfLines={2}>
         {figure && <Text style={styles.figure}>{figure}</Text>}
         {figure && rest ? `\n${rest}` : rest}
       </SmallText>
+      <View {...useTarget(path, label)} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

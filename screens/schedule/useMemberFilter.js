@@ -1,23 +1,29 @@
 import { useEffect, useState } from "react";
+import { useStore } from "zustand";
 
 import { takesAppointments } from "../../domain/business/queries.js";
 import { may } from "../../domain/core/capabilities.js";
 import { visibleTeam } from "../../domain/schedule/agenda/entries.js";
+import { itemsOf } from "../../domain/schedule/booking/proposals.js";
 import { useMe } from "../../hooks/useBusiness.js";
 import { useQuery } from "../../hooks/useRecords.js";
+import { pencilled } from "../../store/pencilled.js";
 import { phone } from "../../store/phone.js";
 
 const PLACING = ["appointment.book", "visit.book", "appointment.move"];
 
 /** The members that this phone has just given an appointment. */
-const newlyBooked = ({ queue }, before) =>
-  queue
-    .filter(({ id, type }) => PLACING.includes(type) && !before.queue.some((change) => change.id === id))
-    .flatMap(({ data }) => (data.items ?? [data]).map(({ staffId }) => staffId));
+function newlyBooked({ queue }, before) {
+  const known = new Set(before.queue.map(({ change }) => change.id));
+  return queue
+    .filter(({ change }) => PLACING.includes(change.type) && !known.has(change.id))
+    .flatMap(({ change }) => itemsOf(change).map(({ staffId }) => staffId));
+}
 
 /**
  * Whose schedules are on show. `team` are those to choose from, `chosen` those of them in the filter, and `staffIds`
- * is null for everyone. Whoever this phone books joins the filter, so that it never hides the booking.
+ * is null for everyone. Whoever this phone books joins the filter, so that it never hides the booking,
+ * and whoever the form beside the diary proposes is shown meanwhile.
  */
 export function useMemberFilter() {
   const me = useMe();
@@ -35,6 +41,9 @@ export function useMemberFilter() {
     });
   }, [isFiltered]);
 
-  const filteredIds = isFiltered ? chosen.map(({ id }) => id) : null;
+  const proposedIds = useStore(pencilled)
+    .map(({ staffId }) => staffId)
+    .filter(Boolean);
+  const filteredIds = isFiltered ? [...new Set([...chosen.map(({ id }) => id), ...proposedIds])] : null;
   return { team, wanted, chosen, choose, staffIds: may(me, "allSchedules") ? filteredIds : [me?.id] };
 }

@@ -47,8 +47,8 @@ export function useBookingDraft(params) {
     return { ...draft, ...atOpening(draft, opening), suggestedFrom: date ?? whenOf(phone.now(), timeZone).date };
   }
 
+  const start = instant("start").safeParse(params.start).data;
   const [draft, setDraft] = useState(() => {
-    const start = instant("start").safeParse(params.start).data;
     const clientId = client?.id;
     const repeatsVisit = habit?.parts?.some(({ serviceId }) => !params.serviceId || serviceId === params.serviceId);
     const wanted = repeatsVisit ? habit.parts : [params];
@@ -64,6 +64,13 @@ export function useBookingDraft(params) {
   const change = (fields) => setDraft(timed({ ...draft, ...(fields.when && { suggestedFrom: null }), ...fields }));
   const { parts, suggestedFrom } = draft;
 
+  // On a desk, a tap on another slot moves the draft there.
+  const [heeded, setHeeded] = useState(params);
+  if (start && params !== heeded) {
+    setHeeded(params);
+    change(atOpening(draft, { start, staffId: params.staffId ?? parts[0]?.staffId }));
+  }
+
   /** A time that somebody chose stays. One that was only suggested gives way to the new member's own. */
   function chooseLead(staffId) {
     const when = suggestedFrom && draft.clientId ? null : draft.when;
@@ -74,6 +81,7 @@ export function useBookingDraft(params) {
     draft,
     change,
     habit,
+    slot: start && { start, staffId: params.staffId },
     chooseLead,
     staffId: parts.at(-1)?.staffId ?? params.staffId ?? me.id,
     addPart: (offer) => change({ parts: [...parts, partFor(offer)] }),

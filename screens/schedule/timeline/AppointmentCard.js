@@ -27,7 +27,7 @@ function spoken({ entry, isFinish }) {
   return [entry.clientName, ...what, entry.times, ...where, lookOf(entry).title].join(", ");
 }
 
-/** One view and two texts, with no handler of its own: a day has a hundred of these. */
+/** Two views and two texts, with no handler of its own: a day has a hundred of these. */
 function AppointmentCard({ card, path, columnWidth, textScale }) {
   const { tone } = lookOf(card.entry);
   const isSolid = hasArrived(card.entry) && !card.isFinish;
@@ -37,7 +37,7 @@ function AppointmentCard({ card, path, columnWidth, textScale }) {
   const face = faceOf(card, (frame.width - ACROSS) / textScale, lines);
 
   return (
-    <View {...useTarget(path, spoken(card))} style={[styles.card, isSolid ? styles.solid : grounds[tone], frame]}>
+    <View style={[styles.card, isSolid ? styles.solid : grounds[tone], frame]}>
       <Text
         aria-hidden
         numberOfLines={face.isNarrow ? 1 : lines}
@@ -61,6 +61,8 @@ function AppointmentCard({ card, path, columnWidth, textScale }) {
         {face.urgent.length > 0 && <Text style={paints.urgent}>{face.urgent.map(glyphOf).join("")}</Text>}
         {face.icons.map(glyphOf).join("")}
       </Text>
+      {/* Over the words rather than round them, since it is read out in full and they abbreviate. */}
+      <View {...useTarget(path, spoken(card))} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -13,13 +13,12 @@ export function targetAt(columns, [index, kind, number], y) {
   };
 }
 
-/** The name and params of the screen that a target opens. */
+/** The screen that a target opens, as the arguments of `navigate`. */
 export function screenFor({ column, card, block, slot }) {
   if (card) return ["Appointment", { id: card.entry.id }];
   if (block) return ["TimeOff", { id: block.id }];
   const { staffId, date } = column;
-  return [
-    "NewAppointment",
-    { ...(staffId && { staffId }), ...(slot ? { start: startOfSlot(column, slot) } : { date }) },
-  ];
+  if (!slot) return ["NewAppointment", { staffId, date }];
+  // Merged, so that a form already open beside the diary moves there.
+  return ["NewAppointment", { staffId, start: startOfSlot(column, slot) }, { merge: true }];
 }

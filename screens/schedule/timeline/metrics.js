@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from "../../../domain/time/units.js";
 export const SCALE = 1.8;
 export const DAY_HEIGHT = MINUTES_PER_DAY * SCALE;
 export const GUTTER = 46;
-export const NARROWEST_COLUMN = 100;
+export const NARROWEST_COLUMN = 94;
 /** Anything narrower has room for a first name only. */
 export const ROOMY_FROM = 62;
 export const LINE = 15;
