@@ -39,7 +39,7 @@ function AdvanceQuestion({ appointment: { id, start }, cents, onOpen, onClose })
 }
 
 /** Opens an appointment's checkout. For a later day, it first asks whether this is payment in advance. */
-export default function CheckOutButton({ appointment, showsDue }) {
+export default function CheckOutButton({ appointment, showsDue, ...button }) {
   const navigation = useNavigation();
   const [aheadCents, setAheadCents] = useState(0);
   const money = useMoney();
@@ -61,7 +61,7 @@ export default function CheckOutButton({ appointment, showsDue }) {
 
   return (
     <>
-      <Button title={title} onPress={press} />
+      <Button title={title} onPress={press} {...button} />
       {aheadCents > 0 && <AdvanceQuestion appointment={appointment} cents={aheadCents} onOpen={open} onClose={close} />}
     </>
   );
