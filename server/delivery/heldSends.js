@@ -18,7 +18,8 @@ export const sendingJobsDue = (businessId, time) => (eb) =>
 
 const heldDeliveries = (db, businessId) =>
   db.selectFrom("deliveries").where((eb) => eb.and({ businessId, state: sql.lit("held") }));
-const heldJobs = (businessId) => (eb) => eb.and({ businessId, dueAt: NEVER });
+// Joining on nothing keeps the database on the index of due times.
+const heldJobs = (businessId) => (eb) => eb("dueAt", "=", NEVER).and(sql`"businessId" || ''`, "=", businessId);
 
 export async function countHeldSends(db, businessId) {
   const count = async (rows) => (await rows.select(({ fn }) => fn.countAll().as("count")).executeTakeFirst()).count;

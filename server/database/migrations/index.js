@@ -11,7 +11,7 @@ import { createPasskeys } from "./passkeys.js";
 import { createRecords, createSocketAttachments } from "./records.js";
 import { addKeyColumns, reindex } from "./reindex.js";
 import { watchWaitingRequests } from "./requests.js";
-import { addDeliveryLanes, createQuotas, dateAppliedChanges, keepCodesByCaller } from "./upkeep.js";
+import { addDeliveryLanes, createQuotas, dateAppliedChanges, indexHeldSends, keepCodesByCaller } from "./upkeep.js";
 
 /** Applied in name order. A released migration never changes; add another. */
 export function migrations(engine) {
@@ -41,6 +41,7 @@ export function migrations(engine) {
     "023-change-dates": dateAppliedChanges,
     "024-waiting-requests": watchWaitingRequests,
     "025-card-numbers": maskStoredCardNumbers,
+    "026-held-sends": indexHeldSends,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }

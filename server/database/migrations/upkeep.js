@@ -72,3 +72,12 @@ export async function dateAppliedChanges({ schema }) {
     .execute();
   await schema.alterTable("businessClocks").addColumn("forgottenUpTo", "bigint").execute();
 }
+
+export async function indexHeldSends({ schema }) {
+  await schema
+    .createIndex("deliveriesHeld")
+    .on("deliveries")
+    .columns(["businessId", "state"])
+    .where(sql.ref("state"), "=", "held")
+    .execute();
+}
