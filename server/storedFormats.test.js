@@ -11,7 +11,7 @@ import { createCartStore } from "../store/checkout/cartStore.js";
 import { UNSENT_RECEIPTS } from "../store/checkout/createReceiptSender.js";
 import { createDisk, createTestPhone } from "../store/testing/createTestPhone.js";
 import { loadSigner } from "./auth/signingKey.js";
-import { restore } from "./backup/backup.js";
+import { restore } from "./backup/restore.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { KEY_COLUMNS, lookupColumnsOf } from "./records/lookups.js";
 import { assertFields } from "./testing/openShop.js";

@@ -48,12 +48,11 @@ export const businessExamples = {
   "automations.save": () => ({ askForReviews: false }),
   "campaign.save": () => ({ id: newId(), name: "Spring", channel: "email", audience: { type: "all" }, body: "Hello" }),
   "campaign.delete": async ({ make }) => ({ id: (await make("campaign.save")).id }),
-  async "campaign.stop"({ make, write }) {
-    const { id } = await make("campaign.save");
-    await write(function* (ctx) {
-      ctx.put("campaigns", { ...(yield* ctx.get("campaigns", id)), state: "sending", startedAt: ctx.now });
-    });
-    return { id };
+  async "campaign.stop"({ make, owner, freeDate }) {
+    const draft = await make("campaign.save");
+    await make("client.save", { email: `${newId()}@example.com`, marketingOptIn: true });
+    await owner.post("/campaigns", { ...draft, sendAt: `${freeDate()}T15:00:00Z` });
+    return { id: draft.id };
   },
 
   "profile.save": () => ({ description: "Cuts and colour" }),
