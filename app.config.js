@@ -10,7 +10,7 @@ const camera = "The camera scans product barcodes, and takes photos for a client
 export default {
   name: "Chairside",
   slug: "chairside",
-  version: "0.1.0",
+  version: "0.2.0",
   icon: "./assets/icon.png",
   // Phones stay upright. Tablets turn, since iPadOS and Android 16 ignore this.
   orientation: "portrait",
@@ -19,7 +19,10 @@ export default {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     associatedDomains: serverUrl ? [`webcredentials:${new URL(serverUrl).hostname}`] : [],
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !serverUrl } },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "The local network connects to your card terminal.",
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !serverUrl },
+    },
   },
   android: {
     package: APP_ID,
@@ -55,7 +58,8 @@ export default {
       "react-native-ble-plx",
       { neverForLocation: true, bluetoothAlwaysPermission: "Bluetooth connects to your card reader." },
     ],
-    ["expo-secure-store", { faceIDPermission: false }],
+    // The passkey library asks iOS about Face ID before each use.
+    ["expo-secure-store", { faceIDPermission: "Face ID confirms that it is you signing in with a passkey." }],
     "./plugins/withLargerStorage.cjs",
   ],
   experiments: { reactCompiler: true },

@@ -1,5 +1,6 @@
 import { useAction } from "../hooks/useAction.js";
 import { askForCalendar, hasCalendar } from "../utils/deviceCalendar";
+import { missingFromExpoGo } from "../utils/expoGo.js";
 import CalendarDeniedBanner from "./CalendarDeniedBanner.js";
 import Notice from "./Notice.js";
 import RowGroup from "./RowGroup.js";
@@ -9,14 +10,10 @@ import SwitchRow from "./SwitchRow.js";
 export default function CalendarSwitch({ value, onChange }) {
   const [toggle] = useAction(async (wanted) => onChange(wanted ? ((await askForCalendar()) ? "on" : "denied") : null));
 
-  if (!hasCalendar) {
-    return (
-      <Notice
-        icon="phone-portrait-outline"
-        message="Calendar sync needs the phone app. Turn it on there, under More."
-      />
-    );
-  }
+  const missing = hasCalendar
+    ? missingFromExpoGo("calendar sync")
+    : "Calendar sync needs the phone app. Turn it on there, under More.";
+  if (missing) return <Notice icon="phone-portrait-outline" message={missing} />;
   return (
     <>
       <RowGroup>

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import { EXPO_ENV, ROOT } from "./run.js";
@@ -11,15 +12,16 @@ const { ios, android } = config._internal.modResults;
 
 test("iOS gives a reason for each permission, and a release allows no plain HTTP", () => {
   const asked = Object.keys(ios.infoPlist).flatMap((key) => key.match(/^NS(\w+)UsageDescription$/)?.[1] ?? []);
-  // LocalNetwork belongs to the development launcher.
   assert.deepEqual(asked.sort(), [
     "BluetoothAlways",
     "Calendars",
     "CalendarsFullAccess",
     "Camera",
+    "FaceID",
     "LocalNetwork",
     "PhotoLibrary",
   ]);
+  assert.match(ios.infoPlist.NSLocalNetworkUsageDescription, /card terminal/);
   assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, {
     NSAllowsArbitraryLoads: false,
     NSAllowsLocalNetworking: false,
@@ -58,6 +60,15 @@ test("the app has its name and splash on both platforms, and phones stay upright
     [activity["android:theme"], activity["android:screenOrientation"]],
     ["@style/Theme.App.SplashScreen", "portrait"],
   );
+});
+
+test("both platforms keep the light theme", () => {
+  const style = android.strings.resources.string.find(({ $ }) => $.name === "expo_system_ui_user_interface_style");
+  assert.deepEqual([ios.infoPlist.UIUserInterfaceStyle, style._], ["Light", "light"]);
+});
+
+test("the app has the package's version", () => {
+  assert.equal(config.version, JSON.parse(readFileSync(`${ROOT}/package.json`)).version);
 });
 
 test("Android gives the cache room", () => {

@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { Refusal } from "../domain/core/refusal.js";
+import { missingFromExpoGo } from "./expoGo.js";
 import { loadPasskeyLibrary } from "./passkeyLibrary";
 
 export const deviceName = Platform.select({ ios: "iPhone or iPad", android: "Android phone", default: "Browser" });
@@ -9,12 +10,18 @@ export const deviceName = Platform.select({ ios: "iPhone or iPad", android: "And
 const REASONS = [
   [/cancel|NotAllowed|NoCredential/i, "No passkey was used. Try again, or use an emailed code."],
   [/InvalidState|exclude/i, "This device already has a passkey for your account."],
+  [
+    /ERR_BIOMETRIC|Biometrics must be enabled/,
+    "Passkeys need Face ID or Touch ID. Set it up in Settings and allow it for this app, or use an emailed code.",
+  ],
 ];
 const UNAVAILABLE = "Passkeys do not work on this device or at this address. Use an emailed code.";
 
 const notUsed = (message) => new Refusal(0, "passkey_not_used", message);
 
 async function prompt(method, options) {
+  const missing = missingFromExpoGo("passkeys");
+  if (missing) throw notUsed(`${missing} Use an emailed code.`);
   const library = loadPasskeyLibrary();
   if (!library?.isSupported()) throw notUsed(UNAVAILABLE);
   try {
