@@ -5,6 +5,7 @@ import reactNative from "eslint-plugin-react-native";
 import globals from "globals";
 
 import { domainLayers } from "./scripts/lint/domainLayers.js";
+import { hermes } from "./scripts/lint/hermes.js";
 import { webTwins } from "./scripts/lint/webTwins.js";
 import { yieldRules } from "./scripts/lint/yieldRules.js";
 
@@ -69,11 +70,14 @@ export default [
     },
   },
   {
-    plugins: { local: { rules: { "domain-layers": domainLayers, "web-twins": webTwins, "yield-rules": yieldRules } } },
+    plugins: {
+      local: { rules: { "domain-layers": domainLayers, hermes, "web-twins": webTwins, "yield-rules": yieldRules } },
+    },
     rules: { "local/yield-rules": "error" },
   },
   { files: ["domain/**"], ignores: TESTS, rules: { "local/domain-layers": "error" } },
   { files: APP, ignores: TESTS, rules: { "local/web-twins": "error" } },
+  { files: [...APP, "domain/**"], ignores: [...TESTS, "**/*.web.js"], rules: { "local/hermes": "error" } },
   mayNotImport("domain", [...UI, "store", "reader", "utils", "server", "theme"], ["react", "react-native", "axios"]),
   mayNotImport("server", [...UI, "store", "reader", "utils"]),
   mayNotImport("utils", [...UI, "store", "reader", "server"]),

@@ -1,5 +1,6 @@
 import { phoneOf } from "../clients/phoneNumber.js";
 import { may } from "../core/capabilities.js";
+import { inSequence } from "../core/order.js";
 import { recentRestore } from "../core/recentRestore.js";
 import { holdsTime } from "../schedule/heldTime.js";
 import { toIso, toMs } from "../time/units.js";
@@ -53,7 +54,7 @@ export function* behindAmong(db, kind, copies, now) {
 }
 
 // What gave up its time goes first, so that whatever took that time finds it free.
-const inOrderMade = (a, b) => Number(holdsTime(a)) - Number(holdsTime(b)) || a.updatedAt.localeCompare(b.updatedAt);
+const inOrderMade = (a, b) => Number(holdsTime(a)) - Number(holdsTime(b)) || inSequence(a.updatedAt, b.updatedAt);
 
 /** The changes that return the records in `behind`, by kind. */
 export function* changesToReturn(db, actor, behind) {

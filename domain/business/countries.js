@@ -1,5 +1,6 @@
 import { getCountries, getCountryCallingCode } from "libphonenumber-js";
 
+import { alphabetically } from "../core/order.js";
 import { countryNames } from "./countryNames.js";
 
 /** The countries whose phone numbers can be read, with `first` at the top. */
@@ -10,5 +11,5 @@ export function countryOptions(first) {
       title: countryNames[code],
       subtitle: `${code} +${getCountryCallingCode(code)}`,
     }))
-    .sort((a, b) => Number(b.value === first) - Number(a.value === first) || a.title.localeCompare(b.title));
+    .sort((a, b) => Number(b.value === first) - Number(a.value === first) || alphabetically(a.title, b.title));
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { localDate } from "../core/fields.js";
 import { limits } from "../core/limits.js";
+import { inSequence } from "../core/order.js";
 import { clockOfMinutes, minutesOfClock, WEEKDAY_NAMES, weekdayOf, weekdaysOf, WEEKDAYS } from "../time/dates.js";
 import { formatTimeOfDay } from "../time/format.js";
 import { MINUTES_PER_DAY } from "../time/units.js";
@@ -34,7 +35,7 @@ function periodsOf(day) {
       z.tuple([clock, clock]).refine(isPeriod, `Closing on ${day} must be after opening, or early the next morning.`),
     )
     .max(limits.rangesPerDay, `There can be at most ${limits.rangesPerDay} working periods on ${day}.`)
-    .transform((ranges) => [...ranges].sort(([a], [b]) => a.localeCompare(b)))
+    .transform((ranges) => [...ranges].sort(([a], [b]) => inSequence(a, b)))
     .refine(
       (ranges) => ranges.map(minutesOfPeriod).every(([opens], index, all) => index === 0 || all[index - 1][1] <= opens),
       `Working periods on ${day} cannot overlap.`,

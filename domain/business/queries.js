@@ -1,6 +1,8 @@
-export const byName = (a, b) => a.name.localeCompare(b.name);
+import { alphabetically, inSequence } from "../core/order.js";
 
-const byJoining = (a, b) => a.createdAt.localeCompare(b.createdAt) || byName(a, b);
+export const byName = (a, b) => alphabetically(a.name, b.name);
+
+const byJoining = (a, b) => inSequence(a.createdAt, b.createdAt) || byName(a, b);
 
 /** The active members, longest-serving first. */
 export function* activeStaff(db) {
@@ -25,7 +27,7 @@ export const isShownOnline = (service) => service.active && service.listed !== f
 export function byCategory(items, serviceOf = (item) => item) {
   const categoryOf = (item) => serviceOf(item).category ?? null;
   return [...new Set(items.map(categoryOf))]
-    .sort((a, b) => (a && b ? a.localeCompare(b) : Number(!a) - Number(!b)))
+    .sort((a, b) => (a && b ? alphabetically(a, b) : Number(!a) - Number(!b)))
     .map((category, index) => ({
       category,
       title: category ?? (index > 0 ? "Other" : null),

@@ -1,4 +1,5 @@
 import { may } from "../core/capabilities.js";
+import { inSequence } from "../core/order.js";
 import { movedAt } from "./books/entries.js";
 import { withoutCardNumbers } from "../core/cardNumbers.js";
 import { saleDetails } from "./sale/queries.js";
@@ -73,7 +74,7 @@ export function* changesToRebuild(db, { payments, refunds, tillMoves }, lostIds)
   }
 
   const changes = new Map();
-  for (const { at, steps } of events.sort((a, b) => a.after.localeCompare(b.after))) {
+  for (const { at, steps } of events.sort((a, b) => inSequence(a.after, b.after))) {
     for (const step of steps) if (!changes.has(step.about)) changes.set(step.about, { ...step, updatedAt: at });
   }
   return [...changes.values()];

@@ -1,3 +1,4 @@
+import { alphabetically, inSequence } from "../core/order.js";
 import { fold, wordsOf } from "../core/search.js";
 import { soFar } from "../core/soFar.js";
 import { clientsReachedAt } from "./addresses.js";
@@ -27,7 +28,7 @@ export const keeperFirst = (a, b) =>
   Number(a.archived) - Number(b.archived) ||
   Number(b.hasSales) - Number(a.hasSales) ||
   wordsOf(b.name).length - wordsOf(a.name).length ||
-  a.createdAt.localeCompare(b.createdAt);
+  inSequence(a.createdAt, b.createdAt);
 
 function groupsOf(clients, keyOf) {
   const groups = new Map();
@@ -59,7 +60,7 @@ export function* likelyDuplicates(db) {
       }
     }
   }
-  return [...pairs.values()].sort((a, b) => b.alike - a.alike || a.clients[0].name.localeCompare(b.clients[0].name));
+  return [...pairs.values()].sort((a, b) => b.alike - a.alike || alphabetically(a.clients[0].name, b.clients[0].name));
 }
 
 /** The client who shares a contact with this one and is likeliest to be the same person, as `{ other, reason }`. */

@@ -1,6 +1,7 @@
 import { may } from "../core/capabilities.js";
+import { inSequence } from "../core/order.js";
 
-const latestFirst = (a, b) => b.start.localeCompare(a.start) || a.id.localeCompare(b.id);
+const latestFirst = (a, b) => inSequence(b.start, a.start) || inSequence(a.id, b.id);
 
 /** A client's appointments, latest first, split at `now`, with any `older` ones fetched from the server. */
 export function* historyOf(db, clientId, now, older = []) {

@@ -1,3 +1,5 @@
+import { alphabetically } from "../core/order.js";
+
 /** Tags that differ only in case are one. */
 export const tagKey = (tag) => tag.toLowerCase();
 
@@ -13,5 +15,5 @@ export const parseTags = (typed) => uniqueTags(typed.split(/[,;\n]/).map((tag) =
 
 export function* tagsInUse(db) {
   const spellings = new Set((yield* db.all("clients")).flatMap(({ tags }) => tags));
-  return uniqueTags([...spellings].sort()).sort((a, b) => a.localeCompare(b));
+  return uniqueTags([...spellings].sort()).sort((a, b) => alphabetically(a, b));
 }

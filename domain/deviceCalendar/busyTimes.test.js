@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { blocksFromEvents, sameTimes, syncedRange } from "./busyTimes.js";
+import { blocksFromEvents, countUnreadable, sameTimes, syncedRange } from "./busyTimes.js";
 
 const timeZone = "America/New_York";
 const event = (startDate, endDate, more) => ({ id: "e1", title: "Dentist", startDate, endDate, ...more });
@@ -52,7 +52,15 @@ test("an event with no length, no dates or outside the range is left out", () =>
     event(undefined, undefined, { allDay: true }),
     event("2027-05-02T18:00Z", "2027-05-02T19:00Z"),
   ];
-  assert.deepEqual(read(odd), []);
+  assert.deepEqual([read(odd), countUnreadable(odd)], [[], 1]);
+});
+
+test("dates in any phone language's digits are read", () => {
+  for (const numberingSystem of ["arab", "arabext", "beng", "deva", "mymr", "thai", "tibt", "olck"]) {
+    const local = (text) => text.replace(/\d/g, (digit) => Number(digit).toLocaleString("en", { numberingSystem }));
+    const events = [event(local("2027-06-03T18:45:00.000Z"), local("2027-06-03T19:00:00.000Z"))];
+    assert.deepEqual([times(read(events)), countUnreadable(events)], [["06-03T18:45 06-03T19:00"], 0]);
+  }
 });
 
 test("an unchanged calendar is recognised in any order", () => {

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { id, instant, text } from "../core/fields.js";
 import { limits } from "../core/limits.js";
+import { inSequence } from "../core/order.js";
 import { clash, invalid } from "../core/refusal.js";
 import { MINUTE, toMs } from "../time/units.js";
 import { campaignAudience } from "./audience.js";
@@ -74,7 +75,7 @@ export function progressOf({ state, startedAt, stoppedAt, results }) {
 }
 
 export function* campaignsNewestFirst(db) {
-  return [...(yield* db.all("campaigns"))].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  return [...(yield* db.all("campaigns"))].sort((a, b) => inSequence(b.createdAt, a.createdAt));
 }
 
 /** The message as a client gets it. */

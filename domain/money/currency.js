@@ -1,3 +1,5 @@
+import { SYMBOLS } from "./symbols.js";
+
 // ISO 4217 minor units. Intl's own answers differ between engines, and phone and server must agree.
 const WITHOUT_DECIMALS = "BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF".split(" ");
 const WITH_THREE_DECIMALS = "BHD IQD JOD KWD LYD OMR TND".split(" ");
@@ -22,15 +24,7 @@ export function decimalsOf(currency) {
   return WITH_THREE_DECIMALS.includes(currency) ? 3 : 2;
 }
 
-const symbols = new Map();
-
-export function symbolOf(currency) {
-  if (!symbols.has(currency)) {
-    const zero = new Intl.NumberFormat("en-US", { style: "currency", currency, currencyDisplay: "narrowSymbol" });
-    symbols.set(currency, zero.format(0).replace(/0(\.0+)?|\s/g, ""));
-  }
-  return symbols.get(currency);
-}
+export const symbolOf = (currency) => SYMBOLS.get(currency) ?? currency;
 
 /** "1234.50": an amount as a person would type it. */
 export function amountText(cents, currency) {

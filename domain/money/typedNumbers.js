@@ -1,9 +1,13 @@
+import { withPlainDigits } from "../core/digits.js";
 import { limits } from "../core/limits.js";
 import { invalid } from "../core/refusal.js";
 import { amountText, decimalsOf, symbolOf } from "./currency.js";
 
 const GROUPED = /^[1-9]\d{0,2}(?:([., '’])\d{2,3}(?:\1\d{2,3})*)$/;
 const isGrouped = (digits) => GROUPED.test(digits) && /\D\d{3}$/.test(digits);
+
+const ARABIC_POINT = "\u066b";
+const plain = (input) => withPlainDigits(input.normalize("NFKC")).replace(ARABIC_POINT, ".");
 
 /** Splits a typed number into whole and fraction digits, or gives null when it is unclear. */
 function splitNumber(typed, decimals) {
@@ -23,8 +27,7 @@ function splitNumber(typed, decimals) {
 /** Minor units from "12", "12.5", "12,50" or "$1,234.50". Anything unclear is refused. */
 export function parseAmount(input, currency) {
   const decimals = decimalsOf(currency);
-  const typed = input
-    .normalize("NFKC")
+  const typed = plain(input)
     .toUpperCase()
     .replace(currency, "")
     .trim()
@@ -41,14 +44,14 @@ export function parseAmount(input, currency) {
 
 /** A number from "8.875", "8,875" or "10 %". */
 export function parsePercent(input) {
-  const typed = input.normalize("NFKC").replace("%", "").replace(",", ".").trim();
+  const typed = plain(input).replace("%", "").replace(",", ".").trim();
   if (!/^(\d+\.?\d*|\.\d+)$/.test(typed)) throw invalid("Enter a percentage such as 8.5.");
   if (Number(typed) > 100) throw invalid("A percentage must be between 0 and 100.");
   return Number(typed);
 }
 
 export function parseWholeNumber(input) {
-  const typed = input.normalize("NFKC").trim().replace("−", "-");
+  const typed = plain(input).trim().replace("−", "-");
   if (!/^[-+]?(\d+|\d{1,3}(,\d{3})+)$/.test(typed)) throw invalid("Enter a whole number, such as 30.");
   return Number(typed.replaceAll(",", ""));
 }

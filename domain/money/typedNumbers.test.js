@@ -50,3 +50,15 @@ test("a percentage takes a comma or a sign, up to 100", () => {
   assert.deepEqual(["8,875", "10 %"].map(parsePercent), [8.875, 10]);
   assert.throws(() => parsePercent("101"), /between 0 and 100/);
 });
+
+test("an amount may be typed in Arabic, Persian or Bengali digits", () => {
+  for (const typed of ["١٢٫٥", "۱۲.۵۰", "১২.৫"]) assert.equal(parseAmount(typed, "USD"), 1250);
+});
+
+test("a currency's symbol does not depend on the engine", (t) => {
+  t.mock.method(Intl, "NumberFormat", () => assert.fail("Intl was asked."));
+  assert.deepEqual(
+    ["CAD", "NGN", "PLN", "CHF"].map((currency) => formatMoney(150, currency)),
+    ["$1.50", "₦1.50", "zł1.50", "CHF\u00a01.50"],
+  );
+});

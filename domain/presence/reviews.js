@@ -3,6 +3,7 @@ import { z } from "zod";
 import { optionalText } from "../core/fields.js";
 import { deriveId } from "../core/ids.js";
 import { limits } from "../core/limits.js";
+import { inSequence } from "../core/order.js";
 import { forbidden } from "../core/refusal.js";
 import { countOf } from "../core/words.js";
 import { notify, redirectNotifications } from "../notifications/notify.js";
@@ -80,5 +81,5 @@ export const scoreOf = ({ ratings }) =>
   ratings ? { average: (ratings.total / ratings.count).toFixed(1), count: ratings.count } : null;
 
 export function* reviewsNewestFirst(db) {
-  return [...(yield* db.all("reviews"))].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  return [...(yield* db.all("reviews"))].sort((a, b) => inSequence(b.createdAt, a.createdAt));
 }

@@ -1,4 +1,5 @@
 import { activeStaff } from "../business/queries.js";
+import { inSequence } from "../core/order.js";
 import { addDays, startOfWeek } from "../time/dates.js";
 import { formatDate } from "../time/format.js";
 import { rangeOfDates } from "../time/zone.js";
@@ -27,7 +28,7 @@ export function* rosterWeek(db, dates) {
 
 export function* closuresAhead(db, today) {
   const closures = yield* db.during("closures", Date.parse(today), END_OF_TIME);
-  return closures.sort((a, b) => a.from.localeCompare(b.from));
+  return closures.sort((a, b) => inSequence(a.from, b.from));
 }
 
 /** "Fri 24 Dec – Sun 26 Dec", or the one day. */

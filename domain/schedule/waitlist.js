@@ -1,3 +1,4 @@
+import { inSequence } from "../core/order.js";
 import { invalid } from "../core/refusal.js";
 import { addDays, WEEKDAY_NAMES, weekdaysOf } from "../time/dates.js";
 import { dateOf } from "../time/zone.js";
@@ -43,7 +44,7 @@ export function endsWait(appointment, entry, timeZone) {
 /** The entries whose dates have not passed, the longest wait first. */
 export function* entriesFrom(db, today) {
   const entries = yield* db.during("waitlist", Date.parse(today), END_OF_TIME);
-  return entries.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  return entries.sort((a, b) => inSequence(a.createdAt, b.createdAt));
 }
 
 /** The server removes an entry once its booking is confirmed. Until then, as offline or for a request, it only rests. */

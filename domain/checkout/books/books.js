@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { inSequence } from "../../core/order.js";
 import { isStoredValue, METHOD_NAMES } from "../payment/paymentInput.js";
 import { entriesIn, figuresOf } from "./entries.js";
 
@@ -69,7 +70,7 @@ export function* rowsBehind(db, span, figure) {
       const { id, type, at, saleId, method, reason } = entry;
       return { id, type, at, saleId, method, reason, cents: figuresOf([entry])[figure] ?? 0 };
     })
-    .sort((a, b) => b.at.localeCompare(a.at) || a.id.localeCompare(b.id));
+    .sort((a, b) => inSequence(b.at, a.at) || inSequence(a.id, b.id));
   const rows = [];
   for (const row of figure === "unsettled" ? leftOverBySale(all) : all) {
     if (!row.cents) continue;

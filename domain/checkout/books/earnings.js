@@ -1,5 +1,6 @@
 import { bookSpans } from "../../business/pastDetails.js";
 import { byName } from "../../business/queries.js";
+import { inSequence } from "../../core/order.js";
 import { sum } from "../../money/arithmetic.js";
 import { mayHandle } from "../sale/Scrutiny.js";
 
@@ -68,6 +69,6 @@ export function* earningsLines(db, { staffId, ...range }, actor) {
       ...addUp([entry]),
     });
   }
-  lines.sort((a, b) => b.at.localeCompare(a.at) || a.id.localeCompare(b.id));
+  lines.sort((a, b) => inSequence(b.at, a.at) || inSequence(a.id, b.id));
   return { lines, total: addUp(entries) };
 }

@@ -1,4 +1,5 @@
 import { bookSpans } from "../../business/pastDetails.js";
+import { inSequence } from "../../core/order.js";
 import { sum } from "../../money/arithmetic.js";
 import { toMs } from "../../time/units.js";
 import { isStoredValue } from "../payment/paymentInput.js";
@@ -93,7 +94,7 @@ export function* entriesIn(db, span) {
 export function* entriesOn(db, { from, to }) {
   let entries = [];
   for (const span of bookSpans(yield* db.business(), from, to)) entries = entries.concat(yield* entriesIn(db, span));
-  return entries.sort((a, b) => toMs(a.at) - toMs(b.at) || a.id.localeCompare(b.id));
+  return entries.sort((a, b) => toMs(a.at) - toMs(b.at) || inSequence(a.id, b.id));
 }
 
 const postItem = (item) =>

@@ -1,3 +1,4 @@
+import { inSequence } from "../../core/order.js";
 import { saleDetails } from "../sale/queries.js";
 import { depositRoom } from "../sale/deposits.js";
 import { CATALOGUES } from "../sale/saleLines.js";
@@ -10,7 +11,7 @@ import { addAppointment, addLine, emptyCart } from "./edits.js";
 
 const awaitsPayment = ({ saleId, refundedSaleId, status }) =>
   !saleId && !refundedSaleId && (status === "confirmed" || status === "completed");
-const earliestFirst = (a, b) => a.start.localeCompare(b.start);
+const earliestFirst = (a, b) => inSequence(a.start, b.start);
 
 /** A saved line as a cart holds it. It follows the catalogue again, unless the owner set its price and is the one resuming. */
 function* cartLineOf(db, line, setsPrices) {

@@ -2,6 +2,7 @@ import { bookDateOf } from "../../business/pastDetails.js";
 import { kinds } from "../../core/kinds.js";
 import { limits } from "../../core/limits.js";
 import { latestFirst, Listing } from "../../core/Listing.js";
+import { inSequence } from "../../core/order.js";
 import { fold } from "../../core/search.js";
 import { addDays } from "../../time/dates.js";
 
@@ -77,7 +78,7 @@ function* paidByCards(db, endings) {
   for (const { last4, saleId } of endings.length ? yield* db.all("payments") : []) {
     if (endings.includes(last4)) sales.push(yield* db.get("sales", saleId));
   }
-  return sales.filter(Boolean).sort((a, b) => datedAt(b).localeCompare(datedAt(a)));
+  return sales.filter(Boolean).sort((a, b) => inSequence(datedAt(b), datedAt(a)));
 }
 
 export const openSaleCount = (db) => saleListings.open.count(db);

@@ -4,6 +4,7 @@ import { ownTaxRate } from "../../business/tax.js";
 import { cents, id, text, wholeNumber } from "../../core/fields.js";
 import { deriveId } from "../../core/ids.js";
 import { limits } from "../../core/limits.js";
+import { inSequence } from "../../core/order.js";
 import { saveFields } from "../../core/saveFields.js";
 import { sessionWorth } from "./totals.js";
 
@@ -12,7 +13,7 @@ export const clientPackageIdOf = (line) => deriveId("clientPackage", line.id);
 /** The client's packages that have sessions left, oldest first. */
 export function* usablePackages(db, clientId) {
   const held = yield* db.find("clientPackages", "clientId", clientId);
-  return held.filter(({ remaining }) => remaining > 0).sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  return held.filter(({ remaining }) => remaining > 0).sort((a, b) => inSequence(a.createdAt, b.createdAt));
 }
 
 /** What a package line gives its client, or null. Later edits of the package leave that alone. */

@@ -1,10 +1,11 @@
+import { inSequence } from "../../core/order.js";
 import { creditFreeFor, heldFor } from "./credit.js";
 import { sessionsFreeFor } from "./sessions.js";
 import { linesOf } from "./saleLines.js";
 import { clientPackageIdOf } from "./packages.js";
 import { balanceOf } from "./totals.js";
 
-const oldestFirst = (records) => [...records].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+const oldestFirst = (records) => [...records].sort((a, b) => inSequence(a.createdAt, b.createdAt));
 
 /** How much of a gift card, deposit or package line is unused: `{ left, perUnit }`, in minor units or sessions. */
 function* unusedOf(db, sale, line) {

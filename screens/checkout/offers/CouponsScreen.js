@@ -6,6 +6,7 @@ import Page from "../../../components/Page.js";
 import Pill from "../../../components/Pill.js";
 import { couponWorth, lastDayOf } from "../../../domain/checkout/cart/couponTerms.js";
 import { couponFault } from "../../../domain/checkout/sale/coupons.js";
+import { inSequence } from "../../../domain/core/order.js";
 import { formatDate } from "../../../domain/time/format.js";
 import { toIso } from "../../../domain/time/units.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
@@ -21,7 +22,7 @@ export default function CouponsScreen({ navigation }) {
   const business = useBusiness();
   const { currency, timeZone } = business;
   const now = useNow();
-  const coupons = [...useRecords("coupons")].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const coupons = [...useRecords("coupons")].sort((a, b) => inSequence(b.createdAt, a.createdAt));
   const until = (coupon) =>
     coupon.expiresAt ? ` until ${formatDate(lastDayOf(coupon, timeZone), business, "D MMM YYYY")}` : "";
 
