@@ -3,7 +3,6 @@ import { PixelRatio, ScrollView, StyleSheet, View } from "react-native";
 import Card from "../../components/Card.js";
 import Text from "../../components/Text.js";
 import Touchable from "../../components/Touchable.js";
-import { describeDay } from "../../domain/business/hours.js";
 import { minutesOfClock } from "../../domain/time/dates.js";
 import { formatDate, formatHour } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
@@ -36,7 +35,8 @@ function hoursOf({ ranges }, business, isWide) {
 function Cell({ member, day, business, isWide, onPick }) {
   const { text, fill } = toneOf(day);
   const isShift = day.source === "shift";
-  const spoken = `${member.name}, ${formatDate(day.date, business)}, ${absenceOf(day) ?? describeDay(day.ranges, business)}`;
+  const words = absenceOf(day) ?? hoursOf(day, business, isWide);
+  const spoken = `${member.name}, ${formatDate(day.date, business)}, ${words.replaceAll("\n", isWide ? ", " : " – ")}`;
   const label = isShift ? `${spoken}, this day only` : spoken;
   const Box = onPick ? Touchable : View;
   return (
@@ -47,7 +47,7 @@ function Cell({ member, day, business, isWide, onPick }) {
       style={[styles.cell, styles.filled, fills[fill]]}
     >
       <Text aria-hidden variant="captionStrong" color={text} center style={!isWide && styles.small}>
-        {absenceOf(day) ?? hoursOf(day, business, isWide)}
+        {words}
         {isShift && "*"}
       </Text>
     </Box>

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { minutesUntil } from "../../domain/schedule/booking/drafts.js";
 import { prepareSearch, timesOn } from "../../domain/schedule/findTime.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { openSchedule } from "../testing/openSchedule.js";
@@ -83,6 +84,12 @@ test("one range may pass midnight, but a slip between am and pm is refused", asy
     const { body } = await salon.owner.attempt("business.save", { hours: { tue: [range] } });
     assert.match(body.error.message, /Closing on Tuesday must be after opening/);
   }
+});
+
+test("an appointment's end can be typed past midnight, by the same rule", () => {
+  assert.equal(minutesUntil({ clock: "23:30" }, "00:45"), 75);
+  assert.equal(minutesUntil({ clock: "23:00" }, "00:00"), 60);
+  assert.ok(minutesUntil({ clock: "14:00" }, "13:00") < 0);
 });
 
 test("the front desk takes no appointments until the owner says so, and anyone can be taken off", async () => {

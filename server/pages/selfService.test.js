@@ -3,7 +3,9 @@ import { test } from "node:test";
 
 import ICAL from "ical.js";
 
+import { limits } from "../../domain/core/limits.js";
 import { DAY, HOUR, MINUTE } from "../../domain/time/units.js";
+import { startCarriers } from "../testing/carriers.js";
 import { FRIDAY, openPages } from "../testing/openPages.js";
 import { newId } from "../testing/testClient.js";
 
@@ -154,4 +156,16 @@ test("the public page shows categories, each member's price and closed days, and
   await owner.change("closure.delete", { id: (await owner.records("closures"))[0].id });
   const match = (await owner.records("notifications")).find(({ kind }) => kind === "waitlist_match");
   assert.match(match.text, /Ben is now free on Sat 5 June, 12:00 pm/);
+});
+
+test("one network cannot fill the waitlist", async (t) => {
+  const salon = await openPages(t);
+  await salon.restart({ ...(await startCarriers(t)).env, PUBLIC_URL: "https://salon.example" });
+  const join = async (email) => {
+    const form = new URLSearchParams({ name: "Jo", email, attempt: newId(), from: "2027-06-01", to: "2027-06-07" });
+    return (await salon.server.request("POST", `${salon.home}/waitlist?serviceId=${salon.service.id}`, form)).body;
+  };
+  for (let count = 0; count < limits.openRequestsPerCaller; count += 1)
+    assert.match(await join(`jo${count}@example.com`), /You are on/);
+  assert.match(await join(JO.email), /Many people on your network/);
 });
