@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 
 import { receiptPage, receiptText } from "../../domain/checkout/receipts/formats.js";
 import { clientPackageIdOf } from "../../domain/checkout/sale/packages.js";
+import { SendFailure } from "../delivery/SendFailure.js";
 import { sellUntaxed } from "../testing/checkoutFixtures.js";
 import { assertFields, openShop } from "../testing/openShop.js";
 import { startTestServer } from "../testing/startTestServer.js";
@@ -145,7 +146,7 @@ test("a text that arrives does not hide an email that failed", async (t) => {
   const salon = await server.createSalon();
   const { id: saleId } = await sellUntaxed(salon, giftCard);
   t.mock.method(server.services.transport, "send", async ({ channel }) => {
-    if (channel === "email") throw Object.assign(new Error("No such mailbox."), { permanent: true });
+    if (channel === "email") throw new SendFailure("final", "No such mailbox.");
     return "sent";
   });
   await salon.owner.post("/receipts", { saleId, channel: "email", to: "gone@example.com" });
