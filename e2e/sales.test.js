@@ -30,7 +30,7 @@ journey("the owner finds a sale, refunds part of it, then the rest to its card",
   await app.screenshot("sales refund");
   await app.tap("Refund $19.44");
   await app.tap("Give refund");
-  await app.see("Part refunded");
+  await app.see("Card refund due");
   assert.equal(await shop.stock(), 3);
 
   await app.screenshot("sales card refund");
@@ -38,6 +38,7 @@ journey("the owner finds a sale, refunds part of it, then the rest to its card",
   await app.type("Approval code", "A1B2");
   await app.tap("Record the refund");
   await app.seeNo("Card refund");
+  await app.see("Part refunded");
 
   await app.tap("Refund");
   await app.tap("Select everything");
