@@ -76,12 +76,14 @@ function* cautionsFor(db, placement, { member, holds, overlaps, now }) {
  */
 export function* checkPlacements(db, placements, now) {
   const ignoredIds = placements.map(({ id }) => id);
+  const ignored = new Set(ignoredIds);
   const checked = [];
-  const earlier = [];
+  const placed = [];
   for (const wanted of placements) {
     const member = yield* db.need("staff", wanted.staffId);
-    const [from, to] = rangeOf(wanted);
-    const holds = yield* holdsDuring(db, from, to + (wanted.bufferMin ?? 0) * MINUTE, ignoredIds);
+    const [from, to] = roomRangeOf(wanted);
+    const holds = (yield* holdsDuring(db, from, to)).filter(({ record }) => !ignored.has(record.id));
+    const earlier = placed.filter((other) => other.from < to && from < other.to).map(({ hold }) => hold);
     const room = yield* findRoom(db, wanted, { earlier: earlier.map(({ record }) => record), ignoredIds });
     const placement = { ...wanted, resourceId: room.resourceId };
     const overlaps = [
@@ -99,7 +101,7 @@ export function* checkPlacements(db, placements, now) {
     const conflicts = overlaps.filter((overlap) => !isFinished(overlap, now) && !(vacated && overlap.resource));
     const cautions = yield* cautionsFor(db, placement, { member, holds, overlaps, now });
     checked.push({ placement, member, conflicts, cautions, headline: conflicts[0]?.headline ?? null });
-    earlier.push(holdOf(placement));
+    placed.push({ from, to, hold: holdOf(placement) });
   }
   return checked;
 }

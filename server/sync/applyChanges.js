@@ -19,6 +19,8 @@ const findApplied = precompiled((db, slot) =>
 
 // Milliseconds after which a batch commits what it has, and lets others write.
 const SLICE = 25;
+// Milliseconds of its own work after which a bounded batch stops, however little it has written.
+const LONGEST_BATCH = 8000;
 
 const NONE = { applied: [], clocks: [] };
 
@@ -65,18 +67,22 @@ export async function applyChanges(services, actor, changes, { sample = false, m
   }
 
   let outcome = NONE;
-  const budget = { records: mostRecords };
+  const budget = { records: mostRecords, time: mostRecords < Infinity ? LONGEST_BATCH : Infinity };
   for (;;) {
     outcome = joined(outcome, await applyRuns(services, actor, runs, budget));
     if (outcome.refusal || outcome.applied.length === changes.length) return outcome;
-    if (budget.records <= 0) return { ...outcome, refusal: tooMuchWork(mostRecords) };
+    if (budget.records <= 0 || budget.time <= 0) return { ...outcome, refusal: tooMuchWork(mostRecords) };
     runs = runs.slice(runs.findIndex(({ inputs }) => inputs[0] === changes[outcome.applied.length]));
     await setImmediate();
   }
 }
 
 const tooMuchWork = (most) =>
-  new Refusal(429, "too_much_work", `One request can write at most ${most} records. Send the rest in another.`);
+  new Refusal(
+    429,
+    "too_much_work",
+    `One request can write at most ${most} records, for ${LONGEST_BATCH / 1000} seconds. Send the rest in another.`,
+  );
 
 function onlyRefusal(error) {
   if (!(error instanceof Refusal)) throw error;
@@ -102,6 +108,7 @@ async function applyRuns(services, actor, runs, budget, failedBefore = null) {
         budget.records -= transaction.stored.length - writtenBefore;
         if (budget.records <= 0 || performance.now() - began > SLICE) break;
       }
+      budget.time -= performance.now() - began;
       return outcome;
     });
   } catch (error) {
