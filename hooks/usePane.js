@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 /** `{ place, width, isDesk, isSide, isFirst }`: where a screen is drawn. `isFirst` is for the first of a side pane. */
 export const PaneContext = createContext({ place: "whole" });
 
-/** `{ host, opened }` while a desk shows a side pane: the name of the screen beside it, and the route that it opened. */
+/** `{ host, opened }` while a desk shows a side pane: the name of the screen beside it, and the routes in it. */
 export const BesideContext = createContext(null);
 
 export const usePane = () => useContext(PaneContext);
@@ -19,5 +19,5 @@ export function usePaneWidth() {
 export function useOpenedBeside(name) {
   const beside = useContext(BesideContext);
   const { isSide } = usePane();
-  return !isSide && beside?.opened.name === name ? beside.opened.params : undefined;
+  return isSide ? undefined : beside?.opened.findLast((route) => route.name === name)?.params;
 }

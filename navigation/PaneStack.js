@@ -41,8 +41,11 @@ function PaneStack({ state: { routes, index: top }, descriptors, navigation }) {
   const names = [tab, ...routes.slice(1).map(({ name }) => name)];
   const places = isDesk ? placesOf(names) : names.map(() => ({ place: "whole" }));
   const { host } = places[top];
-  const [hostName, opened] = [names[host], routes[host + 1]];
-  const beside = useMemo(() => (opened ? { host: hostName, opened } : null), [hostName, opened]);
+  const hostName = names[host];
+  const beside = useMemo(
+    () => (hostName ? { host: hostName, opened: routes.slice(host + 1) } : null),
+    [hostName, host, routes],
+  );
   const hasRail = (index) => isDesk && !WITHOUT_RAIL.includes(names[index]);
 
   return (

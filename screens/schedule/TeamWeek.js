@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import TapSurface, { useTarget } from "../../components/TapSurface.js";
 import { countOf } from "../../domain/core/words.js";
@@ -11,17 +11,25 @@ import { useQuery } from "../../hooks/useRecords.js";
 import { colors, fonts, layout, space } from "../../theme/index.js";
 import NothingBooked from "./NothingBooked.js";
 import Swipeable from "./Swipeable.js";
+import { MOST_TEXT_SCALE } from "./timeline/metrics.js";
 import SmallText from "./timeline/SmallText.js";
+import { fitted } from "./timeline/textWidth.js";
 import WeekBars, { Legend } from "./WeekBars.js";
 import WeekdayHeadings from "./WeekdayHeadings.js";
 
 const WORDY_FROM = 700;
 const NAMES = { narrowest: 64, widest: 130 };
 
-function sizesFor(width) {
+function sizesFor(width, textScale) {
   const names = Math.min(NAMES.widest, Math.max(NAMES.narrowest, width - 7 * layout.touch - space.tight));
   const isWordy = width >= WORDY_FROM;
-  return { names, day: (width - names - space.tight) / 7, row: isWordy ? 58 : 52, isWordy };
+  return {
+    names,
+    day: (width - names - space.tight) / 7,
+    row: Math.round((isWordy ? 58 : 52) * textScale),
+    lettering: (isWordy ? 16 : 12.5) * textScale,
+    isWordy,
+  };
 }
 
 function wordsFor({ off, count, freeMin }, isWordy) {
@@ -51,10 +59,11 @@ function MemberRow({ row: { name, days, count }, index, dayNames, sizes }) {
   const label = `${name}, ${countOf(count, "appointment")}, open their week`;
   return (
     <View style={[styles.row, { height: sizes.row }]}>
-      <View {...useTarget(`${index}`, label)} style={[styles.member, { width: sizes.names }]}>
-        <SmallText strong numberOfLines={2} style={sizes.isWordy && styles.name}>
-          {name}
+      <View style={[styles.member, { width: sizes.names }]}>
+        <SmallText aria-hidden strong numberOfLines={2} style={sizes.isWordy && styles.name}>
+          {fitted(name, sizes.names - space.chip, sizes.lettering)}
         </SmallText>
+        <View {...useTarget(`${index}`, label)} style={StyleSheet.absoluteFill} />
       </View>
       {days.map((day, at) => (
         <DayCell key={at} path={`${index}/${at}`} name={`${name}, ${dayNames[at]}`} day={day} isWordy={sizes.isWordy} />
@@ -66,7 +75,7 @@ function MemberRow({ row: { name, days, count }, index, dayNames, sizes }) {
 /** The team's week as a table: how much each has booked on each day, and where the gaps are. */
 export default function TeamWeek({ dates, today, staffIds, onSwipe, onOpenMember, onOpenDay }) {
   const business = useBusiness();
-  const sizes = sizesFor(usePaneWidth());
+  const sizes = sizesFor(usePaneWidth(), Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE));
   const { rows, hours, shown } = useQuery(teamWeek, dates, staffIds, useNow());
   const dayNames = dates.map((date) => formatDate(date, business));
 

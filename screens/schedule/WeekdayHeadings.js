@@ -13,7 +13,12 @@ export default function WeekdayHeadings({ dates, today, onOpenDay, style }) {
   return (
     <View style={[styles.headings, style]}>
       {dates.map((date, index) => (
-        <Touchable key={index} label={formatDate(date, business)} onPress={() => onOpenDay(date)} style={styles.day}>
+        <Touchable
+          key={index}
+          label={`${formatDate(date, business, "ddd D")} ${formatDate(date, business, "MMMM")}`}
+          onPress={() => onOpenDay(date)}
+          style={styles.day}
+        >
           <SmallText>{formatDate(date, business, "ddd")}</SmallText>
           <SmallText
             strong

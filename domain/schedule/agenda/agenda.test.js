@@ -7,7 +7,15 @@ import { WEEKDAYS } from "../../time/dates.js";
 import { colleaguesFor } from "./colleagues.js";
 import { columnsOn, pageOfDay } from "./columns.js";
 import { dayList, visibleTeam } from "./entries.js";
-import { beyondView, dropTarget, firstMinuteToShow, grabAt, slotAround, startOfSlot } from "./gridPositions.js";
+import {
+  beyondView,
+  dropTarget,
+  firstMinuteToShow,
+  grabAt,
+  scrolledToShow,
+  slotAround,
+  startOfSlot,
+} from "./gridPositions.js";
 import { judgeDrop } from "./judgeDrop.js";
 import { inLanes } from "./lanes.js";
 import { pagesOf } from "./memberPages.js";
@@ -138,6 +146,8 @@ test("a day opens at its first appointment, today at now, and counts what is out
   assert.deepEqual(beyond(14, 18), { side: "earlier", count: 1, minute: 640 });
   assert.deepEqual(beyond(5, 9), { side: "later", count: 2, minute: 640 });
   assert.equal(beyond(10, 14), null);
+  const toShow = (hour) => scrolledToShow([column()], { minute: hour * 60, inView: { from: 480, to: 840 } });
+  assert.deepEqual([11, 16, 22].map(toShow), [480, 720, 1240]);
 });
 
 test("a new booking leaves every other card as it was", () => {

@@ -117,6 +117,7 @@ export function* pageOfDay(db, date, staffIds, { most, turns, startingWith, byRo
   const pages = pagesOf(diaries, most);
   const first = pages.findIndex((page) => page.some(({ id }) => id === startingWith));
   const columns = yield* columnsOf(db, pages.at((Math.max(first, 0) + turns) % pages.length), [date]);
-  const isEmpty = !diaries.some(({ appointments }) => appointments.some((visit) => onGrid(rangeOf(visit))));
+  const bookingsIn = ({ appointments, blocks }) => (byRoom ? [...appointments, ...blocks] : appointments);
+  const isEmpty = !diaries.some((diary) => bookingsIn(diary).some((visit) => onGrid(rangeOf(visit))));
   return { columns, others: diaries.length - columns.length, isEmpty };
 }

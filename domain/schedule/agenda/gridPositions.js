@@ -77,9 +77,17 @@ export const placesOnGrid = (columns, placements) =>
       .map((place) => ({ ...place, columnIndex })),
   );
 
-/** Where reading begins so that `minute` is seen. What is `inView` stays, if it shows that minute already. */
-export const scrolledToShow = (minute, inView) =>
-  minute >= inView.from && minute + LEAD_IN <= inView.to ? inView.from : leadingInTo(minute - 60);
+/**
+ * Where to scroll so that a `minute`, or else the day's start, is seen. What is `inView` stays if it shows that
+ * minute already, and the view is never filled with the night.
+ */
+export function scrolledToShow(columns, { minute, inView, now }) {
+  if (minute >= inView.from && minute + LEAD_IN <= inView.to) return inView.from;
+  const wanted = minute >= 0 ? leadingInTo(minute - 60) : firstMinuteToShow(columns, now);
+  const hours = hoursInUse(columns);
+  if (minute >= hours.to - 60) return wanted;
+  return Math.min(wanted, Math.max(hours.from, hours.to - (inView.to - inView.from)));
+}
 
 /** What a long press takes hold of, if anything: a card to move, or its lower edge to resize. */
 export function grabAt(column, across, minute) {

@@ -25,7 +25,7 @@ function Column({ column, index, label, width, textScale }) {
           <SmallText
             key={key}
             color={colors.pressed}
-            numberOfLines={words.length}
+            numberOfLines={width >= WORDY_FROM ? words.length : 1}
             style={[styles.caption, { top: at * SCALE }]}
           >
             {width >= WORDY_FROM ? words.join("\n") : words[0]}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import TapSurface from "../../../components/TapSurface.js";
-import { firstMinuteToShow, scrolledToShow } from "../../../domain/schedule/agenda/gridPositions.js";
+import { scrolledToShow } from "../../../domain/schedule/agenda/gridPositions.js";
 import { formatDate } from "../../../domain/time/format.js";
 import { useBusiness } from "../../../hooks/useBusiness.js";
 import { useLatest } from "../../../hooks/useLatest.js";
@@ -26,17 +26,16 @@ import { Viewport } from "./Viewport.js";
 /** Scrolls to where each new date or `jump` opens, before the paint. Gives the scroll view's `onLayout`. */
 function useOpeningPlace(viewport, columns, jump) {
   const open = useLatest(() =>
-    viewport.startAt(
-      jump.minute >= 0 ? scrolledToShow(jump.minute, viewport.inView()) : firstMinuteToShow(columns, phone.now()),
-    ),
+    viewport.startAt(scrolledToShow(columns, { minute: jump.minute, inView: viewport.inView(), now: phone.now() })),
   );
   const date = columns[0]?.date;
   useLayoutEffect(() => open.current(), [date, jump, open]);
 
   return ({ nativeEvent: { layout } }) => {
     if (!layout.height) return;
-    if (!viewport.height) open.current();
+    const isFirst = !viewport.height;
     viewport.note({ height: layout.height });
+    if (isFirst) open.current();
   };
 }
 

@@ -5,8 +5,8 @@ export const SCALE = 1.8;
 export const DAY_HEIGHT = MINUTES_PER_DAY * SCALE;
 export const GUTTER = 46;
 export const NARROWEST_COLUMN = 94;
-/** Anything narrower has room for a first name only. */
-export const ROOMY_FROM = 62;
+/** Anything narrower has no room for captions. */
+export const ROOMY_FROM = 68;
 export const LINE = 15;
 export const MOST_TEXT_SCALE = 1.3;
 export const CORNER = 10;
