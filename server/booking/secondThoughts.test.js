@@ -346,6 +346,8 @@ test("the next visit starts from the last one's weekday, time and member, and sh
   await salon.setStatus(await salon.bookJo("14:10", "2026-12-31", { staffId, note: "9.1 + 10.2" }), "completed");
   const habit = await salon.read(habitOf, { id: salon.clientId, rebookAfterDays: 30 }, null, time);
   assert.deepEqual([habit.from, habit.weeks, habit.clock], ["2027-01-07", 4, "14:10"]);
+  assert.equal((await salon.read(habitOf, { id: salon.clientId, rebookAfterDays: 42 }, null, time)).weeks, 6);
+  assert.equal((await salon.read(habitOf, { id: salon.clientId, rebookAfterDays: null }, null, time)).weeks, 4);
 
   const draft = {
     id: newId(),

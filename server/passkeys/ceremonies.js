@@ -1,12 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import {
-  generateAuthenticationOptions,
-  generateRegistrationOptions,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
-} from "@simplewebauthn/server";
-
 import { limits } from "../../domain/core/limits.js";
 import { clash, Refusal } from "../../domain/core/refusal.js";
 import { toIso } from "../../domain/time/units.js";
@@ -16,6 +9,9 @@ import { CHALLENGE_LIFETIME, rememberChallenge, spendChallenge } from "./challen
 const SIGN_IN = "sign-in";
 // ES256 and RS256, which every phone and browser offers.
 const ALGORITHMS = [-7, -257];
+
+// Loaded on first use, as it would be a quarter of the server's start.
+const webAuthn = () => import("@simplewebauthn/server");
 
 const notAccepted = () =>
   new Refusal(400, "passkey_refused", "That passkey was not accepted. Try again, or use an emailed code.");
@@ -48,6 +44,7 @@ export async function beginAdding(services, { userId, email }) {
   if (existing.length >= limits.passkeysPerUser) {
     throw clash("too_many_passkeys", `You can have at most ${limits.passkeysPerUser} passkeys. Remove one first.`);
   }
+  const { generateRegistrationOptions } = await webAuthn();
   const options = await generateRegistrationOptions({
     rpName: "Chairside",
     rpID: domainOf(services),
@@ -63,6 +60,7 @@ export async function beginAdding(services, { userId, email }) {
 }
 
 export async function finishAdding(services, { userId }, { credential: response, name }) {
+  const { verifyRegistrationResponse } = await webAuthn();
   const { registrationInfo } = await check(verifyRegistrationResponse, services, userId, {
     response,
     supportedAlgorithmIDs: ALGORITHMS,
@@ -89,6 +87,7 @@ export async function finishAdding(services, { userId }, { credential: response,
 
 export async function beginSignIn(services) {
   const request = { rpID: domainOf(services), userVerification: "required", timeout: CHALLENGE_LIFETIME };
+  const { generateAuthenticationOptions } = await webAuthn();
   return issue(services, SIGN_IN, await generateAuthenticationOptions(request));
 }
 
@@ -103,6 +102,7 @@ export async function finishSignIn(services, response) {
     .executeTakeFirst();
   if (!passkey) throw notAccepted();
 
+  const { verifyAuthenticationResponse } = await webAuthn();
   const { authenticationInfo } = await check(verifyAuthenticationResponse, services, SIGN_IN, {
     response,
     credential: { id: response.id, publicKey: Buffer.from(passkey.publicKey, "base64url"), counter: passkey.counter },
