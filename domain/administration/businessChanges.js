@@ -31,6 +31,7 @@ const editable = businessBasics.extend({
   keepWallTimes: z.boolean("Whether to keep clock times must be true or false."),
   address: optionalText("The address", 300),
   taxNumber: clearable(optionalText("The tax number", 40)),
+  tipOnReader: z.boolean("Whether the reader asks for the tip must be true or false."),
   clock24: z.boolean("The 24-hour clock must be true, false, or null to follow the country.").nullable(),
 });
 

@@ -40,7 +40,7 @@ export class Tally {
       add(practice ? totals.practice : totals.kind, item.kind, item.netCents);
       if (practice) continue;
       if (clientId) add(totals.client, clientId, item.netCents);
-      this.#addWork("staff", item.staffId, item);
+      if (item.staffId) this.#addWork("staff", item.staffId, item);
       if (item.kind === "service") this.#addWork("service", item.refId, item);
     }
   }

@@ -3,6 +3,7 @@ import { inSequence } from "../core/order.js";
 import { movedAt } from "./books/entries.js";
 import { withoutCardNumbers } from "../core/cardNumbers.js";
 import { saleDetails } from "./sale/queries.js";
+import { asRungUp } from "./sale/readerExtras.js";
 
 // What a phone gives back to a server that was restored from an older backup.
 
@@ -37,7 +38,7 @@ function* stepsToRingUp(db, { sale, lines }, lostIds, last) {
     {
       about: sale.id,
       type: "sale.save",
-      data: { ...sale, lines: kept, alreadyTaken, former: { number: sale.number, last } },
+      data: { ...asRungUp(sale), lines: kept, alreadyTaken, former: { number: sale.number, last } },
     },
   ];
 }

@@ -10,6 +10,8 @@ export const limits = {
   noteLength: 5000,
   amountCents: 1_000_000_000,
   linesPerSale: 500,
+  slipLines: 60,
+  slipLineLength: 100,
   lineQuantity: 9999,
   packageSessions: 1000,
   codeLength: 40,

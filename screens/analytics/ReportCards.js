@@ -16,7 +16,13 @@ import RevenueBars from "./RevenueBars.js";
 import { sessionWords } from "./sessionWords.js";
 import SourceShares from "./SourceShares.js";
 
-const KIND_NAMES = { service: "Services", product: "Products", package: "Packages", custom: "Fees and other items" };
+const KIND_NAMES = {
+  service: "Services",
+  product: "Products",
+  package: "Packages",
+  custom: "Fees and other items",
+  surcharge: "Card surcharges",
+};
 
 function Figure({ label, value, detail, children }) {
   return (

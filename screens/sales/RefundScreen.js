@@ -106,6 +106,7 @@ function RefundForm({ details, depositFor, navigation, onSending }) {
           <AmountRow label="Items, after discounts" value={money(plan.netCents)} />
           <AmountRow label="Tax" value={money(plan.taxCents)} />
           {plan.tipCents > 0 && <AmountRow label="Tip" value={money(plan.tipCents)} />}
+          {plan.feeCents > 0 && <AmountRow label="Card surcharge" value={money(plan.feeCents)} />}
           <AmountRow strong label="To refund" value={money(plan.amountCents)} />
         </Card>
       )}

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { receiptOf } from "../../domain/checkout/receipts/receipt.js";
 import { moneyOnRecord } from "../../store/simulation/invariants.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { backUpInMemory } from "../testing/backUpInMemory.js";
@@ -79,6 +80,42 @@ test("the books are the same after a restore, with credit, tax in the prices and
   await restoreUnder([await phoneOf(owner)], restore);
   assert.deepEqual(await books(), before);
 });
+
+for (const stepsKept of [0, 2, 3, 4]) {
+  test(`a reader's tips and surcharges come back once, to a backup made after ${stepsKept} steps`, async () => {
+    const shop = await openShop(server);
+    const sale = shop.cart([shop.cut(), shop.shampoo()], { tipCents: 300 });
+    const card = { id: newId(), method: "card_reader" };
+    const steps = [
+      () => shop.owner.change("sale.save", sale),
+      () => shop.pay(sale, { ...card, amountCents: 3000, status: "pending" }),
+      () =>
+        shop.pay(sale, {
+          ...card,
+          amountCents: 3560,
+          tipCents: 500,
+          feeCents: 60,
+          slip: [{ label: "AID", value: "A0" }],
+        }),
+      () => shop.pay(sale, { method: "card_reader", amountCents: 5650, tipCents: 700, feeCents: 90 }),
+      () => shop.refund(sale, [sale.lines[1]]),
+    ];
+    for (const step of steps.slice(0, stepsKept)) await step();
+    const restore = await backUpInMemory(server);
+    for (const step of steps.slice(stepsKept)) await step();
+
+    const phone = await phoneOf(shop.owner);
+    const receipt = () => ({ ...phone.read(receiptOf, sale.id), when: null });
+    const before = receipt();
+    await restoreUnder([phone], restore);
+    assert.deepEqual(receipt(), before);
+    assertFields(await shop.stored(sale), { totalCents: 9210, feeCents: 150, refundedCents: 2196, needsReview: false });
+    assert.deepEqual(
+      (await shop.childrenOf("commissions", sale)).map(({ tipCents }) => tipCents),
+      [1500],
+    );
+  });
+}
 
 test("a card refund that went through after the backup is not asked for again", async () => {
   const shop = await openShop(server);

@@ -33,8 +33,11 @@ function standing({ all, read }) {
     .flatMap(({ returns }) => returns)
     .filter(({ status, practice }) => status !== "succeeded" && !practice);
   const { giftCards, credit } = read(owedReport);
+  const feesOf = (records) => sum(records, ({ id, saleId = id, feeCents = 0 }) => (closed.has(saleId) ? feeCents : 0));
+  const feeCents = feesOf(sales) - feesOf(all("refunds"));
   return {
-    revenueCents: total(sold, "netCents") - total(sold, "refundedNetCents"),
+    feeCents,
+    revenueCents: total(sold, "netCents") - total(sold, "refundedNetCents") + feeCents,
     taxCents: total(sold, "taxCents") - total(sold, "refundedTaxCents"),
     tipCents: read(earningsReport, EVERY_DAY).total.tipCents,
     prepaidCents: giftCards.cents + credit.cents,
@@ -67,7 +70,7 @@ for (const [currency, dearest] of Object.entries(DEAREST)) {
         // After a move west, tomorrow may have begun already.
         const length = daysBetween(FIRST_DAY, trade.today()) + 2;
         const tills = Array.from({ length }, (_, day) => trade.read(tillReport, addDays(FIRST_DAY, day)));
-        for (const part of PARTS) assert.equal(books[`${part}Cents`], total(tills, `${part}Cents`), part);
+        for (const part of [...PARTS, "fee"]) assert.equal(books[`${part}Cents`], total(tills, `${part}Cents`), part);
         assert.equal(books.moneyCents, total(tills, "netCents"));
 
         const mayChange = [trade.today(), offlineAt && bookDateOf(trade.all("businesses")[0], offlineAt)];
@@ -79,8 +82,20 @@ for (const [currency, dearest] of Object.entries(DEAREST)) {
       for (const { type } of trade.applied) seen.add(type);
       for (const { kind } of trade.all("refunds")) seen.add(kind);
       for (const { method } of trade.all("payments")) seen.add(method);
+      if (trade.all("sales").some((sale) => sale.closedAt && sale.readerTipCents)) seen.add("a reader's tip");
+      if (trade.all("refunds").some((refund) => refund.feeCents)) seen.add("a surcharge refunded");
     }
-    for (const event of ["items", "void", "excess", "credit", "gift_card", "refund.settle", "till.move"]) {
+    for (const event of [
+      "items",
+      "void",
+      "excess",
+      "credit",
+      "gift_card",
+      "refund.settle",
+      "till.move",
+      "a reader's tip",
+      "a surcharge refunded",
+    ]) {
       assert.ok(seen.has(event), `No run had ${event}.`);
     }
   });
@@ -103,7 +118,7 @@ test("the server's stored tallies follow every change, and each figure is the su
     trade.step();
   }
   const books = await ask("/books");
-  for (const figure of [...PARTS, "money"]) {
+  for (const figure of [...PARTS, "fee", "money"]) {
     const { cents, entries } = await ask("/books/entries", { figure });
     assert.deepEqual([cents, total(entries, "cents")], Array(2).fill(books[`${figure}Cents`]), figure);
   }

@@ -1,6 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { priceCart } from "../../domain/checkout/cart/priceCart.js";
+import { receiptEmail, receiptPage } from "../../domain/checkout/receipts/formats.js";
+import { receiptOf } from "../../domain/checkout/receipts/receipt.js";
+import { createCartStore } from "../../store/checkout/cartStore.js";
+import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";
@@ -105,4 +110,77 @@ test("a card refund is pending before it settles, and a failed one can be tried 
 test("a card number sent with a payment is not stored", async () => {
   const { shop, sale } = await startCharging({ id: newId(), cardNumber: "4242424242424242" });
   assert.doesNotMatch(JSON.stringify(await shop.childrenOf("payments", sale)), /42424242/);
+});
+
+const byReader = (amountCents, fields) => ({ method: "card_reader", amountCents, processorRef: "r", ...fields });
+
+test("a reader's tip and surcharge join the sale, reach staff and the receipt, and come back with refunds", async () => {
+  const shop = await openShop(server);
+  const ben = await shop.addStaff();
+  const sale = await shop.open([
+    shop.cut({ unitCents: 6000 }),
+    shop.cut({ unitCents: 4000, staffId: ben.user.staffId }),
+  ]);
+  const { id } = await shop.pay(sale, byReader(5000, { status: "pending" }));
+  const slip = [
+    { label: "Card", value: "4111 1111 1111 1111" },
+    { label: "<b>APPROVED", value: "" },
+  ];
+  await shop.pay(sale, byReader(7128, { id, tipCents: 2000, feeCents: 128, slip }));
+
+  const phone = await createTestPhone(server, { session: shop.owner });
+  const carts = createCartStore(phone);
+  const bill = phone.read(priceCart, carts.find({ saleId: sale.id }), phone.now());
+  assertFields(bill, { totalCents: 12_928, dueCents: 5800 });
+  await shop.owner.change("sale.save", { ...sale, tipCents: 2000 });
+  await carts.takeByHand(bill, { id: newId(), method: "cash", amountCents: 5800 });
+  await phone.sync();
+  assertFields(await shop.stored(sale), { status: "paid", tipCents: 2000, overpaidCents: 0, needsReview: false });
+  assert.deepEqual(
+    (await ben.records("commissions")).map(({ tipCents }) => tipCents),
+    [800],
+  );
+
+  const receipt = phone.read(receiptOf, sale.id);
+  assert.match(
+    receiptEmail(receipt).text,
+    /Ana: \$12.00\nTip for Ben: \$8.00\nCard surcharge: \$1.28\nTotal: \$129.28/,
+  );
+  assert.match(receiptEmail(receipt).text, /\nCard: •••• 1111\n<b>APPROVED\n/);
+  assert.match(receiptPage(receipt), /&lt;b&gt;APPROVED/);
+
+  assertFields(await shop.refund(sale, [sale.lines[1]]), { feeCents: 43, amountCents: 4363 });
+  assertFields(await shop.refund(sale, [sale.lines[0]], {}, { refundTip: true }), { feeCents: 85, amountCents: 8565 });
+  assert.deepEqual((await ben.records("commissions")).map(({ tipCents }) => tipCents).sort(), [-800, 0, 800]);
+  assert.equal(await shop.spend(), 0);
+});
+
+test("a reader's tip follows the cashier's split, and only the excess beyond it is an overpayment", async () => {
+  const shop = await openShop(server);
+  const [ana, ben] = [shop.owner, await shop.addStaff()].map(({ user }) => user.staffId);
+  const tipSplit = [
+    { staffId: ana, cents: 100 },
+    { staffId: ben, cents: 300 },
+  ];
+  const sale = await shop.open([shop.cut()], { tipCents: 400, tipSplit });
+  const attempt = (fields) => shop.owner.attempt("payment.record", shop.payment(sale, fields));
+  await assertRefused(attempt({ tipCents: 1 }), 422, /Only an approved card reader/);
+  await assertRefused(attempt(byReader(100, { tipCents: 60, feeCents: 41 })), 422, /part of the amount/);
+  await assertRefused(attempt(byReader(6601, { tipCents: 800 })), 422, /Only \$58.00 is due/);
+
+  await shop.pay(sale, byReader(6650, { tipCents: 800, alreadyTaken: true }));
+  assertFields(await shop.stored(sale), {
+    tips: [
+      { staffId: ana, cents: 300 },
+      { staffId: ben, cents: 900 },
+    ],
+    overpaidCents: 50,
+  });
+});
+
+test("a tipped approval that comes after the sale was paid changes none of its figures", async () => {
+  const shop = await openShop(server);
+  const sale = await shop.sell([shop.cut()]);
+  await shop.pay(sale, byReader(6400, { tipCents: 1000, alreadyTaken: true }));
+  assertFields(await shop.stored(sale), { totalCents: 5400, tipCents: 0, overpaidCents: 6400, needsReview: true });
 });

@@ -55,14 +55,20 @@ export function randomTrade(seed, currency, dearest) {
       Array.from({ length: amount(3) }, () => lineOf(pick(["service", "service", "product", "package", "custom"]))),
       { discountType: "percent", discountValue: pick([0, 0, 12.5]), tipCents: pick([0, amount()]) },
     );
-  const paymentOf = (saleId, amountCents, fields) => ({
-    id: newId(),
-    saleId,
-    amountCents,
-    method: amountCents ? pick(MONEY) : "cash",
-    status: "succeeded",
-    ...fields,
-  });
+  function withReaderExtras(payment) {
+    if (payment.method !== "card_reader" || payment.status !== "succeeded") return payment;
+    const [tipCents, feeCents] = [pick([0, amount()]), pick([0, amount(dearest / 50)])];
+    return { ...payment, tipCents, feeCents, amountCents: payment.amountCents + tipCents + feeCents };
+  }
+  const paymentOf = (saleId, amountCents, fields) =>
+    withReaderExtras({
+      id: newId(),
+      saleId,
+      amountCents,
+      method: amountCents ? pick(MONEY) : "cash",
+      status: "succeeded",
+      ...fields,
+    });
 
   function sell(cart, { upTo = Infinity, at, ...payment } = {}) {
     attempt("sale.save", cart, at);
@@ -78,6 +84,7 @@ export function randomTrade(seed, currency, dearest) {
 
   const actions = {
     sell: () => sell(anyCart()),
+    sellByReader: () => sell(anyCart(), { method: "card_reader" }),
     partPay: () => sell(anyCart(), { upTo: amount(dearest / 10) }),
     startCard: () => sell(anyCart(), { method: "card_reader", status: "pending" }),
     practise: () => sell(cartOf([lineOf("service")]), { method: "card_reader", practice: true }),
@@ -106,7 +113,10 @@ export function randomTrade(seed, currency, dearest) {
         "payments",
         ({ status }) => status !== "succeeded",
         (payment) =>
-          attempt("payment.record", { ...payment, status: pick(["succeeded", "failed"]), processorRef: "r" }),
+          attempt(
+            "payment.record",
+            withReaderExtras({ ...payment, status: pick(["succeeded", "failed"]), processorRef: "r" }),
+          ),
       ),
     void: () => withSale("open", ({ sale }) => attempt("sale.void", { id: sale.id })),
     overpay: () =>

@@ -9,9 +9,9 @@ export const figureName = z
   .string("Name a figure, such as revenue.")
   .regex(
     new RegExp(
-      `^((revenue|tax)(:[\\d.]{1,8})?|tip|prepaid|unsettled|money|paidIn|paidOut|method:(${Object.keys(METHOD_NAMES).join("|")}))$`,
+      `^((revenue|tax)(:[\\d.]{1,8})?|tip|fee|prepaid|unsettled|money|paidIn|paidOut|method:(${Object.keys(METHOD_NAMES).join("|")}))$`,
     ),
-    "The figure is revenue, tax, tip, prepaid, unsettled, money, paidIn or paidOut, or one such as tax:19 or method:cash.",
+    "The figure is revenue, tax, tip, fee, prepaid, unsettled, money, paidIn or paidOut, or one such as tax:19 or method:cash.",
   );
 
 /** The sum of several results of `figuresOf`. */
@@ -31,6 +31,7 @@ export function booksFrom(figures) {
   });
   return {
     revenueCents: of("revenue"),
+    feeCents: of("fee"),
     taxCents: of("tax"),
     tipCents: of("tip"),
     prepaidCents: of("prepaid"),

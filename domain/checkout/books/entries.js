@@ -37,19 +37,28 @@ const itemOf = (sale, line, { qty, netCents, taxCents }, sign) => ({
   sessionCents: sign * sessionValue({ ...line, qty }),
 });
 
+const SURCHARGE = { kind: "surcharge", name: "Card surcharge", taxable: false };
+
+/** A sale's or a refund's surcharge is revenue with no tax, and nobody's work. */
+const surchargeItems = (sale, { feeCents }, sign) =>
+  feeCents ? [itemOf(sale, SURCHARGE, { qty: 1, netCents: feeCents, taxCents: 0 }, sign)] : [];
+
 /** What was sold and refunded in a span of time. */
 export function* tradeEntries(db, span) {
   const entries = [];
   for (const sale of yield* db.during("sales", ...span)) {
     const { id, closedAt, clientId, practice, tipCents } = sale;
     const items = (yield* db.find("saleLines", "saleId", id)).map((line) => itemOf(sale, line, line, 1));
+    items.push(...surchargeItems(sale, sale, 1));
     entries.push({ id, type: "sale", at: closedAt, saleId: id, clientId, practice, items, tipCents });
   }
-  for (const { id, saleId, createdAt, practice, lines, tipCents, returns } of yield* db.during("refunds", ...span)) {
+  for (const refund of yield* db.during("refunds", ...span)) {
+    const { id, saleId, createdAt, practice, lines, tipCents, returns } = refund;
     if (!isWithin(span, createdAt)) continue;
     const sale = yield* db.need("sales", saleId);
     const items = [];
     for (const back of lines) items.push(itemOf(sale, yield* db.need("saleLines", back.lineId), back, -1));
+    items.push(...surchargeItems(sale, refund, -1));
     const { clientId } = sale;
     entries.push({
       id,
@@ -110,6 +119,7 @@ const postItem = (item) =>
 const postTrade = ({ type, items, tipCents }) => [
   ...items.flatMap(postItem),
   ["tip", tipCents],
+  ["fee", items.find(({ kind }) => kind === SURCHARGE.kind)?.netCents],
   ["unsettled", -sum(items, (item) => item.netCents + item.taxCents) - tipCents],
   [`count:${type}`, 1],
 ];

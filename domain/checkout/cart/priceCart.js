@@ -7,6 +7,7 @@ import { checkValue, couponFault } from "../sale/coupons.js";
 import { giftLineName } from "../sale/giftCards.js";
 import { listedPrice } from "../sale/listedPrice.js";
 import { saleDetails } from "../sale/queries.js";
+import { asRungUp } from "../sale/readerExtras.js";
 import { CATALOGUES } from "../sale/saleLines.js";
 import { packagesBought } from "../sale/sessions.js";
 import { balanceOf, checkFigures, saleTotals, tipChoices } from "../sale/totals.js";
@@ -81,7 +82,7 @@ function* currentTerms(db, cart, now) {
 }
 
 function frozenTerms({ sale, lines }) {
-  const { id, clientId, staffId, taxRatePct, discountType, discountValue, coupon, tipCents, tipSplit } = sale;
+  const { id, clientId, staffId, taxRatePct, discountType, discountValue, coupon, tipCents, tipSplit } = asRungUp(sale);
   return {
     sale: {
       id,
@@ -99,6 +100,8 @@ function frozenTerms({ sale, lines }) {
   };
 }
 
+const figuresWithExtras = ({ tips, tipCents, feeCents, totalCents }) => ({ tips, tipCents, feeCents, totalCents });
+
 /**
  * A cart as the Checkout screen shows it, with `sale` as the data of `sale.save`. It follows the
  * catalogue until the first payment, and the saved sale from then on. `dueCents` is what to ask
@@ -108,7 +111,7 @@ export function* priceCart(db, cart, now) {
   const saved = yield* saleDetails(db, cart.id);
   const { bought = [], ...terms } = saved?.frozen ? frozenTerms(saved) : yield* currentTerms(db, cart, now);
   const { sale } = terms;
-  const totals = saleTotals(sale);
+  const totals = { ...saleTotals(sale), ...(saved?.frozen && figuresWithExtras(saved.sale)) };
   const lines = [];
   for (const line of totals.lines)
     lines.push(yield* describeLine(db, { ...sale, bought, frozen: saved?.frozen }, line));

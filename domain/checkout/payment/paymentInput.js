@@ -1,7 +1,9 @@
 import { z } from "zod";
 
-import { cents, id, maskedText, optionalText, text } from "../../core/fields.js";
+import { cents, id, maskedText, optionalText } from "../../core/fields.js";
+import { limits } from "../../core/limits.js";
 import { knownCodeText } from "../sale/coupons.js";
+import { withoutExtras } from "../sale/readerExtras.js";
 
 export const METHOD_NAMES = {
   cash: "Cash",
@@ -29,6 +31,8 @@ export const cardStatus = z
   .enum(["pending", "succeeded", "failed", "unknown", "cancelled"], "The status is pending, succeeded or failed.")
   .transform((status) => STORED_AS[status] ?? status);
 
+const slipText = maskedText("A line of the card slip", limits.slipLineLength);
+
 /** What a reader or terminal reports. A card's number has no place here. */
 export const cardDetails = {
   processorRef: maskedText("The processor's reference", 200).min(1, "The processor's reference is required.").nullish(),
@@ -36,10 +40,16 @@ export const cardDetails = {
   declineReason: maskedText("The reason", 500).nullish(),
   reader: z
     .object({
-      id: text("The reader's id", 200),
+      id: maskedText("The reader's id", 200).min(1, "The reader's id is required."),
       serviceId: optionalText("The reader's service id", 40).nullish(),
       timestamp: optionalText("The reader's timestamp", 60).nullish(),
+      cannotReverse: z.boolean().optional(),
     })
+    .nullish(),
+  // The lines that the card's bank wants on the client's receipt.
+  slip: z
+    .array(z.object({ label: slipText, value: slipText }))
+    .max(limits.slipLines, `A card slip can have at most ${limits.slipLines} lines.`)
     .nullish(),
 };
 
@@ -50,6 +60,8 @@ export const paymentInput = z
     method: z.enum(Object.keys(METHOD_NAMES), "Pay by card_reader, card_manual, cash, check, gift_card or credit."),
     amountCents: cents("The amount"),
     status: cardStatus,
+    tipCents: cents("The reader's tip").optional(),
+    feeCents: cents("The surcharge").optional(),
     tenderedCents: cents("The cash handed over").nullish(),
     checkNumber: maskedText("The check number", 40).nullish(),
     giftCardCode: knownCodeText("The gift card's code").nullish(),
@@ -69,6 +81,17 @@ export const paymentInput = z
   .refine((data) => isCard(data) || isReturnedSpending(data) || !data.practice, {
     path: ["practice"],
     error: "Only a card payment can be for practice.",
+  })
+  .refine(
+    (data) => !(data.tipCents || data.feeCents) || (data.method === "card_reader" && data.status === "succeeded"),
+    {
+      path: ["tipCents"],
+      error: "Only an approved card reader payment can add a tip or a surcharge.",
+    },
+  )
+  .refine((data) => withoutExtras(data) >= 0, {
+    path: ["tipCents"],
+    error: "The tip and the surcharge are part of the amount, so they cannot be more than it.",
   })
   // A gift card's code may end in letters.
   .refine((data) => data.method === "gift_card" || /^\d{4}$/.test(data.last4 ?? "0000"), {

@@ -1,6 +1,7 @@
 import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
 import { closeSale } from "../sale/closeSale.js";
+import { withExtras, withoutExtras } from "../sale/readerExtras.js";
 import { isReturnedSpending, isStoredValue, METHOD_NAMES, paymentInput } from "./paymentInput.js";
 import { checkNotMixed, isPracticeSale } from "./practice.js";
 import { money, spendStoredValue } from "./storedValue.js";
@@ -40,6 +41,7 @@ function* countPayment(ctx, scrutiny, before, payment) {
   let sale = before;
   if (sale.status === "open") {
     sale = { ...sale, practice: isPracticeSale(payments) };
+    if (payment.tipCents || payment.feeCents) sale = withExtras(sale, yield* linesOf(ctx, sale.id), payment);
     if ((yield* balanceNow(ctx, sale)).dueCents === 0) sale = yield* closeSale(ctx, scrutiny, sale);
   }
   const overpaidCents = yield* overpaymentOf(ctx, sale);
@@ -47,7 +49,8 @@ function* countPayment(ctx, scrutiny, before, payment) {
   return yield* scrutiny.store({ ...sale, overpaidCents });
 }
 
-function* checkPayable(ctx, scrutiny, sale, { amountCents }) {
+function* checkPayable(ctx, scrutiny, sale, payment) {
+  const amountCents = withoutExtras(payment);
   if (!mayHandle(ctx.actor, sale)) scrutiny.object(notTheirSale(), "A colleague took a payment for it.");
   if (sale.status !== "open") scrutiny.object(notOpen(sale), `It was ${sale.status} on another phone.`);
   const { dueCents, pending } = yield* balanceNow(ctx, sale);
@@ -136,7 +139,7 @@ function* settlePayment(ctx, earlier, data) {
 
   // The bank has moved the money, whatever has become of the sale meanwhile.
   const scrutiny = new Scrutiny(ctx, true);
-  if (payment.amountCents > earlier.amountCents) scrutiny.note("The card was charged more than was asked.");
+  if (withoutExtras(payment) > earlier.amountCents) scrutiny.note("The card was charged more than was asked.");
   checkNotMixed(scrutiny, yield* ctx.find("payments", "saleId", sale.id), payment);
   if (sale.status === "voided") scrutiny.note("A card was approved after the sale was voided.");
   yield* countPayment(ctx, scrutiny, sale, payment);

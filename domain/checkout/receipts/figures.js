@@ -19,16 +19,17 @@ function taxRows(business, sale, lines) {
   }));
 }
 
-/** The same figures in at most four rows. */
+/** The same figures in a few short rows. */
 export const briefRows = (business, sale) =>
   [
     { label: "Subtotal", cents: sale.subtotalCents, always: true },
     { label: "Discount", cents: -sale.discountCents - sale.couponCents },
     { label: taxTitle(business, sale), cents: sale.taxCents, always: true },
     { label: "Tip", cents: sale.tipCents },
+    { label: "Surcharge", cents: sale.feeCents },
   ].flatMap(({ always, ...row }) => (always || row.cents ? row : []));
 
-/** From the subtotal to the tips, for a sale and lines that have their totals. */
+/** From the subtotal to the tips and any surcharge, for a sale and lines that have their totals. */
 export function* figureRows(db, sale, lines) {
   const rows = [{ label: "Subtotal", cents: sale.subtotalCents }];
   if (sale.discountCents) {
@@ -46,7 +47,9 @@ export function* figureRows(db, sale, lines) {
     rows.push({ label: `Tip for ${member.name}`, cents });
     unnamed -= cents;
   }
-  return unnamed ? [...rows, { label: "Tip", cents: unnamed }] : rows;
+  if (unnamed) rows.push({ label: "Tip", cents: unnamed });
+  if (sale.feeCents) rows.push({ label: "Card surcharge", cents: sale.feeCents });
+  return rows;
 }
 
 /** "Cash", "Check 1042" or "Visa ending 4242" */

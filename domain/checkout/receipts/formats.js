@@ -1,7 +1,7 @@
 import { html } from "../../core/html.js";
 import { printedPage, table } from "./paper.js";
 
-const textRow = ({ label, value, note }) => `${label}${note ? ` (${note})` : ""}: ${value}`;
+const textRow = ({ label, value, note }) => [note ? `${label} (${note})` : label, value].filter(Boolean).join(": ");
 const block = (lines) => lines.filter(Boolean).join("\n");
 const heading = ({ businessName, address, taxId, title, when, clientName, practiceNote }) => [
   ...[businessName, address, taxId, title, when],
@@ -17,6 +17,7 @@ export const receiptEmail = (receipt) => ({
     [...receipt.figures, totalRow(receipt)].map(textRow),
     receipt.payments.map(textRow),
     receipt.balances.map(textRow),
+    ...receipt.slips.map((slip) => slip.map(textRow)),
     ["Thank you."],
   ]
     .map(block)
@@ -42,5 +43,6 @@ export const receiptPage = (receipt) =>
     table([totalRow(receipt)], "total"),
     table(receipt.payments),
     receipt.balances.length > 0 && table(receipt.balances),
+    ...receipt.slips.map((slip) => table(slip)),
     html`<p>Thank you.</p>`,
   ]);

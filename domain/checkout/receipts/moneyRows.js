@@ -27,6 +27,12 @@ export function moneyRows(details, money) {
   return [...paid, ...returned, ...(overpaidCents ? [{ label: "Overpaid", value: money(overpaidCents) }] : [])];
 }
 
+/** The reader's own lines for each card payment and refund that went through. */
+export const slipsOf = ({ payments, refunds }) =>
+  [...payments, ...refunds.flatMap(({ returns }) => returns)]
+    .filter((part) => wentThrough(part) && part.slip?.length)
+    .map(({ slip }) => slip);
+
 /** How a paid sale stands, as `{ state, title, amount, detail? }`. Only money that has gone back counts as refunded. */
 export function outcomeOf({ sale, lines, refunds }, money) {
   const parts = refunds.flatMap(({ kind, returns }) => (kind === "items" ? returns : []));

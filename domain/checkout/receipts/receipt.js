@@ -5,7 +5,7 @@ import { issuerOf } from "../../business/pastDetails.js";
 import { formatMoney } from "../../money/currency.js";
 import { formatDay, formatDayAndTime, formatTime } from "../../time/format.js";
 import { figureRows } from "./figures.js";
-import { balanceRows, changeOf, moneyRows, outcomeOf } from "./moneyRows.js";
+import { balanceRows, changeOf, moneyRows, outcomeOf, slipsOf } from "./moneyRows.js";
 
 function noteOn(line, money, business) {
   // Whoever tops up a card need not be the one who may spend it.
@@ -64,6 +64,7 @@ export function* receiptOf(db, saleId) {
     figures: (yield* figureRows(db, sale, lines)).map(inWords),
     total: money(sale.totalCents),
     payments: moneyRows(details, money),
+    slips: slipsOf(details),
     balances: yield* balanceRows(db, details, money),
     lastChange: last && changeOf(last) && outcome.state === "paid" ? money(changeOf(last)) : null,
     isBookedAhead: lines.some(({ bookedFor }) => bookedFor),

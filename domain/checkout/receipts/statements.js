@@ -39,6 +39,7 @@ export function booksStatement(books, business) {
   const taxName = taxNameOf(business);
   const row = (label, figure, note) => ({ label, figure, note, value: money(books[`${figure}Cents`]) });
   const ifAny = (label, figure, note) => books[`${figure}Cents`] !== 0 && row(label, figure, note);
+  const surcharges = books.feeCents ? `, with ${money(books.feeCents)} of card surcharges` : "";
   const rateRow = ({ ratePct, netCents, taxCents }) => ({
     label: ratePct ? `${taxName} ${ratePct}%` : "Not taxed",
     note: `On ${money(netCents)} of revenue`,
@@ -48,7 +49,7 @@ export function booksStatement(books, business) {
   return [
     section("Money by method", [...methodRows(books.methods, money), { ...row("Takings", "money"), strong: true }]),
     section("What it was for", [
-      row("Revenue", "revenue", `${countOf(books.saleCount, "sale")}, after discounts and refunds`),
+      row("Revenue", "revenue", `${countOf(books.saleCount, "sale")}, after discounts and refunds${surcharges}`),
       row(taxName, "tax"),
       row("Tips", "tip"),
       ifAny("Prepaid", "prepaid", "Gift cards and deposits sold, less those spent"),

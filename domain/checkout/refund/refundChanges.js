@@ -177,7 +177,8 @@ export const refundChanges = {
 
       if (part.status === "succeeded") {
         if (outcome.status !== "succeeded") throw alreadyReturned();
-        if (!isCard(part)) yield* noteReturnedTwice(ctx, refund);
+        const isAnother = part.processorRef && outcome.processorRef && part.processorRef !== outcome.processorRef;
+        if (!isCard(part) || isAnother) yield* noteReturnedTwice(ctx, refund);
         return;
       }
       // An older attempt's failure must not unlock the one that a reader is working on.

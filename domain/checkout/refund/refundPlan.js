@@ -99,6 +99,15 @@ function planLines(details, asked) {
   });
 }
 
+/** A surcharge comes back in proportion to the rest, so all of it has when everything else has. */
+function surchargeBack({ sale: { feeCents, totalCents }, refunds }, cents) {
+  if (!feeCents) return 0;
+  const whole = totalCents - feeCents;
+  const back = cents + sum(refunds, (refund) => refund.netCents + refund.taxCents + refund.tipCents);
+  const due = back >= whole ? feeCents : fractionOf(feeCents, back, whole);
+  return Math.max(0, due - sum(refunds, (refund) => refund.feeCents ?? 0));
+}
+
 /** What a refund of these lines, and perhaps the tip, comes to and where it goes. `details` is from `saleDetails`. */
 export function planRefund(details, { lines: asked, refundTip = false, method }) {
   const { sale } = details;
@@ -110,13 +119,14 @@ export function planRefund(details, { lines: asked, refundTip = false, method })
   const lines = planLines(details, asked);
   const taxCents = sum(lines, (line) => line.taxCents);
   const netCents = sum(lines, (line) => line.netCents);
-  const amountCents = netCents + taxCents + tipCents;
+  const feeCents = surchargeBack(details, netCents + taxCents + tipCents);
+  const amountCents = netCents + taxCents + tipCents + feeCents;
   checkWayBack(sale, method);
   // A practice payment brought in no money, so none goes out for it.
   const returns = planReturns(details, amountCents).map((part) =>
     method && !part.practice ? { ...part, method, status: "succeeded" } : part,
   );
-  return { lines, netCents, taxCents, tipCents, amountCents, returns };
+  return { lines, netCents, taxCents, tipCents, feeCents, amountCents, returns };
 }
 
 /** The card refunds that have not gone through, each with its `refundId` and its original `payment`. */

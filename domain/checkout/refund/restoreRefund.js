@@ -30,6 +30,7 @@ const refundRecord = z.object({
   kind: z.enum(["items", "void", "excess"]),
   reason: maskedText("The reason", 500).optional(),
   tipCents: amount,
+  feeCents: amount.default(0),
   lines: listOf(
     { lineId: id, qty: quantity, damaged: z.boolean(), takenBack: amount, netCents: amount, taxCents: amount },
     "lineId",
@@ -114,7 +115,7 @@ function* recordForReview(ctx, details, refund) {
   yield* scrutiny.store(sale);
 }
 
-function* restoreItems(ctx, details, { reason = "", tipCents, ...data }, refund) {
+function* restoreItems(ctx, details, { reason = "", tipCents, feeCents, ...data }, refund) {
   const scrutiny = new Scrutiny(ctx, true);
   const lines = data.lines.map((line) => {
     const { name, unused } = details.lines.find((sold) => sold.id === line.lineId);
@@ -123,9 +124,9 @@ function* restoreItems(ctx, details, { reason = "", tipCents, ...data }, refund)
       scrutiny.note(`${name} was refunded, but may have been used again after a restore.`);
     return { ...line, name, amountCents: line.netCents + line.taxCents };
   });
-  if (totalOf(lines) + tipCents !== refund.amountCents) throw invalid("This refund does not add up.");
+  if (totalOf(lines) + tipCents + feeCents !== refund.amountCents) throw invalid("This refund does not add up.");
   const [netCents, taxCents] = ["netCents", "taxCents"].map((field) => sum(lines, (line) => line[field]));
-  yield* refundItems(ctx, details, { ...refund, reason, lines, netCents, taxCents, tipCents });
+  yield* refundItems(ctx, details, { ...refund, reason, lines, netCents, taxCents, tipCents, feeCents });
   yield* scrutiny.store(yield* ctx.need("sales", details.sale.id));
 }
 

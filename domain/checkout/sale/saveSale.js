@@ -2,6 +2,7 @@ import { deriveId } from "../../core/ids.js";
 import { limits } from "../../core/limits.js";
 import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { checkValue, couponFault } from "./coupons.js";
+import { asRungUp } from "./readerExtras.js";
 import { saleInput } from "./saleInput.js";
 import { checkStillAvailable, linesOf, replaceLines, resolveLine } from "./saleLines.js";
 import { takeSaleNumber } from "./saleNumbers.js";
@@ -159,7 +160,10 @@ function* saveSale(ctx, data) {
   }
   if (sale.status === "voided") return yield* ringUpBeside(ctx, scrutiny, sale, input, "which was voided");
 
-  if (isUnchanged(input, sale, yield* linesOf(ctx, sale.id))) return divertPayments(ctx, sale, null);
+  const lines = yield* linesOf(ctx, sale.id);
+  // The sender may or may not count a reader's tip in the sale's.
+  const versions = [asRungUp(sale), asRungUp({ ...sale, readerTipCents: 0 })];
+  if (versions.some((version) => isUnchanged(input, version, lines))) return divertPayments(ctx, sale, null);
   if (moneyTaken) return yield* ringUpBeside(ctx, scrutiny, sale, input, "which had a payment and other items");
   if (pending) throw cardInProgress();
   throw clash("sale_frozen", "This sale has a payment, so its items and tip cannot change. Void it to start again.");

@@ -40,7 +40,7 @@ export function serviceValueByStaff(lines, saleStaffId, valueOf) {
   return values;
 }
 
-function shareTip({ lines, staffId, tipCents = 0, tipSplit }) {
+export function shareTip({ lines, staffId, tipCents = 0, tipSplit }) {
   if (tipSplit) return tipSplit.filter(({ cents }) => cents > 0);
   const values = serviceValueByStaff(lines, staffId, workValue);
   if (!values.size) values.set(staffId, 1);

@@ -37,6 +37,9 @@ export default function ReceiptPaper({ receipt }) {
       </Rows>
       <Rows rows={receipt.payments} />
       {receipt.balances.length > 0 && <Rows rows={receipt.balances} />}
+      {receipt.slips.map((slip, index) => (
+        <Rows key={index} rows={slip} />
+      ))}
     </Card>
   );
 }
