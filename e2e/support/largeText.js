@@ -7,7 +7,8 @@ function scaleTexts(fontScale) {
       if (props.allowFontScaling === false || props.maxFontSizeMultiplier) return props;
       fiber = fiber?.return;
     } while (fiber && typeof fiber.type !== "string");
-    return {};
+    // A nested text inherits its parent's limits.
+    return node.matches("span") ? limitsOf(node.parentElement) : {};
   }
 
   const scaled = new WeakSet();

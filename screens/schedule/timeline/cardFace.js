@@ -55,7 +55,7 @@ export function faceOf(card, width, lines) {
   return {
     time: `${card.time}\n`,
     name: fitted(nameWithin(entry, width), width, NAME),
-    details: fitted(["", ...details.filter(Boolean)].join("\n"), width, SMALL),
+    details: lines > 2 && fitted(["", ...details.filter(Boolean)].join("\n"), width, SMALL),
     ...signs,
   };
 }
