@@ -14,13 +14,9 @@ const project = (platform) => ({
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
     "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
   },
-  // The app's own code is tested as it ships, through the React Compiler.
-  transform: {
-    "^(?!.*node_modules).*\\.js$": [
-      "babel-jest",
-      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
-    ],
-  },
+  // One id gives both platforms one cache.
+  id: "chairside",
+  transform: { "\\.[jt]sx?$": ["<rootDir>/testing/compileForJest.cjs", { platform }] },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED}))`],
 });
 
