@@ -7,8 +7,10 @@ import { booksRoutes } from "./books/booksRoutes.js";
 import { campaignRoutes } from "./campaigns/campaignRoutes.js";
 import { clientRoutes } from "./clients/clientRoutes.js";
 import { deliveryRoutes } from "./delivery/deliveryRoutes.js";
+import { exportRoutes } from "./exports/exportRoutes.js";
 import { webAppRoutes } from "./http/webApp.js";
 import { imageRoutes } from "./images/imageRoutes.js";
+import { importRoutes } from "./imports/importRoutes.js";
 import { messagePages } from "./messages/messagePages.js";
 import { messageSocket } from "./messages/messageSocket.js";
 import { notifyRoutes } from "./notices/notifyRoutes.js";
@@ -46,6 +48,8 @@ export const routeGroups = [
   notifyRoutes,
   deliveryRoutes,
   backupRoutes,
+  importRoutes,
+  exportRoutes,
   marketplacePage,
   bookingPages,
   clientPages,

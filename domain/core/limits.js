@@ -56,5 +56,10 @@ export const limits = {
   reviewLength: 2000,
   profileLength: 2000,
   profilePhotos: 12,
+  importBytes: 20 * 1024 * 1024,
+  importRows: 100_000,
+  importColumns: 500,
+  importNames: 200,
+  workbookBytes: 100 * 1024 * 1024,
   historyDaysOnPhone: 90,
 };

@@ -1,6 +1,6 @@
 const GTIN_LENGTH = 14;
 
-function hasRightCheckDigit(code) {
+export function hasRightCheckDigit(code) {
   const weighted = [...code].reverse().reduce((sum, digit, place) => sum + Number(digit) * (place % 2 ? 3 : 1), 0);
   return weighted % 10 === 0;
 }

@@ -16,7 +16,7 @@ const REASONS = {
   blocked: (name) => `${name} is no longer free then.`,
   service: (name) => `${name} no longer performs this service.`,
   hours: (name) => `${name} is no longer working then.`,
-  clash: () => "It came back after a restore, and clashes with another appointment.",
+  clash: () => "It came from an import or a restore, and clashes with another appointment.",
   room: () => "It has no room.",
 };
 

@@ -29,7 +29,7 @@ export function* clientWithVisits(db, clientId) {
 }
 
 /** Moves a client's figures by the difference that `write` makes, since a phone holds only part of their history. */
-function* counting(ctx, clientId, write) {
+export function* countingVisits(ctx, clientId, write) {
   const before = yield* ctx.get("clients", clientId);
   const was = before && (yield* visitFigures(ctx, before));
   const written = write(before);
@@ -50,11 +50,11 @@ function* counting(ctx, clientId, write) {
 
 /** Stores an appointment that becomes, or stops being, a visit or a no-show of `clientId`. */
 export const putVisit = (ctx, appointment, clientId = appointment.clientId) =>
-  counting(ctx, clientId, () => ctx.put("appointments", appointment));
+  countingVisits(ctx, clientId, () => ctx.put("appointments", appointment));
 
 /** A service that is paid for without an appointment is a visit too. */
 export const noteSoldService = (ctx, clientId) =>
-  counting(
+  countingVisits(
     ctx,
     clientId,
     (client) => client && ctx.put("clients", { ...client, serviceSoldAt: latest(client.serviceSoldAt, ctx.at) }),

@@ -28,7 +28,6 @@ const LAYERS = [
   "marketing",
   "presence",
   "clientRemoval",
-  "moving",
   "administration",
   "testing",
 ];

@@ -3,7 +3,8 @@ import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 
 import { limits } from "../../domain/core/limits.js";
-import { DAY } from "../../domain/time/units.js";
+import { DAY, HOUR } from "../../domain/time/units.js";
+import { dropPreviews } from "../imports/importLog.js";
 
 const ROWS_AT_A_TIME = 200;
 const DELIVERY_DAYS = 90;
@@ -72,6 +73,7 @@ const steps = [
       eb("expiresAt", "<", time).and(sql`coalesce("signedInAt", 0)`, "<", time - FAMILIAR_NETWORK_DAYS * DAY),
     ),
   (db, time) => deleteSome(db, "quotas", ["name"], (eb) => eb("endsAt", "<", time - DAY)),
+  (db, time) => dropPreviews(db, "aliveAt", "<", time - HOUR),
   forgetChanges,
 ];
 

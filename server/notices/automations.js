@@ -44,6 +44,12 @@ export async function scheduleAutomations(transaction) {
       await scheduleJob(transaction, "rebooking", id, rebookingTime(after) > now ? rebookingTime(after) : null);
       continue;
     }
+    if (transaction.change?.inBulk && after && !(after.lastVisitAt < before?.lastVisitAt)) {
+      // An imported visit was followed up where it was made.
+      if (rebookingTime(before) && before.lastVisitAt !== after.lastVisitAt)
+        await scheduleJob(transaction, "rebooking", id, null);
+      continue;
+    }
     if (rebookingTime(before) !== rebookingTime(after)) {
       // Undoing a visit does not bring back a reminder whose day has passed.
       const isStale = after?.lastVisitAt < before?.lastVisitAt && rebookingTime(after) < now;

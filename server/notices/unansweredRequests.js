@@ -4,8 +4,9 @@ import { scheduleJob } from "../jobs/scheduleJob.js";
 import { upcomingWrites } from "./clientNotices.js";
 import { announce } from "./merchantAlerts.js";
 
-/** A reaction: starts the clock on each request. */
+/** A reaction: starts the clock on each request. An imported one never lapses, since its client would be told. */
 export async function watchRequests(transaction) {
+  if (transaction.change?.inBulk) return;
   for (const { id, before, after } of upcomingWrites(transaction.ctx)) {
     if (after.status !== "requested" || before?.status === "requested") continue;
     const now = toMs(transaction.ctx.now);

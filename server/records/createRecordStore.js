@@ -49,6 +49,7 @@ export function createRecordStore(services) {
 
   async function transactNow(businessId, work, prepare) {
     const stored = [];
+    const news = [];
     const afterCommit = [];
     const outcome = await db.transaction().execute(async (trx) => {
       await prepare?.(trx);
@@ -74,6 +75,8 @@ export function createRecordStore(services) {
         const clock = nextClock++;
         await storeWrites(trx, businessId, clock, writes);
         stored.push(...writes);
+        // Phones sync what an import writes, but are not alerted to each record.
+        if (!change?.inBulk) news.push(...writes);
         return { result, clock };
       }
 
@@ -84,7 +87,7 @@ export function createRecordStore(services) {
       }
       return { result, clock };
     });
-    if (stored.length) services.realtime.publish(businessId, outcome.clock, stored);
+    if (stored.length) services.realtime.publish(businessId, outcome.clock, news);
     for (const task of afterCommit) task();
     return outcome.result;
   }

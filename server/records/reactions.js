@@ -8,6 +8,7 @@ import { keepUnsubscribes, renewLinks, restoreBookedClients } from "../clients/c
 import { forgetDeliveries } from "../clients/forgetDeliveries.js";
 import { keepImageBytes } from "../images/imageStore.js";
 import { watchUnusedImages } from "../images/unusedImages.js";
+import { forgetImported } from "../imports/importLog.js";
 import { deliverMessages, shareThreads } from "../messages/messageReactions.js";
 import { scheduleAutomations } from "../notices/automations.js";
 import { sendClientNotices } from "../notices/clientNotices.js";
@@ -40,4 +41,5 @@ export const reactions = [
   scheduleAutomations,
   scheduleCampaigns,
   forgetDeliveries,
+  forgetImported,
 ];

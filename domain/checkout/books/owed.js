@@ -1,4 +1,5 @@
 import { byName } from "../../business/queries.js";
+import { currentClient } from "../../clients/formerClients.js";
 import { sum } from "../../money/arithmetic.js";
 
 const listOf = (holders) => ({
@@ -7,7 +8,7 @@ const listOf = (holders) => ({
 });
 
 function* holderOf(db, clientId) {
-  const client = yield* db.get("clients", clientId);
+  const client = yield* currentClient(db, clientId);
   return { clientId: client?.id ?? null, clientName: client?.name ?? null };
 }
 

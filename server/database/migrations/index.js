@@ -5,6 +5,7 @@ import { addEndings, unsubscribeAddresses } from "./consent.js";
 import { createDays } from "./days.js";
 import { createDeliveries } from "./deliveries.js";
 import { createImages, scheduleUnusedImages } from "./images.js";
+import { createImports } from "./imports.js";
 import { createJobs } from "./jobs.js";
 import { dateReviews, indexLongSpans, indexSalesSearch } from "./listings.js";
 import { createPasskeys } from "./passkeys.js";
@@ -42,6 +43,7 @@ export function migrations(engine) {
     "024-waiting-requests": watchWaitingRequests,
     "025-card-numbers": maskStoredCardNumbers,
     "026-held-sends": indexHeldSends,
+    "027-imports": createImports,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
