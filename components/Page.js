@@ -13,13 +13,14 @@ const CLEAR_OF_KEYBOARD = 110;
 
 /**
  * A screen: header, scrolling cards, and a `footer` pinned above the keyboard. `action` sits at the
- * header's right. `root` is for a tab or first screen, which has no way back. With `scroll={false}`
- * the children fill the page, as a List does. `wide` lets a tablet use more of its width.
+ * header's right. `root` is for a tab or first screen, which has no way back, and may have a `leading` button in its place.
+ * With `scroll={false}` the children fill the page, as a List does. `wide` lets a tablet use more of its width.
  * The first screen of a desk's side pane has Close in place of Back.
  */
 export default function Page({
   title,
   subtitle,
+  leading,
   action,
   footer,
   onBack,
@@ -39,6 +40,7 @@ export default function Page({
       <PageHeader
         title={title}
         subtitle={subtitle}
+        leading={leading}
         action={action}
         onBack={onBack ?? (root || closes ? null : navigation.goBack)}
         onClose={closes ? navigation.goBack : null}

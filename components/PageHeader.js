@@ -4,12 +4,12 @@ import { colors, layout, space } from "../theme/index.js";
 import IconButton from "./IconButton.js";
 import Text from "./Text.js";
 
-export default function PageHeader({ title, subtitle, onBack, onClose, action }) {
+export default function PageHeader({ title, subtitle, onBack, onClose, leading, action }) {
   return (
     <View style={styles.header}>
       {!onClose && (
         <View style={styles.side}>
-          {onBack && <IconButton icon="arrow-back" label="Back" color={colors.text} onPress={onBack} />}
+          {onBack ? <IconButton icon="arrow-back" label="Back" color={colors.text} onPress={onBack} /> : leading}
         </View>
       )}
       <View style={styles.title}>

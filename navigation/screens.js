@@ -7,6 +7,7 @@ import { findTimeScreens } from "../screens/findTime/index.js";
 import { inventoryScreens } from "../screens/inventory/index.js";
 import { marketingScreens } from "../screens/marketing/index.js";
 import { messageScreens } from "../screens/messages/index.js";
+import { movingScreens } from "../screens/moving/index.js";
 import { notificationScreens } from "../screens/notifications/index.js";
 import { presenceScreens } from "../screens/presence/index.js";
 import { roomScreens } from "../screens/rooms/index.js";
@@ -35,4 +36,5 @@ export const stackScreens = {
   ...analyticsScreens,
   ...marketingScreens,
   ...presenceScreens,
+  ...movingScreens,
 };

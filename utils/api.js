@@ -15,7 +15,7 @@ export const connectionNeeded = () =>
 
 /**
  * The one HTTP client. A call gives the response's body or throws a Refusal. `onLink` hears
- * `{ online }` after each call, and `{ slow }` while one has been waiting for over a second.
+ * `{ online }` after each call, and `{ slow }` while one has been waiting for over a second, unless it `isLong`.
  */
 export function createApi({ baseURL, adapter, getToken, onLink, onUnauthorized }) {
   const client = axios.create({
@@ -29,7 +29,9 @@ export function createApi({ baseURL, adapter, getToken, onLink, onUnauthorized }
 
   async function request(config) {
     const token = getToken();
-    const timer = setTimeout(() => onLink({ slow: slowCalls.add(config).size > 0 }), SLOW_AFTER);
+    const timer = config.isLong
+      ? undefined
+      : setTimeout(() => onLink({ slow: slowCalls.add(config).size > 0 }), SLOW_AFTER);
     try {
       const { data } = await client.request({ ...config, headers: { ...authorization(), ...config.headers } });
       onLink({ online: true });

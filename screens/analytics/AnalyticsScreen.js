@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import PeriodPicker from "../../components/PeriodPicker.js";
@@ -20,7 +21,7 @@ export default function AnalyticsScreen() {
   const { report, isForRange, error, retry } = useReport(period);
 
   return (
-    <Page title="Analytics">
+    <Page title="Analytics" action={<ExportButton kind="sales" period={period} />}>
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       {error && report && (
         <Notice

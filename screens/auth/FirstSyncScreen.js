@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import AppointmentStatus from "../../components/AppointmentStatus.js";
 import Button from "../../components/Button.js";
@@ -8,12 +8,13 @@ import EmptyState from "../../components/EmptyState.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
+import ProgressBar from "../../components/ProgressBar.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { useOnline, usePhoneState } from "../../hooks/usePhoneState.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { phone } from "../../store/phone.js";
-import { colors, radii, space } from "../../theme/index.js";
+import { colors, space } from "../../theme/index.js";
 import { stopAll } from "../../utils/stopAll.js";
 
 const TITLE = "Getting your business";
@@ -33,17 +34,7 @@ function SyncProgress() {
         </Text>
         {size && <Text variant="label" color={colors.pressed}>{`${percent}%`}</Text>}
       </Row>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={TITLE}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={TITLE} percent={percent} />
       <Text variant="caption">
         {online
           ? "Booking and checkout open when it is all here."
@@ -95,6 +86,4 @@ export default function FirstSyncScreen() {
 const styles = StyleSheet.create({
   progress: { marginHorizontal: space.gutter, marginBottom: space.card },
   fill: { flex: 1 },
-  track: { height: 8, overflow: "hidden", borderRadius: radii.round, backgroundColor: colors.tint },
-  bar: { height: "100%", borderRadius: radii.round, backgroundColor: colors.primary },
 });

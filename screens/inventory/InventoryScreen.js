@@ -3,6 +3,7 @@ import { useDeferredValue, useState } from "react";
 import Button from "../../components/Button.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
@@ -48,7 +49,7 @@ export default function InventoryScreen({ navigation }) {
   );
 
   return (
-    <Page title="Inventory" scroll={false} footer={footer}>
+    <Page title="Inventory" action={<ExportButton kind="products" />} scroll={false} footer={footer}>
       <List
         items={products}
         onEndReached={() => grow(products)}

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
+import ExportButton from "../../components/ExportButton.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
@@ -48,6 +49,7 @@ export default function BooksScreen({ navigation }) {
             subtitle="Deposits, package sessions and gift cards, as of now"
             onPress={() => navigation.navigate("Owed")}
           />
+          <ExportButton kind="books" period={period} title="Export these books" />
         </>
       ) : (
         <Awaited title="The books can't be shown" error={error} retry={retry} />

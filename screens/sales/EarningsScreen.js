@@ -4,6 +4,7 @@ import AmountRow from "../../components/AmountRow.js";
 import Avatar from "../../components/Avatar.js";
 import Card from "../../components/Card.js";
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import Icon from "../../components/Icon.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
@@ -74,7 +75,7 @@ export default function EarningsScreen({ navigation }) {
   const open = (staffId) => navigation.navigate("EarningsLines", { ...range, staffId });
 
   return (
-    <Page title={seesEveryone ? "Earnings" : "My earnings"}>
+    <Page title={seesEveryone ? "Earnings" : "My earnings"} action={<ExportButton kind="earnings" period={period} />}>
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       {data ? (
         <EarningsCards report={data} onOpen={open} />

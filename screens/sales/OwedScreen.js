@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import GroupTitle from "../../components/GroupTitle.js";
 import List from "../../components/List.js";
 import Page from "../../components/Page.js";
@@ -47,7 +48,14 @@ export default function OwedScreen({ navigation }) {
       <List
         items={sections.flatMap(({ title, rows }) => [{ id: title, title }, ...rows])}
         getItemType={typeOf}
-        header={sections.length ? <StatementRow card row={total} /> : null}
+        header={
+          sections.length ? (
+            <>
+              <StatementRow card row={total} />
+              <ExportButton kind="balances" title="Export these balances" />
+            </>
+          ) : null
+        }
         renderItem={(item) =>
           item.title ? <GroupTitle>{item.title}</GroupTitle> : <StatementRow card row={item} onPress={open(item)} />
         }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button.js";
 import ChipChoice from "../../components/ChipChoice.js";
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import IconButton from "../../components/IconButton.js";
 import List from "../../components/List.js";
 import Page from "../../components/Page.js";
@@ -83,6 +84,7 @@ export default function SalesScreen({ route, navigation }) {
                 <SearchField label="Search sales" value={typed} onChange={setTyped} maxLength={limits.nameLength} />
               </View>
               <IconButton icon="options-outline" label="Filter sales" onPress={() => setFiltering(true)} />
+              <ExportButton kind="sales" />
             </Row>
             <ChipChoice label="Show" options={filters} value={filter} onChange={setFilter} />
             {isNarrowed && <FilterChips narrowing={narrowing} onChange={setNarrowing} />}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import ExportButton from "../../components/ExportButton.js";
 import IconButton from "../../components/IconButton.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
@@ -99,6 +100,7 @@ export default function TillScreen({ navigation }) {
           <TillMoves moves={report.moves} names={names} isToday={date === today} />
           <TillTakings report={report} isToday={date === today} />
           <Statement sections={[earlierCountsSection(report, business, names)]} />
+          <ExportButton kind="payments" period={{ unit: "day", from: date, to: date }} title="Export payments" />
         </>
       ) : (
         <Awaited title="This day can't be shown" error={error} retry={retry} />

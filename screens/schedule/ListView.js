@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { statusLooks } from "../../components/AppointmentStatus.js";
 import Chip from "../../components/Chip.js";
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
 import { dayList } from "../../domain/schedule/agenda/entries.js";
@@ -75,6 +76,15 @@ export default function ListView({ date, staffIds, onSwipe }) {
           getItemType={(item) => item.kind ?? item.status}
           renderItem={renderItem}
           header={empty || null}
+          ListFooterComponent={
+            empty ? null : (
+              <ExportButton
+                kind="appointments"
+                period={{ unit: "day", from: date, to: date }}
+                title="Export appointments"
+              />
+            )
+          }
         />
       </Swipeable>
       {actions.sheet}

@@ -29,7 +29,11 @@ const GROWTH = [
   { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", needs: "market" },
   { screen: "Presence", icon: "globe-outline", title: "Web presence", needs: "market" },
 ];
-const DATA = [{ screen: "DuplicateClients", icon: "git-merge-outline", title: "Duplicate clients", needs: "moveData" }];
+const DATA = [
+  { screen: "Import", icon: "download-outline", title: "Import", needs: "moveData" },
+  { screen: "Export", icon: "share-outline", title: "Export", needs: "moveData" },
+  { screen: "DuplicateClients", icon: "git-merge-outline", title: "Duplicate clients", needs: "moveData" },
+];
 const ATTENTION = { screen: "NeedsAttention", icon: "alert-circle-outline", title: "Needs attention" };
 
 const flagged = (link, count, subtitle) => (count ? { ...link, tone: "warning", subtitle } : link);

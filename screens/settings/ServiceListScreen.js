@@ -1,5 +1,6 @@
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
+import ExportButton from "../../components/ExportButton.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
@@ -33,6 +34,7 @@ export default function ServiceListScreen({ navigation }) {
   return (
     <Page
       title="Services"
+      action={<ExportButton kind="services" />}
       footer={mayEdit && <Button icon="add" title="Add a service" onPress={() => navigation.navigate("ServiceForm")} />}
     >
       {byCategory(services.filter(({ active }) => active)).map(({ category, title, items }) => (
