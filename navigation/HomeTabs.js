@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Platform } from "react-native";
 
 import { usePane } from "../hooks/usePane.js";
 import ClientsScreen from "../screens/clients/ClientsScreen.js";
@@ -14,7 +15,7 @@ const Tabs = createBottomTabNavigator();
 /** A browser would leave the other tabs beneath this one, within a keyboard's reach. */
 function screenOptions({ route, navigation }) {
   const { routes, index } = navigation.getState();
-  return { headerShown: false, sceneStyle: routes[index].key === route.key ? null : unseen };
+  return { headerShown: false, sceneStyle: Platform.OS === "web" && routes[index].key !== route.key ? unseen : null };
 }
 
 const BarUnlessDesk = (props) => !usePane().isDesk && <BottomBar {...props} />;

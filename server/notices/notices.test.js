@@ -41,6 +41,20 @@ test("a request, its acceptance, a move and a cancellation each send one notice"
   assert.doesNotMatch(matching(salon, /is cancelled/)[0].text, /Rude/);
 });
 
+test("notices and booking pages follow the country and the clock switch", async (t) => {
+  const { salon } = await salonWithJo(t);
+  await salon.owner.change("business.save", { country: "US", clock24: true });
+  const booking = await requestFromOutside(salon, FRIDAY);
+  const page = await salon.server.request("GET", `/book/${salon.business.id}?source=marketplace`);
+  await salon.owner.change("business.save", { clock24: null });
+  await salon.setStatus(booking, "confirmed");
+  await salon.settle();
+
+  assert.match(page.body, /<span>Sunday<[^]*09:00 – 17:00[^]*<span>Monday</);
+  assert.match(matching(salon, /has your request/)[0].text, /Fri June 4, 10:00(?! am)/);
+  assert.match(matching(salon, /is confirmed/)[0].text, /Fri June 4, 10:00 am/);
+});
+
 test("a series of two-service visits sends one notice, and one reminder for each visit", async (t) => {
   const { salon, jo } = await salonWithJo(t);
   const item = (start) => ({ id: newId(), serviceId: salon.service.id, staffId: salon.business.ownerStaffId, start });
