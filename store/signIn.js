@@ -25,3 +25,5 @@ export async function joinBusiness(businessId, { leave = false } = {}) {
   if (leave) await phone.signOut({ leftBusiness: true });
   await phone.signIn(session);
 }
+
+export const turnDownBusiness = (businessId) => phone.api.post("/auth/invitations/decline", { businessId });

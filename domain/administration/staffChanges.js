@@ -2,9 +2,11 @@ import { z } from "zod";
 
 import { may, ROLES } from "../core/capabilities.js";
 import { clearable, email, id, percent, text } from "../core/fields.js";
+import { deriveId } from "../core/ids.js";
 import { clash } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { rota, weeklyHours } from "../business/hours.js";
+import { notify } from "../notifications/notify.js";
 import { watchingAppointments } from "../schedule/stranded.js";
 
 const isActiveOwner = (member) => may(member, "manageBusiness") && member.active;
@@ -44,6 +46,18 @@ function* saveMember(ctx, fields) {
   const member = saved.stamps.bookable ? saved : ctx.put("staff", { ...saved, bookable: may(saved, "serveClients") });
   if (existing?.active && !member.active) ctx.put("staff", { ...member, deactivatedAt: ctx.now });
   if (existing && isActiveOwner(existing)) yield* checkAnOwnerRemains(ctx);
+}
+
+/** The place and its appointments stay, without the address. Entering that again invites anew. */
+export function* declineInvitation(ctx, member) {
+  ctx.put("staff", { ...member, email: null, userId: null });
+  if (isActiveOwner(member)) yield* checkAnOwnerRemains(ctx);
+  yield* notify(ctx, {
+    id: deriveId(member.id, "declined", ctx.changeId),
+    kind: "invitation_declined",
+    refId: member.id,
+    text: `${member.name}'s invitation was declined by ${member.email}.`,
+  });
 }
 
 export const staffChanges = {

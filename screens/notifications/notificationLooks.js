@@ -40,5 +40,6 @@ export const notificationLooks = {
   request_lapsed: { title: "Request lapsed", icon: "close-circle-outline", tone: "danger", route: byId("Appointment") },
   waitlist_join: { title: "Joined the waitlist", icon: "hourglass-outline", route: byId("Waitlist") },
   waitlist_match: { title: "A time has freed up", icon: "hourglass-outline", tone: "success", route: byId("Waitlist") },
+  invitation_declined: { title: "Invitation declined", icon: "mail-outline", tone: "warning", route: () => ["Team"] },
   review_sale: { title: "Sale to review", icon: "receipt-outline", tone: "warning", route: byId("Sale") },
 };

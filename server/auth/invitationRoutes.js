@@ -5,7 +5,7 @@ import { staffChanges } from "../../domain/administration/staffChanges.js";
 import { id, parseInput } from "../../domain/core/fields.js";
 import { clash, notFound } from "../../domain/core/refusal.js";
 import { readRecords, recordsAfter } from "../records/lookups.js";
-import { acceptInvitation, invitationsOf } from "./invitations.js";
+import { acceptInvitation, invitationsOf, turnDownInvitation } from "./invitations.js";
 import { startSession } from "./sessions.js";
 
 // A business with more sales than this is past trying the app out, whatever they are.
@@ -71,5 +71,16 @@ export function invitationRoutes(app, services) {
     }
     if (!(await acceptInvitation(services, user, invited))) throw withdrawn();
     return startSession(services, user.email);
+  });
+
+  app.post("/auth/invitations/decline", { config: { access: "user", perMinute: 30 } }, async (request, reply) => {
+    const { businessId } = parseInput(acceptance.pick({ businessId: true }), request.body);
+    const user = await accountOf(db, request.actor);
+    const invited = (await invitationsOf(services, user)).find((place) => place.businessId === businessId);
+    if (invited?.userId && businessId === user.businessId) {
+      throw clash("already_member", "You have joined this business. Leave it in Settings instead.");
+    }
+    if (invited) await turnDownInvitation(services, user, invited);
+    return reply.code(204).send();
   });
 }

@@ -1,3 +1,4 @@
+import { declineInvitation } from "../../domain/administration/staffChanges.js";
 import { queueDelivery } from "../delivery/deliveryQueue.js";
 import { keyColumn, readRecords } from "../records/lookups.js";
 import { claimMembership } from "./membership.js";
@@ -50,3 +51,10 @@ export function acceptInvitation({ records }, user, invited) {
     return membership;
   });
 }
+
+/** Declines an invitation, unless the place has changed since it was read. */
+export const turnDownInvitation = ({ records }, user, invited) =>
+  records.write(invited.businessId, function* (ctx) {
+    const current = yield* ctx.get("staff", invited.id);
+    if (isOpenTo(user, current) && current.userId === invited.userId) yield* declineInvitation(ctx, current);
+  });

@@ -66,6 +66,23 @@ const invite = ({ owner }, email) => owner.change("staff.save", { id: newId(), n
 const invitedTo = async (user) => (await user.get("/auth/invitations")).body.invitations.map((one) => one.businessName);
 const accept = (user, { business }, leave) => user.post("/auth/invitations/accept", { businessId: business.id, leave });
 
+test("a declined invitation is gone and its owner is told, who can invite again", async () => {
+  const [own, rival] = [await server.createSalon(), await server.createSalon({ name: "Rival" })];
+  const { email } = own.owner.user;
+  const decline = ({ business }) => own.owner.post("/auth/invitations/decline", { businessId: business.id });
+  const { id } = await invite(rival, email);
+  assert.deepEqual([(await decline(rival)).status, (await decline(rival)).status], [204, 204]);
+  assert.deepEqual([await invitedTo(own.owner), (await accept(own.owner, rival, true)).status], [[], 404]);
+  assert.deepEqual(
+    (await rival.owner.records("notifications")).map(({ text }) => text),
+    [`Ben's invitation was declined by ${email}.`],
+  );
+  assert.equal((await decline(own)).status, 409);
+
+  await rival.owner.change("staff.save", { id, email });
+  assert.deepEqual(await invitedTo(own.owner), ["Rival"]);
+});
+
 test("with two invitations the person chooses, and one that comes after signing in is offered too", async () => {
   const [first, second] = [await server.createSalon(), await server.createSalon({ name: "Rival" })];
   const early = await server.signIn();
