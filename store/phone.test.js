@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { QueryObserver } from "@tanstack/react-query";
+
 import { startTestServer } from "../server/testing/startTestServer.js";
 import { newId } from "../server/testing/testClient.js";
+import { createServerAnswers } from "./createServerAnswers.js";
 import { createTestPhone } from "./testing/createTestPhone.js";
 
 const server = await startTestServer();
@@ -166,4 +169,24 @@ test("a deactivated member's phone hands over its cash, erases the rest and says
   assert.doesNotMatch(JSON.stringify([...phone.disk.rows]), /Walker/);
   const { status, needsReview } = await owner.record("sales", sale.id);
   assert.deepEqual([status, needsReview], ["paid", true]);
+});
+
+test("what the server answered an owner leaves the phone when they are demoted, and all of it at sign-out", async (t) => {
+  const salon = await server.createSalon();
+  const partner = await salon.addStaff({ role: "owner" });
+  const phone = await createTestPhone(server, { session: partner });
+  const answers = createServerAnswers(phone);
+  const queryFn = () => phone.api.get("/books", { from: "2027-01-01", to: "2027-01-31" });
+  const books = new QueryObserver(answers, { queryKey: ["/books"], queryFn });
+  t.after(books.subscribe(() => {}));
+  assert.equal((await books.refetch()).data.revenueCents, 0);
+  await phone.setLocal("analytics", { revenueCents: 0 });
+
+  await salon.owner.change("staff.save", { id: partner.user.staffId, role: "desk" });
+  await phone.sync();
+  assert.deepEqual([books.getCurrentResult().data, phone.state.getState().local.analytics ?? null], [undefined, null]);
+  assert.equal((await books.refetch()).error.status, 403);
+
+  await phone.signOut();
+  assert.deepEqual(answers.getQueryCache().getAll(), []);
 });
