@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { PixelRatio, ScrollView, StyleSheet, View } from "react-native";
 
 import Card from "../../components/Card.js";
@@ -10,6 +11,8 @@ import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, fills, layout, space, tones } from "../../theme/index.js";
 
 const CELL_GAP = 3;
+// The weekdays come again this often, so that one row of them is always in view.
+const ROWS_PER_HEADING = { narrow: 4, wide: 8 };
 const RESTING = { text: colors.secondary, fill: colors.page };
 
 /** Why a member is not in, if they are not. */
@@ -59,33 +62,38 @@ export default function RosterGrid({ rows, dates, today, onPick }) {
   const business = useBusiness();
   const isWide = useIsWide();
   const minWidth = dates.length * (layout.touch * PixelRatio.getFontScale() + CELL_GAP);
+  const heading = (
+    <View style={[styles.cells, isWide && styles.pastNames]}>
+      {dates.map((date) => (
+        <Text
+          key={date}
+          variant="captionStrong"
+          color={date === today ? colors.pressed : colors.secondary}
+          center
+          style={styles.cell}
+        >
+          {formatDate(date, business, isWide ? "ddd D" : "ddd\nD")}
+        </Text>
+      ))}
+    </View>
+  );
   return (
     <Card style={!isWide && styles.narrow}>
       <ScrollView horizontal focusable contentContainerStyle={[styles.grid, { minWidth }]}>
-        <View style={[styles.cells, isWide && styles.pastNames]}>
-          {dates.map((date) => (
-            <Text
-              key={date}
-              variant="captionStrong"
-              color={date === today ? colors.pressed : colors.secondary}
-              center
-              style={styles.cell}
-            >
-              {formatDate(date, business, isWide ? "ddd D" : "ddd\nD")}
-            </Text>
-          ))}
-        </View>
-        {rows.map(({ member, days }) => (
-          <View key={member.id} style={isWide && styles.beside}>
-            <Text variant="label" numberOfLines={2} style={isWide ? styles.nameBeside : styles.nameAbove}>
-              {member.name}
-            </Text>
-            <View style={[styles.cells, isWide && styles.cell]}>
-              {days.map((day) => (
-                <Cell key={day.date} member={member} day={day} business={business} isWide={isWide} onPick={onPick} />
-              ))}
+        {rows.map(({ member, days }, index) => (
+          <Fragment key={member.id}>
+            {index % ROWS_PER_HEADING[isWide ? "wide" : "narrow"] === 0 && heading}
+            <View style={isWide && styles.beside}>
+              <Text variant="label" numberOfLines={2} style={isWide ? styles.nameBeside : styles.nameAbove}>
+                {member.name}
+              </Text>
+              <View style={[styles.cells, isWide && styles.cell]}>
+                {days.map((day) => (
+                  <Cell key={day.date} member={member} day={day} business={business} isWide={isWide} onPick={onPick} />
+                ))}
+              </View>
             </View>
-          </View>
+          </Fragment>
         ))}
       </ScrollView>
     </Card>
