@@ -1,6 +1,6 @@
 import { clash } from "../core/refusal.js";
 import { openingsForClients } from "../schedule/availability.js";
-import { byStart } from "../schedule/heldTime.js";
+import { byStart, isOpen } from "../schedule/heldTime.js";
 import { planMove, stampsFor } from "../schedule/moves.js";
 import { savePlacements } from "../schedule/savePlacements.js";
 import { inScope } from "../schedule/scopes.js";
@@ -8,10 +8,14 @@ import { dateOf } from "../time/zone.js";
 import { notFree } from "./outsideBooking.js";
 import { ownAppointment, whyFixed } from "./ownAppointments.js";
 
+function* ownVisit(db, clientId, appointmentId) {
+  const appointment = yield* ownAppointment(db, clientId, appointmentId);
+  return (yield* inScope(db, appointment, { scope: "visit" })).sort(byStart);
+}
+
 /** All the services of a client's visit, in order. They move together, and keep their members. */
 export function* visitToMove(db, clientId, appointmentId, now) {
-  const appointment = yield* ownAppointment(db, clientId, appointmentId);
-  const visit = (yield* inScope(db, appointment, { scope: "visit" })).sort(byStart);
+  const visit = yield* ownVisit(db, clientId, appointmentId);
   for (const part of visit) {
     const reason = whyFixed(part, yield* db.business(), now);
     if (reason) throw clash("too_late", reason);
@@ -26,9 +30,10 @@ export function* slotsToMoveTo(db, { visit, ...dates }) {
 }
 
 export function* moveOwnVisit(ctx, clientId, appointmentId, start) {
+  // The form was sent twice, and the new time may already be past the cut-off.
+  const [first] = yield* ownVisit(ctx, clientId, appointmentId);
+  if (first.start === start && isOpen(first)) return;
   const visit = yield* visitToMove(ctx, clientId, appointmentId, ctx.now);
-  // The form was sent twice.
-  if (visit[0].start === start) return;
   const date = dateOf(start, (yield* ctx.business()).timeZone);
   const slots = yield* slotsToMoveTo(ctx, { visit, from: date, to: date, now: ctx.now });
   if (!slots.some((slot) => slot.start === start)) throw notFree();

@@ -2,6 +2,7 @@ import { countOf } from "../../domain/core/words.js";
 import { byStart } from "../../domain/schedule/heldTime.js";
 import { differences } from "../../domain/schedule/moves.js";
 import { formatDayAndTime, formatTime } from "../../domain/time/format.js";
+import { calendarPageOf } from "../pages/calendarFile.js";
 
 const LINES_LISTED = 6;
 
@@ -39,7 +40,7 @@ function* describeChange(db, { before, after }, business) {
   return was.length ? `${length ? `, until ${formatTime(after.end, business)}` : ""} (was ${was.join(", ")})` : "";
 }
 
-/** One notice about one client's appointments, as `{ subject, lines, invitation }`. The merchant's reasons stay private. */
+/** One notice about one client's appointments, as `{ subject, lines, invitation, calendar }`. The merchant's reasons stay private. */
 export function* appointmentNotice(db, event, writes) {
   const business = yield* db.business();
   const listed = [...writes].sort((a, b) => byStart(a.after, b.after)).slice(0, LINES_LISTED);
@@ -53,6 +54,7 @@ export function* appointmentNotice(db, event, writes) {
   if (writes.length > listed.length) lines.push(`and ${countOf(writes.length - listed.length, "later appointment")}`);
   if (business.address && !isOff) lines.push(business.address);
   const member = yield* db.need("staff", listed[0].after.staffId);
-  const invitation = isOff ? "Book again" : "Add to calendar, move, cancel or reply";
-  return { subject: HEADLINES[event](business.name, member.name), lines, invitation };
+  const invitation = isOff ? "Book again" : "Move, cancel or reply";
+  const calendar = !isOff && calendarPageOf(listed.map(({ after }) => after));
+  return { subject: HEADLINES[event](business.name, member.name), lines, invitation, calendar };
 }

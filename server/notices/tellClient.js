@@ -3,13 +3,24 @@ import { queueDelivery } from "../delivery/deliveryQueue.js";
 import { clientLink } from "../pages/clientLink.js";
 import { appointmentNotice } from "./noticeText.js";
 
-/** Queues a notice to the client's stored contact, if they have one. `invitation` leads into their link, at `page`. */
-export async function tellClient(transaction, client, { id, about, subject, lines = [], invitation, page = "" }) {
+/**
+ * Queues a notice to the client's stored contact, if they have one. `invitation` leads into their link, at `page`.
+ * An email also links to the page `calendar`, which would double the length of a text.
+ */
+export async function tellClient(transaction, client, notice) {
+  const { id, about, subject, lines = [], invitation, page = "", calendar } = notice;
   const contact = contactOf(client);
   if (!contact) return;
   const { businessId } = client;
-  const link = invitation && `${invitation}: ${clientLink(transaction.services, client)}${page}`;
-  const text = [`${subject}.`, lines.join("\n"), link].filter(Boolean).join(contact.channel === "sms" ? "\n" : "\n\n");
+  const isText = contact.channel === "sms";
+  const link = clientLink(transaction.services, client);
+  const parts = [
+    `${subject}.`,
+    lines.join("\n"),
+    invitation && `${invitation}: ${link}${page}`,
+    calendar && !isText && `Add to calendar: ${link}${calendar}`,
+  ];
+  const text = parts.filter(Boolean).join(isText ? "\n" : "\n\n");
   await queueDelivery(transaction, { id, businessId, about, subject, text, ...contact });
 }
 

@@ -5,11 +5,17 @@ import { toMs } from "../../domain/time/units.js";
 
 const STATUSES = { requested: "TENTATIVE", cancelled: "CANCELLED" };
 
-/** An appointment and the rest of its visit as an .ics file. Each keeps its UID, so a later copy replaces the first. */
-export function* calendarOf(db, appointment) {
+/** Where, under a client's link, the file for these appointments is. They are one visit or series, in order. */
+export function calendarPageOf([first, ...later]) {
+  const isSeries = later.some(({ occurrence }) => occurrence !== first.occurrence);
+  return `/book/calendar/${first.id}.ics${isSeries ? "?series=1" : ""}`;
+}
+
+/** An appointment and the rest of its `scope` as an .ics file. Each keeps its UID, so a later copy replaces the first. */
+export function* calendarOf(db, appointment, scope) {
   const business = yield* db.business();
   const calendar = ical({ prodId: "//Chairside//Booking//EN", method: "PUBLISH" });
-  for (const part of yield* inScope(db, appointment, { scope: "visit" })) {
+  for (const part of yield* inScope(db, appointment, { scope })) {
     const [service, member] = [yield* db.need("services", part.serviceId), yield* db.need("staff", part.staffId)];
     calendar.createEvent({
       id: part.id,

@@ -5,6 +5,7 @@ import ICAL from "ical.js";
 
 import { limits } from "../../domain/core/limits.js";
 import { DAY, HOUR, MINUTE } from "../../domain/time/units.js";
+import { watchWaitingRequests } from "../database/migrations/requests.js";
 import { startCarriers } from "../testing/carriers.js";
 import { FRIDAY, openPages } from "../testing/openPages.js";
 import { newId } from "../testing/testClient.js";
@@ -74,6 +75,38 @@ test("an unanswered request reminds the owner after a day, and lapses after seve
   assert.match(salon.sentTo(JO.email).at(-1).subject, /has lapsed/);
 });
 
+test("a request that was waiting before the upgrade gets its day and its week from then", async (t) => {
+  const salon = await openPages(t);
+  await salon.ask(JO);
+  const [{ id }] = await salon.owner.records("appointments");
+  await salon.book(await salon.addClient({ name: "Al" }), "2027-06-20T14:00:00Z");
+  await salon.settle();
+  const { db } = salon.server.services;
+  await db.deleteFrom("jobs").execute();
+
+  const upgradedAt = Date.parse("2027-06-02T09:00:00Z");
+  const clock = t.mock.method(Date, "now", () => upgradedAt);
+  await watchWaitingRequests(db);
+  clock.mock.restore();
+  const jobs = await db.selectFrom("jobs").selectAll().orderBy("dueAt").execute();
+  assert.deepEqual(
+    jobs.map(({ kind, refId, dueAt }) => [kind, refId, dueAt]),
+    [
+      ["requestReminder", id, upgradedAt + DAY],
+      ["requestLapse", id, upgradedAt + 7 * DAY],
+    ],
+  );
+});
+
+test("a move into the cut-off that is sent twice is done, not refused", async (t) => {
+  const salon = await openPages(t);
+  await salon.owner.change("business.save", { cancelNoticeHours: 24 });
+  const jo = await salon.addClient(JO);
+  const { id } = await salon.book(jo, FRIDAY);
+  const move = () => salon.post(`${salon.linkOf(jo)}/move/${id}`, { start: "2027-06-01T18:00:00Z" });
+  for (const { body } of [await move(), await move()]) assert.match(body, /Your appointment has moved/);
+});
+
 test("a client moves a whole visit from their link, to a free time only and until the cut-off", async (t) => {
   const salon = await openPages(t);
   const { owner, service, business } = salon;
@@ -119,6 +152,22 @@ test("the calendar file keeps its UID through a move, and is given for no one el
   for (const base of [salon.home, `${salon.linkOf(jo)}/book`]) {
     assert.equal((await salon.get(`${base}/calendar/${theirs.id}.ics`)).status, 404);
   }
+});
+
+test("a confirmation email links to a calendar file of every date, and a cancellation to none", async (t) => {
+  const salon = await openPages(t);
+  const jo = await salon.addClient(JO);
+  const item = { id: newId(), serviceId: salon.service.id, staffId: salon.business.ownerStaffId, start: FRIDAY };
+  const repeat = { everyWeeks: 1, count: 8 };
+  await salon.owner.change("visit.book", { id: newId(), clientId: jo.id, items: [item], repeat });
+  await salon.settle();
+  const [, link] = salon.sentTo(JO.email)[0].text.match(/Add to calendar: \S+(\/c\/\S+)/);
+  const events = eventsIn(await salon.get(link));
+  assert.deepEqual([events.length, events[0].uid], [8, item.id]);
+
+  await salon.setStatus(item, "cancelled");
+  await salon.settle();
+  assert.doesNotMatch(salon.sentTo(JO.email).find(({ subject }) => /cancelled/.test(subject)).text, /calendar/);
 });
 
 test("a booking by a client's own link is not the marketplace's, and needs no channel", async (t) => {

@@ -82,7 +82,8 @@ export async function bookingPages(app, services) {
       const { business, client } = await identify(services, request);
       const calendar = await services.records.read(business.id, function* (db) {
         const { id } = request.params;
-        return yield* calendarOf(db, client ? yield* ownAppointment(db, client.id, id) : yield* outsideBooking(db, id));
+        const appointment = client ? yield* ownAppointment(db, client.id, id) : yield* outsideBooking(db, id);
+        return yield* calendarOf(db, appointment, request.query.series ? "following" : "visit");
       });
       return sendCalendar(reply, calendar);
     });
