@@ -33,6 +33,7 @@ export function* joinWaitlist(ctx, fields) {
     id: deriveId(entry.id, "join"),
     kind: "waitlist_join",
     refId: entry.id,
+    clientId: entry.clientId,
     text: `${name} is waiting for ${yield* servicesWaitedFor(ctx, entry)}: ${describeWait(entry, business)}`,
     staffIds: kinds.waitlist.viewers(entry),
   });

@@ -56,14 +56,16 @@ export function* planEdit(db, data, at) {
       });
     }
     if (after.clientId) yield* db.need("clients", after.clientId);
-    // A visit and a series belong to one client.
-    after = { ...after, visitId: null, seriesId: null, repeatWeeks: null, occurrence: 0 };
+    // A visit, a series and the contact typed when booking belong to one client.
+    after = { ...after, visitId: null, seriesId: null, repeatWeeks: null, occurrence: 0, typedContact: null };
   }
   const service = yield* newService ? needOfferedService(db, after.serviceId) : db.need("services", after.serviceId);
   if (newService) {
     yield* checkMember(db, after);
     after = placeService(service, { ...after, end: undefined });
   }
+  // The owner's price is for this service, whoever has it.
+  if (before.priceFixed && !newService && priceCents === undefined) return after;
   const priceFixed = typeof priceCents === "number";
   return {
     ...after,
@@ -91,7 +93,7 @@ function* shareArrival(ctx, appointment) {
     aware.add(part.staffId);
     const service = yield* ctx.need("services", part.serviceId);
     const text = `${client?.name ?? "A walk-in"} has arrived for ${service.name} at ${formatTime(part.start, business)}`;
-    yield* notify(ctx, { id, kind: "arrived", refId: part.id, text, staffIds: [part.staffId] });
+    yield* notify(ctx, { id, kind: "arrived", refId: part.id, clientId: client?.id, text, staffIds: [part.staffId] });
   }
 }
 

@@ -61,7 +61,9 @@ export function* clearPlacements(ctx, placements, { override, overrideIds }, isS
       overriddenBy: overridden ? ctx.actor.staffId : null,
       ...(overridden && { overrideIds: check.conflicts.map(({ record }) => record.id) }),
     };
-    cleared.push(hasConflict(check) && !overridden ? placement : { ...placement, ...decision });
+    // A clash that was settled before leaves it in the room that it was settled in.
+    const standing = conflicts.length ? placement : placements.find(({ id }) => id === placement.id);
+    cleared.push(hasConflict(check) && !overridden ? standing : { ...placement, ...decision });
   }
   return cleared;
 }

@@ -19,6 +19,8 @@ const STATUS_ACTIONS = {
 /** Whether the owner already chose a conflict of an appointment that holds its time. Nothing else is booked over a request. */
 export function wasDecided(appointment, { kind, record }) {
   if (kind === "timeOff" || kind === "calendarBlocks") return wasOverridden(appointment, record);
+  // One that has lost its room would be taking someone else's.
+  if (kind === "resources" && !appointment.resourceId) return Boolean(appointment.overrideIds?.includes(record.id));
   return appointment.status === "requested" || Boolean(appointment.override || record.override);
 }
 
@@ -33,7 +35,7 @@ export function* takingStatus(db, data) {
 const TAKE_STATUS = {
   *confirmed(ctx, request, act) {
     yield* checkMember(ctx, request, request);
-    const [cleared] = yield* clearPlacements(ctx, [request], act, wasDecided);
+    const [cleared] = yield* clearPlacements(ctx, [request], act, (_, conflict) => wasDecided(request, conflict));
     ctx.put("appointments", { ...cleared, status: "confirmed" });
   },
   completed: (ctx, appointment) => completeAppointment(ctx, appointment),
@@ -118,11 +120,12 @@ export const statusChanges = {
     describe: () => "Reopen an appointment",
     *apply(ctx, data) {
       checkMayOverride(ctx, data);
-      const held = new Set();
+      const held = new Map();
       for (const appointmentId of [data.id, ...(data.withIds ?? [])]) {
-        if (holdsTime(yield* needOwnAppointment(ctx, appointmentId))) held.add(appointmentId);
+        const appointment = yield* needOwnAppointment(ctx, appointmentId);
+        if (holdsTime(appointment)) held.set(appointmentId, appointment);
       }
-      const isSettled = (placement, conflict) => held.has(placement.id) && wasDecided(placement, conflict);
+      const isSettled = ({ id }, conflict) => held.has(id) && wasDecided(held.get(id), conflict);
       const placements = yield* planReinstatement(ctx, data, ctx.now);
       for (const cleared of yield* clearPlacements(ctx, placements, data, isSettled)) yield* putVisit(ctx, cleared);
     },

@@ -1,6 +1,7 @@
 import { inSequence } from "../core/order.js";
 import { invalid } from "../core/refusal.js";
 import { addDays, WEEKDAY_NAMES, weekdaysOf } from "../time/dates.js";
+import { toMs } from "../time/units.js";
 import { dateOf } from "../time/zone.js";
 import { datesWished, PARTS_OF_DAY } from "./findTime.js";
 import { END_OF_TIME, holdsTime } from "./heldTime.js";
@@ -31,12 +32,16 @@ export function checkStillAhead({ to }, today) {
   if (to < today) throw invalid("The last day has already passed.", "to");
 }
 
+/** When an appointment last got its start, service or client. A new length or member is not a new booking. */
+const bookedAt = ({ createdAt, movedAt, stamps }) =>
+  Math.max(toMs(movedAt ?? createdAt), stamps?.serviceId ?? 0, stamps?.clientId ?? 0);
+
 /** Whether an appointment of the entry's client, booked or moved since they began to wait, is what they waited for. */
-export function endsWait(appointment, entry, timeZone) {
+export function endsWait(appointment, entry, timeZone, since = bookedAt(appointment)) {
   return (
     holdsTime(appointment) &&
     appointment.serviceId === entry.serviceId &&
-    appointment.timeSetAt >= entry.createdAt &&
+    since >= toMs(entry.createdAt) &&
     datesWished(entry, entry.from).includes(dateOf(appointment.start, timeZone))
   );
 }

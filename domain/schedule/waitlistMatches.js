@@ -19,7 +19,7 @@ const FREEING_FIELDS = {
   closures: ["from", "to"],
   shifts: ["ranges"],
   staff: ["active", "bookable", "hours", "rota", "serviceIds"],
-  services: ["active", "durationMin", "gapMin", "bufferMin", "byStaff", "resourceIds"],
+  services: ["active", "durationMin", "gapStartMin", "gapMin", "bufferMin", "byStaff", "resourceIds"],
   resources: ["active"],
   businesses: ["hours"],
 };
@@ -30,6 +30,8 @@ function freedBy({ kind, before, after }, timeZone) {
     kind !== "appointments" || (record && holdsTime(record)) ? record : null,
   );
   if (!FREEING_FIELDS[kind]?.some((field) => !equal(was?.[field], now?.[field]))) return null;
+  // Nobody can be waiting for a service, or a room, that did not exist.
+  if (!was && (kind === "services" || kind === "resources")) return null;
   if (kind === "shifts") return now && rangeOfDates(now.date, now.date, timeZone);
   if (kind === "closures") return was && rangeOfDates(was.from, was.to, timeZone);
   return kinds[kind].span ? was && kinds[kind].span(was) : [0, Infinity];
@@ -77,12 +79,14 @@ function* announceMatch(ctx, entry, { start, parts: [{ staffId }] }, business) {
   });
 }
 
-function* endBookedWaits(ctx, writes) {
+function* endBookedWaits(ctx, writes, timeZone) {
   for (const { kind, before, after } of writes) {
     if (kind !== "appointments" || !after?.clientId || after.status !== "confirmed") continue;
     if (["status", "start", "serviceId", "clientId"].every((field) => before?.[field] === after[field])) continue;
     for (const entry of yield* ctx.find("waitlist", "clientId", after.clientId)) {
-      if (endsWait(after, entry, (yield* ctx.business()).timeZone)) ctx.remove("waitlist", entry.id);
+      // Undoing a cancellation ends only a wait that began after it.
+      const isRegained = before?.status === "cancelled" && before.updatedAt < entry.createdAt;
+      if (endsWait(after, entry, timeZone, isRegained ? toMs(ctx.now) : undefined)) ctx.remove("waitlist", entry.id);
     }
   }
 }
@@ -92,9 +96,9 @@ export function* followWaitlist(ctx) {
   const writes = ctx.writes.filter(({ kind }) => kind in FREEING_FIELDS);
   const business = writes.length > 0 && (yield* ctx.get("businesses", ctx.businessId));
   if (!business) return;
-  yield* endBookedWaits(ctx, writes);
-
   const { timeZone } = business;
+  yield* endBookedWaits(ctx, writes, timeZone);
+
   const freed = writes.map((write) => freedBy(write, timeZone)).filter((range) => range?.[1] > toMs(ctx.now));
   if (!freed.length) return;
   const answers = new Map();

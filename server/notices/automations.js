@@ -30,6 +30,11 @@ export async function scheduleAutomations(transaction) {
   for (const { id, before, after } of upcomingWrites(ctx)) {
     const [previous, start] = [heldStart(before), heldStart(after)];
     if (previous === start) continue;
+    if (previous && transaction.change?.type === "business.save") {
+      // The client's time on the clock is the same, so a reminder is owed only if theirs has not gone.
+      if (toMs(previous) - DAY > now) await scheduleJob(transaction, "reminder", id, toMs(start) - DAY);
+      continue;
+    }
     if (previous) await withdrawDelivery(transaction, reminderIdOf(before));
     // A client who never heard of a cancellation hears nothing of its undoing, so their reminder is owed even if late.
     const bookedAt = before?.cancelledQuietly ? toMs(after.timeSetAt) : now;

@@ -12,7 +12,8 @@ export function* announce(ctx, kind, verb, appointment) {
   const client = yield* ctx.get("clients", appointment.clientId);
   const text = `${client?.name ?? "A client"} ${verb} ${yield* describeAppointment(ctx, appointment)}`;
   const { id: refId, staffId } = appointment;
-  yield* notify(ctx, { id: deriveId(refId, kind, ctx.changeId), kind, refId, text, staffIds: [staffId] });
+  const id = deriveId(refId, kind, ctx.changeId);
+  yield* notify(ctx, { id, kind, refId, clientId: client?.id, text, staffIds: [staffId] });
 }
 
 /** A reaction: tells the team when a client books, moves or cancels from outside. */

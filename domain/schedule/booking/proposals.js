@@ -105,12 +105,13 @@ function datesOf(checks) {
 function inQuestion(check, before) {
   const { placement, conflicts } = check;
   if (before?.start !== placement.start) return check;
-  if (Object.keys(differences(before, placement)).length) {
-    return { ...check, cautions: check.cautions.filter(({ code }) => code !== "past") };
-  }
+  const cautions = check.cautions.filter(({ code }) => code !== "past");
+  if (Object.keys(differences(before, placement)).length) return { ...check, cautions };
+  if (!holdsTime(placement)) return { ...check, cautions: [], conflicts: [] };
   const takesTime = !holdsTime(before) || before.serviceId !== placement.serviceId;
   const isAsked = (conflict) => takesTime || (before.status !== placement.status && !wasDecided(before, conflict));
-  return { ...check, cautions: [], conflicts: holdsTime(placement) ? conflicts.filter(isAsked) : [] };
+  const isNews = ({ code }) => takesTime || (code === "client_booked" && before.clientId !== placement.clientId);
+  return { ...check, cautions: cautions.filter(isNews), conflicts: conflicts.filter(isAsked) };
 }
 
 function* review(db, proposal, now) {
