@@ -1,10 +1,8 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
-import { createServerAnswers } from "../store/createServerAnswers.js";
 import { phone } from "../store/phone.js";
+import { serverAnswers } from "../store/serverAnswers.js";
 import { messageOf } from "./useAction.js";
-
-const serverAnswers = createServerAnswers(phone);
 
 const progressOf = ({ error, isFetching }) => ({
   error: error && !isFetching ? messageOf(error) : null,
