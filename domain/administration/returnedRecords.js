@@ -36,9 +36,13 @@ const STEPS = [
 
 const stepsFor = (actor) => STEPS.filter(([, , capability]) => may(actor, capability));
 
-export const RETURNED_KINDS = [...new Set(STEPS.map(([kind]) => kind))];
+// A count is set against everyone's payments, which only an owner's phone returns.
+const DRAWER_KINDS = ["payments", "tills"];
 
-export const kindsReturnedBy = (actor) => new Set(stepsFor(actor).map(([kind]) => kind));
+export const RETURNED_KINDS = [...new Set(STEPS.map(([kind]) => kind)), ...DRAWER_KINDS];
+
+export const kindsReturnedBy = (actor) =>
+  new Set([...stepsFor(actor).map(([kind]) => kind), ...(may(actor, "refund") ? DRAWER_KINDS : [])]);
 
 /** On the server: which of a phone's copies, `{ id, updatedAt }`, it lacks or may hold an older version of. */
 export function* behindAmong(db, kind, copies, now) {
@@ -70,3 +74,26 @@ export function* changesToReturn(db, actor, behind) {
     })),
   );
 }
+
+/** For payments that the server has. A lost one comes back with its method already corrected. */
+export const correctionsToReturn = (payments) =>
+  payments
+    .filter(({ corrections }) => corrections?.length)
+    .map(({ id, method, corrections }) => ({
+      about: `correction/${id}`,
+      type: "payment.correct",
+      updatedAt: corrections.at(-1).at,
+      data: { id, method },
+    }));
+
+/** Each count at the moment that it was made, and then the till as it last stood. These follow the money. */
+export const countsToReturn = (tills) =>
+  tills.flatMap((till) => {
+    const { id, date, note, floatCents, closedAt, updatedAt, earlierCounts = [] } = till;
+    const counts = [...earlierCounts, ...(closedAt ? [till] : [])].map((count) => ({
+      updatedAt: count.closedAt,
+      data: { date, floatCents: count.floatCents, countedCents: count.countedCents },
+    }));
+    const last = { updatedAt, data: { date, floatCents, note, ...(!closedAt && { countedCents: null }) } };
+    return [...counts, last].map((save, index) => ({ ...save, about: `count/${id}/${index}`, type: "till.save" }));
+  });

@@ -147,6 +147,34 @@ test("what was done after the restore stands, a clash is listed, and sales keep 
   await phone.close();
 });
 
+test("corrected methods and till counts come back once, from two phones at the same time", async (t) => {
+  const salon = await startSalonOnClock(t);
+  const { owner } = salon;
+  await sell(salon);
+  const restoreIt = await backUpInMemory(salon.server);
+  const later = (type, data) => salon.pass(MINUTE).then(() => owner.change(type, data));
+  await sell(salon);
+  for (const { id } of await owner.records("payments")) await later("payment.correct", { id, method: "check" });
+  await sell(salon);
+  const till = { date: "2027-06-01", floatCents: 10_000 };
+  for (const countedCents of [14_000, 14_800]) await later("till.save", { ...till, countedCents });
+  await later("till.save", { ...till, note: "Two short" });
+  await sell(salon);
+
+  const report = async () => {
+    const [{ expectedCents, differenceCents, closedAt, earlierCounts, note }] = await owner.records("tills");
+    const methods = (await owner.records("payments")).map(({ method }) => method).sort();
+    return { expectedCents, differenceCents, closedAt, earlierCounts, note, methods };
+  };
+  const [before, ...phones] = [await report(), await phoneOf(salon, owner), await phoneOf(salon, owner)];
+  await restoreIt();
+  await Promise.all(phones.map((phone) => phone.sync()));
+  assert.deepEqual(
+    [await report(), before.differenceCents, phones.flatMap((phone) => phone.refused())],
+    [before, -200, []],
+  );
+});
+
 for (const down of [false, true]) {
   test(`signing out ${down ? "while the server is down" : "straight after a restore"} loses nothing`, async (t) => {
     const salon = await startSalonOnClock(t);

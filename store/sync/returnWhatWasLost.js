@@ -1,4 +1,9 @@
-import { changesToReturn, kindsReturnedBy } from "../../domain/administration/returnedRecords.js";
+import {
+  changesToReturn,
+  correctionsToReturn,
+  countsToReturn,
+  kindsReturnedBy,
+} from "../../domain/administration/returnedRecords.js";
 import { changesToRebuild, moneyMoved, namedBySales, vouchesFor } from "../../domain/checkout/rebuildSales.js";
 import { deriveId } from "../../domain/core/ids.js";
 import { limits } from "../../domain/core/limits.js";
@@ -22,7 +27,7 @@ async function recordsBehind(api, replica) {
   return behind;
 }
 
-async function moneyChanges(api, replica, behind) {
+async function moneyChanges(api, replica, { clients, appointments, payments = [], tills = [] }) {
   const lostIds = new Set();
   async function findLost(kind, all) {
     const ask = async (ids) => (await api.post("/sync/missing", { kind, ids })).missing;
@@ -40,8 +45,12 @@ async function moneyChanges(api, replica, behind) {
   const named = replica.readConfirmed(namedBySales, [lost.payments]);
   for (const [kind, ids] of Object.entries(named)) await findLost(kind, ids);
   // These will be back by the time that the sales are.
-  for (const { id } of Object.values(behind).flat()) lostIds.delete(id);
-  return replica.readConfirmed(changesToRebuild, [lost, lostIds]);
+  for (const { id } of [...clients, ...appointments]) lostIds.delete(id);
+  return [
+    ...correctionsToReturn(payments.filter(({ id }) => !lostIds.has(id))),
+    ...replica.readConfirmed(changesToRebuild, [lost, lostIds]),
+    ...countsToReturn(tills),
+  ];
 }
 
 /** Before a phone starts afresh, queues again the records and the money that it holds and the server has lost. */

@@ -30,13 +30,15 @@ function* saveTill(ctx, fields) {
     const cashAtClose = before.expectedCents - before.floatCents;
     return void ctx.put("tills", { ...till, ...countTill(cashAtClose, till.floatCents, till.countedCents) });
   }
+  // After a restore, two phones may return one count.
+  const isSameCount = before?.closedAt === ctx.at && before.countedCents === till.countedCents;
   const isClosed = till.countedCents !== null;
   ctx.put("tills", {
     ...till,
     ...countTill(yield* drawerCashUntil(ctx, till.date, ctx.at), till.floatCents, till.countedCents),
     closedAt: isClosed ? ctx.at : null,
     closedBy: isClosed ? ctx.actor.staffId : null,
-    earlierCounts: [...(till.earlierCounts ?? []), ...(before?.closedAt ? [countOf(before)] : [])],
+    earlierCounts: [...(till.earlierCounts ?? []), ...(before?.closedAt && !isSameCount ? [countOf(before)] : [])],
   });
 }
 
