@@ -35,9 +35,9 @@ export async function createServer(settings, { now = Date.now, logStream } = {})
   services.origin = () =>
     settings.publicUrl ?? `http://${settings.networkHost ?? "localhost"}:${app.server.address().port}`;
   services.sign = await loadSigner(services.db);
-  services.transport = createTransport(settings);
+  services.transport = await createTransport(settings);
   services.records = createRecordStore(services);
-  services.realtime = createRealtime(app.server, services);
+  services.realtime = await createRealtime(app.server, services);
   services.delivery = createDeliveryWorker(services);
   await services.delivery.unblock();
   services.jobs = createJobRunner(services);

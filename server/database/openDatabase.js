@@ -4,7 +4,6 @@ import path from "node:path";
 import { Kysely, Migrator, sql } from "kysely";
 
 import { migrations } from "./migrations/index.js";
-import { openPool, postgresDialect } from "./postgres.js";
 import { DatabaseTooNew } from "./schemaVersion.js";
 import { sqliteDialect } from "./sqlite.js";
 
@@ -41,6 +40,7 @@ export async function openDatabase({ databaseUrl, dataDir, inMemory, databaseTim
     const dialect = sqliteDialect(inMemory ? ":memory:" : path.join(dataDir, SQLITE_FILE), databaseTimeout);
     return { db: await migrate(new Kysely({ dialect }), { postgres: false }), pool: null };
   }
+  const { openPool, postgresDialect } = await import("./postgres.js");
   // A migration may take far longer than a request is allowed.
   const patient = await migrate(new Kysely({ dialect: postgresDialect(openPool(databaseUrl)) }), { postgres: true });
   await patient.destroy();

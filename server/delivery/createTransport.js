@@ -2,8 +2,6 @@ import { randomUUID } from "node:crypto";
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { createMailer } from "./createMailer.js";
-import { createTexter } from "./createTexter.js";
 import { SendFailure } from "./SendFailure.js";
 
 async function saveToOutbox(dataDir, { channel, to, subject = null, text }) {
@@ -19,10 +17,11 @@ async function saveToOutbox(dataDir, { channel, to, subject = null, text }) {
  * Hands one message to SMTP, the text gateway or the local outbox. `send` gives "sent" or "saved", or throws.
  * A crash can make a message leave twice. Its id stays the same, so that the receiver can drop the repeat.
  */
-export function createTransport(settings) {
+export async function createTransport(settings) {
+  // Their libraries are slow to load.
   const carriers = {
-    email: settings.smtpUrl && createMailer(settings),
-    sms: settings.smsGatewayUrl && createTexter(settings),
+    email: settings.smtpUrl && (await import("./createMailer.js")).createMailer(settings),
+    sms: settings.smsGatewayUrl && (await import("./createTexter.js")).createTexter(settings),
   };
   return {
     async send(message, { outboxOnly = false } = {}) {

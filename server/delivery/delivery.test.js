@@ -112,11 +112,14 @@ const writeTo = (salon, { id }, text = "Hello") =>
   salon.owner.change("message.send", { id: newId(), clientId: id, text });
 const sendLog = async (salon) => (await salon.owner.get("/deliveries")).body.deliveries;
 
-function holdMail(carriers) {
-  let release;
-  carriers.mailWaitsFor = new Promise((resolve) => (release = resolve));
-  return release;
-}
+/** Resolves once the next email is hanging at the mail server, with the function that lets it through. */
+const holdMail = (carriers) =>
+  new Promise((resolve) => {
+    carriers.beforeMail = () => {
+      carriers.beforeMail = null;
+      return new Promise(resolve);
+    };
+  });
 
 test("mail waits out a wrong password, then all leaves over TLS within three connections", async (t) => {
   const { carriers, salon } = await salonWithCarriers(t, { password: "right", maxClients: 3 });
@@ -186,9 +189,9 @@ test("a hanging campaign holds up no text, and can be stopped", async (t) => {
   const { carriers, salon } = await salonWithCarriers(t);
   const { jobs, delivery } = salon.server.services;
   await addSubscribers(salon, 5);
-  const releaseMail = holdMail(carriers);
+  const hanging = holdMail(carriers);
   const { id } = (await campaignTo(salon, "email")).body.campaign;
-  await jobs.wake();
+  const releaseMail = await hanging;
 
   await salon.book(await salon.addClient({ name: "Sam", phone: "212 555 0100" }), FRIDAY);
   await delivery.wake([{ channel: "sms", bulk: 0 }]);

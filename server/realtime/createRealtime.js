@@ -5,7 +5,6 @@ import { seesAll } from "../../domain/core/kinds.js";
 import { findActor, signedOut } from "../auth/sessions.js";
 import { serverFault } from "../http/errors.js";
 import { eventsByKind } from "./events.js";
-import { shareEvents } from "./shareEvents.js";
 
 const MESSAGE_BYTES = 64 * 1024;
 
@@ -30,13 +29,13 @@ function audienceOf(businessId, kind, viewers) {
 const changesAccess = ({ kind, before, after }) =>
   kind === "staff" && before && (before.role !== after.role || before.active !== after.active);
 
-export function createRealtime(httpServer, services) {
+export async function createRealtime(httpServer, services) {
   const io = new Server(httpServer, {
     transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: MESSAGE_BYTES,
   });
-  const stopSharing = services.pool && shareEvents(io, services);
+  const stopSharing = services.pool && (await import("./shareEvents.js")).shareEvents(io, services);
 
   async function authenticate(socket) {
     const { token } = socket.handshake.auth;

@@ -8,7 +8,7 @@ const unquoted = (raw) => raw.replaceAll("=\r\n", "").replaceAll("\r\n", "\n");
 
 function mailServer(carriers, { password, tls = Boolean(password), maxClients }) {
   const unlessDown = async (answer) => {
-    await carriers.mailWaitsFor;
+    await carriers.beforeMail?.();
     answer(carriers.down ? Object.assign(new Error("Mail is down"), { responseCode: 421 }) : null);
   };
   const mail = new SMTPServer({

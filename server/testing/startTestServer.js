@@ -3,8 +3,6 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import pg from "pg";
-
 import { createServer } from "../createServer.js";
 import { readSettings } from "../settings.js";
 import { connectTo } from "./testClient.js";
@@ -13,6 +11,7 @@ import { connectTo } from "./testClient.js";
 export async function createTestDatabase() {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (!adminUrl) return null;
+  const { default: pg } = await import("pg");
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   async function asAdmin(statement) {
     const client = new pg.Client(adminUrl);
