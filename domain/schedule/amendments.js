@@ -23,9 +23,22 @@ export function* judgingClashesLast(ctx, steps) {
   for (const [id, clash] of ctx.clashes) if (holdsTime(yield* ctx.get("appointments", id))) throw clash;
 }
 
+/** A note, an arrival, a price, a completion and a no-show are never told to the client. */
+function concernsClient({ type, data }) {
+  if (type === "appointment.save") return data?.serviceId !== undefined || data?.clientId !== undefined;
+  return data?.status !== "completed" && data?.status !== "no_show";
+}
+
+const isQuiet = ({ data }) => data?.notify === false;
+
+/** An undo has no voice of its own: the change that it undoes has one, or does not. */
+function tellsClient(change, index, run) {
+  const isUndo = change.type === "appointment.reinstate" && run[index - 1]?.type === "appointment.setStatus";
+  return !isUndo && !isQuiet(change) && concernsClient(change);
+}
+
 /** The change whose `notify` counts for a run: the client is told if any step would have told them. */
-export const voiceOf = (run) =>
-  run.find(({ type, data }) => type !== "appointment.save" && data?.notify !== false) ?? run[0];
+export const voiceOf = (run) => run.find(tellsClient) ?? run.find(isQuiet) ?? run[0];
 
 /** Whether putting a refused booking right has chosen anew what a `later` move had chosen. */
 export function overrules(corrected, refused, later) {
