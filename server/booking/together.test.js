@@ -5,6 +5,7 @@ import { contactToAdopt } from "../../domain/presence/bookingClient.js";
 import { reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { stillWaiting } from "../../domain/schedule/waitlist.js";
 import { HOUR, MINUTE } from "../../domain/time/units.js";
+import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { openSchedule } from "../testing/openSchedule.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";
@@ -164,4 +165,27 @@ test("a new time zone near the day before neither loses a reminder nor repeats i
     const reminders = server.outbox().filter(({ to, subject }) => to === jo.email && subject.startsWith("Reminder"));
     assert.equal(reminders.length, 1, timeZone);
   }
+});
+
+test("a quiet move offline stays quiet beside an arrival or an undo, and silences no change of service", async (t) => {
+  const { jo, at, ...salon } = await open();
+  const { id: serviceId } = await salon.addService();
+  const { id } = await salon.book("10:00", { clientId: jo.id, notify: false });
+  const phone = await createTestPhone(server, { session: salon.owner, now: () => time });
+  t.after(() => phone.close());
+  async function noticesAfter(...acts) {
+    phone.link.down = true;
+    for (const [act, data] of acts) await phone.dispatch(`appointment.${act}`, { id, ...data });
+    await phone.sync();
+    phone.link.down = false;
+    await phone.sync();
+    assert.deepEqual(phone.state.getState().queue, []);
+    const deliveries = server.services.db.selectFrom("deliveries").select("id");
+    return (await deliveries.where("recipient", "=", jo.email).execute()).length;
+  }
+  const quietMove = (clock) => ["move", { start: at(clock), notify: false }];
+  const quietCancel = ["setStatus", { status: "cancelled", notify: false }];
+  assert.equal(await noticesAfter(["save", { arrivedAt: at("10:10") }], quietMove("10:15")), 0);
+  assert.equal(await noticesAfter(quietMove("10:30"), quietCancel, ["reinstate"]), 0);
+  assert.equal(await noticesAfter(quietMove("10:45"), ["save", { serviceId }]), 1);
 });
