@@ -5,7 +5,7 @@ const TRANSFORMED =
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ["screens", "components", "hooks", "navigation", "reader", "utils", "testing"].map(
+  roots: ["screens", "components", "hooks", "navigation", "reader/bluetooth", "utils", "testing"].map(
     (folder) => `<rootDir>/${folder}`,
   ),
   testMatch: ["**/*.test.js"],

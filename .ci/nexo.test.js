@@ -34,14 +34,18 @@ async function everythingSent(currency) {
   const terminal = new SimulatedReader();
   const transport = {
     async open(id, { onBytes }) {
-      terminal.attach(onBytes);
-      return { write: async (frame) => terminal.receive(frame) };
+      const { receive } = terminal.attach(onBytes);
+      return { write: async (frame) => receive(frame) };
     },
   };
   const reader = createNexoReader({ transport, newId: randomUUID });
   const request = (fields) => ({ paymentId: randomUUID(), currency, age: 0, ...fields });
   await reader.connect("any");
 
+  for (const InputCommand of ["GetConfirmation", "GetAnyKey", "Password"]) {
+    terminal.script.push({ ask: "Signature OK?", input: { InputCommand } });
+    await reader.charge(100, request({ askTip: true, onQuestion: (question) => question?.answer(true) }));
+  }
   const original = await reader.charge(1999, request());
   const reversal = request({ original, reverse: true });
   await reader.refund(500, request({ original }));
@@ -62,7 +66,7 @@ for (const currency of ["USD", "JPY", "KWD"]) {
       [],
     );
     assert.deepEqual([...new Set(parts.map(([name]) => name))].sort(), [
-      ...["AbortRequest", "DisplayResponse", "LoginRequest", "MessageHeader"],
+      ...["AbortRequest", "DisplayResponse", "InputResponse", "LoginRequest", "MessageHeader"],
       ...["PaymentRequest", "ReversalRequest", "TransactionStatusRequest"],
     ]);
     const serviceIds = parts.flatMap(([, header]) => (header.MessageType === "Request" ? header.ServiceID : []));
@@ -110,4 +114,13 @@ test("every sample reply reads to the right outcome", () => {
     return [name, Object.fromEntries(Object.keys(EXPECTED[name] ?? meaning).map((key) => [key, meaning[key]]))];
   });
   assert.deepEqual(Object.fromEntries(outcomes), EXPECTED);
+});
+
+test("a sample's receipt reads as the client's copy", () => {
+  const { slip } = meaningOf(read("payloads/reversal/reversalResponse.json"));
+  assert.deepEqual(
+    slip.find(({ label }) => label === "TOTAL"),
+    { label: "TOTAL", value: "€ 10.99" },
+  );
+  assert.doesNotMatch(JSON.stringify(slip), /MERCHANT COPY|key=/);
 });

@@ -20,7 +20,7 @@ async function flipSwitches(app, ...names) {
 }
 
 journey(
-  "the practice reader declines, disconnects, is cancelled, survives a restart, approves and refunds",
+  "the practice reader declines, disconnects, is cancelled, survives a restart, recovers a tip and refunds",
   async ({ server, open }) => {
     const { app, owner, sale } = await openCheckout(server, open);
     await app.tap("Card reader");
@@ -28,6 +28,10 @@ journey(
     await app.screenshot("reader 1 pairing");
     await app.tap("Practice reader");
     await app.see("80%");
+    await app.tap("Disconnect at payment");
+    await app.tap("Forget this reader");
+    await app.tap("Practice reader");
+    assert.equal(await app.control("Disconnect at payment").isChecked(), false);
     await app.tap("Decline cards");
     await app.screenshot("reader 2 paired");
     await app.tap("Back");
@@ -49,10 +53,14 @@ journey(
     await app.see("Tap, insert or swipe");
     await app.page.goto(server.url);
     await app.see("The request never reached the reader. Nothing was charged.");
+    await flipSwitches(app, "Ask for the tip on the reader", "Lose the link after the card");
     await app.tap("Pay another way");
 
     await app.tap("Card reader");
+    await app.see("Checking with the reader");
     await app.see("Paid in full");
+    await app.see("Tip for Ana");
+    await app.see("$62.10");
     await app.see("Visa ending 4242 (practice)");
     const payments = await owner.records("payments");
     assert.equal(payments.filter(({ status }) => status === "failed").length, 4);

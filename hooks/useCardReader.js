@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
+import { linkKindOf } from "../reader/readerIds.js";
 import { BLUETOOTH_DENIED, PAIRED_READER } from "../store/cards/cardReaderLink.js";
 import { readerLink } from "../store/cards/cards.js";
 import { useForeground } from "./useForeground.js";
@@ -8,9 +9,9 @@ import { useLocal, usePhoneState } from "./usePhoneState.js";
 
 export const useCanPractise = () => usePhoneState((state) => Boolean(state.config?.localMode));
 
-/** `{ offered, paired, connected, connecting, battery, denied }`. When not `offered`, cards are manual only. */
+/** `{ offered, paired, connected, connecting, loginWorked, battery, denied }`. When not `offered`, cards are manual only. */
 export function useReaderState() {
-  const { connectedId, connectingId, battery } = useStore(readerLink.state);
+  const { connectedId, connectingId, battery, lastLogin } = useStore(readerLink.state);
   const paired = useLocal(PAIRED_READER);
   const denied = Boolean(useLocal(BLUETOOTH_DENIED));
   const canPractise = useCanPractise();
@@ -19,8 +20,11 @@ export function useReaderState() {
     battery,
     denied,
     connectingId,
-    offered: denied ? Boolean(paired?.practice) : readerLink.hasBluetooth || canPractise,
+    offered: denied
+      ? Boolean(paired) && linkKindOf(paired.id) !== "bluetooth"
+      : readerLink.hasBluetooth || readerLink.hasNetwork || canPractise,
     connected: Boolean(paired) && connectedId === paired.id,
+    loginWorked: paired && lastLogin?.id === paired.id ? lastLogin.worked : null,
     connecting: Boolean(paired) && connectingId === paired.id,
   };
 }

@@ -1,6 +1,8 @@
+import { NativeModules } from "react-native";
+
 import { createBleTransport } from "./bluetooth/createBleTransport.js";
 import { createNexoReader } from "./nexo/createNexoReader.js";
 
-/** The real CardReader: nexo messages over Bluetooth LE. `options` are `{ newId, now, timing }`. */
+/** The CardReader for nexo over Bluetooth LE, or null in Expo Go. `options` are `{ newId, now, timing }`. */
 export const createBluetoothReader = (options) =>
-  createNexoReader({ ...options, transport: createBleTransport(options) });
+  NativeModules.BlePlx ? createNexoReader({ ...options, transport: createBleTransport(options) }) : null;

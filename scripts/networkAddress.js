@@ -1,7 +1,7 @@
 import { readSettings } from "../server/settings.js";
+import { PRIVATE_RANGES } from "../utils/privateRanges.js";
 
 const VIRTUAL = /^(docker|br-|veth|virbr|vboxnet|vmnet|vEthernet|utun|tun|tap|wg|tailscale|zt)/i;
-const PRIVATE_RANGES = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
 
 /** The address that a phone on the same Wi-Fi can reach, from `os.networkInterfaces()`. Never a public one. */
 export function chooseNetworkAddress(interfaces) {

@@ -1,5 +1,6 @@
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
+import { AppState } from "react-native";
 
 import { spawnServer } from "../server/testing/spawnServer.js";
 
@@ -26,6 +27,14 @@ function control(name) {
 
 /** A touch as a phone reports it, some way down an element. */
 export const touchOn = (element, locationY) => ({ target: { id: element.props.id }, nativeEvent: { locationY } });
+
+/** The app comes back from the background. Only those still listening hear of it. */
+export const returnToApp = () =>
+  act(async () => {
+    const { calls, results } = AppState.addEventListener.mock;
+    const listening = calls.filter(([event], at) => event === "change" && !results[at].value.remove.mock.calls.length);
+    for (const [, listener] of listening) listener("active");
+  });
 
 /** Renders the whole app, signed in as a test client's user when `as` is given, with the verbs of the browser journeys. */
 export async function openApp({ as } = {}) {

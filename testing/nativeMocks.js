@@ -19,6 +19,8 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => mockDialog());
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => mockDialog());
 
+// The preset passes for Expo Go, and the app is tested as its own build.
+jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ useFonts: () => [true], isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock("expo-localization", () => ({

@@ -1,3 +1,6 @@
+import { spawnServer } from "../../server/testing/spawnServer.js";
+import { transactionIdOf } from "../nexo/requests.js";
+import { testContract } from "../testing/contract.js";
 import { radio } from "../testing/fakeBlePlx.js";
 
 import { randomUUID } from "node:crypto";
@@ -5,6 +8,7 @@ import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 
 import { createBluetoothReader } from "../createBluetoothReader.js";
+import { compareLedgers, RUNS } from "../testing/ledger.js";
 import { quickTiming, until } from "../testing/quickTiming.js";
 
 const newRequest = (currency = "USD") => ({ paymentId: randomUUID(), currency, age: 0 });
@@ -19,6 +23,32 @@ async function connected(options, timing) {
 }
 
 afterEach(() => radio.reset());
+
+for (const mtu of [23, 185, 517]) {
+  testContract(test, `at MTU ${mtu}, the reader`, () => {
+    const device = radio.add({ mtu });
+    return {
+      reader: create({ afterCancel: 60_000 }),
+      battery: 80,
+      declineNext: () => device.reader.script.push({ decline: "Refusal" }),
+      holdNext: () => device.reader.script.push({ hold: true }),
+      cutLink: () => device.drop(),
+    };
+  });
+}
+
+test(
+  `over ${RUNS} runs with a fault at a random point, the ledgers agree`,
+  async () => {
+    const server = await spawnServer();
+    function nextDevice(seed, random) {
+      radio.reset();
+      return radio.add({ mtu: seed % 2 ? 23 : 185, cut: (most) => 1 + random(most) });
+    }
+    await compareLedgers(server, { createReader: createBluetoothReader, nextDevice }).finally(server.close);
+  },
+  120_000 + RUNS * 5000,
+);
 
 describe("pairing", () => {
   test("lists readers by signal strength, and a second scan joins the first", async () => {
@@ -112,7 +142,7 @@ describe("a payment", () => {
     const request = newRequest();
     terminal.script.push(plan);
     expect(await reader.charge(100, request)).toEqual({ status: "unknown" });
-    terminal.loggedIn = false;
+    terminal.logOut();
     expect(await reader.recover(100, request)).toMatchObject({ status: "succeeded" });
     expect(terminal.requests("Payment")).toHaveLength(1);
   });
@@ -135,7 +165,7 @@ describe("a payment", () => {
   test("is never taken for failed when the link drops, wherever that is", async () => {
     const { device, reader, terminal } = await connected({ mtu: 23 });
     const seen = new Set();
-    for (let bytes = 0; bytes < 2400; bytes += 37) {
+    for (let bytes = 0; bytes < 3200; bytes += 47) {
       const request = newRequest();
       device.dropAfter(bytes);
       expect((await reader.charge(100, request)).status).toMatch(/unknown|succeeded/);
@@ -143,7 +173,9 @@ describe("a payment", () => {
       terminal.presentCard();
       await reader.connect(device.id);
       const { status } = await reader.recover(100, request);
-      expect(terminal.ledger.filter(({ id }) => id === request.paymentId)).toHaveLength(status === "succeeded" ? 1 : 0);
+      expect(terminal.ledger.filter(({ id }) => id === transactionIdOf(request.paymentId))).toHaveLength(
+        status === "succeeded" ? 1 : 0,
+      );
       seen.add(status);
     }
     expect([...seen]).toEqual(["failed", "succeeded"]);

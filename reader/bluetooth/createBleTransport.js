@@ -23,14 +23,7 @@ export function createBleTransport({ timing = readerTiming } = {}) {
   let search = null;
 
   // Made on first use, because making it is what opens iOS's permission dialog.
-  function getManager() {
-    try {
-      return (manager ??= new BleManager());
-    } catch {
-      // Expo Go has no Bluetooth module.
-      throw readerProblem("bluetooth_missing");
-    }
-  }
+  const getManager = () => (manager ??= new BleManager());
 
   async function listen(running) {
     await requireBluetooth(getManager);

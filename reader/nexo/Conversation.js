@@ -1,22 +1,25 @@
 import { encodeFrame, FrameDecoder } from "./framing.js";
 import { readMessage } from "./readMessage.js";
-import { displayAnswer, envelope } from "./requests.js";
+import { displayAnswer, envelope, inputAnswer } from "./requests.js";
 
 /** Requests and their replies over one link. When the link closes, so does the conversation. */
 export class Conversation {
   isOpen = true;
-  /** The reader names itself in its first reply. */
-  poiId = "Unknown";
   #decoder = new FrameDecoder();
   #waiting = new Map();
   #link;
 
-  constructor({ onClose, onLateReply }) {
-    Object.assign(this, { onClose, onLateReply });
+  /** `to` is the reader's `{ version, poiId }`. The reader names itself in each reply. */
+  constructor({ to, questionTime, onClose, onLateReply }) {
+    Object.assign(this, { to, questionTime, onClose, onLateReply });
   }
 
   async open(transport, id) {
     this.#link = await transport.open(id, { onBytes: (bytes) => this.#receive(bytes), onClose: () => this.#end() });
+  }
+
+  get isWaiting() {
+    return this.#waiting.size > 0;
   }
 
   battery = () => this.#link.battery();
@@ -25,14 +28,14 @@ export class Conversation {
 
   /** Sends a request that has no reply. */
   tell(request, serviceId) {
-    return this.#link.write(encodeFrame(envelope(request, { serviceId, poiId: this.poiId })));
+    return this.#send(envelope(request, serviceId, this.to));
   }
 
   /** Gives the reply, or null after `patience` milliseconds of silence, a garbled message or a lost link. */
-  ask(request, serviceId, { patience, onProgress }) {
+  ask(request, serviceId, { patience, onProgress, onQuestion }) {
     if (!this.isOpen) return Promise.resolve(null);
     return new Promise((resolve) => {
-      this.#waiting.set(serviceId, { resolve, patience, onProgress });
+      this.#waiting.set(serviceId, { resolve, patience, onProgress, onQuestion });
       // The clock starts after the write, which can wait on the system's pairing dialog.
       this.tell(request, serviceId).then(() => this.#restartClock(serviceId));
     });
@@ -45,6 +48,10 @@ export class Conversation {
     this.#restartClock(serviceId);
   }
 
+  #send(message) {
+    return this.#link.write(encodeFrame(message));
+  }
+
   #restartClock(serviceId) {
     const wait = this.#waiting.get(serviceId);
     if (!wait) return;
@@ -53,9 +60,10 @@ export class Conversation {
   }
 
   #answer(serviceId, response) {
-    const { timer, resolve } = this.#waiting.get(serviceId);
+    const { timer, resolve, endQuestion } = this.#waiting.get(serviceId);
     this.#waiting.delete(serviceId);
     clearTimeout(timer);
+    endQuestion?.();
     resolve(response);
   }
 
@@ -67,24 +75,59 @@ export class Conversation {
     for (const message of this.#decoder.push(bytes).map(readMessage)) {
       if (message.kind === "reply") this.#takeReply(message);
       else if (message.kind === "display") this.#show(message);
+      else if (message.kind === "input") this.#takeInput(message);
       else if (message.kind === "garbled") this.#giveUp();
     }
     if (this.#decoder.broken) this.close();
   }
 
   #takeReply({ serviceId, poiId, response }) {
-    this.poiId = poiId ?? this.poiId;
+    if (poiId) this.to = { ...this.to, poiId };
     if (this.#waiting.has(serviceId)) this.#answer(serviceId, response);
     else if (response.PaymentResponse || response.ReversalResponse) this.onLateReply();
   }
 
+  /** The transaction that a message from the reader is about, which that message shows to be alive. */
+  #heardOf(message) {
+    const isAbout = ([serviceId, { onProgress }]) => onProgress && (message.serviceId ?? serviceId) === serviceId;
+    const [serviceId, wait] = [...this.#waiting].find(isAbout) ?? [];
+    this.#restartClock(serviceId);
+    return wait;
+  }
+
   #show(display) {
-    if (display.toAnswer.length) this.#link.write(encodeFrame(displayAnswer(display, this.poiId)));
-    for (const [serviceId, { onProgress }] of this.#waiting) {
-      if (!onProgress || (display.serviceId ?? serviceId) !== serviceId) continue;
-      this.#restartClock(serviceId);
-      if (display.prompt) onProgress(display.prompt);
+    if (display.toAnswer.length) this.#send(displayAnswer(display, this.to));
+    const wait = this.#heardOf(display);
+    if (display.prompt) wait?.onProgress(display.prompt);
+  }
+
+  /** Every request is answered, or the reader would wait. Only the cashier ever says yes. */
+  #takeInput(input) {
+    const wait = this.#heardOf(input);
+    const reply = (entered) => this.#send(inputAnswer(input, this.to, entered));
+    wait?.endQuestion?.();
+    if (input.command === "GetConfirmation" && wait?.onQuestion) return this.#askCashier(wait, input, reply);
+    if (input.prompt) wait?.onProgress(input.prompt);
+    reply(input.command === "GetAnyKey" ? {} : null);
+  }
+
+  #askCashier(wait, { prompt, patience }, reply) {
+    const timer = setTimeout(() => finish(null), Math.min(patience, this.questionTime));
+    function end() {
+      clearTimeout(timer);
+      wait.endQuestion = null;
+      wait.onQuestion(null);
     }
+    function finish(entered) {
+      if (wait.endQuestion !== end) return;
+      end();
+      reply(entered);
+    }
+    wait.endQuestion = end;
+    wait.onQuestion({
+      text: prompt ?? "Do you confirm what the reader shows?",
+      answer: (yes) => finish({ ConfirmedFlag: yes }),
+    });
   }
 
   #end() {

@@ -28,17 +28,29 @@ export const login = (at) => ({
   body: { DateTime: at, SaleSoftware: SOFTWARE, OperatorLanguage: "en" },
 });
 
+/** A UUID is one character more than a terminal allows here, so its hyphens go. */
+export const transactionIdOf = (paymentId) => paymentId.replace(/-/g, "");
+
+// The standard has no field for either, so these are in Adyen's words.
+function acquirerDataOf({ reverse, currency, askTip }) {
+  if (reverse) return `currency=${currency}`;
+  return askTip ? "tenderOption=AskGratuity" : undefined;
+}
+
 /** A payment, or with `original` its refund or reversal. It has no TipAmount, or the reader would ask for a tip again. */
 export function transaction(cents, request, at) {
   const { paymentId, currency, original } = request;
-  const SaleData = { SaleTransactionID: { TransactionID: paymentId, TimeStamp: at } };
+  const SaleData = {
+    SaleTransactionID: { TransactionID: transactionIdOf(paymentId), TimeStamp: at },
+    SaleToAcquirerData: acquirerDataOf(request),
+  };
   const OriginalPOITransaction = original?.timestamp
     ? { POITransactionID: { TransactionID: original.processorRef, TimeStamp: original.timestamp } }
     : undefined;
   const AmountsReq = { Currency: currency, RequestedAmount: majorUnits(cents, currency) };
 
   const body = request.reverse
-    ? { SaleData, OriginalPOITransaction, ReversalReason: "MerchantCancel" }
+    ? { SaleData, OriginalPOITransaction, ReversedAmount: AmountsReq.RequestedAmount, ReversalReason: "MerchantCancel" }
     : {
         SaleData,
         PaymentTransaction: { AmountsReq, OriginalPOITransaction },
@@ -57,32 +69,47 @@ export const status = (request) => ({
   body: { MessageReference: referenceTo(request) },
 });
 
-const header = (fields) => ({ ProtocolVersion: "3.0", SaleID: SALE_ID, ...fields });
+const header = ({ version, poiId }, fields) => ({ ProtocolVersion: version, SaleID: SALE_ID, POIID: poiId, ...fields });
 
-export const envelope = ({ category, body }, { serviceId, poiId }) => ({
+/** `to` is the reader's `{ version, poiId }`. */
+export const envelope = ({ category, body }, serviceId, to) => ({
   SaleToPOIRequest: {
-    MessageHeader: header({
+    MessageHeader: header(to, {
       MessageClass: "Service",
       MessageCategory: category,
       MessageType: "Request",
       ServiceID: serviceId,
-      POIID: poiId,
     }),
     [`${category}Request`]: body,
   },
 });
 
-/** The answer to a Display message, from what `readMessage` made of it. */
-export const displayAnswer = ({ serviceId, deviceId, toAnswer }, poiId) => ({
+const deviceAnswer = (category, { serviceId, deviceId }, to, body) => ({
   SaleToPOIResponse: {
-    MessageHeader: header({
+    MessageHeader: header(to, {
       MessageClass: "Device",
-      MessageCategory: "Display",
+      MessageCategory: category,
       MessageType: "Response",
       ServiceID: serviceId?.slice(0, ID_LENGTH),
       DeviceID: deviceId?.slice(0, ID_LENGTH),
-      POIID: poiId,
     }),
-    DisplayResponse: { OutputResult: toAnswer.map((output) => ({ ...output, Response: { Result: "Success" } })) },
+    [`${category}Response`]: body,
   },
 });
+
+const SUCCESS = { Result: "Success" };
+const shown = ({ toAnswer }) => toAnswer.map((output) => ({ ...output, Response: SUCCESS }));
+
+/** The answer to a Display message, from what `readMessage` made of it. */
+export const displayAnswer = (display, to) => deviceAnswer("Display", display, to, { OutputResult: shown(display) });
+
+/** The answer to a request for input: the fields that were `entered`, or with null that nobody can enter any. */
+export function inputAnswer(input, to, entered) {
+  const result = entered
+    ? { Response: SUCCESS, Input: { InputCommand: input.command, ...entered } }
+    : { Response: { Result: "Failure", ErrorCondition: "UnavailableDevice" } };
+  return deviceAnswer("Input", input, to, {
+    OutputResult: shown(input)[0],
+    InputResult: { ...input.target, ...result },
+  });
+}

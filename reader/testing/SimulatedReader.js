@@ -1,23 +1,21 @@
-import { Buffer } from "buffer";
+import { display, failure, frameOf, question, slips, SUCCESS, unframing } from "./simulatedMessages.js";
 
-const POI_ID = "SIM-0001";
 const STAMP = "2027-01-12T15:00:00+00:00";
+const LONGEST_TRANSACTION_ID = 35;
+const TIP_SHARE = 0.15;
 
-// Framed here by hand, so that a mistake in the app's framing is not matched by the same mistake.
-function frameOf(message) {
-  const body = Buffer.from(typeof message === "string" ? message : JSON.stringify(message));
-  return Buffer.concat([Buffer.from([0, body.length >> 16, (body.length >> 8) & 255, body.length & 255]), body]);
-}
-
-const failure = (ErrorCondition, AdditionalResponse) => ({ Result: "Failure", ErrorCondition, AdditionalResponse });
+const rounded = (amount) => Number(amount.toFixed(3));
 
 /**
- * A reader that follows docs/card-reader.md, and keeps its own `ledger` of the money it moved. It
- * charges every request that it gets, repeats included. Push onto `script` what the next ones do:
+ * A reader that follows docs/card-reader.md, and keeps its own `ledger` of the money it moved. It takes one
+ * request at a time, and charges each, repeats included. With a `poiId` it answers only to that id, in
+ * version 3.1, as a network terminal does. Push onto `script` what the next requests do:
  *
  *   decline        an ErrorCondition, with `detail` for its AdditionalResponse
  *   approve        an amount, in major units, other than the one asked
+ *   tip, fee       added to it. When the till asks for a tip, the client leaves about 15%.
  *   delay          milliseconds until it decides; `hold` waits for `presentCard()` or an Abort
+ *   ask            a question that the cashier must say yes to, with `input` for its InputData
  *   ignoreAbort    approves although it was told to stop
  *   silent         decides, but sends no response; `garbled` sends one that is not JSON
  */
@@ -26,34 +24,23 @@ export class SimulatedReader {
   received = [];
   script = [];
   battery = 80;
-  loggedIn = false;
   answersLogin = true;
   answersStatus = true;
   nestsStatus = true;
+  /** Gets each transaction's plan and response, just before the response is sent. */
+  onDecided = null;
   #transactions = new Map();
-  #inbox = Buffer.alloc(0);
-  #send = null;
+  #links = new Set();
 
-  attach(send) {
-    this.#send = send;
+  constructor({ poiId, software = "Simulated reader", prompt = "Présentez la carte", delay = 0 } = {}) {
+    Object.assign(this, { poiId, software, prompt, delay });
   }
 
-  /** The link has gone: a half-received frame is dropped, and a transaction carries on. */
-  detach() {
-    this.#send = null;
-    this.#inbox = Buffer.alloc(0);
-    this.loggedIn = false;
-  }
-
-  receive(bytes) {
-    this.#inbox = Buffer.concat([this.#inbox, bytes]);
-    while (this.#inbox.length >= 4 && this.#inbox.length >= 4 + this.#inbox.readUInt32BE(0)) {
-      const end = 4 + this.#inbox.readUInt32BE(0);
-      const message = JSON.parse(this.#inbox.toString("utf8", 4, end));
-      this.#inbox = this.#inbox.slice(end);
-      this.received.push(message);
-      if (message.SaleToPOIRequest) this.#handle(message.SaleToPOIRequest);
-    }
+  /** Gives a link's `receive(bytes)` and `detach()`. A half-received frame goes with it, and a transaction carries on. */
+  attach(write) {
+    const link = { loggedIn: false, send: (message) => this.#links.has(link) && write(frameOf(message)) };
+    this.#links.add(link);
+    return { receive: unframing((message) => this.#take(link, message)), detach: () => this.#links.delete(link) };
   }
 
   /** The bodies of the requests of one category that have arrived. */
@@ -69,30 +56,38 @@ export class SimulatedReader {
     for (const transaction of this.#transactions.values()) this.#decide(transaction);
   }
 
-  /** Loses its memory of past requests, as after a long time or a reset. */
-  forgetRequests() {
-    this.#transactions.clear();
+  logOut() {
+    for (const link of this.#links) link.loggedIn = false;
   }
 
   #respond(header, body) {
-    const MessageHeader = { ...header, MessageType: "Response", POIID: POI_ID };
+    const MessageHeader = { ...header, MessageType: "Response", POIID: this.poiId ?? "SIM-0001" };
     return { MessageHeader, [`${header.MessageCategory}Response`]: body };
   }
 
-  #reply(header, body) {
-    this.#send?.(frameOf({ SaleToPOIResponse: this.#respond(header, body) }));
+  #take(link, message) {
+    this.received.push(message);
+    const { SaleToPOIRequest: request, SaleToPOIResponse: response } = message;
+    if (response?.InputResponse) this.#takeAnswer(response);
+    const reply = request && this.#handle(link, request);
+    if (reply) link.send({ SaleToPOIResponse: this.#respond(request.MessageHeader, reply) });
   }
 
-  #handle({ MessageHeader: header, ...bodies }) {
+  /** Gives the reply that is due at once, if one is. */
+  #handle(link, { MessageHeader: header, ...bodies }) {
     const category = header.MessageCategory;
     const body = bodies[`${category}Request`];
-    if (category === "Login") {
-      this.loggedIn = this.answersLogin;
-      if (this.loggedIn) this.#reply(header, { Response: { Result: "Success" } });
-    } else if (category === "Abort") this.#abort(this.#find(body.MessageReference));
-    else if (!this.loggedIn) this.#reply(header, { Response: failure("LoggedOut") });
-    else if (category === "TransactionStatus") this.#report(header, this.#find(body.MessageReference));
-    else this.#begin(header, body);
+    if (category === "Login") return this.answersLogin && this.#logIn(link, header);
+    if (category === "Abort") return this.#abort(this.#find(body.MessageReference));
+    if (!link.loggedIn) return { Response: failure("LoggedOut") };
+    if (category === "TransactionStatus") return this.answersStatus && this.#report(this.#find(body.MessageReference));
+    return this.#begin(link, header, body);
+  }
+
+  #logIn(link, { POIID, ProtocolVersion }) {
+    link.loggedIn = !this.poiId || (POIID === this.poiId && ProtocolVersion === "3.1");
+    if (!link.loggedIn) return { Response: failure("NotAllowed") };
+    return { Response: SUCCESS, POISystemData: { POISoftware: { ApplicationName: this.software } } };
   }
 
   #find({ ServiceID, MessageCategory, SaleID }) {
@@ -100,28 +95,28 @@ export class SimulatedReader {
     return found?.header.MessageCategory === MessageCategory ? found : null;
   }
 
-  #report(header, transaction) {
-    if (!this.answersStatus) return;
-    if (!transaction?.response)
-      return this.#reply(header, { Response: failure(transaction ? "InProgress" : "NotFound") });
+  #report(transaction) {
+    if (!transaction?.response) return { Response: failure(transaction ? "InProgress" : "NotFound") };
     const { MessageHeader, ...repeated } = transaction.response;
     const nested = this.nestsStatus ? { RepeatedResponseMessageBody: repeated } : repeated;
-    this.#reply(header, { Response: { Result: "Success" }, RepeatedMessageResponse: { MessageHeader, ...nested } });
+    return { Response: SUCCESS, RepeatedMessageResponse: { MessageHeader, ...nested } };
   }
 
-  #begin(header, body) {
-    const transaction = { header, body, plan: this.script.shift() ?? {} };
+  #begin(link, header, body) {
+    const id = body.SaleData.SaleTransactionID.TransactionID;
+    const refusal = this.isWaitingForCard ? "Busy" : id.length > LONGEST_TRANSACTION_ID && "MessageFormat";
+    const plan = (!refusal && this.script.shift()) || {};
+    const transaction = { id, link, header, body, plan };
     this.#transactions.set(`${header.SaleID}/${header.ServiceID}`, transaction);
-    const DisplayOutput = [
-      {
-        Device: "CashierDisplay",
-        InfoQualify: "Status",
-        OutputContent: { OutputFormat: "Text", OutputText: [{ Text: "Présentez la carte" }] },
-      },
-    ];
-    const MessageHeader = { ...header, MessageClass: "Device", MessageCategory: "Display", DeviceID: "1" };
-    this.#send?.(frameOf({ SaleToPOIRequest: { MessageHeader, DisplayRequest: { DisplayOutput } } }));
-    if (!transaction.plan.hold) setTimeout(() => this.#decide(transaction), transaction.plan.delay ?? 0);
+    if (refusal) return this.#decide(transaction, refusal);
+    link.send(display(header, this.prompt));
+    if (plan.ask) link.send(question(header, plan.ask, plan.input));
+    else if (!plan.hold) setTimeout(() => this.#decide(transaction), plan.delay ?? this.delay);
+  }
+
+  #takeAnswer({ MessageHeader: header, InputResponse: { InputResult: result } }) {
+    const agreed = result.Response.Result === "Success" && result.Input.ConfirmedFlag !== false;
+    this.#decide(this.#transactions.get(`${header.SaleID}/${header.ServiceID}`), agreed ? undefined : "Cancel");
   }
 
   #abort(transaction) {
@@ -131,37 +126,45 @@ export class SimulatedReader {
   #decide(transaction, condition = transaction.plan.decline) {
     if (transaction.response) return;
     const { header, body, plan } = transaction;
+    const isPayment = header.MessageCategory === "Payment";
     const TransactionID = `sim-${header.ServiceID}-${this.ledger.length}`;
-    const result = condition
-      ? { Response: failure(condition, plan.detail) }
-      : this.#moveMoney(transaction, TransactionID);
+    const moveMoney = () =>
+      isPayment ? this.#pay(transaction, TransactionID) : this.#reverse(transaction, TransactionID);
+    const result = condition ? { Response: failure(condition, plan.detail) } : moveMoney();
     const POIData = { POITransactionID: { TransactionID, TimeStamp: STAMP } };
-    const echo = header.MessageCategory === "Payment" && { SaleData: body.SaleData };
-    transaction.response = this.#respond(header, { ...result, ...echo, POIData });
-    if (!plan.silent)
-      this.#send?.(frameOf(plan.garbled ? '{"SaleToPOIRes' : { SaleToPOIResponse: transaction.response }));
+    transaction.response = this.#respond(header, { ...result, ...(isPayment && { SaleData: body.SaleData }), POIData });
+    this.onDecided?.(plan, result.Response);
+    const link = this.#links.has(transaction.link) ? transaction.link : [...this.#links].at(-1);
+    if (!plan.silent) link?.send(plan.garbled ? '{"SaleToPOIRes' : { SaleToPOIResponse: transaction.response });
   }
 
-  #moveMoney({ header, body, plan }, ref) {
-    const id = body.SaleData.SaleTransactionID.TransactionID;
-    if (header.MessageCategory === "Reversal") {
-      const original = this.ledger.find(
-        (entry) => entry.ref === body.OriginalPOITransaction.POITransactionID.TransactionID,
-      );
-      if (!original) return { Response: failure("NotFound") };
-      this.ledger.push({ id, ref, kind: "Reversal", amount: original.amount });
-      return { Response: { Result: "Success" } };
-    }
-    const { Currency, RequestedAmount } = body.PaymentTransaction.AmountsReq;
-    const amount = plan.approve ?? RequestedAmount;
-    this.ledger.push({ id, ref, kind: body.PaymentData.PaymentType, amount });
+  #reverse({ id, body }, ref) {
+    const of = body.OriginalPOITransaction?.POITransactionID?.TransactionID;
+    const original = this.ledger.find((entry) => entry.ref === of);
+    if (!original) return { Response: failure("NotFound") };
+    const amount = body.ReversedAmount ?? original.amount;
+    const reversed = this.ledger.reduce((total, entry) => total + (entry.of === of ? entry.amount : 0), amount);
+    if (rounded(Number(reversed)) > original.amount) return { Response: failure("NotAllowed") };
+    this.ledger.push({ id, ref, kind: "Reversal", amount, of });
+    return { Response: SUCCESS, ReversedAmount: amount, PaymentReceipt: slips("Reversal") };
+  }
+
+  #pay({ id, body, plan }, ref) {
+    const { Currency, RequestedAmount } = body.PaymentTransaction?.AmountsReq ?? {};
+    const kind = body.PaymentData?.PaymentType;
+    if (!kind || typeof RequestedAmount !== "number") return { Response: failure("MessageFormat") };
+    const asksForTip = body.SaleData.SaleToAcquirerData === "tenderOption=AskGratuity";
+    const { tip = asksForTip ? Math.round(RequestedAmount * TIP_SHARE) : 0, fee = 0 } = plan;
+    const amount = plan.approve ?? rounded(RequestedAmount + tip + fee);
+    this.ledger.push({ id, ref, kind, amount, tip, fee });
     return {
       Response: { Result: amount < RequestedAmount ? "Partial" : "Success" },
       PaymentResult: {
-        AmountsResp: { Currency, AuthorizedAmount: amount },
+        AmountsResp: { Currency, AuthorizedAmount: amount, TipAmount: tip, TotalFeesAmount: fee },
         PaymentInstrumentData: { CardData: { PaymentBrand: "mc", MaskedPan: "541333 **** 9999" } },
         PaymentAcquirerData: { ApprovalCode: "A1B2C3" },
       },
+      PaymentReceipt: slips(kind),
     };
   }
 }

@@ -26,6 +26,7 @@ class Peripheral {
   inRange = true;
   connections = 0;
   onByte = null;
+  #link = null;
   #monitor = null;
   #outbox = Buffer.alloc(0);
 
@@ -37,14 +38,14 @@ class Peripheral {
   connect() {
     this.connected = true;
     this.connections += 1;
-    this.reader.attach((bytes) => this.notify(bytes));
+    this.#link = this.reader.attach((bytes) => this.notify(bytes));
   }
 
   drop() {
     if (!this.connected) return;
     this.connected = false;
     this.#outbox = Buffer.alloc(0);
-    this.reader.detach();
+    this.#link.detach();
     this.endMonitor("disconnected");
     emit("DisconnectionEvent", [null, { id: this.id }]);
   }
@@ -75,7 +76,7 @@ class Peripheral {
     if (bytes.length > Math.min(this.mtu - 3, 512)) throw nativeError("writeFailed");
     const intact = this.#cross(bytes);
     // The last chunk can arrive although its acknowledgement does not.
-    if (intact) this.reader.receive(bytes);
+    if (intact) this.#link.receive(bytes);
     if (intact) this.onByte?.();
     if (!this.connected) throw nativeError("disconnected");
   }

@@ -6,6 +6,7 @@ export const quickTiming = {
   scan: 20,
   payment: 400,
   afterCancel: 200,
+  heartbeat: 50,
   betweenChecks: 2,
   practiceStep: 10,
 };

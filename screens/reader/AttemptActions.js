@@ -13,12 +13,20 @@ const NOT_APPROVED = {
 };
 
 /** The buttons for an attempt that has not ended: Cancel while it runs, and after that what the reader shows. */
-export default function AttemptActions({ view: { attempt, phase, cancelling } }) {
+export default function AttemptActions({ view: { attempt, phase, cancelling, question } }) {
   const [recording, setRecording] = useState(false);
   const [cancel] = useAction(() => cardDesk.cancel(attempt.saleId));
   const [checkAgain] = useAction(() => cardDesk.checkAgain(attempt));
   const [recordFailure] = useAction(async () => (await confirm(NOT_APPROVED)) && cardDesk.recordByHand(attempt, null));
 
+  if (question) {
+    return (
+      <>
+        <Button title="Yes" onPress={() => question.answer(true)} />
+        <Button title="No" variant="secondary" onPress={() => question.answer(false)} />
+      </>
+    );
+  }
   if (phase !== "unresolved") {
     const title = attempt.refund ? "Cancel refund" : "Cancel payment";
     return <Button title={title} variant="secondary" disabled={Boolean(cancelling)} onPress={cancel} />;

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import Button from "../../components/Button.js";
 import Page from "../../components/Page.js";
-import { amountForCard } from "../../domain/checkout/payment/cardAmounts.js";
+import { amountForCard, compareApproval } from "../../domain/checkout/payment/cardAmounts.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useReaderState } from "../../hooks/useCardReader.js";
-import { PRACTICE_READER } from "../../reader/createLocalReader.js";
+import { isPracticeReader } from "../../reader/readerIds.js";
 import { attemptOfPayment } from "../../store/cards/cardAttempts.js";
 import { cardDesk } from "../../store/cards/cards.js";
 import AttemptActions from "./AttemptActions.js";
@@ -23,7 +23,7 @@ function describeIdle({ payable, paired, error }) {
   if (!payable) return { icon: "checkmark-circle-outline", title: "Nothing is due", detail: "This sale is closed." };
   if (error) return { icon: "alert-circle-outline", tone: "danger", title: "Nothing was charged", detail: error };
   if (paired) return { title: "Ready", detail: "Start when the client has their card out." };
-  return { icon: "bluetooth-outline", title: "No reader yet", detail: "Pair one once, and this phone remembers it." };
+  return { title: "No reader yet", detail: "Pair one once, and this phone remembers it." };
 }
 
 function Payment({ navigation, params, details, view: ownView }) {
@@ -57,7 +57,7 @@ function Payment({ navigation, params, details, view: ownView }) {
   });
   useEffect(() => startOnArrival(), []);
 
-  const approvedAsAsked = approved && view.outcome.amountCents === view.attempt.amountCents;
+  const approvedAsAsked = approved && compareApproval(view.attempt.amountCents, view.outcome).isAsAsked;
   const leave = useEffectEvent(returnToSale);
   useEffect(() => {
     if (approvedAsAsked) leave();
@@ -84,7 +84,7 @@ function Payment({ navigation, params, details, view: ownView }) {
     <Page title={TITLE} footer={actions()}>
       <AttemptStage
         amount={money(view?.outcome?.amountCents ?? view?.attempt.amountCents ?? amountCents)}
-        practice={(view ? view.attempt.readerId : paired?.id) === PRACTICE_READER.id}
+        practice={isPracticeReader(view ? view.attempt.readerId : paired?.id)}
         {...(elsewhere ? ON_ANOTHER_PHONE : words)}
         stillDue={approved && payable && money(details.dueCents)}
       />

@@ -4,6 +4,7 @@ import { toast } from "sonner-native";
 
 import { messageOf } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
+import { useForeground } from "../../hooks/useForeground.js";
 import { cardDesk, readerLink } from "../../store/cards/cards.js";
 import { salesOnScreen } from "./useCardSale.js";
 import { describeView } from "./wording.js";
@@ -12,6 +13,8 @@ import { describeView } from "./wording.js";
 export default function CardRecovery() {
   const navigation = useNavigation();
   const money = useMoney();
+
+  useForeground(cardDesk.askAfterUnanswered);
 
   const open = useEffectEvent(({ saleId, refund }) =>
     navigation.navigate(refund ? "CardRefund" : "CardPayment", { saleId }),

@@ -9,7 +9,8 @@ import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useCardReader } from "../../hooks/useCardReader.js";
 import { PRACTICE_READER } from "../../reader/createLocalReader.js";
-import { attemptOfReturn } from "../../store/cards/cardAttempts.js";
+import { isPracticeReader } from "../../reader/readerIds.js";
+import { attemptOfReturn, canReverse, readerForReturn } from "../../store/cards/cardAttempts.js";
 import { cardDesk } from "../../store/cards/cards.js";
 import AttemptActions from "./AttemptActions.js";
 import AttemptStage from "./AttemptStage.js";
@@ -28,12 +29,28 @@ function StartActions({ part, onPair }) {
     (problem) => setError(messageOf(problem)),
   );
   const ready = part.practice || (paired && !paired.practice);
+  const readerId = readerForReturn(part, paired?.id);
+  const paysAnyCard = ready && readerId !== PRACTICE_READER.id && !canReverse(part, readerId);
   return (
     <>
+      {paysAnyCard && (
+        <Notice
+          tone="warning"
+          message={`The reader can't undo this payment, so it will pay whichever card is presented. Check that it is the ${cardName(part.payment)}.`}
+        />
+      )}
       <Notice tone="danger" message={error} />
       <Button title={ready ? "Refund to the card" : "Pair a reader"} onPress={ready ? refund : onPair} />
     </>
   );
+}
+
+/** A reversal's answer names no card, since it can only be the payment's own. */
+function withItsCard(view, { payments }) {
+  const { attempt, outcome } = view;
+  if (!outcome || !attempt.refund?.reverse) return view;
+  const { brand, last4 } = payments.find(({ id }) => id === attempt.refund.paymentId);
+  return { ...view, outcome: { ...outcome, brand, last4 } };
 }
 
 /** Sends what a sale's refunds owe back to its cards, one card at a time. */
@@ -58,8 +75,8 @@ export default function CardRefundScreen({ navigation, route: { params = {} } })
 
   function stage() {
     if (view) {
-      const words = elsewhere ? ON_ANOTHER_PHONE : describeView(view, money);
-      const practice = view.attempt.readerId === PRACTICE_READER.id;
+      const words = elsewhere ? ON_ANOTHER_PHONE : describeView(withItsCard(view, details), money);
+      const practice = isPracticeReader(view.attempt.readerId);
       return <AttemptStage amount={money(view.attempt.amountCents)} practice={practice} {...words} />;
     }
     if (!part)

@@ -5,6 +5,7 @@ import Row from "../../components/Row.js";
 import RowGroup from "../../components/RowGroup.js";
 import Text from "../../components/Text.js";
 import { useReaderState } from "../../hooks/useCardReader.js";
+import { terminalOf } from "../../reader/network/address.js";
 import { colors } from "../../theme/index.js";
 
 const LOW = 20;
@@ -27,18 +28,28 @@ function BatteryWarning({ level }) {
   return level <= LOW ? <Notice tone="warning" message="The reader's battery is low. Charge it soon." /> : null;
 }
 
+/** A terminal is connected only while it is in use, so its row says how the last login went. */
+function describeLink({ paired, connected, connecting, loginWorked }) {
+  const terminal = terminalOf(paired.id);
+  if (connecting) return "Connecting…";
+  if (!terminal) return connected ? "Connected" : "Not connected";
+  if (loginWorked === null) return terminal.address;
+  return `${loginWorked ? "Login worked" : "Login failed"} · ${terminal.address}`;
+}
+
 /** This phone's reader, with its link and its battery. */
 export default function PairedReader({ title, onPress }) {
-  const { paired, connected, connecting, battery } = useReaderState();
+  const reader = useReaderState();
+  const { paired, connected, battery } = reader;
   if (!paired) return null;
   const known = connected && battery !== null;
   return (
     <>
       <RowGroup title={title}>
         <ListRow
-          icon={paired.practice ? "school-outline" : "bluetooth"}
+          icon={paired.practice ? "school-outline" : terminalOf(paired.id) ? "wifi" : "bluetooth"}
           title={paired.name}
-          subtitle={connected ? "Connected" : connecting ? "Connecting…" : "Not connected"}
+          subtitle={describeLink(reader)}
           trailing={known ? <BatteryLevel level={battery} /> : undefined}
           onPress={onPress}
         />

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { toast } from "sonner-native";
 
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -7,39 +8,33 @@ import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import Spinner from "../../components/Spinner.js";
-import SwitchRow from "../../components/SwitchRow.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useCanPractise, useCardReader } from "../../hooks/useCardReader.js";
-import { useLocal } from "../../hooks/usePhoneState.js";
 import { PRACTICE_READER } from "../../reader/createLocalReader.js";
-import { PRACTICE_SWITCHES } from "../../store/cards/cardReaderLink.js";
+import { terminalOf } from "../../reader/network/address.js";
 import { readerLink } from "../../store/cards/cards.js";
-import { phone } from "../../store/phone.js";
+import { missingFromExpoGo } from "../../utils/expoGo.js";
 import { openSettings } from "../../utils/openSettings";
 import PairedReader from "./PairedReader.js";
+import ReaderSwitches from "./ReaderSwitches.js";
+import TerminalSheet from "./TerminalSheet.js";
 
 const STRONG = -60;
 const FAIR = -80;
 
 const signalOf = (rssi) => (rssi >= STRONG ? "Strong signal" : rssi >= FAIR ? "Fair signal" : "Weak signal");
 
-function PracticeSwitches() {
-  const switches = useLocal(PRACTICE_SWITCHES) ?? {};
-  const [set] = useAction((name, value) => phone.setLocal(PRACTICE_SWITCHES, { ...switches, [name]: value }));
-  const switchFor = (name) => ({ value: Boolean(switches[name]), onChange: (value) => set(name, value) });
-  return (
-    <RowGroup title="Practise what can go wrong">
-      <SwitchRow title="Decline cards" {...switchFor("failed")} />
-      <SwitchRow title="Disconnect at payment" {...switchFor("disconnected")} />
-    </RowGroup>
-  );
-}
-
 function SearchState({ scanning, searched, denied }) {
   const icon = "bluetooth-outline";
   if (!readerLink.hasBluetooth) {
-    const message = "A browser can't use one. Here, take cards with Manual card.";
-    return <EmptyState icon={icon} title="Bluetooth readers need the phone app" message={message} />;
+    const why = missingFromExpoGo("link to a card reader") ?? "A browser can't reach one over Bluetooth or Wi-Fi.";
+    return (
+      <EmptyState
+        icon="card-outline"
+        title="Card readers need the phone app"
+        message={`${why} Here, take cards with Manual card.`}
+      />
+    );
   }
   if (scanning)
     return (
@@ -65,11 +60,16 @@ function SearchState({ scanning, searched, denied }) {
 }
 
 export default function ReaderPairingScreen({ navigation, route }) {
-  const { paired, connected, connectingId, denied } = useCardReader();
+  const { paired, connected, connectingId, loginWorked, denied } = useCardReader();
+  const terminal = terminalOf(paired?.id);
+  const isReady = terminal ? loginWorked !== false : connected;
+  const [addingTerminal, setAddingTerminal] = useState(false);
   const canPractise = useCanPractise();
   const [found, setFound] = useState(null);
   const [error, setError] = useState(null);
-  useEffect(() => setError(null), [connected]);
+  useEffect(() => {
+    if (connected) setError(null);
+  }, [connected]);
 
   const trying = (work) => (reader) => {
     setError(null);
@@ -77,6 +77,13 @@ export default function ReaderPairingScreen({ navigation, route }) {
   };
   const showError = (problem) => setError(problem.code === "bluetooth_denied" ? null : messageOf(problem));
   const [pair] = useAction(trying(readerLink.pair), showError);
+  const [testLogin] = useAction(
+    trying(async () => {
+      await readerLink.connect(paired.id);
+      toast.success("The terminal accepted the login");
+    }),
+    showError,
+  );
   const [forget] = useAction(trying(readerLink.forget));
   const [search, scanning] = useAction(
     trying(async () => {
@@ -96,14 +103,14 @@ export default function ReaderPairingScreen({ navigation, route }) {
       {...props}
     />
   );
-  const canReturn = connected && Boolean(route.params?.paying);
+  const canReturn = isReady && Boolean(route.params?.paying);
   const footer = (error || canReturn || readerLink.hasBluetooth) && (
     <>
       <Notice tone="danger" message={error} />
       {canReturn && <Button title="Continue" onPress={navigation.goBack} />}
       {readerLink.hasBluetooth && (
         <Button
-          variant={connected ? "secondary" : "primary"}
+          variant={isReady ? "secondary" : "primary"}
           title="Search for readers"
           icon="search"
           disabled={scanning}
@@ -116,8 +123,9 @@ export default function ReaderPairingScreen({ navigation, route }) {
   return (
     <Page title="Card reader" footer={footer}>
       <PairedReader title="This phone's reader" />
-      {paired && !connected && <Button title="Connect" variant="secondary" onPress={() => pair(paired)} />}
-      {paired?.practice && <PracticeSwitches />}
+      {terminal && <Button title="Test the login" variant="secondary" onPress={testLogin} />}
+      {paired && !terminal && !connected && <Button title="Connect" variant="secondary" onPress={() => pair(paired)} />}
+      {paired && <ReaderSwitches paired={paired} />}
       {paired && <Button title="Forget this reader" variant="dangerPlain" onPress={forget} />}
       <RowGroup title="Nearby">
         {nearby.map((reader) => rowFor(reader, { icon: "bluetooth", subtitle: signalOf(reader.rssi) }))}
@@ -125,7 +133,18 @@ export default function ReaderPairingScreen({ navigation, route }) {
       {!nearby.length && (!paired || scanning || denied || found?.length === 0) && (
         <SearchState scanning={scanning} searched={found !== null} denied={denied && !error} />
       )}
-      {canPractise && !paired?.practice && (
+      {readerLink.hasNetwork && (
+        <RowGroup title="Without Bluetooth">
+          <ListRow
+            icon="wifi"
+            title="Terminal on your Wi-Fi"
+            subtitle={terminal ? "Change its address or ID" : "Pair it by its address and ID"}
+            onPress={() => setAddingTerminal(true)}
+          />
+        </RowGroup>
+      )}
+      {addingTerminal && <TerminalSheet onClose={() => setAddingTerminal(false)} />}
+      {canPractise && paired?.id !== PRACTICE_READER.id && (
         <RowGroup title="For practice">
           {rowFor(PRACTICE_READER, { icon: "school-outline", subtitle: "Try card payments without a real card" })}
         </RowGroup>

@@ -17,7 +17,7 @@ export const ON_ANOTHER_PHONE = {
 export const cardName = ({ brand, last4 }) => [brand ?? "card", last4 && `ending ${last4}`].filter(Boolean).join(" ");
 
 function describeApproval({ attempt, outcome }, money) {
-  const { isPartial, extraCents } = compareApproval(attempt.amountCents, outcome.amountCents);
+  const { isPartial, extraCents } = compareApproval(attempt.amountCents, outcome);
   const caution = { icon: "alert-circle-outline", tone: "warning" };
   if (isPartial) {
     return {
@@ -44,18 +44,25 @@ function describeEnd({ attempt, outcome }) {
   if (outcome.status === "cancelled") return { icon: "close-circle-outline", title: "Cancelled", detail };
   if (outcome.status === "failed")
     return { icon: "close-circle-outline", tone: "danger", title: "Not approved", detail };
-  return { icon: "bluetooth-outline", tone: "danger", title: "Reader disconnected", detail };
+  return { icon: "unlink-outline", tone: "danger", title: "Reader disconnected", detail };
 }
 
 /** `{ icon, tone, title, detail }` for one of the card desk's views. */
 export function describeView(view, money) {
-  const { phase, prompt, cancelling, outcome } = view;
+  const { phase, prompt, question, cancelling, outcome } = view;
   if (phase === "unresolved") return CHECK_READER;
   if (phase === "ended") return outcome.status === "succeeded" ? describeApproval(view, money) : describeEnd(view);
   if (phase === "checking") {
     const detail = "Keep the reader on and close by. Don't run the card again yet.";
     return { icon: "sync-outline", tone: "warning", title: "Checking with the reader", detail };
   }
+  if (question)
+    return {
+      icon: "help-circle-outline",
+      tone: "warning",
+      title: question.text,
+      detail: "The reader is waiting for your answer",
+    };
   if (cancelling) return { title: "Cancelling", detail: "Waiting for the reader to confirm" };
   if (phase === "starting") return { title: "Getting the reader ready", detail: "One moment" };
   return { title: prompt ?? "Follow the reader's screen", detail: "Waiting for the reader" };

@@ -1,22 +1,17 @@
-import { act, fireEvent } from "@testing-library/react-native";
+import { fireEvent } from "@testing-library/react-native";
 import { getCalendarPermissions, getCalendars, listEvents, requestCalendarPermissions } from "expo-calendar";
-import { AppState, Linking } from "react-native";
+import { Linking } from "react-native";
 
 import { addDays } from "../../domain/time/dates.js";
 import { formatDate } from "../../domain/time/format.js";
 import { toIso } from "../../domain/time/units.js";
 import { dateOf, instantAt } from "../../domain/time/zone.js";
-import { openApp, serverForThisFile, touchOn } from "../../testing/nativeApp.js";
+import { openApp, returnToApp, serverForThisFile, touchOn } from "../../testing/nativeApp.js";
 import { tones } from "../../theme/index.js";
 import { SCALE } from "./timeline/metrics.js";
 
 const ZONE = "America/New_York";
 const server = serverForThisFile();
-
-const returnToApp = () =>
-  act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === "change") listener("active");
-  });
 
 test("acceptance 10, calendar block: a personal event shows grey, and booking over it warns", async () => {
   const { owner } = await server.createSalon();
@@ -70,8 +65,14 @@ test("acceptance 10, calendar block: a personal event shows grey, and booking ov
   expect(app.phone.read((db) => db.all("appointments"))).toEqual([]);
   await app.tap("Back");
 
-  listEvents.mockResolvedValue([event("kept", 15)]);
+  // As Android gives it on a phone set to Arabic.
+  const inArabic = (hour) => at(hour).replace(/\d/g, (digit) => "٠١٢٣٤٥٦٧٨٩"[digit]);
+  listEvents.mockResolvedValue([
+    { ...event("kept", 15), startDate: inArabic(15), endDate: inArabic(16) },
+    { ...event("broken", 9), endDate: null },
+  ]);
   await returnToApp();
+  await app.see("1 event in your calendar could not be read");
   await app.screen.findByLabelText("Busy, 3:00 – 4:00 pm");
   expect(app.screen.queryByLabelText("Busy, 2:00 – 3:00 pm")).toBeNull();
 

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from "expo";
 import { Image } from "expo-image";
 
 import { sellForCash } from "../../server/testing/sellForCash.js";
@@ -24,7 +25,28 @@ test("analytics draws on a phone, and a cancelled passkey prompt leaves Sign-in 
   await app.tap("Use a passkey");
   await app.see("No passkey was used.");
   expect(get).toHaveBeenCalledWith(expect.objectContaining({ rpId: "localhost", userVerification: "required" }));
+  get.mockRejectedValue(Object.assign(new Error("Calling the 'get' function has failed"), { code: "ERR_BIOMETRIC" }));
+  await app.tap("Use a passkey");
+  await app.see("Passkeys need Face ID or Touch ID.");
   await app.control("Email me a code");
+});
+
+test("Expo Go starts with no Bluetooth or socket module, and each feature that it lacks says so", async () => {
+  isRunningInExpoGo.mockReturnValue(true);
+  const app = await openApp({ as: (await server.createSalon()).owner });
+  await app.tap("More");
+  await app.tap("Calendar sync");
+  await app.see("Expo Go has no calendar sync.");
+  await app.tap("Back");
+  await app.tap("Card reader");
+  await app.see("Expo Go has no link to a card reader.");
+  await app.tap("Practice reader");
+  await app.see("80%");
+  await app.tap("Back");
+  await app.tap("Sign out");
+  await app.tap("Use a passkey");
+  await app.see("Expo Go has no passkeys.");
+  isRunningInExpoGo.mockReturnValue(false);
 });
 
 test("signing out warns of a queued receipt, and a deactivated member's phone drops its photos", async () => {

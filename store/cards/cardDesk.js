@@ -1,20 +1,22 @@
 import { createStore } from "zustand/vanilla";
 
+import { asksForTip } from "../../domain/checkout/sale/readerExtras.js";
 import { clash, Refusal } from "../../domain/core/refusal.js";
 import { PRACTICE_READER } from "../../reader/createLocalReader.js";
 import { cancelled, failed, neverArrived, unknown } from "../../reader/outcomes.js";
 import { readerProblem } from "../../reader/problems.js";
+import { isSameReader } from "../../reader/readerIds.js";
 import { takeTurns } from "../../reader/takeTurns.js";
 import { pause, readerTiming } from "../../reader/timing.js";
 import { connectionNeeded } from "../../utils/api.js";
-import { CARD_ATTEMPTS, changeFor, refundOf, requestFor } from "./cardAttempts.js";
+import { CARD_ATTEMPTS, changeFor, readerForReturn, refundOf, requestFor } from "./cardAttempts.js";
 import { PAIRED_READER } from "./cardReaderLink.js";
 
 const ALREADY_SETTLED = ["payment_settled", "refund_settled"];
 
 /**
  * Takes and refunds cards, so that none is charged twice and no charge is lost. `state` holds, by
- * sale id, `{ attempt, phase, prompt, cancelling, outcome }`. The phases are starting, waiting,
+ * sale id, `{ attempt, phase, prompt, question, cancelling, outcome }`. The phases are starting, waiting,
  * checking, unresolved and ended.
  */
 export function createCardDesk({ phone, link, timing = readerTiming }) {
@@ -29,6 +31,7 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
   const keep = (attempt, stage) => phone.setLocal(CARD_ATTEMPTS, [...others(attempt), { ...attempt, stage }]);
   const forget = (attempt) => phone.setLocal(CARD_ATTEMPTS, others(attempt));
 
+  const pairedId = () => phone.getLocal(PAIRED_READER)?.id;
   const viewOf = (saleId) => state.getState()[saleId];
   const dismiss = (saleId) => state.setState({ [saleId]: undefined });
   function show(attempt, fields) {
@@ -56,7 +59,7 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
     }
     if (outcome.status === "unknown") return show(attempt, { phase: "unresolved" });
     show(attempt, { phase: "ended", outcome });
-    await forget(attempt);
+    await (outcome.mayYetArrive ? keep(attempt, "closed") : forget(attempt));
   }
 
   // A refund record holds one amount, so a reader that returned another needs a person to look.
@@ -66,7 +69,9 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
       : outcome;
 
   async function askOnce(attempt) {
-    const [{ value: reader }] = await Promise.allSettled([link.connect(attempt.readerId)]);
+    const known = [link.state.getState().connectedId, pairedId(), attempt.readerId];
+    const readerId = known.find((id) => isSameReader(id, attempt.readerId));
+    const [{ value: reader }] = await Promise.allSettled([link.connect(readerId)]);
     if (!reader) return unknown();
     const request = { ...requestFor(attempt), age: phone.now() - attempt.startedAt };
     const outcome = await reader.recover(attempt.amountCents, request);
@@ -90,9 +95,10 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
     for (const attempt of attempts()) {
       const closed = attempt.stage === "closed";
       if (closed && phone.now() - attempt.startedAt > timing.watchFor) await forget(attempt);
-      else if (attempt.readerId === readerId && (closed || attempt.stage === "unresolved")) {
+      else if (isSameReader(attempt.readerId, readerId) && (closed || attempt.stage === "unresolved")) {
         const outcome = await askOnce(attempt);
-        if (outcome.status === "unknown") continue;
+        if (outcome.status === "unknown" && !link.state.getState().connectedId) return;
+        if (outcome.status === "unknown" || (closed && outcome.mayYetArrive)) continue;
         await (closed && outcome.status !== "succeeded" ? forget(attempt) : conclude(attempt, outcome));
       }
     }
@@ -122,7 +128,12 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
     if (viewOf(attempt.saleId)?.cancelling) return cancelled();
 
     show(attempt, { phase: "waiting" });
-    const request = { ...requestFor(attempt), card, onProgress: (prompt) => show(attempt, { prompt }) };
+    const request = {
+      ...requestFor(attempt),
+      card,
+      onProgress: (prompt) => show(attempt, { prompt }),
+      onQuestion: (question) => show(attempt, { question }),
+    };
     const answer = await reader[attempt.refund ? "refund" : "charge"](attempt.amountCents, request);
     const outcome = trusted(attempt, answer);
     return outcome.status === "unknown" ? keepAsking(attempt) : outcome;
@@ -161,7 +172,6 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
     });
   }
 
-  const pairedId = () => phone.getLocal(PAIRED_READER)?.id;
   const lookAtConnected = () => inTurn(() => lookAgain(link.state.getState().connectedId)).catch(console.warn);
   link.onLateReply(lookAtConnected);
   link.state.subscribe((now, before) => now.connectedId && !before.connectedId && lookAtConnected());
@@ -178,14 +188,15 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
           amountCents,
           method: card ? "card_manual" : "card_reader",
           readerId: card ? PRACTICE_READER.id : pairedId(),
+          askTip: !card && phone.read(asksForTip, saleId),
         },
         card,
       ),
 
     /** Sends one of `openCardReturns` back to its card. */
     async refund(part) {
-      const readerId = part.practice ? PRACTICE_READER.id : pairedId();
-      const refund = refundOf(part, readerId, phone.now());
+      const readerId = readerForReturn(part, pairedId());
+      const refund = refundOf(part, readerId);
       return begin({ saleId: part.payment.saleId, amountCents: part.amountCents, readerId, refund });
     },
 
@@ -207,6 +218,9 @@ export function createCardDesk({ phone, link, timing = readerTiming }) {
         );
       }
     },
+
+    /** Asks the paired reader about anything that it left unanswered. */
+    askAfterUnanswered: async () => attempts().length && link.reconnect().then(lookAtConnected),
 
     checkAgain: async (attempt) =>
       alone(attempt.saleId, async () => {

@@ -41,5 +41,7 @@ export const asRungUp = ({ readerTipCents = 0, feeCents = 0, ...sale }) => ({
 });
 
 /** Nobody is asked who has tipped at the counter, or who is only paying ahead. */
-export const asksForTip = ({ tipOnReader }, sale) =>
-  Boolean(tipOnReader) && sale.tipBaseCents > 0 && asRungUp(sale).tipCents === 0;
+export function* asksForTip(db, saleId) {
+  const sale = yield* db.get("sales", saleId);
+  return Boolean((yield* db.business()).tipOnReader) && sale?.tipBaseCents > 0 && asRungUp(sale).tipCents === 0;
+}

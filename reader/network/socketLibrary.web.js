@@ -1,0 +1,2 @@
+// A browser cannot open a TCP socket.
+export const socketLibrary = null;
