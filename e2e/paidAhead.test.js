@@ -89,10 +89,21 @@ journey("another terminal takes four taps; a package, a fee and a top-up sell to
   });
   await sellUntaxed(salon, { kind: "giftcard", unitCents: 1000, code: "GIFT-0001" });
   const coupon = await owner.change("coupon.save", { id: newId(), code: "TEN", type: "percent", value: 10 });
+  const earlier = await bookTomorrow(salon, { clientId, start: toIso(Date.now() - DAY) });
+  await sellUntaxed(salon, { kind: "deposit", refId: earlier.id, unitCents: 3000 }, { clientId });
   const app = await open({ as: owner, path: `/app/Appointment?id=${visit.id}` });
 
   await tapAll(app, "Check out", "20%", "Manual card", "Record $64.00");
   await app.see("Paid in full");
+
+  // A card that is not charged leaves the deposit unspent, and so the tip free to change.
+  await app.goTo(`Checkout?appointmentId=${earlier.id}`);
+  await app.tap("Manual card");
+  await app.see("Record $24.00");
+  await app.screenshot("ahead 0 card and deposit");
+  await tapAll(app, "Back", "20%", "Manual card", "Record $34.00");
+  await app.see("Credit left$0.00");
+
   await app.goTo(`CouponForm?id=${coupon.id}`);
   await app.tap("Amount");
   await app.type("Amount off", "10");

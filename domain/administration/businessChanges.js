@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { clearable, id, optionalText, percent, text } from "../core/fields.js";
+import { clearable, id, issuedNumber, optionalText, percent, text } from "../core/fields.js";
 import { clash } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { currencyCodes } from "../money/currency.js";
@@ -30,7 +30,7 @@ const editable = businessBasics.extend({
   ...policyFields.shape,
   keepWallTimes: z.boolean("Whether to keep clock times must be true or false."),
   address: optionalText("The address", 300),
-  taxNumber: clearable(optionalText("The tax number", 40)),
+  taxNumber: clearable(issuedNumber("The tax number", 40)),
   tipOnReader: z.boolean("Whether the reader asks for the tip must be true or false."),
   clock24: z.boolean("The 24-hour clock must be true, false, or null to follow the country.").nullable(),
 });

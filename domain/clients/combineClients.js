@@ -54,6 +54,7 @@ export function combineClients(from, into, business) {
     createdAt: inOrder(into.createdAt, from.createdAt)[0],
     lastVisitAt: later(into.lastVisitAt, from.lastVisitAt),
     serviceSoldAt: later(into.serviceSoldAt, from.serviceSoldAt),
+    earlierWalkIns: (into.earlierWalkIns ?? 0) + (from.earlierWalkIns ?? 0),
     totalSpendCents: into.totalSpendCents + from.totalSpendCents,
     hasSales: into.hasSales || from.hasSales,
   };

@@ -32,6 +32,13 @@ export const cardNumberFault = (label) => `${label} cannot hold a card's number.
 export const optionalText = (label, max) =>
   plainText(label, max).refine((value) => !holdsCardNumber(value), cardNumberFault(label));
 
+/** A barcode or a tax number has up to 14 digits, which may pass for a card's by chance. */
+export const issuedNumber = (label, max) =>
+  plainText(label, max).refine(
+    (value) => value.replace(/\D/g, "").length <= 14 || !holdsCardNumber(value),
+    cardNumberFault(label),
+  );
+
 /** For what comes with money that has moved, and so must land even with a card's number in it. */
 export const maskedText = (label, max) => plainText(label, max).overwrite(maskCardNumbers);
 

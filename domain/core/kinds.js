@@ -149,7 +149,12 @@ export const kinds = {
     large: true,
   },
   saleCounters: { label: "sale counter" },
-  saleLines: { label: "sale line", keys: by("saleId", "appointmentId"), parent: ofSale, large: true },
+  saleLines: {
+    label: "sale line",
+    keys: { ...by("saleId", "appointmentId"), depositFor: ({ kind, refId }) => (kind === "deposit" ? refId : null) },
+    parent: ofSale,
+    large: true,
+  },
   payments: {
     label: "payment",
     keys: by("saleId"),

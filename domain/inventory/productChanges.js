@@ -1,19 +1,14 @@
 import { z } from "zod";
 
 import { ownTaxRate } from "../business/tax.js";
-import { cents, clearable, id, cardNumberFault, plainText, text, wholeNumber } from "../core/fields.js";
-import { holdsCardNumber } from "../core/cardNumbers.js";
+import { cents, clearable, id, issuedNumber, text, wholeNumber } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { clash, invalid } from "../core/refusal.js";
 import { saveFields } from "../core/saveFields.js";
 import { barcodeKey, productByBarcode } from "./barcode.js";
 import { moveStock } from "./stock.js";
 
-// A retail barcode has at most 14 digits, and may pass for a card's number by chance.
-const barcodeText = plainText("The barcode", limits.barcodeLength).refine(
-  (code) => code.length <= 14 || !holdsCardNumber(code),
-  cardNumberFault("The barcode"),
-);
+const barcodeText = issuedNumber("The barcode", limits.barcodeLength);
 
 const OWNER_FIELDS = ["priceCents", "costCents", "taxable", "taxRatePct", "active"];
 

@@ -8,18 +8,20 @@ const latest = (...instants) => instants.filter(Boolean).sort().at(-1) ?? null;
 /** When a completed appointment counts as a visit. One that was paid for early counts from then. */
 const visitedAt = ({ start, updatedAt, completedAt = updatedAt }) => (completedAt < start ? completedAt : start);
 
+const visitsAmong = (appointments) => appointments.filter(({ status }) => status === "completed").map(visitedAt);
+
 /** Several services on one day are one visit, or one no-show. */
-function tally(appointments, serviceSoldAt, timeZone) {
+export function tallyVisits(appointments, { serviceSoldAt, earlierWalkIns = 0 }, timeZone) {
   const daysOf = (instants) => new Set(instants.filter(Boolean).map((instant) => dateOf(instant, timeZone))).size;
-  const visits = [...appointments.filter(({ status }) => status === "completed").map(visitedAt), serviceSoldAt];
+  const visits = [...visitsAmong(appointments), serviceSoldAt];
   const missed = appointments.filter(({ status }) => status === "no_show").map(({ start }) => start);
-  return { visitCount: daysOf(visits), noShowCount: daysOf(missed), lastVisitAt: latest(...visits) };
+  return { visitCount: daysOf(visits) + earlierWalkIns, noShowCount: daysOf(missed), lastVisitAt: latest(...visits) };
 }
 
 /** A client's `{ visitCount, noShowCount, lastVisitAt }`, counted afresh from the appointments that `db` holds. */
 export function* visitFigures(db, client) {
   const { timeZone } = yield* db.business();
-  return tally(yield* db.find("appointments", "clientId", client.id), client.serviceSoldAt, timeZone);
+  return tallyVisits(yield* db.find("appointments", "clientId", client.id), client, timeZone);
 }
 
 /** The client with their counts, which a record has only once a visit has moved them. Null for a walk-in. */
@@ -52,13 +54,25 @@ export function* countingVisits(ctx, clientId, write) {
 export const putVisit = (ctx, appointment, clientId = appointment.clientId) =>
   countingVisits(ctx, clientId, () => ctx.put("appointments", appointment));
 
+/** A client keeps when their latest service without an appointment was sold, and only a count of the days before. */
+export function withSoldService(client, soldAt, appointments, timeZone) {
+  const [older, newer] = [client.serviceSoldAt ?? soldAt, soldAt].sort();
+  const others = [newer, ...visitsAmong(appointments)];
+  const isOwnDay = others.every((other) => dateOf(other, timeZone) !== dateOf(older, timeZone));
+  return { ...client, serviceSoldAt: newer, earlierWalkIns: (client.earlierWalkIns ?? 0) + Number(isOwnDay) };
+}
+
 /** A service that is paid for without an appointment is a visit too. */
-export const noteSoldService = (ctx, clientId) =>
-  countingVisits(
+export function* noteSoldService(ctx, clientId) {
+  if (!clientId) return;
+  const { timeZone } = yield* ctx.business();
+  const appointments = yield* ctx.find("appointments", "clientId", clientId);
+  yield* countingVisits(
     ctx,
     clientId,
-    (client) => client && ctx.put("clients", { ...client, serviceSoldAt: latest(client.serviceSoldAt, ctx.at) }),
+    (client) => client && ctx.put("clients", withSoldService(client, ctx.at, appointments, timeZone)),
   );
+}
 
 /** "14 visits · last 8 Dec 2026 · 1 no-show" */
 export function describeVisits({ visitCount, lastVisitAt, noShowCount }, business) {

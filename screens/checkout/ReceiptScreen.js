@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
+import HeroAmount from "../../components/HeroAmount.js";
 import Icon from "../../components/Icon.js";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
@@ -27,9 +28,7 @@ function Outcome({ receipt: { outcome, lastChange } }) {
       <Text variant="label" color={tone.text}>
         {outcome.title}
       </Text>
-      <Text variant="hero" center>
-        {outcome.amount}
-      </Text>
+      <HeroAmount amount={outcome.amount} />
       {outcome.detail && (
         <Text variant="caption" center>
           {outcome.detail}

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import Card from "../../components/Card.js";
+import HeroAmount from "../../components/HeroAmount.js";
 import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
@@ -22,9 +23,7 @@ export default function SaleSummary({ sale }) {
         <Pill {...stateOf(sale)} />
         {sale.practice && <Pill title="Practice payment" tone="warning" />}
       </Row>
-      <Text variant="hero" center>
-        {money(sale.totalCents)}
-      </Text>
+      <HeroAmount amount={money(sale.totalCents)} />
       <Text variant="rowTitle" center>
         {sale.clientName ?? "Walk-in"}
       </Text>

@@ -6,6 +6,7 @@ import { maskCardNumbers } from "../../domain/core/cardNumbers.js";
 import { DAY, toIso } from "../../domain/time/units.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { maskStoredCardNumbers } from "../database/migrations/cardNumbers.js";
+import { recountVisits } from "../database/migrations/visits.js";
 import { backUpInMemory } from "../testing/backUpInMemory.js";
 import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
 import { startTestServer } from "../testing/startTestServer.js";
@@ -254,4 +255,62 @@ test("card numbers are found as people type them, and other long numbers are lef
   }
   const others = ["4242424242424241", "+49 1512 3456 7890", "415 555 0123 415 555 0124", "DE89 4242 4242 4242 4242 00"];
   for (const other of [...others, "abcd4242-4242-4242-4242-abcdefabcdef"]) assert.equal(maskCardNumbers(other), other);
+});
+
+test("ordinary numbers are never taken for a card's, whatever their last digit", async () => {
+  const starts = [
+    "+6281234567890",
+    "4123-4567 9123-456",
+    "41234567 9123456",
+    "0151 2345 6789 0151 234",
+    "25012027 2601202",
+    "2027-01-06 2027-02-0",
+    "6.1 30g + 7.43 30g, 20 vol, 1:1.",
+    "3001234567890",
+    "SIRET 5620123450001",
+    "504507123456789",
+    "6391 2345 6789 012",
+    "IT60 X054 4811 1010 0000 012",
+  ];
+  const { owner } = await server.createSalon();
+  for (const digit of "0123456789") {
+    for (const start of starts) assert.equal(maskCardNumbers(start + digit), start + digit);
+    await owner.change("business.save", { taxNumber: `3620123450001${digit}` });
+  }
+});
+
+test("upgrading marks refunded appointments, and counts each client's visits afresh", async () => {
+  const shop = await openBooked();
+  const { owner, client, visit } = shop;
+  const sale = await shop.sell([shop.cut({ appointmentId: visit.id })]);
+  await shop.refund(sale, sale.lines);
+  const missed = await shop.book({ start: toIso(Date.now() - 7 * DAY) });
+  await owner.change("appointment.setStatus", { id: missed.id, status: "no_show" });
+  const kim = await shop.addClient({ name: "Kim" });
+  const [earlier, later] = [9, 2].map((days) => toIso(Date.now() - days * DAY));
+  for (const updatedAt of [earlier, earlier, later]) {
+    const cart = shop.cart([shop.cut()], { clientId: kim.id });
+    const changes = Object.entries({ "sale.save": cart, "payment.record": shop.payment(cart) });
+    await owner.post("/changes", { changes: changes.map(([type, data]) => ({ id: newId(), type, updatedAt, data })) });
+  }
+  const walkIns = { visitCount: 2, noShowCount: 0, lastVisitAt: later };
+  assertFields(await owner.record("clients", kim.id), walkIns);
+
+  const lacking = (record, ...fields) => ({ ...record, ...Object.fromEntries(fields.map((field) => [field])) });
+  await server.services.records.transact(shop.business.id, ({ commit }) =>
+    commit(function* (ctx) {
+      ctx.put("appointments", lacking(yield* ctx.need("appointments", visit.id), "refundedSaleId", "completedAt"));
+      for (const [id, lastVisitAt] of Object.entries({ [client.id]: visit.start, [kim.id]: null })) {
+        const stored = { ...(yield* ctx.need("clients", id)), lastVisitAt };
+        ctx.put("clients", lacking(stored, "visitCount", "noShowCount", "serviceSoldAt", "earlierWalkIns"));
+      }
+    }),
+  );
+  const { until } = (await owner.get("/sync?since=0")).body;
+  await recountVisits(server.services.db);
+  const { appointments, clients } = (await owner.get(`/sync?since=${until}`)).body.records;
+  assertFields(appointments[0], { id: visit.id, refundedSaleId: sale.id });
+  const upgraded = ({ id }) => clients.find((other) => other.id === id);
+  assertFields(upgraded(client), { visitCount: 1, noShowCount: 1, lastVisitAt: appointments[0].updatedAt });
+  assertFields(upgraded(kim), walkIns);
 });

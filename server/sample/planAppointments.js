@@ -15,7 +15,7 @@ const EXCEPTIONS = { 7: { status: "no_show" }, 16: { status: "cancelled", cancel
 
 /**
  * A fortnight of the sample salon's schedule: `changes` to apply in order, the `completed` visits
- * among them, and `requests` to book as if from outside.
+ * among them, those on the days `ahead`, and `requests` to book as if from outside.
  */
 export function planAppointments({ now, timeZone, team, services, clients }) {
   const today = dateOf(now, timeZone);
@@ -29,6 +29,7 @@ export function planAppointments({ now, timeZone, team, services, clients }) {
   });
   const changes = [];
   const completed = [];
+  const ahead = [];
   let booked = 0;
 
   function book(day, clock, member, name) {
@@ -37,6 +38,7 @@ export function planAppointments({ now, timeZone, team, services, clients }) {
     const end = timeAt(day, clock) + service.durationMin * MINUTE;
     changes.push({ type: "appointment.book", data, at: Math.min(end, now) - 7 * DAY });
     const outcome = EXCEPTIONS[booked++] ?? { status: "completed" };
+    if (day > 0) ahead.push({ ...data, service });
     if (end > now) return;
     changes.push({ type: "appointment.setStatus", data: { id: data.id, ...outcome }, at: end });
     if (outcome.status === "completed") completed.push({ ...data, service, end });
@@ -77,5 +79,5 @@ export function planAppointments({ now, timeZone, team, services, clients }) {
     { ...itemAt(3, "16:30", ana, "Colour"), name: "Bea Costa", source: "social" },
   ].map((request, index) => ({ ...request, email: `visitor${index + 1}@example.com` }));
 
-  return { changes, completed, requests };
+  return { changes, completed, ahead, requests };
 }

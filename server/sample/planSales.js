@@ -21,15 +21,31 @@ const lineOf = (kind, { id, priceCents }, fields) => ({
   ...fields,
 });
 
-/** The sample salon's coupon and package, and a paid sale for each `completed` visit but the latest. */
-export function planSales({ now, taxRatePct, completed, services, products }) {
+function paidSale(sale, way, at) {
+  const payment = { id: randomUUID(), saleId: sale.id, amountCents: saleTotals(sale).totalCents, status: "succeeded" };
+  return [
+    { type: "sale.save", data: sale, at },
+    { type: "payment.record", data: { ...payment, ...way }, at },
+  ];
+}
+
+function planDeposit({ id, clientId, staffId }, taxRatePct, at) {
+  const lines = [lineOf("deposit", { id, priceCents: 3000 })];
+  const sale = { id: randomUUID(), clientId, staffId, taxRatePct, lines };
+  return paidSale(sale, WAYS_TO_PAY[0], at);
+}
+
+/** The sample salon's coupon and package, a deposit on tomorrow's colour, and sales for the `completed` visits. */
+export function planSales({ now, taxRatePct, completed, ahead, services, products }) {
   const coupon = { id: randomUUID(), code: "WELCOME10", type: "percent", value: 10 };
   const blowDry = services.find(({ name }) => name === "Blow-dry");
   const bundle = { id: randomUUID(), name: "Five blow-dries", serviceId: blowDry.id, sessions: 5, priceCents: 15000 };
   const wellStocked = products.filter(({ stock, lowStockAt }) => stock > lowStockAt + 5);
+  const colour = ahead.find(({ service }) => service.name === "Colour");
   const changes = [
     { type: "coupon.save", data: coupon, at: now - 30 * DAY },
     { type: "package.save", data: bundle, at: now - 30 * DAY },
+    ...planDeposit(colour, taxRatePct, Math.min(...completed.map(({ end }) => end))),
   ];
 
   const visits = [...completed].sort((a, b) => a.end - b.end).slice(0, -1);
@@ -47,16 +63,7 @@ export function planSales({ now, taxRatePct, completed, services, products }) {
       coupon: index % 7 === 6 ? coupon : null,
     };
     const sale = { ...untipped, tipCents: tipChoices(saleTotals(untipped))[index % 4]?.cents ?? 0 };
-    const payment = {
-      id: randomUUID(),
-      saleId: sale.id,
-      amountCents: saleTotals(sale).totalCents,
-      status: "succeeded",
-    };
-    changes.push(
-      { type: "sale.save", data: sale, at },
-      { type: "payment.record", data: { ...payment, ...WAYS_TO_PAY[index % WAYS_TO_PAY.length] }, at },
-    );
+    changes.push(...paidSale(sale, WAYS_TO_PAY[index % WAYS_TO_PAY.length], at));
     if (index === 13) {
       const refund = {
         id: randomUUID(),

@@ -62,7 +62,7 @@ export function planSampleSalon({ now, timeZone }) {
     ...planMessages({ clients, now }),
     ...planRosters({ now, business, team: [owner, ...team], services, clients }),
     ...schedule.changes,
-    ...planSales({ now, taxRatePct: business.taxRatePct, completed: schedule.completed, services, products }),
+    ...planSales({ now, taxRatePct: business.taxRatePct, ...schedule, services, products }),
   ];
   return { changes, requests: schedule.requests };
 }

@@ -66,12 +66,14 @@ export function createCartStore(phone) {
 
   const spendingCredit = ({ sale, credit }, id) => paying(sale, { id, method: "credit", amountCents: credit.cents });
 
-  /** Saves the sale and takes the client's credit off it, so that the server asks for what the bill does. */
   async function openOnline(bill) {
     check(bill);
     await saveOnline(bill);
-    if (bill.credit.cents) await phone.dispatchOnline([spendingCredit(bill, phone.newId())]);
   }
+
+  /** Credit is spent last, so that a payment that fails leaves the items and tip free to change. */
+  const followWithCredit = (bill, payment) =>
+    phone.dispatchWhenOnline([spendingCredit(bill, deriveId("creditAfter", payment.id))]);
 
   async function closeAtZero(bill, payment) {
     await checkWithServer(bill);
@@ -83,6 +85,7 @@ export function createCartStore(phone) {
     check,
     forget,
     openOnline,
+    followWithCredit,
 
     find(from) {
       const { user, role } = phone.state.getState();
@@ -121,9 +124,7 @@ export function createCartStore(phone) {
 
       const alreadyTaken = true;
       await phone.dispatchAll([saving({ ...sale, alreadyTaken }), paying(sale, { ...payment, alreadyTaken })]);
-      if (credit.cents && payment.amountCents === dueCents) {
-        await phone.dispatchWhenOnline([spendingCredit(bill, deriveId("creditAfter", payment.id))]);
-      }
+      if (credit.cents && payment.amountCents === dueCents) await followWithCredit(bill, payment);
     },
 
     lookUpGiftCard: (code, params) => phone.api.get(`/gift-cards/${encodeURIComponent(code)}`, params),
@@ -131,6 +132,12 @@ export function createCartStore(phone) {
     async spendGiftCard(bill, payment) {
       await openOnline(bill);
       await phone.dispatchOnline([paying(bill.sale, { ...payment, method: "gift_card" })]);
+      if (bill.credit.cents && payment.amountCents === bill.dueCents) await followWithCredit(bill, payment);
+    },
+
+    async spendCredit(bill) {
+      await openOnline(bill);
+      await phone.dispatchOnline([spendingCredit(bill, phone.newId())]);
     },
 
     /** Leaves the sale open under Sales, and frees the counter for the next client. */

@@ -178,6 +178,23 @@ test("a booking that was paid for offline, refused and put right is paid, and ca
   assert.equal((await day.owner.attempt("sale.save", { ...sale, id: newId() })).body.error.code, "already_paid");
 });
 
+test("a deposit taken offline for a booking that is refused is held for it once it is put right", async () => {
+  const day = await bookedOffline();
+  const line = { id: newId(), kind: "deposit", refId: day.id, qty: 1, unitCents: 2000 };
+  const sale = { id: newId(), clientId: day.clientId, staffId: day.ana, taxRatePct: 8, lines: [line] };
+  const payment = { id: newId(), saleId: sale.id, method: "cash", amountCents: 2000, status: "succeeded" };
+  await day.phone.dispatch("sale.save", { ...sale, alreadyTaken: true });
+  await day.phone.dispatch("payment.record", { ...payment, alreadyTaken: true });
+  await day.book("10:00");
+  await day.reconnect();
+  assertFields(await day.owner.record("sales", sale.id), { status: "paid", needsReview: true });
+
+  await day.putRight();
+  assertFields(await day.stored(), { status: "confirmed", depositCents: 2000, depositSaleIds: [sale.id] });
+  assertFields(await day.owner.record("clients", day.clientId), { creditCents: 2000, deposits: { [day.id]: 2000 } });
+  assertFields(await day.owner.record("sales", sale.id), { needsReview: false });
+});
+
 test("Discard can be undone, with what waited on the change, also across a restart", async () => {
   const day = await bookedOffline();
   await day.phone.dispatch("appointment.save", { id: day.id, note: "Fringe" });

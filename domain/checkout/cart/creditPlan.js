@@ -1,4 +1,5 @@
 import { sum } from "../../money/arithmetic.js";
+import { isCard } from "../payment/paymentInput.js";
 import { creditFreeFor, creditOf, heldFor } from "../sale/credit.js";
 import { isDeposit } from "../sale/deposits.js";
 
@@ -7,7 +8,8 @@ import { isDeposit } from "../sale/deposits.js";
  * appointments, and whatever is held for no other. When none does, `choiceToUse` would take off `spareCents`.
  */
 export function* creditPlan(db, choice, { clientId, lines }, payments, dueCents) {
-  const client = lines.some(isDeposit) ? null : yield* db.get("clients", clientId);
+  const isPractice = payments.some(({ practice, status }) => practice && status === "succeeded");
+  const client = isPractice || lines.some(isDeposit) ? null : yield* db.get("clients", clientId);
   const named = lines.map(({ appointmentId }) => appointmentId);
   const spent = sum(payments, ({ method, amountCents }) => (method === "credit" ? amountCents : 0));
   const deposit = heldFor(client, named) - spent;
@@ -20,4 +22,10 @@ export function* creditPlan(db, choice, { clientId, lines }, payments, dueCents)
     choiceToUse: usual ? null : "all",
     name: deposit > 0 && cents <= deposit ? "Deposit" : "Credit",
   };
+}
+
+/** The approved card payment that has left only the credit to come off, or null. */
+export function cardAwaitingCredit({ afterCard }, { payments, pending, dueCents, credit }) {
+  const last = payments.findLast(({ status }) => status === "succeeded");
+  return last && isCard(last) && !pending && !dueCents && afterCard && afterCard === credit.cents ? last : null;
 }

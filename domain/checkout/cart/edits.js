@@ -16,6 +16,7 @@ import { parseWholeNumber } from "../../money/typedNumbers.js";
  *   discount  `{ type, typed }`, kept as typed so that a half-typed value survives too
  *   tip       `{ percent }`, `{ cents }` or null
  *   credit    "none" to leave the client's credit alone, "all" to use what is held for other visits too
+ *   afterCard the credit that was to come off when a card payment began
  */
 export const emptyCart = ({ id, slot, staffId, clientId = null }) => ({
   id,

@@ -2,7 +2,7 @@ import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
 import { formatMoney } from "../../money/currency.js";
 import { mayManage } from "../../schedule/scheduleAccess.js";
-import { heldFor, holdCredit, moveCredit } from "./credit.js";
+import { creditFreeFor, heldFor, holdCredit, moveCredit } from "./credit.js";
 import { listedPrice } from "./listedPrice.js";
 import { lineValue, saleTotals } from "./totals.js";
 
@@ -52,15 +52,29 @@ export function* checkDepositFits(ctx, scrutiny, appointment, lines) {
   );
 }
 
-/** Turns a paid deposit line into credit, held for its appointment if that is still to be paid for. */
+/** Holds `cents` of the client's credit for an appointment of theirs that is still to be paid for. */
+function* holdDeposit(ctx, sale, appointment, cents) {
+  if (!sale.clientId || appointment?.clientId !== sale.clientId || appointment.saleId) return;
+  const held = (appointment.depositCents ?? 0) + cents;
+  yield* holdCredit(ctx, sale.clientId, appointment.id, held, (saleIds) => [...saleIds, sale.id]);
+}
+
+/** Turns a paid deposit line into credit, held for its appointment. */
 export function* takeDeposit(ctx, sale, line) {
   const { leftCents } = yield* moveCredit(ctx, sale.clientId, lineValue(line));
   const appointment = yield* ctx.get("appointments", line.refId);
-  if (sale.clientId && appointment?.clientId === sale.clientId && !appointment.saleId) {
-    const cents = (appointment.depositCents ?? 0) + Math.min(leftCents, lineValue(line));
-    yield* holdCredit(ctx, sale.clientId, appointment.id, cents, (saleIds) => [...saleIds, sale.id]);
-  }
+  yield* holdDeposit(ctx, sale, appointment, Math.min(leftCents, lineValue(line)));
   return { ...line, leftCents, bookedFor: appointment?.start ?? null };
+}
+
+/** Holds what is left of a deposit that was paid before its appointment arrived. */
+export function* joinDeposit(ctx, sale, line) {
+  if (line.bookedFor) return;
+  const appointment = yield* ctx.need("appointments", line.refId);
+  const free = creditFreeFor(yield* ctx.get("clients", sale.clientId), []);
+  const cents = Math.min(free, (line.qty - line.refundedQty) * line.unitCents);
+  if (cents) yield* holdDeposit(ctx, sale, appointment, cents);
+  ctx.put("saleLines", { ...line, bookedFor: appointment.start });
 }
 
 /** Takes `cents` of a refunded deposit line out of the client's credit. */

@@ -121,10 +121,6 @@ export function checkFigures({ lines, discountType, discountValue, tipCents = 0,
   }
 }
 
-/** What each staff member earns commission on, from lines that have their `netCents`. */
-export const commissionBases = (lines, saleStaffId) =>
-  serviceValueByStaff(lines, saleStaffId, (line) => line.netCents + sessionValue(line));
-
 /** What is still to pay on an open sale, from its payments. */
 export function balanceOf(totalCents, payments) {
   const succeeded = payments.filter(({ status }) => status === "succeeded");

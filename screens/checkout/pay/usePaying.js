@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
 
+import { cardAwaitingCredit } from "../../../domain/checkout/cart/creditPlan.js";
 import { isCard } from "../../../domain/checkout/payment/paymentInput.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { answered } from "../../../store/checkout/awaited.js";
@@ -16,11 +18,23 @@ async function acceptsStock({ frozen, lines }) {
   return warnings.length === 0 || confirm(question);
 }
 
+function useCreditAfterCard({ cart, bill, awaited }) {
+  const card = cardAwaitingCredit(cart, bill);
+  const [spend] = useAction(() => !awaited && carts.followWithCredit(bill, card));
+  const onApproved = useEffectEvent(spend);
+  const cardId = card?.id;
+  useEffect(() => {
+    if (cardId) onApproved();
+  }, [cardId]);
+}
+
 /**
  * Starts a payment by one method, once the sale has passed its checks. A card has its own screen.
  * The others get a sheet, whose one payment id makes a repeated tap pay once.
  */
-export function usePaying({ bill, set }, setPaying) {
+export function usePaying(counter, setPaying) {
+  const { bill, set } = counter;
+  useCreditAfterCard(counter);
   const navigation = useNavigation();
 
   const [start, busy] = useAction(async (method, shareCents) => {
@@ -29,10 +43,10 @@ export function usePaying({ bill, set }, setPaying) {
     carts.check(bill);
     if (method !== "split" && !(await acceptsStock(bill))) return;
     // An untouched cart is kept from here on, so that a part-paid sale is found again.
-    set({});
-    if (method === "credit") return answered(carts.openOnline(bill));
+    set({ afterCard: isCard({ method }) ? bill.credit.cents : 0 });
+    if (method === "credit") return answered(carts.spendCredit(bill));
     if (!isCard({ method })) return setPaying({ method, amountCents, id: phone.newId() });
-    if (!(await answered(carts.openOnline(bill)))) return;
+    await carts.openOnline(bill);
     navigation.navigate(CARD_SCREENS[method], { saleId: bill.sale.id, amountCents: String(amountCents) });
   });
 

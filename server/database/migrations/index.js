@@ -13,6 +13,7 @@ import { createRecords, createSocketAttachments } from "./records.js";
 import { addKeyColumns, reindex } from "./reindex.js";
 import { watchWaitingRequests } from "./requests.js";
 import { addDeliveryLanes, createQuotas, dateAppliedChanges, indexHeldSends, keepCodesByCaller } from "./upkeep.js";
+import { recountVisits } from "./visits.js";
 
 /** Applied in name order. A released migration never changes; add another. */
 export function migrations(engine) {
@@ -44,6 +45,7 @@ export function migrations(engine) {
     "025-card-numbers": maskStoredCardNumbers,
     "026-held-sends": indexHeldSends,
     "027-imports": createImports,
+    "028-visits": recountVisits,
   };
   return Object.fromEntries(Object.entries(steps).map(([name, step]) => [name, { up: (db) => step(db, engine) }]));
 }
