@@ -2,9 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
+import { saleToCharge } from "../../domain/checkout/cart/priceCart.js";
 import { saleDetails } from "../../domain/checkout/sale/queries.js";
+import { useLocal } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import { cardDesk } from "../../store/cards/cards.js";
+import { KEPT_CARTS } from "../../store/checkout/cartStore.js";
 import { phone } from "../../store/phone.js";
 
 /** The sales whose card screen is open. An outcome for any other is announced in a toast. */
@@ -12,7 +15,7 @@ export const salesOnScreen = new Set();
 
 /** A sale's details, and how its card attempt stands. An ending is cleared when the screen closes. */
 export function useCardSale(saleId) {
-  const details = useQuery(saleDetails, saleId);
+  const details = useQuery(saleToCharge, saleId, useLocal(KEPT_CARTS));
   const view = useStore(cardDesk.state, (views) => views[saleId]);
   useEffect(() => {
     salesOnScreen.add(saleId);

@@ -134,3 +134,13 @@ export function* priceCart(db, cart, now) {
     brief: briefRows(yield* db.business(), { ...sale, ...totals }),
   };
 }
+
+/** `saleDetails`, with the `credit` that the sale's cart, if it is among `carts`, takes off what is due. */
+export function* saleToCharge(db, saleId, carts) {
+  const details = yield* saleDetails(db, saleId);
+  const cart = carts?.find(({ id }) => id === saleId);
+  if (!details || !cart) return details;
+  const { sale, lines, payments, dueCents } = details;
+  const credit = yield* creditPlan(db, cart.credit, { ...sale, lines }, payments, dueCents);
+  return { ...details, credit, dueCents: dueCents - credit.cents };
+}
