@@ -21,6 +21,7 @@ export const newClientDefaults = {
   // Kept by the rules of visits and sales, since a phone holds only recent history.
   lastVisitAt: null,
   totalSpendCents: 0,
+  creditCents: 0,
   hasSales: false,
 };
 

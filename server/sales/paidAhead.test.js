@@ -45,6 +45,7 @@ const byCredit = (amountCents) => ({ method: "credit", amountCents });
 test("a deposit is credit held for its appointment, and is spent once", async () => {
   const shop = await openBooked();
   const { owner } = shop;
+  assert.equal((await shop.ahead())[0], 0);
   const deposit = await shop.sell([shop.deposit(3000)]);
   assert.deepEqual([await shop.ahead(), await shop.spend()], [[3000, 3000], 0]);
   assert.equal((await owner.record("appointments", shop.visit.id)).status, "confirmed");
@@ -208,6 +209,13 @@ test("a coupon's type changes only with its value, and what is off sale is refus
   await assertRefused(shop.owner.attempt("sale.save", shop.cart([shop.shampoo()])), 409, /no longer on sale/);
   await shop.sell([shop.shampoo()], { alreadyTaken: true });
   assert.equal(await shop.stock(), 4);
+});
+
+test("staff who add tax to prices that include it are told so", async () => {
+  const shop = await openShop(server);
+  await shop.owner.change("business.save", { pricesIncludeTax: true });
+  const ben = await shop.addStaff();
+  await assertRefused(ben.attempt("sale.save", shop.cart([shop.cut()], {}, ben)), 403, /Prices here include tax/);
 });
 
 test("no field stores a card's number: text is refused, and money that has moved lands without it", async () => {

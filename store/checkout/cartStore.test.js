@@ -4,6 +4,7 @@ import { after, test } from "node:test";
 import { AxiosError } from "axios";
 
 import { tipFromShares } from "../../domain/checkout/cart/amounts.js";
+import { cardAwaitingCredit } from "../../domain/checkout/cart/creditPlan.js";
 import {
   addLine,
   changeLine,
@@ -13,7 +14,7 @@ import {
   swapService,
 } from "../../domain/checkout/cart/edits.js";
 import { appointmentsToAdd, payableInAdvance, unpaidCount } from "../../domain/checkout/cart/findCart.js";
-import { priceCart } from "../../domain/checkout/cart/priceCart.js";
+import { priceCart, saleToCharge } from "../../domain/checkout/cart/priceCart.js";
 import { HOUR, toIso, toMs } from "../../domain/time/units.js";
 import { recentCounts, shelf } from "../../domain/checkout/cart/shelves.js";
 import { dateOf } from "../../domain/time/zone.js";
@@ -378,4 +379,28 @@ test("a deposit comes off its own visit by itself, and offline only the rest is 
   const { creditCents, deposits } = phone.get("clients", clientId);
   assert.deepEqual([bill().status, creditCents, deposits], ["paid", 1000, { [later.id]: 1000 }]);
   assert.equal(phone.get("sales", bill().sale.id).needsReview, false);
+});
+
+test("a declined card leaves the deposit unspent and the tip free, and the deposit follows an approved one", async () => {
+  const salon = await server.createSalon();
+  const { id: clientId } = await salon.addClient();
+  const { id: appointmentId } = await bookTomorrow(salon, { clientId });
+  await sellUntaxed(salon, { kind: "deposit", refId: appointmentId, unitCents: 3000 }, { clientId });
+  const { phone, carts, set, bill } = await openCounter({ session: salon.owner }, { appointmentId });
+  const saleId = bill().sale.id;
+  async function runCard(status) {
+    await set({ afterCard: bill().credit.cents });
+    await carts.openOnline(bill());
+    const amountCents = phone.read(saleToCharge, saleId, phone.getLocal(KEPT_CARTS)).dueCents;
+    await phone.dispatch("payment.record", { id: newId(), saleId, method: "card_reader", amountCents, status });
+    return cardAwaitingCredit(carts.find({ saleId }), bill());
+  }
+
+  assert.equal(await runCard("failed"), null);
+  await set({ tip: { cents: 500 } });
+  const approved = await runCard("succeeded");
+  await carts.followWithCredit(bill(), approved);
+  await phone.sync();
+  const { creditCents } = await salon.owner.record("clients", clientId);
+  assert.deepEqual([approved.amountCents, bill().status, creditCents], [2900, "paid", 0]);
 });

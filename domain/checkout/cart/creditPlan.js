@@ -9,15 +9,17 @@ import { isDeposit } from "../sale/deposits.js";
  */
 export function* creditPlan(db, choice, { clientId, lines }, payments, dueCents) {
   const isPractice = payments.some(({ practice, status }) => practice && status === "succeeded");
-  const client = isPractice || lines.some(isDeposit) ? null : yield* db.get("clients", clientId);
+  const client = lines.some(isDeposit) ? null : yield* db.get("clients", clientId);
   const named = lines.map(({ appointmentId }) => appointmentId);
   const spent = sum(payments, ({ method, amountCents }) => (method === "credit" ? amountCents : 0));
   const deposit = heldFor(client, named) - spent;
-  const most = Math.min(creditOf(client), dueCents);
+  const usable = Math.min(creditOf(client), dueCents);
+  const most = isPractice ? 0 : usable;
   const usual = Math.min(most, Math.max(deposit, creditFreeFor(client, named)));
   const cents = { none: 0, all: most }[choice] ?? usual;
   return {
     cents,
+    barredByPractice: isPractice && usable > 0,
     spareCents: usual || most,
     choiceToUse: usual ? null : "all",
     name: deposit > 0 && cents <= deposit ? "Deposit" : "Credit",

@@ -36,8 +36,15 @@ function isUnchanged(input, sale, stored) {
 
 function* checkStaffTerms(ctx, scrutiny, { taxRatePct, pricesIncludeTax, coupon }, offer, lines) {
   const business = yield* ctx.business();
-  if (taxRatePct !== business.taxRatePct || pricesIncludeTax !== Boolean(business.pricesIncludeTax)) {
+  if (taxRatePct !== business.taxRatePct) {
     scrutiny.object(forbidden("Only the owner can change the tax rate."), "Its tax rate is not the current one.");
+  }
+  if (pricesIncludeTax !== Boolean(business.pricesIncludeTax)) {
+    const usual = business.pricesIncludeTax ? "Prices here include tax" : "Tax here is added to prices";
+    scrutiny.object(
+      forbidden(`${usual}. Only the owner can ring up a sale otherwise.`),
+      `${usual}, but it was not rung up that way.`,
+    );
   }
   if (coupon && (offer?.type !== coupon.type || offer.value !== coupon.value)) {
     scrutiny.object(forbidden("That is not one of the business's coupons."), "Its coupon is not a current one.");

@@ -8,6 +8,11 @@ export default function CreditNotice({ counter: { bill, awaited, set } }) {
   const online = useOnline();
   const { cents, spareCents } = bill.credit;
   const name = bill.credit.name.toLowerCase();
+  if (bill.credit.barredByPractice) {
+    return (
+      <Notice icon="wallet-outline" message={`The ${name} is real money, so a practice sale leaves it unspent.`} />
+    );
+  }
   if (awaited || bill.pending || !(cents || spareCents)) return null;
   if (cents && !online) {
     const rest = bill.dueCents ? `Take only the other ${money(bill.dueCents)}.` : "There is nothing to take.";
