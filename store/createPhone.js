@@ -149,8 +149,8 @@ export function createPhone(device) {
 
     /** Sends a refused change again in its old place, as it was or corrected. */
     retry: (changeId, corrected) => workspace.retry(changeId, corrected),
-    /** Sends again, for another client, the refused changes that name one who has been deleted. */
-    retryForClient: (goneId, clientId) => workspace.retryForClient(goneId, clientId),
+    /** Gives a deleted client's refused appointments to another. With `isSamePerson`, their edits and messages go too. */
+    retryForClient: (goneId, clientId, options) => workspace.retryForClient(goneId, clientId, options),
     /** Resolves with the function that undoes it. */
     discard: (changeId) => workspace.discard(changeId),
     discardUnreadable: (key) => workspace.discardUnreadable(key),

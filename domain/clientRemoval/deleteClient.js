@@ -59,6 +59,8 @@ export function* eraseClient(ctx, clientId) {
   ctx.put("formerClients", { id: clientId, erasedAt: ctx.now });
 }
 
+export const removesClient = ({ type }) => ["client.delete", "client.erase", "client.merge"].includes(type);
+
 export const clientDeletion = {
   "client.delete": {
     who: "member",

@@ -18,7 +18,7 @@ export default function DeletedClientFix({ entry: { change, error, about } }) {
   const [addAgain, adding] = useAction(async () => {
     const id = phone.newId();
     await phone.dispatch("client.save", { id, name });
-    await phone.retryForClient(goneId, id);
+    await phone.retryForClient(goneId, id, { isSamePerson: true });
   });
   const [choose] = useAction((clientId) => phone.retryForClient(goneId, clientId));
 

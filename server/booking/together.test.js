@@ -189,3 +189,29 @@ test("a quiet move offline stays quiet beside an arrival or an undo, and silence
   assert.equal(await noticesAfter(quietMove("10:30"), quietCancel, ["reinstate"]), 0);
   assert.equal(await noticesAfter(quietMove("10:45"), ["save", { serviceId }]), 1);
 });
+
+test("another client takes over a deleted one's booking, and never their edit, message or deletion", async (t) => {
+  const { owner, jo, ...salon } = await open();
+  const al = await salon.addClient({ name: "Al" });
+  const phone = await createTestPhone(server, { session: owner, now: () => time });
+  t.after(() => phone.close());
+  const booked = salon.booking("10:00", { clientId: jo.id });
+  const refused = () => phone.refused().map(({ change }) => change.type);
+  phone.link.down = true;
+  await phone.dispatch("appointment.book", booked);
+  await phone.dispatch("client.save", { id: jo.id, alert: "PPD allergy" });
+  await phone.dispatch("message.send", { id: newId(), clientId: jo.id, text: "Your patch test" });
+  await phone.dispatch("client.delete", { id: jo.id });
+  await phone.sync();
+  await owner.change("client.delete", { id: jo.id });
+  phone.link.down = false;
+  await phone.sync();
+
+  await phone.retryForClient(jo.id, al.id);
+  assert.equal((await owner.record("appointments", booked.id)).clientId, al.id);
+  assert.deepEqual(refused(), ["client.save", "message.send", "client.delete"]);
+
+  const again = await salon.addClient({ email: jo.email });
+  await phone.retryForClient(jo.id, again.id, { isSamePerson: true });
+  assert.deepEqual([(await owner.record("clients", again.id)).alert, refused()], ["PPD allergy", ["client.delete"]]);
+});

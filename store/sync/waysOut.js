@@ -1,7 +1,8 @@
 import { carriesMoney } from "../../domain/applyChange.js";
+import { removesClient } from "../../domain/clientRemoval/deleteClient.js";
 import { clash } from "../../domain/core/refusal.js";
 import { subjectOf } from "../../domain/describeChange.js";
-import { overrules } from "../../domain/schedule/amendments.js";
+import { amendsAppointment, booksAppointment, overrules } from "../../domain/schedule/amendments.js";
 import { idsIn } from "./idsIn.js";
 
 /** What can be done about the changes in Needs attention. */
@@ -23,9 +24,13 @@ export function waysOut({ replica, dispatchAll, sync }) {
       await sync();
     },
 
-    async retryForClient(goneId, clientId) {
+    async retryForClient(goneId, clientId, { isSamePerson = false } = {}) {
       const swap = (key, value) => (value === goneId ? clientId : value);
-      const naming = refused().filter(({ change }) => idsIn(change).includes(goneId) && !carriesMoney(change));
+      const passesOn = (change) =>
+        isSamePerson
+          ? !carriesMoney(change) && !removesClient(change)
+          : booksAppointment(change) || amendsAppointment(change);
+      const naming = refused().filter(({ change }) => idsIn(change).includes(goneId) && passesOn(change));
       const affected = new Set(naming.flatMap((entry) => [entry, ...queue.waitingOn(entry)]));
       // They go to the back, behind the change that may have just added the client.
       let { order } = queue.entries.at(-1);
