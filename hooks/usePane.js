@@ -1,5 +1,6 @@
 import { createContext, useContext } from "react";
-import { useWindowDimensions } from "react-native";
+
+import { useWindow } from "./useWindow.js";
 
 /** `{ place, width, isDesk, isSide, isFirst }`: where a screen is drawn. `isFirst` is for the first of a side pane. */
 export const PaneContext = createContext({ place: "whole" });
@@ -11,7 +12,7 @@ export const usePane = () => useContext(PaneContext);
 
 /** The width that this screen has, which on a desk is a part of the window's. */
 export function usePaneWidth() {
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
   return usePane().width ?? width;
 }
 
