@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import EmptyState from "../../components/EmptyState.js";
@@ -10,16 +11,38 @@ import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import Spinner from "../../components/Spinner.js";
 import Text from "../../components/Text.js";
+import { clientsAt } from "../../domain/clients/addresses.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
+import { useQuery } from "../../hooks/useRecords.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { space } from "../../theme/index.js";
 import HeldSends from "./HeldSends.js";
 import { SEND_STATES } from "./sendLooks.js";
 
+/** It opens the client who has the address, so that a wrong one can be put right. */
+function DeliveryRow({ channel, recipient, subject, queuedAt, state, error }) {
+  const navigation = useNavigation();
+  const business = useBusiness();
+  const [client, another] = useQuery(clientsAt, channel, recipient);
+  return (
+    <ListRow
+      card
+      title={client && !another ? client.name : recipient}
+      subtitle={client && !another && recipient}
+      onPress={client && (() => navigation.navigate("Client", { id: client.id }))}
+    >
+      <Text variant="caption">{error ?? subject}</Text>
+      <Row wrap style={styles.outcome}>
+        <Pill {...SEND_STATES[state]} />
+        <Text variant="caption">{formatDayAndTime(queuedAt, business)}</Text>
+      </Row>
+    </ListRow>
+  );
+}
+
 export default function SendLogScreen({ route }) {
   const failedIn = route.params?.failedIn;
-  const business = useBusiness();
   const { data, error, retry } = useServerQuery("/deliveries", { failedIn });
   const held = data?.held ? <HeldSends onSettled={retry} /> : null;
   const empty = data ? (
@@ -42,14 +65,7 @@ export default function SendLogScreen({ route }) {
         items={data?.deliveries ?? []}
         header={error ? <Notice tone="danger" message={error} action="Try again" onPress={retry} /> : held}
         empty={empty || null}
-        renderItem={({ recipient, subject, queuedAt, state, error: cause }) => (
-          <ListRow card title={recipient} subtitle={cause ?? subject}>
-            <Row wrap style={styles.outcome}>
-              <Pill {...SEND_STATES[state]} />
-              <Text variant="caption">{formatDayAndTime(queuedAt, business)}</Text>
-            </Row>
-          </ListRow>
-        )}
+        renderItem={(delivery) => <DeliveryRow {...delivery} />}
       />
     </Page>
   );
