@@ -8,7 +8,7 @@ import { toMs } from "../time/units.js";
 import { dateOf, rangeOfDates } from "../time/zone.js";
 import { datesWished, prepareSearch, timesOn } from "./findTime.js";
 import { holdsTime } from "./heldTime.js";
-import { rangeOf, sharedTime } from "./ranges.js";
+import { sharedTime } from "./ranges.js";
 import { endsWait, entriesFrom, isServed, servicesWaitedFor, wishOf } from "./waitlist.js";
 
 // By kind, the fields whose change can free some time.
@@ -57,8 +57,11 @@ function* newMatchFor(ctx, entry, freed, timeZone) {
   const toldOn = entry.matchStart && dateOf(entry.matchStart, timeZone);
   const told = wished.includes(toldOn) ? yield* timesOn(ctx, search, toldOn) : [];
   if (told.some(({ start }) => start === entry.matchStart)) return null;
+  // It may have been only the clean-up that did not fit.
+  const cleanUp = Math.max(0, ...search.steps.at(-1).map(({ stay, working }) => stay[1] - working[1]));
+  const usesFreedTime = ({ start, end }) => sharedTime([[toMs(start), toMs(end) + cleanUp]], freed) > 0;
   for (const date of dates) {
-    const match = (yield* timesOn(ctx, search, date)).find((time) => sharedTime([rangeOf(time)], freed) > 0);
+    const match = (yield* timesOn(ctx, search, date)).find(usesFreedTime);
     if (match) return match;
   }
   return null;

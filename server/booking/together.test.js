@@ -124,6 +124,16 @@ test("a wait ends when its client is given someone's appointment, or gets their 
   assert.deepEqual(await owner.records("waitlist"), []);
 });
 
+test("a cancellation that makes way only for a wait's clean-up is a match", async () => {
+  const { owner, ...salon } = await open();
+  await owner.change("shift.save", { staffId: salon.ana, date: salon.date, ranges: [["09:00", "10:00"]] });
+  const next = await salon.book("10:00");
+  await owner.change("service.save", { id: salon.service.id, bufferMin: 15 });
+  const entry = await salon.wait();
+  await salon.cancel(next);
+  assert.equal((await owner.record("waitlist", entry.id)).matchStart, salon.at("09:00"));
+});
+
 test("a new service or room frees no time for the waitlist", async () => {
   const salon = await open();
   await salon.wait();
