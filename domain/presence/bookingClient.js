@@ -43,7 +43,7 @@ export function* clientFor(ctx, request, business) {
 }
 
 /** The part of a typed contact that the client's record lacks, or null. */
-export function unknownPartOf({ email, phone, phoneExtension }, client) {
+function unknownPartOf({ email, phone, phoneExtension }, client) {
   const unknown = {
     ...(email && email !== client.email && { email }),
     ...(phone && phone !== client.phone && { phone, phoneExtension }),

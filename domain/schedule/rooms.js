@@ -31,7 +31,7 @@ export function roomHoldOf(appointment) {
   return { id: deriveId(id, "room"), appointmentId: id, staffId, resourceId, start, end, status };
 }
 
-export const stayOf = (record) => ({ resourceId: record.resourceId, record, range: roomRangeOf(record) });
+const stayOf = (record) => ({ resourceId: record.resourceId, record, range: roomRangeOf(record) });
 
 /** Whatever holds a room in [from, to), as `{ resourceId, record, range }`. */
 export function* roomHoldsDuring(db, from, to, ignoredIds = []) {

@@ -4,7 +4,7 @@ import { byStart, END_OF_TIME, holdsTime, isOpen } from "./heldTime.js";
 import { startingAt } from "./placements.js";
 
 /** What the team has planned by the clock: `appointments`, `timeOff` and `campaigns`. Calendar blocks are true instants. */
-export function* plannedByClock(db, timeZone, now) {
+function* plannedByClock(db, timeZone, now) {
   // Today's unfinished appointments go too, or the later ones could land on top of them.
   const today = instantAt(dateOf(now, timeZone), 0, timeZone);
   const appointments = yield* db.during("appointments", today, END_OF_TIME);
