@@ -114,15 +114,17 @@ async function run(server, { createReader, ...given }) {
 
   const plan = PLANS[random(PLANS.length)];
   reader.script.push(plan);
+  let ended = false;
   till = await withFault(till, conditions, async () => {
     const { desk } = till;
-    let ended = false;
     const taps = Promise.all([1, 2].map(() => desk.charge({ saleId, amountCents: 5400 }))).finally(
       () => (ended = true),
     );
     if (plan.hold) until(() => ended || reader.isWaitingForCard).then(() => ended || desk.cancel(saleId));
     await taps;
   });
+  // The taps of a launch that was killed never end.
+  ended = true;
   expect(reader.requests("Payment").length).toBeLessThanOrEqual(1);
 
   // The cashier takes whatever the app says is still due.

@@ -11,7 +11,7 @@ import { orWhenEmpty, useForm } from "../../hooks/useForm.js";
 import { cardDesk } from "../../store/cards/cards.js";
 import ApprovalFields, { approvalParsers, emptyApproval } from "./ApprovalFields.js";
 
-const EXTRAS = { tipCents: "Tip in it", feeCents: "Surcharge in it" };
+const EXTRAS = { tipCents: "Tip included", feeCents: "Surcharge included" };
 
 function ApprovalForm({ attempt, onSaved }) {
   const { currency } = useBusiness();

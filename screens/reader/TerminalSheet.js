@@ -1,5 +1,3 @@
-import { toast } from "sonner-native";
-
 import Button from "../../components/Button.js";
 import Field from "../../components/Field.js";
 import Notice from "../../components/Notice.js";
@@ -15,7 +13,6 @@ function TerminalForm({ onPaired }) {
     parsers: { address: parseAddress, poiId: parseTerminalId },
     async onSubmit({ address, poiId }) {
       await readerLink.pair(terminalAt(address, poiId));
-      toast.success("The terminal is paired");
       onPaired();
     },
   });
