@@ -6,6 +6,7 @@ import globals from "globals";
 
 import { domainLayers } from "./scripts/lint/domainLayers.js";
 import { hermes } from "./scripts/lint/hermes.js";
+import { ownImports } from "./scripts/lint/ownImports.js";
 import { webTwins } from "./scripts/lint/webTwins.js";
 import { yieldRules } from "./scripts/lint/yieldRules.js";
 
@@ -71,9 +72,17 @@ export default [
   },
   {
     plugins: {
-      local: { rules: { "domain-layers": domainLayers, hermes, "web-twins": webTwins, "yield-rules": yieldRules } },
+      local: {
+        rules: {
+          "domain-layers": domainLayers,
+          hermes,
+          "own-imports": ownImports,
+          "web-twins": webTwins,
+          "yield-rules": yieldRules,
+        },
+      },
     },
-    rules: { "local/yield-rules": "error" },
+    rules: { "local/own-imports": "error", "local/yield-rules": "error" },
   },
   { files: ["domain/**"], ignores: TESTS, rules: { "local/domain-layers": "error" } },
   { files: APP, ignores: TESTS, rules: { "local/web-twins": "error" } },
