@@ -1,5 +1,6 @@
 import { may } from "../core/capabilities.js";
 import { inSequence } from "../core/order.js";
+import { wentThrough } from "../money/parts.js";
 import { movedAt } from "./books/entries.js";
 import { withoutCardNumbers } from "../core/cardNumbers.js";
 import { saleDetails } from "./sale/queries.js";
@@ -8,7 +9,7 @@ import { asRungUp } from "./sale/readerExtras.js";
 // What a phone gives back to a server that was restored from an older backup.
 
 export function* moneyMoved(db) {
-  const payments = (yield* db.all("payments")).filter(({ status }) => status === "succeeded");
+  const payments = (yield* db.all("payments")).filter(wentThrough);
   return { payments, refunds: yield* db.all("refunds"), tillMoves: yield* db.all("tillMoves") };
 }
 
@@ -82,8 +83,8 @@ export function* changesToRebuild(db, { payments, refunds, tillMoves }, lostIds)
 }
 
 const stands = {
-  payments: ({ status }) => status === "succeeded",
-  refunds: ({ returns }) => returns.every(({ status }) => status === "succeeded"),
+  payments: wentThrough,
+  refunds: ({ returns }) => returns.every(wentThrough),
   tillMoves: () => true,
   clients: () => true,
   appointments: () => true,

@@ -1,10 +1,11 @@
 import valid from "card-validator";
 
-// These are matched whole and passed over, since a stretch of their digits can pass for a card's.
-const ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/;
+import { ANY_ID } from "./ids.js";
+
+// Ids and these are matched whole and passed over, since a stretch of their digits can pass for a card's.
 const IBAN = /\b[A-Z]{2}\d\d ?[A-Z\d]{4}(?: ?\d{4}){2,}/;
 const PHONE = /\+\d{8,15}\b|\b0\d{3}(?:[ -]\d{4}){2}(?![ -]?[1-9])/;
-const DIGIT_RUN = new RegExp(`(${ID.source}|${IBAN.source}|${PHONE.source})|\\d+(?:[\\s.-]{1,3}\\d+)*`, "gi");
+const DIGIT_RUN = new RegExp(`(${ANY_ID.source}|${IBAN.source}|${PHONE.source})|\\d+(?:[\\s.-]{1,3}\\d+)*`, "gi");
 const AS_ON_A_CARD = /^(1[4569]|4,4,4,4(,3)?|4,4,4,3|4,6,[45])$/;
 const MOST_GROUPS = 5;
 // The library gives Maestro most numbers from 50 to 69, where shops number their own gift cards.

@@ -6,3 +6,6 @@ export function clip(text, length) {
   const characters = [...text];
   return characters.length > length ? `${characters.slice(0, length - 1).join("")}…` : text;
 }
+
+/** "Cut · 45 min", from the parts that are there. */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

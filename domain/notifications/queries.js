@@ -1,5 +1,6 @@
 import { may } from "../core/capabilities.js";
 import { limits } from "../core/limits.js";
+import { inSequence } from "../core/order.js";
 
 /** The kinds that lead to a screen which not every member may open. */
 const NEEDS = { review: "market" };
@@ -11,7 +12,7 @@ export const wantsKind = (member, kind) => mayGetKind(member, kind) && !member?.
 // The desk sees every arrival on the schedule already.
 const concerns = ({ kind, staffIds }, staffId) => kind !== "arrived" || staffIds.includes(staffId);
 
-const newestFirst = (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
+const newestFirst = (a, b) => inSequence(b.createdAt, a.createdAt);
 
 /** A member's latest notifications, newest first. Each member has their own `read`. */
 export function* notificationsOf(db, staffId) {

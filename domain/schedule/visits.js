@@ -1,4 +1,4 @@
-import { countOf } from "../core/words.js";
+import { countOf, dotted } from "../core/words.js";
 import { formatDay } from "../time/format.js";
 import { dateOf } from "../time/zone.js";
 import { byStart, holdsTime } from "./heldTime.js";
@@ -77,13 +77,11 @@ export function* noteSoldService(ctx, clientId) {
 /** "14 visits · last 8 Dec 2026 · 1 no-show" */
 export function describeVisits({ visitCount, lastVisitAt, noShowCount }, business) {
   const last = lastVisitAt && `${visitCount ? "last" : "Last visit"} ${formatDay(lastVisitAt, business, "D MMM YYYY")}`;
-  return [
+  return dotted(
     visitCount && countOf(visitCount, "visit"),
     last ?? "No visits yet",
     noShowCount && countOf(noShowCount, "no-show"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 /**

@@ -1,5 +1,6 @@
 import { inSequence } from "../core/order.js";
 import { invalid } from "../core/refusal.js";
+import { dotted } from "../core/words.js";
 import { addDays, WEEKDAY_NAMES, weekdaysOf } from "../time/dates.js";
 import { toMs } from "../time/units.js";
 import { dateOf } from "../time/zone.js";
@@ -76,5 +77,5 @@ export function* servicesWaitedFor(db, entry) {
 export function describeWait(entry, business) {
   const days = weekdaysOf(business).filter((day) => entry.weekdays?.includes(day));
   const names = days.map((day) => WEEKDAY_NAMES[day].slice(0, 3)).join(", ");
-  return [names, PARTS_OF_DAY[entry.partOfDay]?.title, describeDates(entry, business)].filter(Boolean).join(" · ");
+  return dotted(names, PARTS_OF_DAY[entry.partOfDay]?.title, describeDates(entry, business));
 }

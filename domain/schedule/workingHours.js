@@ -26,7 +26,7 @@ export function* rosterAround(db, { start, end }) {
   return yield* readRoster(db, dateOf(start, timeZone), dateOf(end, timeZone));
 }
 
-export const closureOn = (roster, date) => roster.closures.find(({ from, to }) => from <= date && date <= to);
+const closureOn = (roster, date) => roster.closures.find(({ from, to }) => from <= date && date <= to);
 
 /** Which of a rota's weeks a date is in, from 0, or null before the rota begins. */
 export const rotaWeekOn = (rota, date) =>

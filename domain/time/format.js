@@ -27,11 +27,11 @@ export function formatTimeOfDay(minutes, business) {
 export const formatHour = (minutes, business) => formatTimeOfDay(minutes, business).replace(":00 ", " ");
 
 /** "1:30" or "13:30", where the hours are drawn beside it. */
-export const formatClock = (minutes, business) => formatTimeOfDay(minutes, business).split(" ")[0];
+export const formatBareTime = (minutes, business) => formatTimeOfDay(minutes, business).split(" ")[0];
 
 /** "9–5:30" or "9–17:30" */
 export function formatHoursBriefly(from, to, business) {
-  const [opens, closes] = [from, to].map((minutes) => formatClock(minutes, business).replace(/^0|:00$/g, ""));
+  const [opens, closes] = [from, to].map((minutes) => formatBareTime(minutes, business).replace(/^0|:00$/g, ""));
   return `${opens}–${closes === "0" ? 24 : closes}`;
 }
 

@@ -7,7 +7,7 @@ import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { carriesMoney } from "../../domain/applyChange.js";
-import { countOf } from "../../domain/core/words.js";
+import { countOf, dotted } from "../../domain/core/words.js";
 import { describeChange, subjectOf } from "../../domain/describeChange.js";
 import { formatDayAndTime } from "../../domain/time/format.js";
 import { offerUndo } from "../../hooks/offerUndo.js";
@@ -46,7 +46,7 @@ export default function RefusedChangeCard({ entry }) {
   return (
     <Card>
       <ListRow icon="arrow-undo-outline" tone="danger" title={describeChange(change)}>
-        {subject.some(Boolean) && <Text>{subject.filter(Boolean).join(" · ")}</Text>}
+        {subject.some(Boolean) && <Text>{dotted(...subject)}</Text>}
         {start && <Text>{formatDayAndTime(start, business)}</Text>}
         <Text variant="caption">Made {formatDayAndTime(change.updatedAt, business)}</Text>
       </ListRow>

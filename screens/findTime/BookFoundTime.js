@@ -4,6 +4,7 @@ import GroupTitle from "../../components/GroupTitle.js";
 import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
+import { dotted } from "../../domain/core/words.js";
 import { reviewProposal } from "../../domain/schedule/booking/proposals.js";
 import { clientWithVisits } from "../../domain/schedule/visits.js";
 import { formatDay, formatTimeRange } from "../../domain/time/format.js";
@@ -26,9 +27,7 @@ function PlannedPart({ part: { serviceId, staffId, resourceId, start, end, price
     useRecord("resources", resourceId)?.name,
   ];
   const { name } = useRecord("services", serviceId);
-  return (
-    <ListRow icon="cut-outline" title={name} subtitle={notes.filter(Boolean).join(" · ")} value={money(priceCents)} />
-  );
+  return <ListRow icon="cut-outline" title={name} subtitle={dotted(...notes)} value={money(priceCents)} />;
 }
 
 /** Choosing the client books the time, unless there is something to read first. */

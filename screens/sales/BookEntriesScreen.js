@@ -6,11 +6,11 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import { describePeriod } from "../../domain/analytics/periods.js";
 import { METHOD_NAMES } from "../../domain/checkout/payment/paymentInput.js";
+import { dotted } from "../../domain/core/words.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useServerPages } from "../../hooks/useServerQuery.js";
 import Awaited from "./Awaited.js";
-import { dotted } from "./saleWords.js";
 import { StatementRow } from "./Statement.js";
 import { whenMade } from "./whenMade.js";
 

@@ -8,6 +8,7 @@ import Notice from "../../components/Notice.js";
 import Sheet from "../../components/Sheet.js";
 import { returnsByReader } from "../../domain/checkout/refund/refundPlan.js";
 import { paymentTitle } from "../../domain/checkout/receipts/figures.js";
+import { dotted } from "../../domain/core/words.js";
 import { useAwaited } from "../../hooks/useAwaited.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useForm } from "../../hooks/useForm.js";
@@ -16,7 +17,7 @@ import { answered } from "../../store/checkout/awaited.js";
 import { phone } from "../../store/phone.js";
 import ApprovalFields, { approvalParsers, optionalApprovalParsers } from "../reader/ApprovalFields.js";
 import AwaitedNotice from "./AwaitedNotice.js";
-import { describeReturns, dotted } from "./saleWords.js";
+import { describeReturns } from "./saleWords.js";
 import WayBackChoice from "./WayBackChoice.js";
 
 const STATES = {

@@ -8,13 +8,14 @@ import Text from "../../components/Text.js";
 import { CORRECTABLE_METHODS, correctionFault } from "../../domain/checkout/books/correctPayment.js";
 import { METHOD_NAMES } from "../../domain/checkout/payment/paymentInput.js";
 import { paymentTitle } from "../../domain/checkout/receipts/figures.js";
+import { dotted } from "../../domain/core/words.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery, useRecord } from "../../hooks/useRecords.js";
 import { phone } from "../../store/phone.js";
-import { dotted, METHOD_ICONS } from "./saleWords.js";
+import { METHOD_ICONS } from "./saleWords.js";
 import { whenMade } from "./whenMade.js";
 
 const STATES = {

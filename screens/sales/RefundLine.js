@@ -4,10 +4,9 @@ import ListRow from "../../components/ListRow.js";
 import Stepper from "../../components/Stepper.js";
 import SwitchRow from "../../components/SwitchRow.js";
 import { planLine, refundableQty } from "../../domain/checkout/refund/refundPlan.js";
-import { countOf } from "../../domain/core/words.js";
+import { countOf, dotted } from "../../domain/core/words.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { LINE_KINDS } from "../checkout/cart/lineKinds.js";
-import { dotted } from "./saleWords.js";
 
 function describe(line, money) {
   const qty = refundableQty(line);

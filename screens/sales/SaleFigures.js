@@ -4,10 +4,10 @@ import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
 import { lineValue } from "../../domain/checkout/sale/totals.js";
 import { figureRows } from "../../domain/checkout/receipts/figures.js";
+import { dotted } from "../../domain/core/words.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useQuery, useRecords } from "../../hooks/useRecords.js";
 import { LINE_KINDS } from "../checkout/cart/lineKinds.js";
-import { dotted } from "./saleWords.js";
 
 /** A sale's items and totals. */
 export default function SaleFigures({ details: { sale, lines, dueCents } }) {

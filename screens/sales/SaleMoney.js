@@ -2,9 +2,9 @@ import ListRow from "../../components/ListRow.js";
 import RowGroup from "../../components/RowGroup.js";
 import Text from "../../components/Text.js";
 import { describeReturn } from "../../domain/checkout/receipts/figures.js";
+import { dotted } from "../../domain/core/words.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import PaymentRow from "./PaymentRow.js";
-import { dotted } from "./saleWords.js";
 import { whenMade } from "./whenMade.js";
 
 function refundTitle({ kind, lines, tipCents }) {

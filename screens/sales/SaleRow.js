@@ -4,9 +4,10 @@ import SideStack from "../../components/SideStack.js";
 import Text from "../../components/Text.js";
 import { datedAt } from "../../domain/checkout/sale/history.js";
 import { saleTitle } from "../../domain/checkout/sale/Scrutiny.js";
+import { dotted } from "../../domain/core/words.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useOpenedBeside } from "../../hooks/usePane.js";
-import { dotted, flagOf, stateOf } from "./saleWords.js";
+import { flagOf, stateOf } from "./saleWords.js";
 import { whenMade } from "./whenMade.js";
 
 export default function SaleRow({ sale, onPress }) {

@@ -6,10 +6,11 @@ import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
 import { datedAt } from "../../domain/checkout/sale/history.js";
+import { dotted } from "../../domain/core/words.js";
 import { useBusiness, useMoney } from "../../hooks/useBusiness.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { space } from "../../theme/index.js";
-import { dotted, stateOf } from "./saleWords.js";
+import { stateOf } from "./saleWords.js";
 import { whenMade } from "./whenMade.js";
 
 export default function SaleSummary({ sale }) {

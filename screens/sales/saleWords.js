@@ -30,8 +30,6 @@ export function flagOf({ needsReview, refundDueCents }) {
   return refundDueCents ? CARD_REFUND_DUE : null;
 }
 
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
-
 /** What the cashier does about each part of a refund, one sentence each. */
 export const describeReturns = ({ payments }, returns, money) =>
   returns

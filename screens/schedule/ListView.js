@@ -8,6 +8,7 @@ import EmptyState from "../../components/EmptyState.js";
 import ExportButton from "../../components/ExportButton.js";
 import List from "../../components/List.js";
 import ListRow from "../../components/ListRow.js";
+import { dotted } from "../../domain/core/words.js";
 import { dayList } from "../../domain/schedule/agenda/entries.js";
 import { byStart } from "../../domain/schedule/heldTime.js";
 import { useQuery } from "../../hooks/useRecords.js";
@@ -27,7 +28,7 @@ function BlockRow({ block }) {
       icon={isTimeOff ? "airplane-outline" : "calendar-outline"}
       tone="blocked"
       title={`${block.title} · ${block.staffName}`}
-      subtitle={[block.times, block.note].filter(Boolean).join(" · ")}
+      subtitle={dotted(block.times, block.note)}
       onPress={isTimeOff ? () => navigation.navigate("TimeOff", { id: block.id }) : undefined}
     />
   );

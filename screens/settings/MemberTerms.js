@@ -12,6 +12,7 @@ import SwitchRow from "../../components/SwitchRow.js";
 import { memberTerms } from "../../domain/administration/serviceChanges.js";
 import { bookableStaff } from "../../domain/business/queries.js";
 import { parseInput } from "../../domain/core/fields.js";
+import { dotted } from "../../domain/core/words.js";
 import { amountText } from "../../domain/money/currency.js";
 import { parseAmount, parseWholeNumber } from "../../domain/money/typedNumbers.js";
 import { performs } from "../../domain/schedule/workingHours.js";
@@ -53,7 +54,7 @@ export default function MemberTerms({ serviceId, value, onChange, error }) {
 
   const termsFor = ({ id }) => value.find(({ staffId }) => staffId === id) ?? { staffId: id };
   const describe = ({ durationMin, priceCents = null }) =>
-    [durationMin && formatDuration(durationMin), priceCents !== null && money(priceCents)].filter(Boolean).join(" · ");
+    dotted(durationMin && formatDuration(durationMin), priceCents !== null && money(priceCents));
 
   function toggle(on) {
     setVaries(on);

@@ -15,7 +15,7 @@ import { orWhenEmpty } from "../../hooks/useForm.js";
 import { useRecordForm } from "../../hooks/useRecordForm.js";
 import { useRecord, useRecords } from "../../hooks/useRecords.js";
 import ServiceStep from "../setup/ServiceStep.js";
-import CategoryCard from "./CategoryCard.js";
+import ServiceCategory from "./ServiceCategory.js";
 import MemberTerms from "./MemberTerms.js";
 
 const optionalMinutes = orWhenEmpty(0, parseWholeNumber);
@@ -56,7 +56,7 @@ export default function ServiceFormScreen({ route }) {
   return (
     <FormPage title={service ? "Service" : "New service"} form={form}>
       <ServiceStep form={form} currency={currency} />
-      <CategoryCard {...form.field("category")} />
+      <ServiceCategory {...form.field("category")} />
       <MemberTerms serviceId={service?.id} {...form.field("byStaff")} />
       <SwitchList title="Needs one of these rooms" records={rooms.sort(byName)} {...form.field("resourceIds")} />
       <Card title="Gap and clean-up">

@@ -5,15 +5,14 @@ import ListRow from "../../components/ListRow.js";
 import Page from "../../components/Page.js";
 import RowGroup from "../../components/RowGroup.js";
 import { byCategory, byName } from "../../domain/business/queries.js";
+import { dotted } from "../../domain/core/words.js";
 import { formatDuration } from "../../domain/time/format.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
 
 const timingOf = ({ durationMin, gapMin, bufferMin }) =>
-  [formatDuration(durationMin), gapMin && `${gapMin} min gap`, bufferMin && `${bufferMin} min clean-up`]
-    .filter(Boolean)
-    .join(" · ");
+  dotted(formatDuration(durationMin), gapMin && `${gapMin} min gap`, bufferMin && `${bufferMin} min clean-up`);
 
 export default function ServiceListScreen({ navigation }) {
   const money = useMoney();

@@ -6,20 +6,19 @@ import Pill from "../../components/Pill.js";
 import RowGroup from "../../components/RowGroup.js";
 import { byName, takesAppointments } from "../../domain/business/queries.js";
 import { ROLE_NAMES } from "../../domain/core/capabilities.js";
+import { dotted } from "../../domain/core/words.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import ToMoveNotice from "../schedule/ToMoveNotice.js";
 
 // Staff are sent no colleague's rate.
 const summaryOf = ({ role, commissionPct, hours, rota, bookable }) =>
-  [
+  dotted(
     ROLE_NAMES[role],
     commissionPct !== undefined && `${commissionPct}% commission`,
     rota ? `${rota.weeks.length}-week rota` : hours && "own hours",
     !takesAppointments({ bookable }) && "no appointments",
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 
 const isInvited = ({ active, email, userId }) => active && email && !userId;
 

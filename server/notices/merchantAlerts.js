@@ -18,7 +18,7 @@ export function* announce(ctx, kind, verb, appointment) {
 
 /** A reaction: tells the team when a client books, moves or cancels from outside. */
 export async function alertMerchant({ ctx, run }) {
-  if (ctx.actor.role !== "system") return;
+  if (ctx.may("member")) return;
   for (const write of upcomingWrites(ctx)) {
     const { before, after } = write;
     if (arrivesFromOutside(write)) {

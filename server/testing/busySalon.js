@@ -1,3 +1,4 @@
+import { may } from "../../domain/core/capabilities.js";
 import { limits } from "../../domain/core/limits.js";
 import { newId } from "./testClient.js";
 
@@ -21,9 +22,9 @@ export async function createBusySalon(server) {
     .where("businessId", "=", businessId)
     .execute();
   const team = [];
-  for (const { id, role } of await owner.records("staff")) {
-    if (role === "owner") continue;
-    const { email } = await owner.change("staff.save", { id, email: `${newId()}@example.com` });
+  for (const member of await owner.records("staff")) {
+    if (may(member, "manageBusiness")) continue;
+    const { email } = await owner.change("staff.save", { id: member.id, email: `${newId()}@example.com` });
     team.push(await server.signIn(email));
   }
   return { owner, team, records: await everythingSeenBy(owner) };

@@ -1,5 +1,6 @@
 import { saleDetails } from "../../domain/checkout/sale/queries.js";
 import { saleTotals } from "../../domain/checkout/sale/totals.js";
+import { may } from "../../domain/core/capabilities.js";
 import { HOUR, MINUTE, toIso } from "../../domain/time/units.js";
 
 // What people do on a phone. Each takes `{ phone, random, world }`, and may throw the Refusal that they would see.
@@ -8,10 +9,10 @@ const FIRST_SLOT = Date.parse("2031-01-06T14:00:00Z");
 
 const inOrder = (records) => [...records].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 const me = (phone) => phone.state.getState().user.staffId;
-const isOwner = (phone) => phone.state.getState().role === "owner";
+const userMay = ({ phone }, capability) => may(phone.state.getState(), capability);
 const someTime = (random) => toIso(FIRST_SLOT + random.below(12) * 30 * MINUTE + random.below(2) * 24 * HOUR);
 const anyOf = ({ phone, random }, kind, test = () => true) => random.pick(inOrder(phone.all(kind)).filter(test));
-const someMember = (turn) => (isOwner(turn.phone) ? anyOf(turn, "staff").id : me(turn.phone));
+const someMember = (turn) => (userMay(turn, "allSchedules") ? anyOf(turn, "staff").id : me(turn.phone));
 
 function newSale(turn, lines, clientId = anyOf(turn, "clients").id) {
   const { phone } = turn;
@@ -56,7 +57,7 @@ export const actions = {
       serviceId: anyOf(turn, "services").id,
       staffId: someMember(turn),
       start: someTime(turn.random),
-      override: isOwner(turn.phone) && turn.random.chance(10),
+      override: userMay(turn, "doubleBook") && turn.random.chance(10),
     }),
 
   move: (turn) =>

@@ -1,6 +1,7 @@
 import { bookDateOf } from "../../business/pastDetails.js";
 import { deriveId } from "../../core/ids.js";
 import { sum } from "../../money/arithmetic.js";
+import { sumOfAmounts } from "../../money/parts.js";
 import { addDays } from "../../time/dates.js";
 import { booksFrom } from "./books.js";
 import { entriesOn, figuresOf, movedAt } from "./entries.js";
@@ -40,7 +41,7 @@ function dueAtDayEnd(business, date, entries) {
     return !part.practice && (!moved || bookDateOf(business, moved) !== date);
   };
   const parts = entries.flatMap((entry) => entry.returns?.filter((part) => isDue(part, entry)) ?? []);
-  return sum(parts, ({ amountCents }) => amountCents);
+  return sumOfAmounts(parts);
 }
 
 /** One day's books, with its drawer. `till` keeps the figures that it was closed with. */

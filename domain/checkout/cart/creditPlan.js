@@ -1,4 +1,5 @@
 import { sum } from "../../money/arithmetic.js";
+import { wentThrough } from "../../money/parts.js";
 import { isCard } from "../payment/paymentInput.js";
 import { creditFreeFor, creditOf, heldFor } from "../sale/credit.js";
 import { isDeposit } from "../sale/deposits.js";
@@ -28,6 +29,6 @@ export function* creditPlan(db, choice, { clientId, lines }, payments, dueCents)
 
 /** The approved card payment that has left only the credit to come off, or null. */
 export function cardAwaitingCredit({ afterCard }, { payments, pending, dueCents, credit }) {
-  const last = payments.findLast(({ status }) => status === "succeeded");
+  const last = payments.findLast(wentThrough);
   return last && isCard(last) && !pending && !dueCents && afterCard && afterCard === credit.cents ? last : null;
 }

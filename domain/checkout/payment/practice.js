@@ -1,6 +1,7 @@
 import { clash } from "../../core/refusal.js";
+import { wentThrough } from "../../money/parts.js";
 
-const counted = (payments) => payments.filter(({ status }) => status === "succeeded");
+const counted = (payments) => payments.filter(wentThrough);
 
 /** Any real money makes a sale real, so that its tax, tip and commission are counted. */
 export const isPracticeSale = (payments) => counted(payments).every(({ practice }) => practice);

@@ -1,5 +1,6 @@
 import { clash, forbidden, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
+import { wentThrough } from "../../money/parts.js";
 import { closeSale } from "../sale/closeSale.js";
 import { withExtras, withoutExtras } from "../sale/readerExtras.js";
 import { isReturnedSpending, isStoredValue, METHOD_NAMES, paymentInput } from "./paymentInput.js";
@@ -36,7 +37,7 @@ export function* overpaymentOf(db, sale) {
 function* countPayment(ctx, scrutiny, before, payment) {
   // A late approval was begun earlier than the payments it follows, so dates cannot give this order.
   const payments = yield* ctx.find("payments", "saleId", before.id);
-  ctx.put("payments", { ...payment, turn: payments.filter(({ status }) => status === "succeeded").length });
+  ctx.put("payments", { ...payment, turn: payments.filter(wentThrough).length });
 
   let sale = before;
   if (sale.status === "open") {

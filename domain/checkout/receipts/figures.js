@@ -1,4 +1,5 @@
 import { issuerOf } from "../../business/pastDetails.js";
+import { wentThrough } from "../../money/parts.js";
 import { METHOD_NAMES } from "../payment/paymentInput.js";
 import { taxesOf } from "../sale/totals.js";
 
@@ -59,15 +60,13 @@ export function paymentTitle({ method, brand, last4, checkNumber }) {
 }
 
 export const paymentRows = (payments) =>
-  payments
-    .filter(({ status }) => status === "succeeded")
-    .map((payment) => ({
-      label: paymentTitle(payment) + (payment.practice ? " (practice)" : ""),
-      cents: payment.amountCents,
-    }));
+  payments.filter(wentThrough).map((payment) => ({
+    label: paymentTitle(payment) + (payment.practice ? " (practice)" : ""),
+    cents: payment.amountCents,
+  }));
 
 /** Where one part of a refund goes: "in cash", "as credit" or "to Visa ending 4242". */
-export function wayBack({ payments }, { paymentId, method }) {
+function wayBack({ payments }, { paymentId, method }) {
   const plain = { cash: "in cash", check: "by check", credit: "as credit" }[method];
   if (plain) return plain;
   const payment = payments.find(({ id }) => id === paymentId);

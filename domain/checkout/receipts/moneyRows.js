@@ -1,12 +1,9 @@
 import { countOf } from "../../core/words.js";
-import { sum } from "../../money/arithmetic.js";
+import { sumOfAmounts, wentThrough } from "../../money/parts.js";
 import { isDeposit } from "../sale/deposits.js";
 import { codeEnding } from "../sale/giftCards.js";
 import { clientPackageIdOf } from "../sale/packages.js";
 import { describeReturn, paymentRows } from "./figures.js";
-
-const totalOf = (parts) => sum(parts, ({ amountCents }) => amountCents);
-const wentThrough = ({ status }) => status === "succeeded";
 
 export const changeOf = ({ tenderedCents, amountCents }) => (tenderedCents ?? amountCents) - amountCents;
 
@@ -37,11 +34,16 @@ export const slipsOf = ({ payments, refunds }) =>
 export function outcomeOf({ sale, lines, refunds }, money) {
   const parts = refunds.flatMap(({ kind, returns }) => (kind === "items" ? returns : []));
   const owed = parts.filter((part) => !wentThrough(part));
-  const back = totalOf(parts.filter(wentThrough));
+  const back = sumOfAmounts(parts.filter(wentThrough));
   const total = money(sale.totalCents);
   if (owed.length) {
     const title = owed.some(({ status }) => status === "failed") ? "Refund declined" : "Refund due";
-    return { state: "owed", title, amount: money(totalOf(owed)), detail: `Not back on the card yet, of ${total} paid` };
+    return {
+      state: "owed",
+      title,
+      amount: money(sumOfAmounts(owed)),
+      detail: `Not back on the card yet, of ${total} paid`,
+    };
   }
   if (sale.status === "refunded" && back >= sale.totalCents)
     return { state: "refunded", title: "Refunded", amount: money(back) };

@@ -1,3 +1,4 @@
+import { wentThrough } from "../../money/parts.js";
 import { saleDetails } from "../sale/queries.js";
 import { isPrepaid, lineValue } from "../sale/totals.js";
 import { codeEnding } from "../sale/giftCards.js";
@@ -16,7 +17,7 @@ function noteOn(line, money, business) {
 }
 
 function practiceNoteOf(payments) {
-  const taken = payments.filter(({ status }) => status === "succeeded");
+  const taken = payments.filter(wentThrough);
   if (taken.every(({ practice }) => practice)) return "Practice sale. No money was taken.";
   return "Part of this sale was practice, and no money was taken for that part.";
 }

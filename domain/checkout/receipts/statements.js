@@ -1,7 +1,7 @@
 import { asOf } from "../../business/pastDetails.js";
 import { taxNameOf } from "../../business/tax.js";
 import { html } from "../../core/html.js";
-import { countOf } from "../../core/words.js";
+import { countOf, dotted } from "../../core/words.js";
 import { formatMoney } from "../../money/currency.js";
 import { formatDayAndTime, formatTime } from "../../time/format.js";
 import { countTill } from "../books/till.js";
@@ -98,7 +98,7 @@ export const describeCount = ({ closedAt, closedBy }, business, names) =>
 
 /** "2:10 pm · Ana" */
 export const describeMove = ({ at, createdBy }, business, names) =>
-  [formatTime(at, asOf(business, at)), names[createdBy]].filter(Boolean).join(" · ");
+  dotted(formatTime(at, asOf(business, at)), names[createdBy]);
 
 export const earlierCountsSection = ({ till }, business, names) =>
   section(

@@ -1,5 +1,6 @@
 import { clash, invalid, notFound } from "../../core/refusal.js";
 import { fractionOf, sum } from "../../money/arithmetic.js";
+import { sumOfAmounts, wentThrough } from "../../money/parts.js";
 import { isCard } from "../payment/paymentInput.js";
 import { clientPackageIdOf } from "../sale/packages.js";
 import { sessionsIn } from "../sale/sessions.js";
@@ -54,7 +55,7 @@ export function planLine(line, { qty, damaged = false }) {
 /** What a payment holds that no refund has taken. */
 export function stillHeldBy({ refunds }, payment) {
   const returned = refunds.flatMap(({ returns }) => returns).filter(({ paymentId }) => paymentId === payment.id);
-  return Math.max(0, payment.amountCents - sum(returned, ({ amountCents }) => amountCents));
+  return Math.max(0, payment.amountCents - sumOfAmounts(returned));
 }
 
 /**
@@ -63,7 +64,7 @@ export function stillHeldBy({ refunds }, payment) {
  * latest payments, which are the ones that made it.
  */
 export function planReturns(details, amountCents, { latestFirst = false } = {}) {
-  const sources = details.payments.filter(({ status }) => status === "succeeded").sort((a, b) => b.turn - a.turn);
+  const sources = details.payments.filter(wentThrough).sort((a, b) => b.turn - a.turn);
   if (!latestFirst) sources.sort((a, b) => rankOf(a) - rankOf(b));
 
   let left = amountCents;

@@ -5,6 +5,7 @@ import { limits } from "../../core/limits.js";
 import { clash, invalid } from "../../core/refusal.js";
 import { sum } from "../../money/arithmetic.js";
 import { formatMoney } from "../../money/currency.js";
+import { sumOfAmounts, wentThrough } from "../../money/parts.js";
 import { cardDetails, isCard, isStoredValue, METHOD_NAMES } from "../payment/paymentInput.js";
 import { moveCredit } from "../sale/credit.js";
 import { saleDetails } from "../sale/queries.js";
@@ -48,9 +49,6 @@ const refundRecord = z.object({
   ),
 });
 
-const totalOf = (parts) => sum(parts, ({ amountCents }) => amountCents);
-const wentThrough = ({ status }) => status === "succeeded";
-
 /** Only the owner sends money back another way than it came. */
 const wayBackOf = (ctx, { method }, original) =>
   ctx.may("refund") && OTHER_WAYS_BACK.includes(method) ? method : original.method;
@@ -71,10 +69,10 @@ function* settleShares(ctx, stored, { returns }) {
     const outcome = settled.get(part.paymentId);
     return { ...part, ...withoutBlanks(outcome), method: wayBackOf(ctx, outcome, part), amountCents: part.amountCents };
   }
-  const credited = totalOf(open.map(settle).filter(({ method }) => method === "credit"));
+  const credited = sumOfAmounts(open.map(settle).filter(({ method }) => method === "credit"));
   if (credited) yield* moveCredit(ctx, sale.clientId, credited);
   ctx.put("refunds", { ...stored, returns: stored.returns.map((part) => (open.includes(part) ? settle(part) : part)) });
-  ctx.put("sales", { ...sale, refundDueCents: sale.refundDueCents - totalOf(open) });
+  ctx.put("sales", { ...sale, refundDueCents: sale.refundDueCents - sumOfAmounts(open) });
 }
 
 function returnsAgainst(ctx, { payments }, data) {
@@ -96,8 +94,8 @@ function* stillFits(ctx, details, { kind, lines, tipCents, returns }) {
       payments.find((payment) => payment.id === paymentId),
     );
   if (returns.some((part) => part.amountCents > heldFor(part))) return false;
-  if (kind === "void") return sale.status === "open" && !details.pending && details.paidCents === totalOf(returns);
-  if (kind === "excess") return totalOf(returns) <= (yield* overpaymentOf(ctx, sale));
+  if (kind === "void") return sale.status === "open" && !details.pending && details.paidCents === sumOfAmounts(returns);
+  if (kind === "excess") return sumOfAmounts(returns) <= (yield* overpaymentOf(ctx, sale));
   const hasUnits = ({ lineId, qty }) =>
     details.lines.some((line) => line.id === lineId && line.qty - line.refundedQty >= qty);
   return Boolean(sale.closedAt) && lines.every(hasUnits) && (!tipCents || canRefundTip(sale));
@@ -106,7 +104,12 @@ function* stillFits(ctx, details, { kind, lines, tipCents, returns }) {
 /** What left the till or the bank stays on record, while nothing comes back into stock or a balance twice. */
 function* recordForReview(ctx, details, refund) {
   const returns = refund.returns.filter((part) => wentThrough(part) && !isStoredValue(part));
-  const sale = yield* payBack(ctx, details, { id: refund.id, kind: "items", amountCents: totalOf(returns), returns });
+  const sale = yield* payBack(ctx, details, {
+    id: refund.id,
+    kind: "items",
+    amountCents: sumOfAmounts(returns),
+    returns,
+  });
   const scrutiny = new Scrutiny(ctx, true);
   const amountText = formatMoney(refund.amountCents, (yield* ctx.business()).currency);
   scrutiny.note(
@@ -124,7 +127,7 @@ function* restoreItems(ctx, details, { reason = "", tipCents, feeCents, ...data 
       scrutiny.note(`${name} was refunded, but may have been used again after a restore.`);
     return { ...line, name, amountCents: line.netCents + line.taxCents };
   });
-  if (totalOf(lines) + tipCents + feeCents !== refund.amountCents) throw invalid("This refund does not add up.");
+  if (sumOfAmounts(lines) + tipCents + feeCents !== refund.amountCents) throw invalid("This refund does not add up.");
   const [netCents, taxCents] = ["netCents", "taxCents"].map((field) => sum(lines, (line) => line[field]));
   yield* refundItems(ctx, details, { ...refund, reason, lines, netCents, taxCents, tipCents, feeCents });
   yield* scrutiny.store(yield* ctx.need("sales", details.sale.id));
@@ -140,7 +143,7 @@ function* restoreRefund(ctx, data) {
   checkAllowed(ctx, data, sale);
   const details = yield* saleDetails(ctx, sale.id);
   const returns = returnsAgainst(ctx, details, data);
-  const refund = { id: data.id, kind: data.kind, amountCents: totalOf(returns), returns };
+  const refund = { id: data.id, kind: data.kind, amountCents: sumOfAmounts(returns), returns };
 
   if (!(yield* stillFits(ctx, details, { ...data, returns }))) {
     if (!ctx.may("refund"))

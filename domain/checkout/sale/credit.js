@@ -10,7 +10,7 @@ import { moveBalance } from "./balances.js";
 export const creditOf = (client) => client?.creditCents ?? 0;
 
 /** Each deposit that is held, as `[appointmentId, cents]`. */
-export const depositsOf = (client) => Object.entries(client?.deposits ?? {});
+const depositsOf = (client) => Object.entries(client?.deposits ?? {});
 
 export const heldFor = (client, appointmentIds) =>
   sum(depositsOf(client), ([id, cents]) => (appointmentIds.includes(id) ? cents : 0));

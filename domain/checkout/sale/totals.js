@@ -1,5 +1,6 @@
 import { invalid } from "../../core/refusal.js";
 import { fractionOf, percentOf, percentWithin, spread, sum } from "../../money/arithmetic.js";
+import { sumOfAmounts, wentThrough } from "../../money/parts.js";
 
 const TIP_PERCENTS = [15, 18, 20];
 
@@ -31,7 +32,7 @@ const amountOff = (cents, type, value) => {
 };
 
 /** Sums `valueOf` over the service lines of each staff member, in the order that they first appear. */
-export function serviceValueByStaff(lines, saleStaffId, valueOf) {
+function serviceValueByStaff(lines, saleStaffId, valueOf) {
   const values = new Map();
   for (const line of lines.filter(isService)) {
     const staffId = line.staffId ?? saleStaffId;
@@ -123,8 +124,8 @@ export function checkFigures({ lines, discountType, discountValue, tipCents = 0,
 
 /** What is still to pay on an open sale, from its payments. */
 export function balanceOf(totalCents, payments) {
-  const succeeded = payments.filter(({ status }) => status === "succeeded");
-  const paidCents = sum(succeeded, ({ amountCents }) => amountCents);
+  const succeeded = payments.filter(wentThrough);
+  const paidCents = sumOfAmounts(succeeded);
   const pending = payments.find(({ status }) => status === "pending") ?? null;
   return {
     paidCents,

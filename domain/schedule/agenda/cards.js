@@ -1,6 +1,6 @@
 import { gapOf, isOpen } from "../heldTime.js";
 import { rangeOf } from "../ranges.js";
-import { formatClock } from "../../time/format.js";
+import { formatBareTime } from "../../time/format.js";
 import { inLanes } from "./lanes.js";
 import { overlap } from "./onGrid.js";
 
@@ -28,7 +28,7 @@ export function cardsOf(entry, onGrid, business, inRoom) {
       entry,
       from: place.from,
       to: Math.max(place.to, place.from + SHORTEST_CARD),
-      time: formatClock(place.from, business),
+      time: formatBareTime(place.from, business),
       // What the column does not already say.
       where: inRoom ? entry.staffName : entry.roomName,
       isFinish: index > 0,

@@ -72,7 +72,7 @@ export function* entryOf(db, appointment, business, blocks = []) {
   };
 }
 
-export function* entriesOf(db, appointments) {
+function* entriesOf(db, appointments) {
   if (!appointments.length) return [];
   const business = yield* db.business();
   const sorted = [...appointments].sort(byStart);

@@ -6,6 +6,7 @@ import Sheet from "../../../components/Sheet.js";
 import Stepper from "../../../components/Stepper.js";
 import { customPriceOf } from "../../../domain/clients/customPrice.js";
 import { limits } from "../../../domain/core/limits.js";
+import { dotted } from "../../../domain/core/words.js";
 import { priceFor } from "../../../domain/schedule/prices.js";
 import { formatDuration } from "../../../domain/time/format.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
@@ -29,7 +30,7 @@ export default function PartRow({ part: { service, staffId, minutes }, clientId,
         icon="cut-outline"
         accessibilityHint="Changes who does it and how long it takes"
         title={service.name}
-        subtitle={notes.filter(Boolean).join(" · ")}
+        subtitle={dotted(...notes)}
         value={money(priceCents)}
         onPress={() => setOpen(true)}
       />

@@ -2,6 +2,7 @@ import Button from "../../../components/Button.js";
 import EmptyState from "../../../components/EmptyState.js";
 import OptionList from "../../../components/OptionList.js";
 import Text from "../../../components/Text.js";
+import { dotted } from "../../../domain/core/words.js";
 import { serviceMenu } from "../../../domain/schedule/booking/drafts.js";
 import { formatDuration } from "../../../domain/time/format.js";
 import { useMoney } from "../../../hooks/useBusiness.js";
@@ -29,7 +30,7 @@ export default function ServiceStep({ clientId, staffId, onPick, onCancel }) {
       category: service.category,
       icon: "cut-outline",
       title: service.name,
-      subtitle: notes.filter(Boolean).join(" · "),
+      subtitle: dotted(...notes),
       label: `${service.name}, ${money(priceCents)}`,
       trailing: <Text variant="rowTitle">{money(priceCents)}</Text>,
     };

@@ -9,7 +9,7 @@ import Sheet from "../../../components/Sheet.js";
 import Stepper from "../../../components/Stepper.js";
 import Text from "../../../components/Text.js";
 import { changeLine, setQuantity } from "../../../domain/checkout/cart/edits.js";
-import { countOf } from "../../../domain/core/words.js";
+import { countOf, dotted } from "../../../domain/core/words.js";
 import { formatDay } from "../../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { space } from "../../../theme/index.js";
@@ -26,7 +26,7 @@ function detailsOf(line, hasStepper, money, business) {
     hasStepper && `${line.stock} in stock`,
     line.qty > 1 && (hasStepper ? `${money(line.unitCents)} each` : `${line.qty} × ${money(line.unitCents)}`),
   ];
-  return details.filter(Boolean).join(" · ");
+  return dotted(...details);
 }
 
 function CartLine({ line, editable, edit, onOpen }) {

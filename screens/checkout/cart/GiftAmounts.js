@@ -39,7 +39,7 @@ function Amounts({ submitLabel, onChoose }) {
   );
 }
 
-function TopUp({ onAdd }) {
+function GiftTopUpForm({ onAdd }) {
   const money = useMoney();
   const [card, setCard] = useState(null);
   const form = useForm(
@@ -80,7 +80,7 @@ export default function GiftAmounts({ onAdd }) {
     <>
       <ChipChoice label="Which gift card" options={WAYS} value={topUp} onChange={setTopUp} />
       {topUp ? (
-        <TopUp onAdd={onAdd} />
+        <GiftTopUpForm onAdd={onAdd} />
       ) : (
         <Amounts submitLabel="Add gift card" onChoose={(unitCents) => onAdd({ kind: "giftcard", unitCents })} />
       )}

@@ -4,11 +4,11 @@ import { useState } from "react";
 import ListRow from "../../../components/ListRow.js";
 import RowGroup from "../../../components/RowGroup.js";
 import { creditStatement } from "../../../domain/checkout/sale/credit.js";
+import { dotted } from "../../../domain/core/words.js";
 import { holdsTime } from "../../../domain/schedule/heldTime.js";
 import { formatDayAndTime } from "../../../domain/time/format.js";
 import { useBusiness, useMoney } from "../../../hooks/useBusiness.js";
 import { useQuery } from "../../../hooks/useRecords.js";
-import { dotted } from "../../sales/saleWords.js";
 import DepositSheet from "./DepositSheet.js";
 
 /** On a client: what they have paid ahead, and the way to take more. */

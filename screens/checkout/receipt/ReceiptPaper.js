@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import AmountRow from "../../../components/AmountRow.js";
 import Card from "../../../components/Card.js";
 import Text from "../../../components/Text.js";
+import { dotted } from "../../../domain/core/words.js";
 import { colors, space } from "../../../theme/index.js";
 
 function Rows({ rows, children }) {
@@ -29,7 +30,7 @@ export default function ReceiptPaper({ receipt }) {
       <View>
         <Text variant="rowTitle">{receipt.businessName}</Text>
         {receipt.taxId && <Text variant="caption">{receipt.taxId}</Text>}
-        <Text variant="caption">{[receipt.when, receipt.clientName].filter(Boolean).join(" · ")}</Text>
+        <Text variant="caption">{dotted(receipt.when, receipt.clientName)}</Text>
       </View>
       <Rows rows={receipt.items} />
       <Rows rows={receipt.figures}>

@@ -3,6 +3,7 @@ import Button from "../../../components/Button.js";
 import IconButton from "../../../components/IconButton.js";
 import ListRow from "../../../components/ListRow.js";
 import RowGroup from "../../../components/RowGroup.js";
+import { dotted } from "../../../domain/core/words.js";
 import { SOURCE_NAMES } from "../../../domain/schedule/agenda/entries.js";
 import { describeDate } from "../../../domain/schedule/agenda/periods.js";
 import { formatDay, formatDuration, formatTime } from "../../../domain/time/format.js";
@@ -13,10 +14,8 @@ import { useToday } from "../../../hooks/useNow.js";
 
 const CANCELLED_AS = { declined: "Declined", lapsed: "Lapsed" };
 
-const line = (...parts) => parts.filter(Boolean).join(" · ");
-
 const lengthOf = ({ start, end, gapMin, bufferMin }) =>
-  line(
+  dotted(
     formatDuration(minutesBetween(start, end)),
     gapMin && `${formatDuration(gapMin)} processing`,
     bufferMin && `${formatDuration(bufferMin)} clean-up`,
@@ -27,7 +26,7 @@ function StatusRow({ entry, isToday, actions }) {
   const business = useBusiness();
   const { status, arrivedAt, createdAt, cancelReason } = entry;
   const { title, icon, tone } = statusLooks[status];
-  const origin = line(SOURCE_NAMES[entry.source], createdAt && formatDay(createdAt, business, "D MMM"));
+  const origin = dotted(SOURCE_NAMES[entry.source], createdAt && formatDay(createdAt, business, "D MMM"));
   if (status === "confirmed" && arrivedAt) {
     const undo = () => actions.takeBackArrival(entry);
     return (
@@ -46,7 +45,7 @@ function StatusRow({ entry, isToday, actions }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={line(CANCELLED_AS[entry.cancelledAs] ?? title, entry.payment)}
+      title={dotted(CANCELLED_AS[entry.cancelledAs] ?? title, entry.payment)}
       subtitle={cancelReason ? `Reason: ${cancelReason}\n${origin}` : origin}
       trailing={
         status === "confirmed" &&
@@ -74,8 +73,8 @@ export default function Facts({ entry, actions, children }) {
       />
       <ListRow
         icon="time-outline"
-        title={line(entry.times, entry.staffName)}
-        subtitle={line(describeDate(date, today, business), repeats)}
+        title={dotted(entry.times, entry.staffName)}
+        subtitle={dotted(describeDate(date, today, business), repeats)}
       />
       <StatusRow entry={entry} isToday={date === today} actions={actions} />
       {children}

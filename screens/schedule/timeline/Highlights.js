@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { placesOnGrid } from "../../../domain/schedule/agenda/gridPositions.js";
-import { formatClock, formatTimeOfDay } from "../../../domain/time/format.js";
+import { formatBareTime, formatTimeOfDay } from "../../../domain/time/format.js";
 import { useOpenedBeside } from "../../../hooks/usePane.js";
 import { pencilled } from "../../../store/pencilled.js";
 import { colors, radii } from "../../../theme/index.js";
@@ -53,7 +53,7 @@ export function Pencilled({ columns, columnWidth, business }) {
   return placesOnGrid(columns, useStore(pencilled)).map((place, key) => (
     <View key={key} style={[styles.over, styles.draft, frameOnGrid(place, place.columnIndex, columnWidth)]}>
       <SmallText strong color={colors.onPrimary} style={styles.draftTime}>
-        {formatClock(place.from, business)}
+        {formatBareTime(place.from, business)}
       </SmallText>
     </View>
   ));

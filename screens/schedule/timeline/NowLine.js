@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatClock } from "../../../domain/time/format.js";
+import { formatBareTime } from "../../../domain/time/format.js";
 import { dateOf, minutesOf } from "../../../domain/time/zone.js";
 import { useNow } from "../../../hooks/useNow.js";
 import { colors, radii } from "../../../theme/index.js";
@@ -26,7 +26,7 @@ export default function NowLine({ columns, columnWidth, business }) {
         ]}
       />
       <SmallText aria-hidden center allowFontScaling={false} color={colors.onPrimary} style={[styles.time, { top }]}>
-        {formatClock(minute, business)}
+        {formatBareTime(minute, business)}
       </SmallText>
     </>
   );

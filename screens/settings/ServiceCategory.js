@@ -5,7 +5,7 @@ import { activeServices, byCategory } from "../../domain/business/queries.js";
 import { useQuery } from "../../hooks/useRecords.js";
 
 /** A service's category: one that is in use, or a new one. */
-export default function CategoryCard({ value, onChange, error }) {
+export default function ServiceCategory({ value, onChange, error }) {
   const options = byCategory(useQuery(activeServices))
     .filter(({ category }) => category)
     .map(({ category }) => ({ value: category, title: category }));
