@@ -45,6 +45,15 @@ export const maskCardNumbers = (text) => text.replace(DIGIT_RUN, maskRun);
 
 export const holdsCardNumber = (text) => maskCardNumbers(text) !== text;
 
+/** Nobody typed a reference that comes with its reader's timestamp, and a reversal needs it whole. */
+export const maskTypedReference = (outcome) =>
+  outcome.processorRef && !outcome.reader?.timestamp
+    ? { ...outcome, processorRef: maskCardNumbers(outcome.processorRef) }
+    : outcome;
+
 /** A record with them masked in all of its text. */
 export const withoutCardNumbers = (record) =>
-  JSON.parse(JSON.stringify(record), (_key, value) => (typeof value === "string" ? maskCardNumbers(value) : value));
+  JSON.parse(JSON.stringify(record), function (key, value) {
+    if (key === "processorRef") return maskTypedReference(this).processorRef;
+    return typeof value === "string" ? maskCardNumbers(value) : value;
+  });

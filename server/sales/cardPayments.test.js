@@ -4,6 +4,7 @@ import { after, test } from "node:test";
 import { priceCart } from "../../domain/checkout/cart/priceCart.js";
 import { receiptEmail, receiptPage } from "../../domain/checkout/receipts/formats.js";
 import { receiptOf } from "../../domain/checkout/receipts/receipt.js";
+import { withoutCardNumbers } from "../../domain/core/cardNumbers.js";
 import { createCartStore } from "../../store/checkout/cartStore.js";
 import { createTestPhone } from "../../store/testing/createTestPhone.js";
 import { assertFields, assertRefused, openShop } from "../testing/openShop.js";
@@ -110,6 +111,18 @@ test("a card refund is pending before it settles, and a failed one can be tried 
 test("a card number sent with a payment is not stored", async () => {
   const { shop, sale } = await startCharging({ id: newId(), cardNumber: "4242424242424242" });
   assert.doesNotMatch(JSON.stringify(await shop.childrenOf("payments", sale)), /42424242/);
+});
+
+test("a reference that looks like a card's number is kept only when a reader gave it", async () => {
+  const reference = "4242424242424242";
+  for (const [reader, processorRef] of [
+    [{ id: "desk", timestamp: "2027-01-06T12:00:00Z" }, reference],
+    [null, "•••• 4242"],
+  ]) {
+    const { shop, sale } = await startCharging({ status: "succeeded", processorRef: reference, reader });
+    assertFields((await shop.childrenOf("payments", sale))[0], { processorRef });
+    assertFields(withoutCardNumbers({ processorRef: reference, reader }), { processorRef });
+  }
 });
 
 const byReader = (amountCents, fields) => ({ method: "card_reader", amountCents, processorRef: "r", ...fields });

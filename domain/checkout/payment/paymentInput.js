@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { cents, id, maskedText, optionalText } from "../../core/fields.js";
+import { maskTypedReference } from "../../core/cardNumbers.js";
+import { cents, id, maskedText, optionalText, plainText } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { knownCodeText } from "../sale/coupons.js";
 import { withoutExtras } from "../sale/readerExtras.js";
@@ -35,7 +36,7 @@ const slipText = maskedText("A line of the card slip", limits.slipLineLength);
 
 /** What a reader or terminal reports. A card's number has no place here. */
 export const cardDetails = {
-  processorRef: maskedText("The processor's reference", 200).min(1, "The processor's reference is required.").nullish(),
+  processorRef: plainText("The processor's reference", 200).min(1, "The processor's reference is required.").nullish(),
   approvalCode: maskedText("The approval code", 40).nullish(),
   declineReason: maskedText("The reason", 500).nullish(),
   reader: z
@@ -74,6 +75,7 @@ export const paymentInput = z
     practice: z.boolean().optional(),
     alreadyTaken: z.boolean().optional(),
   })
+  .overwrite(maskTypedReference)
   .refine((data) => isCard(data) || data.status === "succeeded", {
     path: ["status"],
     error: "Only a card payment can be pending or failed.",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { maskTypedReference } from "../../core/cardNumbers.js";
 import { cents, id, optionalText } from "../../core/fields.js";
 import { deriveId } from "../../core/ids.js";
 import { limits } from "../../core/limits.js";
@@ -156,15 +157,17 @@ export const refundChanges = {
    */
   "refund.settle": {
     who: "member",
-    input: z.object({
-      refundId: id,
-      paymentId: id,
-      status: cardStatus,
-      method: wayBack,
-      ...cardDetails,
-      practice: z.boolean().optional(),
-      alreadyTaken: z.boolean().optional(),
-    }),
+    input: z
+      .object({
+        refundId: id,
+        paymentId: id,
+        status: cardStatus,
+        method: wayBack,
+        ...cardDetails,
+        practice: z.boolean().optional(),
+        alreadyTaken: z.boolean().optional(),
+      })
+      .overwrite(maskTypedReference),
     describe: () => "Record a card refund",
     carriesMoney: ({ alreadyTaken, status, method }) => alreadyTaken === true && status === "succeeded" && !method,
     *apply(ctx, { refundId, paymentId, practice, alreadyTaken: _taken, ...outcome }) {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { maskTypedReference } from "../../core/cardNumbers.js";
 import { cents, id, instant, maskedText } from "../../core/fields.js";
 import { limits } from "../../core/limits.js";
 import { clash, invalid } from "../../core/refusal.js";
@@ -46,7 +47,7 @@ const refundRecord = z.object({
       ...cardDetails,
     },
     "paymentId",
-  ),
+  ).overwrite((parts) => parts.map(maskTypedReference)),
 });
 
 /** Only the owner sends money back another way than it came. */
