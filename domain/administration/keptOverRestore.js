@@ -2,6 +2,7 @@ import { lastSaleNumber } from "../checkout/sale/saleNumbers.js";
 import { eraseClient } from "../clientRemoval/deleteClient.js";
 import { mergeClients } from "../clientRemoval/mergeClients.js";
 import { newClientDefaults } from "../clients/clientChanges.js";
+import { currentClientId } from "../clients/formerClients.js";
 import { linkVersionOf, withLinksWithdrawn } from "../marketing/clientLinks.js";
 
 // Each takes a record as a backup has it and as it `later` became, either of which may be null.
@@ -19,16 +20,18 @@ const KEEPERS = {
   },
 
   *formerClients(ctx, stored, later) {
-    if (yield* ctx.get("clients", later.id)) {
-      if (later.erasedAt) yield* eraseClient(ctx, later.id);
-      else {
-        // Merged into a client that the backup lacks, they take that id, and so follow it if it was erased.
-        const client = yield* ctx.get("clients", later.id);
-        if (!(yield* ctx.get("clients", later.mergedInto))) ctx.put("clients", blankTwin(client, later.mergedInto));
-        yield* mergeClients(ctx, later.id, later.mergedInto);
-      }
+    const client = yield* ctx.get("clients", later.id);
+    const intoId = yield* currentClientId(ctx, later.mergedInto);
+    // They have since been merged the other way round.
+    if (intoId === later.id) return;
+    const isErased = later.erasedAt || (yield* ctx.get("formerClients", intoId))?.erasedAt;
+    if (client && isErased) yield* eraseClient(ctx, later.id);
+    else if (client) {
+      // Merged into a client that the backup lacks, they take that id.
+      if (!(yield* ctx.get("clients", intoId))) ctx.put("clients", blankTwin(client, intoId));
+      yield* mergeClients(ctx, later.id, intoId);
     }
-    ctx.put("formerClients", later);
+    ctx.put("formerClients", { ...later, ...(intoId && { mergedInto: intoId }) });
   },
 
   unsubscribes: (ctx, stored, later) => void ctx.put("unsubscribes", later),

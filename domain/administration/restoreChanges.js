@@ -7,6 +7,7 @@ import { deriveId } from "../core/ids.js";
 import { limits } from "../core/limits.js";
 import { recentRestore } from "../core/recentRestore.js";
 import { clash } from "../core/refusal.js";
+import { productChanges } from "../inventory/productChanges.js";
 import { linkVersionOf } from "../marketing/clientLinks.js";
 import { setConsent } from "../marketing/consent.js";
 import { notify } from "../notifications/notify.js";
@@ -19,6 +20,7 @@ import { priceFor } from "../schedule/prices.js";
 import { mayManage, requireOwnSchedule } from "../schedule/scheduleAccess.js";
 import { STATUS_WORDS } from "../schedule/status.js";
 import { putVisit } from "../schedule/visits.js";
+import { keepLater } from "./keptOverRestore.js";
 
 // A phone's copy of a record that a restore lost, or set back. The change is dated as the copy is.
 
@@ -160,6 +162,31 @@ function* restoreClient(ctx, { linkVersion, unsubscribedAt, createdAt, email, ph
   if (unsubscribedAt && !client.marketingOptIn && !client.unsubscribedAt) yield* setConsent(ctx, client.id, false);
 }
 
+const returnedFormerClient = z.union(
+  [z.object({ id, erasedAt: instant("A time") }), z.object({ id, mergedInto: id, linkOffset: z.int() })],
+  'Send an id, with "erasedAt", or with "mergedInto" and "linkOffset".',
+);
+
+function* restoreFormerClient(ctx, former) {
+  if (!ctx.onServer) return;
+  yield* needRestore(ctx);
+  if (yield* ctx.get("formerClients", former.id)) return;
+  const { mergedInto } = former;
+  if (mergedInto && !(yield* ctx.get("formerClients", mergedInto))) yield* ctx.need("clients", mergedInto);
+  yield* keepLater(ctx, "formerClients", former.id, former);
+}
+
+const productSave = productChanges["product.save"];
+
+/** Returned sales move stock again, so the count is set after them, with `recount`, unless it has moved since. */
+function* restoreProduct(ctx, { stock, recount, ...fields }) {
+  if (!ctx.onServer) return;
+  yield* needRestore(ctx);
+  const stored = yield* ctx.get("products", fields.id);
+  if (!recount) yield* productSave.apply(ctx, stored ? fields : { ...fields, stock });
+  else if (stored?.updatedAt <= ctx.at) ctx.put("products", { ...stored, stock });
+}
+
 export const restoreChanges = {
   "appointment.restore": {
     who: "member",
@@ -177,5 +204,19 @@ export const restoreChanges = {
     }),
     describe: () => "Return a client that the server lost",
     apply: restoreClient,
+  },
+
+  "formerClient.restore": {
+    who: "moveData",
+    input: returnedFormerClient,
+    describe: () => "Repeat an erasure or merge that the server lost",
+    apply: restoreFormerClient,
+  },
+
+  "product.restore": {
+    who: "setPrices",
+    input: productSave.input.required({ stock: true }).extend({ recount: z.boolean().optional() }),
+    describe: () => "Return a product that the server lost",
+    apply: restoreProduct,
   },
 };

@@ -18,20 +18,26 @@ const appointment = (fields, { actor }) => ({
   ...(may(actor, "setPrices") && { terms: fields }),
 });
 
-/** In order, so that each finds what it names: `[kind, change, capability, data]`. */
+/** In order, so that each finds what it names: `[kind, change, capability, data]`. A record with no data is passed over. */
 const STEPS = [
+  ["businesses", "business.save", "manageBusiness"],
+  ["businesses", "automations.save", "market"],
   ["resources", "resource.save", "manageBusiness"],
   ["staff", "staff.save", "manageBusiness", member],
   ["services", "service.save", "manageBusiness"],
   ["staff", "staff.save", "manageBusiness", ({ id, serviceIds = null }) => ({ id, serviceIds })],
   ["packages", "package.save", "manageBusiness"],
   ["coupons", "coupon.save", "manageBusiness"],
+  ["products", "product.restore", "setPrices"],
+  ["formerClients", "formerClient.restore", "moveData", (fields) => fields.erasedAt && { ...fields, notify: false }],
   ["clients", "client.restore", "member", client],
+  ["formerClients", "formerClient.restore", "moveData", (fields) => fields.mergedInto && fields],
   ["clientPrices", "clientPrice.save", "setPrices"],
   ["appointments", "appointment.restore", "member", appointment],
   ["timeOff", "timeOff.save", "member"],
   ["closures", "closure.save", "manageBusiness"],
   ["shifts", "shift.save", "manageBusiness"],
+  ["waitlist", "waitlist.save", "allSchedules"],
 ];
 
 const stepsFor = (actor) => STEPS.filter(([, , capability]) => may(actor, capability));
@@ -66,12 +72,15 @@ export function* changesToReturn(db, actor, behind) {
   // An owner's copy of a client or an appointment says more, so it must count as the later.
   const earlierBy = (type) => Number(type.endsWith(".restore") && !may(actor, "setPrices"));
   return stepsFor(actor).flatMap(([kind, type, , dataOf = (record) => record], step) =>
-    [...behind[kind]].sort(inOrderMade).map((record) => ({
-      about: `${step}/${record.id}`,
-      type,
-      updatedAt: toIso(toMs(record.updatedAt) - earlierBy(type)),
-      data: dataOf(record, { actor, business }),
-    })),
+    [...behind[kind]]
+      .sort(inOrderMade)
+      .map((record) => ({
+        about: `${step}/${record.id}`,
+        type,
+        updatedAt: toIso(toMs(record.updatedAt) - earlierBy(type)),
+        data: dataOf(record, { actor, business }),
+      }))
+      .filter(({ data }) => data),
   );
 }
 
@@ -85,6 +94,15 @@ export const correctionsToReturn = (payments) =>
       updatedAt: corrections.at(-1).at,
       data: { id, method },
     }));
+
+/** These follow the money, since a phone's count already allows for the sales that it returns. */
+export const stockToReturn = (products) =>
+  products.map(({ id, stock, updatedAt }) => ({
+    about: `stock/${id}`,
+    type: "product.restore",
+    updatedAt,
+    data: { id, stock, recount: true },
+  }));
 
 /** Each count at the moment that it was made, and then the till as it last stood. These follow the money. */
 export const countsToReturn = (tills) =>

@@ -147,6 +147,69 @@ test("what was done after the restore stands, a clash is listed, and sales keep 
   await phone.close();
 });
 
+for (const first of ["owner's", "stale"]) {
+  test(`on a new machine, erasures and merges are made again, with the ${first} phone first`, async (t) => {
+    const salon = await startSalonOnClock(t);
+    const { owner, server } = salon;
+    const ben = await salon.addStaff();
+    const add = (name) => salon.addClient({ name, email: `${name}@example.com` });
+    const [jo, joTwin, zelda, twin] = [await add("jo"), await add("joey"), await add("zelda"), await add("zeldatwin")];
+    const [booked] = [await salon.book(joTwin, friday(14)), await salon.book(zelda, friday(16))];
+    await salon.settle();
+    const restoreIt = await backUpInMemory(server);
+
+    await salon.pass(MINUTE);
+    const newer = await add("zeldanewer");
+    await sell(salon, { appointmentId: (await salon.book(newer, "2027-06-01T11:00:00Z")).id });
+    const stale = await phoneOf(salon, ben);
+    stale.link.down = true;
+    await salon.pass(MINUTE);
+    await owner.change("client.merge", { id: joTwin.id, intoId: jo.id });
+    await owner.change("client.merge", { id: twin.id, intoId: newer.id });
+    for (const { id } of [zelda, newer]) await owner.change("client.erase", { id });
+    const [before, phones] = [await contentsOf(owner, "clients"), [await phoneOf(salon, owner), stale]];
+    await restoreIt();
+    stale.link.down = false;
+    for (const phone of first === "stale" ? phones.reverse() : phones) await phone.sync();
+    await salon.settle();
+
+    assert.deepEqual([await contentsOf(owner, "clients"), phones.flatMap((phone) => phone.refused())], [before, []]);
+    assert.equal((await owner.record("appointments", booked.id)).clientId, jo.id);
+    assert.equal((await owner.records("sales"))[0].status, "paid");
+    for (const table of ["records", "deliveries"]) {
+      assert.doesNotMatch(JSON.stringify(await server.services.db.selectFrom(table).selectAll().execute()), /zelda/);
+    }
+  });
+}
+
+test("products, stock, the waitlist and settings come back, and stock that has moved since is left", async (t) => {
+  const salon = await startSalonOnClock(t);
+  const { owner, service } = salon;
+  const later = (type, data) => salon.pass(MINUTE).then(() => owner.change(type, data));
+  const stockUp = (name) => later("product.save", { id: newId(), name, priceCents: 5000, stock: 10 });
+  const [wax, oil] = [await stockUp("Wax"), await stockUp("Oil")];
+  const restoreIt = await backUpInMemory(salon.server);
+
+  const gel = await stockUp("Gel");
+  await later("stock.adjust", { productId: wax.id, by: 5 });
+  await later("product.save", { id: oil.id, name: "Argan oil" });
+  for (const { id } of [wax, oil, gel]) await sell(salon, { kind: "product", refId: id });
+  const wait = { clientId: (await salon.addClient()).id, serviceId: service.id, from: "2027-06-07", to: "2027-06-09" };
+  await later("waitlist.save", { id: newId(), ...wait });
+  await later("business.save", { name: "Renamed", address: "", taxRatePct: 9 });
+  const settings = () => Promise.all(["businesses", "waitlist"].map((kind) => contentsOf(owner, kind)));
+  const [before, ...phones] = [await settings(), await phoneOf(salon, owner), await phoneOf(salon, owner)];
+
+  await restoreIt();
+  await later("stock.adjust", { productId: oil.id, by: -2 });
+  for (const phone of phones) await phone.sync();
+  const stock = (await owner.records("products")).map((product) => `${product.name} ${product.stock}`).sort();
+  assert.deepEqual(
+    [stock, await settings(), phones.flatMap((phone) => phone.refused())],
+    [["Argan oil 7", "Gel 9", "Wax 14"], before, []],
+  );
+});
+
 test("corrected methods and till counts come back once, from two phones at the same time", async (t) => {
   const salon = await startSalonOnClock(t);
   const { owner } = salon;

@@ -3,6 +3,7 @@ import {
   correctionsToReturn,
   countsToReturn,
   kindsReturnedBy,
+  stockToReturn,
 } from "../../domain/administration/returnedRecords.js";
 import { changesToRebuild, moneyMoved, namedBySales, vouchesFor } from "../../domain/checkout/rebuildSales.js";
 import { deriveId } from "../../domain/core/ids.js";
@@ -27,7 +28,7 @@ async function recordsBehind(api, replica) {
   return behind;
 }
 
-async function moneyChanges(api, replica, { clients, appointments, payments = [], tills = [] }) {
+async function moneyChanges(api, replica, { clients, appointments, payments = [], tills = [], products = [] }) {
   const lostIds = new Set();
   async function findLost(kind, all) {
     const ask = async (ids) => (await api.post("/sync/missing", { kind, ids })).missing;
@@ -50,6 +51,7 @@ async function moneyChanges(api, replica, { clients, appointments, payments = []
     ...correctionsToReturn(payments.filter(({ id }) => !lostIds.has(id))),
     ...replica.readConfirmed(changesToRebuild, [lost, lostIds]),
     ...countsToReturn(tills),
+    ...stockToReturn(products),
   ];
 }
 

@@ -18,6 +18,12 @@ export const businessExamples = {
     ...(await example("appointment.book")),
     status: "confirmed",
   })),
+  "formerClient.restore": afterRestore(async ({ addClient }) => ({
+    id: (await addClient()).id,
+    mergedInto: (await addClient()).id,
+    linkOffset: 0,
+  })),
+  "product.restore": afterRestore(() => ({ id: newId(), name: "Wax", priceCents: 900, stock: 4 })),
   "business.save": () => ({ address: "1 High Street" }),
   "staff.save": async ({ owner, service }) => ({
     id: (await owner.change("staff.save", { id: newId(), name: "Cleo" })).id,
