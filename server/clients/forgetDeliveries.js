@@ -1,4 +1,3 @@
-import { existsSync } from "node:fs";
 import { readdir, readFile, rm } from "node:fs/promises";
 import path from "node:path";
 
@@ -42,11 +41,15 @@ function* tracesOf(ctx, client, isErased) {
 
 const isParting = (eb) => eb.and({ state: "queued", aboutKind: "appointments" }).and("aboutKind", "is not", null);
 
+// Another erasure may be removing files at the same time.
+const unlessGone = (reading) => reading.catch((error) => (error.code === "ENOENT" ? null : Promise.reject(error)));
+
 async function removeFromOutbox({ dataDir }, texts) {
   const folder = path.join(dataDir, "outbox");
-  for (const name of existsSync(folder) ? await readdir(folder) : []) {
+  for (const name of (await unlessGone(readdir(folder))) ?? []) {
     const file = path.join(folder, name);
-    if (name.endsWith(".json") && texts.has(JSON.parse(await readFile(file, "utf8")).text)) await rm(file);
+    const saved = name.endsWith(".json") && (await unlessGone(readFile(file, "utf8")));
+    if (saved && texts.has(JSON.parse(saved).text)) await rm(file, { force: true });
   }
 }
 

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import { test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 
@@ -204,6 +206,23 @@ test(
     assert.equal((await owner.record("clients", id)).marketingOptIn, false);
   },
 );
+
+test("erasures made together leave none of their mail in the outbox", { timeout: 30_000 }, async (t) => {
+  const salon = await startSalonOnClock(t);
+  const { owner, server } = salon;
+  const changes = [];
+  for (let count = 0; count < 8; count += 1) {
+    const { id } = await salon.addClient({ email: `client${count}@example.com` });
+    await owner.change("message.send", { id: newId(), clientId: id, text: "Private" });
+    changes.push({ id: newId(), type: "client.erase", updatedAt: "2027-06-01T12:00:00Z", data: { id } });
+  }
+  await salon.settle();
+  const filesLeft = () => readdirSync(join(server.dataDir, "outbox")).length;
+  const others = filesLeft() - changes.length;
+  await owner.post("/changes", { changes });
+  while (filesLeft() > others) await setTimeout(20, null, { signal: t.signal });
+  assert.doesNotMatch(JSON.stringify(server.outbox()), /Private/);
+});
 
 test("a deleted client hears of their cancellation, and then their address, messages and review are gone", async (t) => {
   const salon = await openSalon(t);
