@@ -41,6 +41,8 @@ test("only the first business is set up, and its team can still join", async () 
   const refusals = founders.flatMap(({ reason }) => reason?.message.match(/403: This server takes no new/) ?? []);
   assert.equal(refusals.length, 2);
   assert.equal((await addStaff()).user.businessId, business.id);
+  const newcomer = await server.signIn("newcomer@example.com");
+  assert.equal((await newcomer.get("/auth/invitations")).body.signUpsOpen, false);
   assert.equal(readSettings({ ...env, SIGN_UPS: "open" }).openSignUps, true);
 });
 

@@ -2,7 +2,9 @@ import { useState } from "react";
 
 import FormPage from "../../components/FormPage.js";
 import Intro from "../../components/Intro.js";
+import Page from "../../components/Page.js";
 import { useBackButton } from "../../hooks/useBackButton.js";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
 import { joinBusiness } from "../../store/signIn.js";
@@ -53,6 +55,21 @@ export default function SetupScreen() {
   const { name, Fields, title, message } = STEPS[index];
   const goBack = index ? () => setIndex(index - 1) : offerSignOut;
   useBackButton(index ? goBack : null);
+  const { data } = useServerQuery("/auth/invitations");
+  const invitations = <Invitations watchEvery={5000} onJoin={({ businessId }) => joinBusiness(businessId)} />;
+
+  // The first business closes sign-ups itself, while its last step is still showing.
+  if (index === 0 && data?.signUpsOpen === false) {
+    return (
+      <Page title="Join a team" onBack={() => phone.signOut()}>
+        {invitations}
+        <Intro
+          title="By invitation only"
+          message="This server takes no new businesses. Ask the owner to invite the email address you signed in with, and the invitation will appear here."
+        />
+      </Page>
+    );
+  }
 
   return (
     <FormPage
@@ -62,7 +79,7 @@ export default function SetupScreen() {
       form={forms[name]}
       submitLabel={index === STEPS.length - 1 ? "Open my schedule" : "Continue"}
     >
-      {index === 0 && <Invitations watchEvery={5000} onJoin={({ businessId }) => joinBusiness(businessId)} />}
+      {index === 0 && invitations}
       <Intro title={title} message={message} />
       <Fields form={forms[name]} currency={forms.business.values.currency} />
     </FormPage>

@@ -12,6 +12,8 @@ async function hasNoBusiness(db) {
   return !(await real.limit(1).executeTakeFirst());
 }
 
+export const takesSignUps = async ({ db, settings }) => settings.openSignUps || hasNoBusiness(db);
+
 /** Refuses any business after the first, unless the operator has opened sign-ups. */
 export async function checkSignUp(trx, settings) {
   if (settings.openSignUps) return;

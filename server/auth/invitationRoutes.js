@@ -5,6 +5,7 @@ import { staffChanges } from "../../domain/administration/staffChanges.js";
 import { id, parseInput } from "../../domain/core/fields.js";
 import { clash, notFound } from "../../domain/core/refusal.js";
 import { readRecords, recordsAfter } from "../records/lookups.js";
+import { takesSignUps } from "./checkSignUp.js";
 import { acceptInvitation, invitationsOf, turnDownInvitation } from "./invitations.js";
 import { startSession } from "./sessions.js";
 
@@ -53,7 +54,7 @@ export function invitationRoutes(app, services) {
       const business = await records.read(businessId, (reader) => reader.business());
       invitations.push({ businessId, businessName: business.name, name, role });
     }
-    return { invitations };
+    return { invitations, signUpsOpen: await takesSignUps(services) };
   });
 
   app.post("/auth/invitations/accept", { config: { access: "user", perMinute: 30 } }, async ({ actor, body }) => {
