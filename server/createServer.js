@@ -27,6 +27,8 @@ export async function createServer(settings, { now = Date.now, logStream } = {})
     bodyLimit: limits.bodyBytes,
     ...logOptions(settings, logStream),
     forceCloseConnections: true,
+    // A slow start on a busy machine is no failure.
+    pluginTimeout: 0,
     routerOptions: { maxParamLength: 300 },
   });
 
