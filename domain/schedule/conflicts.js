@@ -72,9 +72,9 @@ function* cautionsFor(db, placement, { member, holds, overlaps, now }) {
 
 /**
  * Checks placements that are to be saved together, against the schedule and each other, and gives each its room:
- * `{ placement, member, conflicts: [{ kind, record, overlapMin, headline }], cautions: [{ code, message }], headline }`.
+ * `{ placement, member, conflicts: [{ kind, record, overlapMin, headline }], headline, nearby }`.
  */
-export function* checkPlacements(db, placements, now) {
+export function* findConflicts(db, placements, now) {
   const ignoredIds = placements.map(({ id }) => id);
   const ignored = new Set(ignoredIds);
   const checked = [];
@@ -99,9 +99,24 @@ export function* checkPlacements(db, placements, now) {
     );
     if (vacated) placement.resourceId = vacated.resource.id;
     const conflicts = overlaps.filter((overlap) => !isFinished(overlap, now) && !(vacated && overlap.resource));
-    const cautions = yield* cautionsFor(db, placement, { member, holds, overlaps, now });
-    checked.push({ placement, member, conflicts, cautions, headline: conflicts[0]?.headline ?? null });
+    checked.push({
+      placement,
+      member,
+      conflicts,
+      headline: conflicts[0]?.headline ?? null,
+      nearby: { holds, overlaps },
+    });
     placed.push({ from, to, hold: holdOf(placement) });
+  }
+  return checked;
+}
+
+/** The same for a person to weigh, with `cautions: [{ code, message }]`, which stop no save. */
+export function* checkPlacements(db, placements, now) {
+  const checked = [];
+  for (const { nearby, ...check } of yield* findConflicts(db, placements, now)) {
+    const cautions = yield* cautionsFor(db, check.placement, { ...nearby, member: check.member, now });
+    checked.push({ ...check, cautions });
   }
   return checked;
 }

@@ -4,7 +4,7 @@ import { id } from "../core/fields.js";
 import { limits } from "../core/limits.js";
 import { clash, invalid } from "../core/refusal.js";
 import { refuseClash } from "./amendments.js";
-import { checkPlacements, describeClash, hasConflict } from "./conflicts.js";
+import { describeClash, findConflicts, hasConflict } from "./conflicts.js";
 import { requireOwnSchedule } from "./scheduleAccess.js";
 import { performs } from "./workingHours.js";
 
@@ -47,7 +47,7 @@ export function* needOfferedService(db, serviceId) {
  */
 export function* clearPlacements(ctx, placements, { override, overrideIds }, isSettled = () => false) {
   const cleared = [];
-  for (const check of yield* checkPlacements(ctx, placements, ctx.now)) {
+  for (const check of yield* findConflicts(ctx, placements, ctx.now)) {
     const { placement } = check;
     const conflicts = check.conflicts.filter(
       (conflict) => ctx.clashes?.has(placement.id) || !isSettled(placement, conflict),

@@ -94,12 +94,13 @@ export function createDeliveryWorker(services) {
   function serve(lane) {
     let lastServed = "";
     return async () => {
+      // A claim is a flush of its own, which the answer to the request that queued it must not wait for.
+      await setImmediate();
       const wentRound = !lastServed;
       const claimed = await claimDue(db, { ...lane, lastServed, time: now(), leaseEnd: now() + LEASE });
       const served = claimed.map(({ businessId }) => businessId).sort();
       lastServed = claimed.length < lane.atOnce ? "" : served.at(-1);
       await Promise.all(claimed.map(attempt));
-      await setImmediate();
       return claimed.length > 0 || !wentRound;
     };
   }

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { precompiled } from "../database/precompiled.js";
+
 const ROWS_PER_STATEMENT = 200;
 
 /** A message is "held" after a restore that cannot tell whether it left. */
@@ -25,6 +27,16 @@ function rowOf({ id, businessId, channel, to, subject = null, text, headers, abo
   };
 }
 
+const insert = (db, rows) =>
+  db
+    .insertInto("deliveries")
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing());
+
+const insertOne = precompiled((db, slot) =>
+  insert(db, Object.fromEntries(Object.keys(rowOf({})).map((column) => [column, slot[column]]))),
+);
+
 /**
  * Stores emails and texts inside a transaction, to leave after the commit. A repeated `id` is
  * queued once. `about`, as `{ kind, id }`, names a record to mark with how it ended. A `purpose`
@@ -33,11 +45,8 @@ function rowOf({ id, businessId, channel, to, subject = null, text, headers, abo
 export async function queueDeliveries({ trx, afterCommit, services }, messages) {
   const rows = messages.map((message) => rowOf(message, services.now()));
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await trx
-      .insertInto("deliveries")
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    const some = rows.slice(start, start + ROWS_PER_STATEMENT);
+    await (some.length > 1 ? insert(trx, some).execute() : insertOne(trx, some[0]));
   }
   afterCommit.push(() => services.delivery.wake(rows));
 }

@@ -24,27 +24,31 @@ export function lookupColumnsOf(kind, record) {
 // Part of the definition of an index.
 const LONG_SPAN = 2 * DAY;
 
-const bodies = (narrow) =>
-  precompiled((db, slot) =>
-    narrow(db.selectFrom("records").select("body"), slot)
-      .where("businessId", "=", slot.businessId)
-      .where("kind", "=", slot.kind)
-      .where("body", "is not", null),
-  );
+const rowsOfKind = (db, { businessId, kind }) =>
+  db
+    .selectFrom("records")
+    .select("body")
+    .where("businessId", "=", businessId)
+    .where("kind", "=", kind)
+    .where("body", "is not", null);
+
+const bodies = (narrow) => precompiled((db, slot) => narrow(rowsOfKind(db, slot), slot));
+
+const begunSince = (rows, { earliest, from, to }) =>
+  rows.where("startsAt", ">=", earliest).where("startsAt", "<", to).where("endsAt", ">", from);
+
+// Adding 0 keeps the database on the index of long spans.
+const begunBefore = (rows, { earliest, from }) =>
+  rows
+    .where(sql`"endsAt" - "startsAt"`, ">", sql.lit(LONG_SPAN))
+    .where("endsAt", ">", from)
+    .where(sql`"startsAt" + 0`, "<", earliest);
 
 const queries = {
   get: bodies((rows, { id }) => rows.where("id", "=", id)),
   all: bodies((rows) => rows),
-  during: bodies((rows, { earliest, from, to }) =>
-    rows.where("startsAt", ">=", earliest).where("startsAt", "<", to).where("endsAt", ">", from),
-  ),
-  // Adding 0 keeps the database on the index of long spans.
-  begunBefore: bodies((rows, { earliest, from }) =>
-    rows
-      .where(sql`"endsAt" - "startsAt"`, ">", sql.lit(LONG_SPAN))
-      .where("endsAt", ">", from)
-      .where(sql`"startsAt" + 0`, "<", earliest),
-  ),
+  during: bodies(begunSince),
+  duringAnyLength: bodies((rows, slot) => begunSince(rows, slot).unionAll(begunBefore(rows, slot))),
   ...Object.fromEntries(
     KEY_COLUMNS.map((column) => [column, bodies((rows, { value }) => rows.where(column, "=", value))]),
   ),
@@ -72,15 +76,18 @@ export const latestRecords = async (db, businessId, kind, count) =>
 export const recordsAfter = async (db, businessId, kind, afterId, count) =>
   parsed(await following(db, { businessId, kind, afterId, count }));
 
+function queryFor({ op, kind, key }) {
+  if (op === "find") return queries[keyColumn(kind, key)];
+  return op === "during" && !kinds[kind].longest ? queries.duringAnyLength : queries[op];
+}
+
 /** Answers a RecordReader's look-ups from one business's rows. */
 export const answerFrom = (db, businessId) => async (lookup) => {
-  const { op, kind, key, from } = lookup;
+  const { op, kind, from } = lookup;
   const values = { ...lookup, businessId, earliest: from - (kinds[kind].longest ?? LONG_SPAN) };
   // PostgreSQL refuses a NUL in text, and no record has one in its id or keys.
   const possible = !`${businessId}${lookup.id}${lookup.value}`.includes("\0");
-  const rows = possible ? await queries[op === "find" ? keyColumn(kind, key) : op](db, values) : [];
-  if (op === "during" && !kinds[kind].longest) rows.push(...(await queries.begunBefore(db, values)));
-  const records = parsed(rows);
+  const records = possible ? parsed(await queryFor(lookup)(db, values)) : [];
   return op === "get" ? (records[0] ?? null) : records;
 };
 
