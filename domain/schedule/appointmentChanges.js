@@ -70,16 +70,21 @@ function* bookVisit(ctx, visit) {
   checkMayOverride(ctx, visit);
   if (visit.clientId) yield* ctx.need("clients", visit.clientId);
   for (const { serviceId } of visit.items) yield* needOfferedService(ctx, serviceId);
-  const appointments = [];
+  const appointments = new Map();
   for (const placement of yield* planVisit(ctx, visit)) {
     yield* checkAssignment(ctx, placement);
-    if (appointments.some(({ id }) => id === placement.id) || (yield* ctx.get("appointments", placement.id))) {
+    if (appointments.has(placement.id) || (yield* ctx.get("appointments", placement.id))) {
       throw clash("id_in_use", "That appointment has already been booked.");
     }
-    const note = !appointments.length && visit.note;
-    appointments.push({ ...newAppointmentDefaults, ...placement, ...(note && { note }), createdAt: ctx.at });
+    const note = !appointments.size && visit.note;
+    appointments.set(placement.id, {
+      ...newAppointmentDefaults,
+      ...placement,
+      ...(note && { note }),
+      createdAt: ctx.at,
+    });
   }
-  yield* savePlacements(ctx, appointments, visit);
+  yield* savePlacements(ctx, [...appointments.values()], visit);
 }
 
 function* moveAppointment(ctx, data) {
