@@ -1,5 +1,6 @@
-import { addDays, dateFromUtc } from "../../domain/time/dates.js";
-import { DAY } from "../../domain/time/units.js";
+import { dateFromUtc } from "../../domain/time/dates.js";
+import { DAY, toMs } from "../../domain/time/units.js";
+import { dayNumberOf } from "../records/days.js";
 import { pagesOf } from "../records/pagesOf.js";
 
 // A table's `rows(source)` yields its rows a few at a time. A source is `{ services, actor, range, read }`.
@@ -13,28 +14,35 @@ export const everyRecord = (kind, query) =>
     }
   };
 
-/** Each date of the range on which records of these kinds may fall. */
-export async function* datesWith(kinds, { services: { db, now }, actor, range }) {
-  // A refund may be settled on any day until now.
-  const times = [now()];
+/** When the first record of any of these kinds starts, at or after `from`. Infinity if none does. */
+async function firstStart({ services: { db }, actor: { businessId } }, kinds, from) {
+  const times = [];
   for (const kind of kinds) {
-    const dated = db
+    const later = db
       .selectFrom("records")
       .select("startsAt")
-      .where("businessId", "=", actor.businessId)
-      .where("kind", "=", kind);
-    for (const direction of ["asc", "desc"]) {
-      const row = await dated
-        .where("startsAt", "is not", null)
-        .orderBy("startsAt", direction)
-        .limit(1)
-        .executeTakeFirst();
-      if (row) times.push(row.startsAt);
-    }
+      .where((eb) => eb.and({ businessId, kind }))
+      .where("startsAt", ">=", from);
+    times.push((await later.orderBy("startsAt").limit(1).executeTakeFirst())?.startsAt ?? Infinity);
   }
-  const [earliest, latest] = [dateFromUtc(Math.min(...times) - DAY), dateFromUtc(Math.max(...times) + DAY)];
-  const last = range.to < latest ? range.to : latest;
-  for (let date = range.from > earliest ? range.from : earliest; date <= last; date = addDays(date, 1)) yield date;
+  return Math.min(...times);
+}
+
+/** Each date of the range on which records of these kinds may fall, in any zone. */
+export async function* datesWith(kinds, source) {
+  const { from = "1970-01-01", to = "2199-12-31" } = source.range;
+  // A refund may be settled on any later day, until now.
+  const refundedSince = await firstStart(
+    source,
+    kinds.filter((kind) => kind === "refunds"),
+    0,
+  );
+  for (let day = toMs(from); day <= toMs(to); day += DAY) {
+    if (day < refundedSince || day > source.services.now() + DAY) {
+      day = Math.max(day, (dayNumberOf(await firstStart(source, kinds, day - DAY)) - 1) * DAY);
+    }
+    if (day <= toMs(to)) yield dateFromUtc(day);
+  }
 }
 
 /** The rows that `query(db, { from, to }, actor)` gives, a day at a time. */

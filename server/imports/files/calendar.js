@@ -48,7 +48,11 @@ function* startsOf(event, replaced, now) {
 
 /** A calendar as a sheet. Each date of a repeating event has that event's place in the file as its row. */
 export function readCalendar(text, { business, now }) {
-  const parsed = ICAL.parse(text.trim().replace(/\r*\n|\r/g, "\r\n"));
+  const lines = text
+    .trim()
+    .replace(/\r*\n[ \t]|\r[ \t]/g, "")
+    .split(/[\r\n]+/);
+  const parsed = ICAL.parse(lines.map((line) => line.trimEnd()).join("\r\n"));
   const parts = (typeof parsed[0] === "string" ? [parsed] : parsed).flatMap(([, , components]) => components);
   const named = (wanted) => parts.filter(([name]) => name === wanted).map((part) => new ICAL.Component(part));
   for (const zone of named("vtimezone")) {

@@ -31,6 +31,7 @@ const wordOf = (text) => fold(text).replaceAll(" ", "");
 function lines(text, { warn }) {
   const masked = maskCardNumbers(text);
   if (masked !== text) warn("A payment card's number was cut to its last four digits.");
+  if (/Ã[\u00a0-\u00bf]|â€/.test(text)) warn("An accent looks garbled. Check the spelling.");
   return masked;
 }
 
@@ -68,7 +69,8 @@ export const cellReaders = {
   amount(text, { business: { currency }, hasDecimalCommas, warn }) {
     if (/^(free|gratis|gratuit|kostenlos)$/i.test(text)) return 0;
     const exact = text.replace(/^from |\+$/i, "");
-    const cents = parseAmount(hasDecimalCommas ? exact.replace(/\.(?=\d{3}(?!\d))/g, "") : exact, currency);
+    const plain = /^\d(\.\d+)?e[+-]?\d+$/i.test(exact) ? String(Number(exact)) : exact;
+    const cents = parseAmount(hasDecimalCommas ? plain.replace(/\.(?=\d{3}(?!\d))/g, "") : plain, currency);
     const [symbol] = text.match(/[$€£¥₹]/) ?? [];
     if (symbol && !symbolOf(currency).includes(symbol))
       warn(`An amount in ${symbol} was taken as ${currency}, unconverted.`);

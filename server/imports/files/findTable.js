@@ -9,7 +9,7 @@ export const HEAD_ROWS = 50;
 const TOTAL = /^((grand |sub-?)?totals?|sum|summe|gesamt|totale|totaal)\s*(:.*|\(.*\)|\d+( \w+)?)?$/i;
 const REMARK =
   /^(#|\/\/|(report )?(generated|exported|printed|created|downloaded)\b|(source|notes?):|page \d|end of |\(?\d+ (rows?|records?)\b)/i;
-const RULE = /^[-=_+:| ]*$/;
+const RULE = /^([-=_+:| ]*|```\w*)$/;
 const DATUM = /@|^\W*\d/;
 
 const filled = (cells) => cells.map((cell) => cell.trim()).filter(Boolean);
@@ -30,7 +30,9 @@ function headerOf(kind, sheet) {
   const widest = Math.max(...head.map(({ width }) => width));
   const header = highest(head, ({ known, width }) => [known > 1 ? known : 0, Number(2 * width > widest), known]);
   const alike = head.filter(({ cells }) => cells.length === header.cells.length).length;
-  return { ...header, alike, sheet };
+  // Quotes that were not taken off show that a space belongs to the separator.
+  const quoted = head.filter(({ cells }) => cells.some((cell) => cell.startsWith(' "'))).length;
+  return { ...header, alike: alike - quoted, sheet };
 }
 
 /** The sheet that looks most like a table of this kind, with the place of its header. Nothing if all are empty. */

@@ -27,7 +27,7 @@ async function readSheets(bytes, options) {
   }
   const text = iconv.decode(bytes, chardet.detect(bytes));
   const head = text.slice(0, 2000);
-  if (/^(%PDF|\x89PNG|\xff\xd8|GIF8|RIFF)/.test(start) || /^\s*(<[?!a-z]|\[?\s*\{)|\0/i.test(head)) {
+  if (/^(%PDF|\x89PNG|\xff\xd8|GIF8|RIFF)/.test(start) || /^\s*(<[?!a-z]|\[?\s*\{)|\0[^]*\0[^]*\0/i.test(head)) {
     throw unreadableFile("This is not a CSV, Excel, vCard or iCalendar file. Save the list as one of those.");
   }
   const format = head.match(/^\s*BEGIN:(VCARD|VCALENDAR)/i)?.[1].toUpperCase();

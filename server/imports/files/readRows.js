@@ -29,7 +29,7 @@ function habitsOf(type, rows, at, { business, dateOrder }) {
   if (type === "moment" || type === "expiry") return { dateOrder: dateOrder ?? dateOrderOf(rows, at) };
   if (type === "phones") return { withoutPlus: dropsPlus(texts().slice(0, SAMPLE_ROWS), business) };
   if (type !== "amount") return {};
-  const marks = new Set(texts().map((text) => text.match(/([.,])\d\d?(?!\d)/)?.[1]));
+  const marks = new Set(texts().map((text) => text.match(/([.,])\d\d?(?![\de])/i)?.[1]));
   return { hasDecimalCommas: marks.has(",") && !marks.has(".") };
 }
 

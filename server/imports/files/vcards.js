@@ -40,7 +40,9 @@ function cellsOf(text) {
     numbers("x-mobile").join(JOINER),
     numbers("tel").join(JOINER),
     all("email").join(JOINER),
-    [...new Set(all("note"))].join("\n").replaceAll('\\"', '"'),
+    [...new Set(card.getAllProperties("note").map((note) => note.getValues().join()))]
+      .join("\n")
+      .replaceAll('\\"', '"'),
     all("categories").join(JOINER),
   ];
 }

@@ -29,8 +29,9 @@ function statusOf({ values: { status = "confirmed", ownId }, warn }, { start, en
 
 /** The row with what its title names. A title such as "Lunch" makes no client: only one that also names a service does. */
 function* withTitle(db, row) {
-  const { title, ...values } = row.values;
-  if (!title) return { ...row, mayAdd: true };
+  const { values } = row;
+  const { title } = values;
+  if (!title) return row;
   const { rest, ...named } = yield* namesInTitle(db, row.run, title);
   const hasPerson = Boolean(personIn(row));
   const name = !hasPerson && rest.length === 1 && rest[0].length <= limits.nameLength ? rest[0] : undefined;
@@ -96,7 +97,8 @@ export const appointmentRule = {
     const times = timesIn(read);
     const ref = values.ownId ?? values.ref ?? isCancelled(values);
     const names = [values.title, values.service, values.member ?? run.choices.staffId].map((text) => fold(text ?? ""));
-    const id = run.idFor("appointments", times.start, personIn(read)?.id, ref, ...names);
+    const person = personIn(read);
+    const id = run.idFor("appointments", times.start, person?.id, ref, ...names);
     if (run.rowOf.has(id)) return { id };
     const known = (yield* ctx.get("appointments", id)) ?? (yield* ctx.get("appointments", values.ownId));
     if (known && !run.rowOf.has(known.id)) {
@@ -112,17 +114,14 @@ export const appointmentRule = {
     const row = yield* withTitle(ctx, read);
     const terms = { durationMin: times.end && minutesBetween(times.start, times.end), priceCents: values.priceCents };
     const { member, service } = yield* memberAndServiceFor(ctx, row, terms);
-    const client = yield* clientOf(ctx, row, row);
-    const status = statusOf(
-      row,
-      { start: times.start, end: placeService(service, { ...times, staffId: member.id }).end },
-      ctx.now,
-    );
+    const client = yield* clientOf(ctx, row, { mayAdd: row.mayAdd, person: person ?? personIn(row) });
+    const placement = placeService(service, { id, clientId: client?.id ?? null, staffId: member.id, ...times });
+    const status = statusOf(row, placement, ctx.now);
     const note = notesOf(row, row.title && !(client && row.values.service) ? [row.title] : []);
     const wanted = {
       ...newAppointmentDefaults,
       ...tiesIn(row),
-      ...placeService(service, { id, clientId: client?.id ?? null, staffId: member.id, ...times }),
+      ...placement,
       ...(note && { note }),
       ...(status === "cancelled" && { cancelReason: values.cancelReason ?? null }),
       ...(status === "completed" && { completedAt: ctx.at }),

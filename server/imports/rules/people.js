@@ -50,10 +50,10 @@ function* clientOnceAt(db, id) {
 export function* knownClient(db, { id, ref, fields: { name }, contact }) {
   const exported = yield* clientOnceAt(db, ref);
   if (exported && (exported.id !== ref || isSameName(exported.name, name))) return exported;
-  return (
-    (yield* clientsReachedAt(db, contact)).find((client) => isSameName(client.name, name)) ??
-    (yield* clientOnceAt(db, id))
-  );
+  const imported = yield* db.get("clients", id);
+  if (imported) return imported;
+  const reached = yield* clientsReachedAt(db, contact);
+  return reached.find((client) => isSameName(client.name, name)) ?? (yield* clientOnceAt(db, id));
 }
 
 /** The clients of the same name whom no contact tells apart from this person. */
@@ -62,8 +62,7 @@ export function* namesakesOf(db, run, { fields: { name }, contact }) {
 }
 
 /** The client of an appointment or a balance. One who is not here is added, unless `mayAdd` is false. */
-export function* clientOf(ctx, row, { mayAdd = true } = {}) {
-  const person = personIn(row);
+export function* clientOf(ctx, row, { mayAdd = true, person = personIn(row) } = {}) {
   const known = person && (yield* knownClient(ctx, person));
   if (known || !person) return known;
   const namesakes = yield* namesakesOf(ctx, row.run, person);

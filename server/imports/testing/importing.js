@@ -39,6 +39,9 @@ export const exportBytes = async (user, kind, range = {}) =>
 export const exportRows = async (...request) =>
   Papa.parse(String(await exportBytes(...request)), { header: true, delimiter: ",", skipEmptyLines: true }).data;
 
+const SCHEMAS = "http://schemas.openxmlformats.org";
+const NAMESPACES = `xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"`;
+
 function cellXml(cell, place) {
   if (typeof cell === "string") return `<c r="${place}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   return cell.serial ? `<c r="${place}" s="1"><v>${cell.serial}</v></c>` : `<c r="${place}"><v>${cell}</v></c>`;
@@ -50,21 +53,21 @@ export function workbookOf(sheets, properties = "") {
   const rowXml = (cells, row) =>
     `<row r="${row}">${each(cells, (cell, at) => cellXml(cell, String.fromCharCode(64 + at) + row))}</row>`;
   const link = (id, type, target) =>
-    `<Relationship Id="${id}" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
+    `<Relationship Id="${id}" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
   const names = Object.keys(sheets);
   const parts = [
     [
       "workbook.xml",
-      `<workbook><workbookPr ${properties}/><sheets>${each(names, (name, at) => `<sheet name="${name}" sheetId="${at}" r:id="r${at}"/>`)}</sheets></workbook>`,
+      `<workbook ${NAMESPACES}><workbookPr ${properties}/><sheets>${each(names, (name, at) => `<sheet name="${name}" sheetId="${at}" r:id="r${at}"/>`)}</sheets></workbook>`,
     ],
     [
       "_rels/workbook.xml.rels",
-      `<Relationships>${link("s", "styles", "styles.xml")}${each(names, (_, at) => link(`r${at}`, "worksheet", `worksheets/sheet${at}.xml`))}</Relationships>`,
+      `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${link("s", "styles", "styles.xml")}${each(names, (_, at) => link(`r${at}`, "worksheet", `worksheets/sheet${at}.xml`))}</Relationships>`,
     ],
-    ["styles.xml", '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>'],
+    ["styles.xml", `<styleSheet ${NAMESPACES}><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>`],
     ...names.map((name, at) => [
       `worksheets/sheet${at + 1}.xml`,
-      `<worksheet><sheetData>${each(sheets[name], rowXml)}</sheetData></worksheet>`,
+      `<worksheet ${NAMESPACES}><sheetData>${each(sheets[name], rowXml)}</sheetData></worksheet>`,
     ]),
   ];
   return Buffer.from(zipSync(Object.fromEntries(parts.map(([name, xml]) => [`xl/${name}`, strToU8(xml)]))));
