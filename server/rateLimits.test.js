@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { DAY } from "../domain/time/units.js";
+import { DAY, HOUR } from "../domain/time/units.js";
 import { identifyCallers } from "./http/caller.js";
 import { readSettings } from "./settings.js";
 import { startCarriers } from "./testing/carriers.js";
@@ -89,6 +89,19 @@ test("codes for unfamiliar networks run out, and a familiar one still gets its o
   const { email } = owner.user;
   assert.deepEqual(await statusesOf(50, (index) => signIn(email, network(index))), [...Array(49).fill(202), 429]);
   assert.equal((await server.signIn(email)).user.id, owner.user.id);
+});
+
+test("a network where an address has signed in gets ten codes an hour for it", async () => {
+  const [email, home] = ["cy@example.com", "203.0.113.25"];
+  await signIn(email, home);
+  assert.equal((await signIn(email, home, server.lastCodeFor(email))).status, 200);
+  assert.deepEqual(await statusesOf(10, () => signIn(email, home)), [...Array(9).fill(202), 429]);
+  time += HOUR;
+  assert.equal((await signIn(email, home)).status, 202);
+});
+
+test("outside local mode there is no sample salon", async () => {
+  assert.equal((await server.request("POST", "/auth/sample", {})).status, 404);
 });
 
 test("a public booking needs an email, or a mobile number in the business's country", async () => {
