@@ -1,7 +1,8 @@
 import { percentOf } from "../domain/money/arithmetic.js";
+import { pause } from "../utils/pause.js";
 import { cancelled, disconnected, failed, neverArrived, unknown } from "./outcomes.js";
 import { readerProblem } from "./problems.js";
-import { pause, readerTiming } from "./timing.js";
+import { readerTiming } from "./timing.js";
 
 export const PRACTICE_READER = { id: "practice", name: "Practice reader: no money moves", rssi: -40 };
 

@@ -17,5 +17,3 @@ export const readerTiming = {
   watchFor: 24 * HOUR,
   practiceStep: 900,
 };
-
-export const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));

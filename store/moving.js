@@ -2,6 +2,7 @@ import { limits } from "../domain/core/limits.js";
 import { invalid } from "../domain/core/refusal.js";
 import { MINUTE } from "../domain/time/units.js";
 import { chooseFile, handOverCsv } from "../utils/files";
+import { pause } from "../utils/pause.js";
 import { phone } from "./phone.js";
 
 const PATIENT = { timeout: 10 * MINUTE, isLong: true };
@@ -36,7 +37,7 @@ export async function previewImport(file, choices, signal) {
   const id = await startImport(file, { ...choices, preview: 1 });
   let report;
   do {
-    await new Promise((resolve) => setTimeout(resolve, ASK_EVERY));
+    await pause(ASK_EVERY);
     report = await phone.api.get(`/imports/${id}`);
   } while (report.state === "running" && !signal.aborted);
   await remove(id);

@@ -1,9 +1,11 @@
+import { inSequence } from "./order.js";
+
 const FAR_FUTURE = 9e12;
 
 /** A rank that puts the latest instant first, and a missing one last. */
 export const latestFirst = (instant) => String(FAR_FUTURE - (instant ? Date.parse(instant) : 0));
 
-const byRank = (a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank);
+const byRank = (a, b) => inSequence(a.rank, b.rank);
 
 function insertInOrder(entries, entry) {
   let [low, high] = [0, entries.length];

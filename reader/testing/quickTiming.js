@@ -1,4 +1,5 @@
-import { pause, readerTiming } from "../timing.js";
+import { pause } from "../../utils/pause.js";
+import { readerTiming } from "../timing.js";
 
 /** Short waits where running out is harmless. The wait for a login's reply stays long, for slow machines. */
 export const quickTiming = {

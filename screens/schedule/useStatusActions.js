@@ -10,6 +10,7 @@ import { useBusiness } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { confirm } from "../../store/confirm.js";
 import { phone } from "../../store/phone.js";
+import { pause } from "../../utils/pause.js";
 import CancelSheet from "./CancelSheet.js";
 import ConfirmingSheet from "./ConfirmingSheet.js";
 import { setStatusWithUndo } from "./undoableStatus.js";
@@ -29,7 +30,7 @@ export function useStatusActions() {
   const today = useToday();
   const [act, busy] = useAction(async (step) => {
     await step();
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP));
+    await pause(DOUBLE_TAP);
   });
 
   function accept(entry, tells = true) {

@@ -1,5 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
 
+import { ANY_ID } from "../../domain/core/ids.js";
 import { countingVisits } from "../../domain/schedule/visits.js";
 import { givingWay } from "../giveWay.js";
 import { slicesOf } from "./importLog.js";
@@ -12,7 +13,6 @@ const ROUNDS = [
 ];
 // These only follow from other records.
 const ECHOES = ["resourceHolds", "notifications"];
-const ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 const ROWS_AT_A_TIME = 500;
 
 /** Changes when someone edits a record. A client's visits come and go with their appointments, so are left out. */
@@ -38,7 +38,7 @@ function watchUses(businessId, wanted, sinceClock) {
         .where("clock", "<=", after)
         .execute()) {
         if (!body || ECHOES.includes(kind)) continue;
-        for (const named of body.match(ID) ?? []) if (named !== id && wanted.has(named)) used.add(named);
+        for (const named of body.match(ANY_ID) ?? []) if (named !== id && wanted.has(named)) used.add(named);
       }
       await giveWay();
     }

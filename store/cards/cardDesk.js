@@ -7,8 +7,9 @@ import { cancelled, failed, neverArrived, unknown } from "../../reader/outcomes.
 import { readerProblem } from "../../reader/problems.js";
 import { isSameReader } from "../../reader/readerIds.js";
 import { takeTurns } from "../../reader/takeTurns.js";
-import { pause, readerTiming } from "../../reader/timing.js";
+import { readerTiming } from "../../reader/timing.js";
 import { connectionNeeded } from "../../utils/api.js";
+import { pause } from "../../utils/pause.js";
 import { CARD_ATTEMPTS, changeFor, readerForReturn, refundOf, requestFor } from "./cardAttempts.js";
 import { PAIRED_READER } from "./cardReaderLink.js";
 

@@ -1,5 +1,6 @@
 import { limits } from "../../../domain/core/limits.js";
 import { fold } from "../../../domain/core/search.js";
+import { dotted } from "../../../domain/core/words.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { LINK_SOURCES } from "../../../domain/presence/channels.js";
 import { newAppointmentDefaults } from "../../../domain/schedule/appointmentChanges.js";
@@ -13,7 +14,6 @@ import { minutesBetween, toMs } from "../../../domain/time/units.js";
 import { memberAndServiceFor, namesInTitle } from "./matching.js";
 import { notesOf } from "./notes.js";
 import { clientOf, personIn } from "./people.js";
-import { dotted } from "./saving.js";
 import { timesIn } from "./times.js";
 
 const isCancelled = ({ status }) => status === "cancelled";

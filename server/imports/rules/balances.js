@@ -6,12 +6,12 @@ import { parseInput, text, wholeNumber } from "../../../domain/core/fields.js";
 import { limits } from "../../../domain/core/limits.js";
 import { invalid } from "../../../domain/core/refusal.js";
 import { fold } from "../../../domain/core/search.js";
-import { countOf } from "../../../domain/core/words.js";
+import { countOf, dotted } from "../../../domain/core/words.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { dateOf } from "../../../domain/time/zone.js";
 import { serviceFor } from "./matching.js";
 import { clientOf, personIn } from "./people.js";
-import { dotted, warnOfKept } from "./saving.js";
+import { warnOfKept } from "./saving.js";
 
 // An opening balance has no sale and no payment, so the books first see it when it is spent.
 

@@ -1,12 +1,13 @@
 import { isSameName } from "../../../domain/clients/names.js";
 import { invalid } from "../../../domain/core/refusal.js";
 import { fold } from "../../../domain/core/search.js";
+import { dotted } from "../../../domain/core/words.js";
 import { productByBarcode } from "../../../domain/inventory/barcode.js";
 import { formatMoney } from "../../../domain/money/currency.js";
 import { parseAmount } from "../../../domain/money/typedNumbers.js";
 import { formatDuration } from "../../../domain/time/format.js";
 import { memberNamed } from "./matching.js";
-import { dotted, fillEmpty, saveAsForm, warnOfKept } from "./saving.js";
+import { fillEmpty, saveAsForm, warnOfKept } from "./saving.js";
 
 /** What services and products share. An item with no variations still has one, called Regular. */
 function itemIn({ name, variation, priceCents, taxable, taxRatePct, active, archived }) {

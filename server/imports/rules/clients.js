@@ -2,12 +2,12 @@ import { withRemarksOf } from "../../../domain/clients/combineClients.js";
 import { phoneOf } from "../../../domain/clients/phoneNumber.js";
 import { limits } from "../../../domain/core/limits.js";
 import { invalid } from "../../../domain/core/refusal.js";
-import { clip } from "../../../domain/core/words.js";
+import { clip, dotted } from "../../../domain/core/words.js";
 import { setConsent } from "../../../domain/marketing/consent.js";
 import { dateOf } from "../../../domain/time/zone.js";
 import { notesOf } from "./notes.js";
 import { hasContact, knownClient, namesakesOf, personIn } from "./people.js";
-import { dotted, fillEmpty, saveAsForm, warnOfKept } from "./saving.js";
+import { fillEmpty, saveAsForm, warnOfKept } from "./saving.js";
 import { instantOf } from "./times.js";
 
 const NOON = 12 * 60;

@@ -2,8 +2,6 @@ import { applyChange } from "../../../domain/applyChange.js";
 
 const CHANGES = { clients: "client.save", services: "service.save", products: "product.save" };
 
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
-
 const isEmpty = (value) => value === undefined || value === null || value.length === 0;
 
 /** Saves through the change that the kind's own form sends, and gives the record. */
