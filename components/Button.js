@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { colors, radii, space } from "../theme/index.js";
+import { borders, colors, fills, radii, space } from "../theme/index.js";
 import ControlText from "./ControlText.js";
 import Icon from "./Icon.js";
 import Spinner from "./Spinner.js";
@@ -20,7 +20,7 @@ export default function Button({ title, variant = "primary", icon, busy = false,
   return (
     <Touchable
       aria-busy={busy}
-      style={[styles.button, compact && styles.compact, { backgroundColor: fill, borderColor: border }, style]}
+      style={[styles.button, compact && styles.compact, fills[fill], borders[border], style]}
       {...props}
     >
       {icon && <Icon name={icon} color={ink} size={18} />}

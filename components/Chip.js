@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { colors, layout, radii, space, tones } from "../theme/index.js";
+import { borders, colors, fills, layout, radii, space, tones } from "../theme/index.js";
 import ControlText from "./ControlText.js";
 import Icon from "./Icon.js";
 import Touchable from "./Touchable.js";
@@ -13,13 +13,16 @@ export default function Chip({ title, selected, count, icon, tone, style, ...pro
   return (
     <Touchable
       {...(selected !== undefined && { role: "radio", "aria-checked": selected })}
-      style={[styles.chip, { backgroundColor: fill, borderColor: selected || tone ? fill : colors.outline }, style]}
+      style={[styles.chip, fills[fill], borders[selected || tone ? fill : colors.outline], style]}
       {...props}
     >
-      {icon && <Icon name={icon} size={15} color={text} />}
-      <ControlText variant="label" color={text} numberOfLines={1} style={styles.title}>
-        {words}
-      </ControlText>
+      {/* As one child, it stays the same when only the handler is new. */}
+      <>
+        {icon && <Icon name={icon} size={15} color={text} />}
+        <ControlText variant="label" color={text} numberOfLines={1} style={styles.title}>
+          {words}
+        </ControlText>
+      </>
     </Touchable>
   );
 }

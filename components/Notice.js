@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useIsCramped } from "../hooks/useIsCramped.js";
-import { layout, radii, space, tones } from "../theme/index.js";
+import { fills, layout, radii, space, tones } from "../theme/index.js";
 import Icon from "./Icon.js";
 import Text from "./Text.js";
 import Touchable from "./Touchable.js";
@@ -17,7 +17,7 @@ export default function Notice({ message, tone = "brand", icon, action, onPress,
   return (
     <Box
       {...(onPress ? { onPress } : { role: tone === "danger" ? "alert" : "status" })}
-      style={[styles.notice, isCramped && styles.stacked, { backgroundColor: fill }, style]}
+      style={[styles.notice, isCramped && styles.stacked, fills[fill], style]}
     >
       {!isCramped && <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} size={18} color={text} />}
       <Text color={text} style={[styles.message, !isCramped && styles.fill]}>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
-import { radii, space, tones } from "../theme/index.js";
+import { fills, radii, space, tones } from "../theme/index.js";
 import ControlText from "./ControlText.js";
 import Icon from "./Icon.js";
 
 /** A status, always as a word on its colour. */
 export default function Pill({ title, tone = "brand", icon }) {
   return (
-    <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.pill, fills[tones[tone].fill]]}>
       {icon && <Icon name={icon} size={13} color={tones[tone].text} />}
       <ControlText variant="captionStrong" color={tones[tone].text}>
         {title}

@@ -1,5 +1,7 @@
 import { Pressable, StyleSheet } from "react-native";
 
+import { useLatest } from "../hooks/useLatest.js";
+
 /** Anything that can be tapped: it has a role, and shows that it was pressed. */
 export default function Touchable({
   role = "button",
@@ -10,12 +12,14 @@ export default function Touchable({
   onPress,
   ...props
 }) {
+  // A new handler alone then redraws nothing.
+  const latest = useLatest(onPress);
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => latest.current()}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...props}
     />

@@ -2,6 +2,8 @@ import { useState } from "react";
 
 import { messageOf, useAction } from "./useAction.js";
 
+const NO_ERRORS = {};
+
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /**
@@ -12,7 +14,7 @@ const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 export function useForm(initial, { parsers = {}, onSubmit }) {
   const [start] = useState(initial);
   const [values, setValues] = useState(start);
-  const [errors, setErrors] = useState({});
+  const [errors, setErrors] = useState(NO_ERRORS);
   const changedNames = Object.keys(values).filter((name) => !same(values[name], start[name]));
 
   const [submit, busy] = useAction(
@@ -26,8 +28,8 @@ export function useForm(initial, { parsers = {}, onSubmit }) {
           faults[name] = messageOf(error);
         }
       }
-      setErrors(faults);
-      if (Object.keys(faults).length) return;
+      if (Object.keys(faults).length) return setErrors(faults);
+      setErrors(NO_ERRORS);
       await onSubmit(parsed, Object.fromEntries(changedNames.map((name) => [name, parsed[name]])));
     },
     (error) => {

@@ -17,7 +17,7 @@ const progressOf = ({ error, isFetching }) => ({
  */
 export function useServerQuery(route, params = {}, { local, afterSync, enabled = true, ...options } = {}) {
   async function queryFn() {
-    if (afterSync) await phone.sync();
+    if (afterSync && phone.state.getState().queue.length) await phone.sync();
     return phone.api.get(route, params);
   }
   const query = useQuery({ queryKey: [route, params], queryFn, enabled: enabled && !local, ...options }, serverAnswers);

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { colors } from "./colors.js";
 
 export { colors, edgeOf, tones } from "./colors.js";
-export { fills, inks } from "./paints.js";
+export { borders, fills, inks } from "./paints.js";
 export { fontFiles, fonts, type } from "./type.js";
 
 export const space = { tight: 4, chip: 8, between: 12, card: 16, gutter: 18, section: 24 };

@@ -4,7 +4,7 @@ import { colors, tones } from "./colors.js";
 
 // A style made ahead is far quicker to draw than one made in a render.
 
-const palette = [...Object.values(colors), ...Object.values(tones).flatMap(Object.values)];
+const palette = ["transparent", ...Object.values(colors), ...Object.values(tones).flatMap(Object.values)];
 const stylesFor = (property) =>
   StyleSheet.create(Object.fromEntries(palette.map((color) => [color, { [property]: color }])));
 
@@ -13,3 +13,6 @@ export const inks = stylesFor("color");
 
 /** The style that fills with each. */
 export const fills = stylesFor("backgroundColor");
+
+/** The style that draws a border in each. */
+export const borders = stylesFor("borderColor");

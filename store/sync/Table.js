@@ -37,6 +37,7 @@ export class Table {
   version = 0;
   shards = new Map();
   #indexes = new Map();
+  #spans = new WeakMap();
   #list = null;
 
   constructor(kind) {
@@ -89,12 +90,18 @@ export class Table {
       days < this.all().length
         ? Array.from({ length: days }, (_, offset) => this.find(BY_DAY, firstDay + offset)).flat()
         : this.all();
-    return nearby.filter((record) => isDuring(lookup, this.kind.span(record)));
+    return nearby.filter((record) => isDuring(lookup, this.#spanOf(record)));
+  }
+
+  /** Remembered, since reading the dates is most of a look-up's cost and a record never changes. */
+  #spanOf(record) {
+    if (!this.#spans.has(record)) this.#spans.set(record, this.kind.span(record));
+    return this.#spans.get(record);
   }
 
   #keyOf(name, record) {
     if (name !== BY_DAY) return this.kind.keys[name](record);
-    const span = this.kind.span(record);
+    const span = this.#spanOf(record);
     return span && Math.floor(span[0] / DAY);
   }
 

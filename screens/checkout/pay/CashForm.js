@@ -17,7 +17,7 @@ import { radii, space, tones } from "../../../theme/index.js";
 export default function CashForm({ askedCents, onTake }) {
   const { currency } = useBusiness();
   const money = useMoney();
-  const form = useForm(
+  const { values, set, field, submit, busy, error } = useForm(
     { handed: amountText(askedCents, currency) },
     {
       parsers: { handed: (typed) => parseAboveZero(typed, currency) },
@@ -35,7 +35,7 @@ export default function CashForm({ askedCents, onTake }) {
       },
     },
   );
-  const { tenderedCents, changeCents, shortCents } = cashOutcome(form.values.handed, currency, askedCents);
+  const { tenderedCents, changeCents, shortCents } = cashOutcome(values.handed, currency, askedCents);
   const tone = shortCents ? tones.warning : tones.success;
 
   return (
@@ -46,11 +46,11 @@ export default function CashForm({ askedCents, onTake }) {
             key={cents}
             title={cents === askedCents ? "Exact" : money(cents)}
             filled={cents === tenderedCents}
-            onPress={() => form.set("handed", amountText(cents, currency))}
+            onPress={() => set("handed", amountText(cents, currency))}
           />
         ))}
       </Row>
-      <MoneyField label="Cash handed over" currency={currency} {...form.field("handed")} />
+      <MoneyField label="Cash handed over" currency={currency} {...field("handed")} />
       <View aria-live="polite" style={[styles.change, { backgroundColor: tone.fill }]}>
         <Text variant="label" color={tone.text}>
           {shortCents ? "Left to pay" : "Change"}
@@ -59,12 +59,8 @@ export default function CashForm({ askedCents, onTake }) {
           {money(shortCents || changeCents)}
         </Text>
       </View>
-      <Notice tone="danger" message={form.error} />
-      <Button
-        title={tenderedCents ? `Take ${money(tenderedCents)}` : "Take cash"}
-        busy={form.busy}
-        onPress={form.submit}
-      />
+      <Notice tone="danger" message={error} />
+      <Button title={tenderedCents ? `Take ${money(tenderedCents)}` : "Take cash"} busy={busy} onPress={submit} />
     </>
   );
 }

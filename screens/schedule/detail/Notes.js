@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Button from "../../../components/Button.js";
@@ -54,7 +54,8 @@ function Note({ label, text, lines }) {
 /** The note of an earlier visit. One that is too old for the phone to hold comes from the server. */
 function useEarlierNote(entry, client) {
   const held = useQuery(earlierNoteFor, entry.id);
-  const enabled = Boolean(client?.lastVisitAt) && !held;
+  // Starting a request takes a while, so it follows the first drawing.
+  const enabled = useDeferredValue(true, false) && Boolean(client?.lastVisitAt) && !held;
   const { data } = useServerQuery(`/clients/${entry.clientId}/history`, { offset: 0 }, { enabled });
   const older = enabled && data ? data.appointments.filter(({ note }) => note).slice(0, 1) : [];
   return useQuery(earlierNoteFor, entry.id, older);

@@ -7,7 +7,7 @@ import { useTarget } from "../../../components/TapSurface.js";
 import { colors, edgeOf, fonts, inks, tones } from "../../../theme/index.js";
 import { hasArrived, lookOf, spokenMarks } from "../entryMarks.js";
 import { faceOf, widthOfSigns } from "./cardFace.js";
-import { CORNER, frameOf, LINE, MOST_TEXT_SCALE } from "./metrics.js";
+import { CORNER, frameOf, LINE, MARGIN, MOST_TEXT_SCALE } from "./metrics.js";
 
 // What a card's borders and padding take from its width and height.
 const ACROSS = 10;
@@ -19,7 +19,10 @@ const paintsFor = (sign, name = colors.text, details = colors.secondary, urgent 
   details: inks[details],
   urgent: inks[urgent],
 });
+const ON_TONE = Object.fromEntries(Object.entries(tones).map(([name, { text }]) => [name, paintsFor(text)]));
 const ON_SOLID = paintsFor(colors.onPrimary, colors.onPrimary, colors.onPrimary, tones.warning.fill);
+
+const percent = (share) => `${(share * 100).toFixed(3)}%`;
 
 function spoken({ entry, isFinish }) {
   const what = isFinish ? ["Finish"] : [entry.serviceName, ...spokenMarks(entry)];
@@ -27,43 +30,60 @@ function spoken({ entry, isFinish }) {
   return [entry.clientName, ...what, entry.times, ...where, lookOf(entry).title].join(", ");
 }
 
-/** Two views and two texts, with no handler of its own: a day has a hundred of these. */
-function AppointmentCard({ card, path, columnWidth, textScale }) {
-  const { tone } = lookOf(card.entry);
-  const isSolid = hasArrived(card.entry) && !card.isFinish;
-  const paints = isSolid ? ON_SOLID : paintsFor(tones[tone].text);
-  const frame = frameOf(card, columnWidth);
-  const lines = Math.max(1, Math.floor((frame.height - DOWN) / (LINE * textScale)));
-  const face = faceOf(card, (frame.width - ACROSS) / textScale, lines);
+/**
+ * Two views and two texts, with no handler of its own: a day has a hundred of these. It takes plain values, and its
+ * sides as shares of the column, so that a new day or a narrower column redraws only the parts that differ.
+ */
+function DrawnCard({ path, label, tone, isSolid, top, height, left, right, lines, indent, isNarrow, ...face }) {
+  const { time, name, details, word, urgent, icons } = face;
+  const paints = isSolid ? ON_SOLID : ON_TONE[tone];
+  const frame = { top, height, left: percent(left), right: percent(right) };
+  const target = useTarget(path, label);
 
   return (
     <View style={[styles.card, isSolid ? styles.solid : grounds[tone], frame]}>
       <Text
         aria-hidden
-        numberOfLines={face.isNarrow ? 1 : lines}
+        numberOfLines={isNarrow ? 1 : lines}
         maxFontSizeMultiplier={MOST_TEXT_SCALE}
-        style={[
-          styles.words,
-          paints.details,
-          lines === 1 && !face.isNarrow && { marginRight: widthOfSigns(face) * textScale },
-        ]}
+        style={[styles.words, paints.details, indent > 0 && { marginRight: indent }]}
       >
-        <Text style={paints.sign}>{face.time}</Text>
-        <Text style={[styles.name, paints.name]}>{face.name}</Text>
-        {face.details}
+        <Text style={paints.sign}>{time}</Text>
+        <Text style={[styles.name, paints.name]}>{name}</Text>
+        {details}
       </Text>
       <Text
         aria-hidden
         maxFontSizeMultiplier={MOST_TEXT_SCALE}
-        style={[styles.signs, face.isNarrow ? styles.under : styles.corner, paints.sign]}
+        style={[styles.signs, isNarrow ? styles.under : styles.corner, paints.sign]}
       >
-        {face.word ? <Text style={styles.words}>{`${face.word} `}</Text> : null}
-        {face.urgent.length > 0 && <Text style={paints.urgent}>{face.urgent.map(glyphOf).join("")}</Text>}
-        {face.icons.map(glyphOf).join("")}
+        {word ? <Text style={styles.words}>{`${word} `}</Text> : null}
+        {urgent ? <Text style={paints.urgent}>{urgent}</Text> : null}
+        {icons}
       </Text>
       {/* Over the words rather than round them, since it is read out in full and they abbreviate. */}
-      <View {...useTarget(path, spoken(card))} style={StyleSheet.absoluteFill} />
+      <View {...target} style={StyleSheet.absoluteFill} />
     </View>
+  );
+}
+
+function AppointmentCard({ card, path, columnWidth, textScale }) {
+  const { entry, isFinish, left = 0, width: share = 1 } = card;
+  const { top, height, width } = frameOf(card, columnWidth);
+  const lines = Math.max(1, Math.floor((height - DOWN) / (LINE * textScale)));
+  const face = faceOf(card, (width - ACROSS) / textScale, lines);
+
+  return (
+    <DrawnCard
+      {...{ ...face, path, top, height, left, lines }}
+      right={1 - left - share}
+      label={spoken(card)}
+      tone={lookOf(entry).tone}
+      isSolid={hasArrived(entry) && !isFinish}
+      indent={lines === 1 && !face.isNarrow ? widthOfSigns(face) * textScale : 0}
+      urgent={face.urgent.map(glyphOf).join("")}
+      icons={face.icons.map(glyphOf).join("")}
+    />
   );
 }
 
@@ -82,6 +102,7 @@ const styles = StyleSheet.create({
   card: {
     position: "absolute",
     overflow: "hidden",
+    marginHorizontal: MARGIN,
     paddingTop: 3,
     paddingLeft: 4,
     paddingRight: 1,

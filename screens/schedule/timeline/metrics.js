@@ -10,7 +10,7 @@ export const ROOMY_FROM = 68;
 export const LINE = 15;
 export const MOST_TEXT_SCALE = 1.3;
 export const CORNER = 10;
-const MARGIN = 2;
+export const MARGIN = 2;
 
 /** Where a stretch of the day, in minutes after midnight, is drawn. */
 export const band = ({ from, to }) => ({ top: from * SCALE, height: (to - from) * SCALE });
