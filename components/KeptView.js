@@ -1,9 +1,10 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { CoverContext, useCover, useFollowingStore } from "../hooks/useCover.js";
 import { unseen } from "../theme/index.js";
 import { stopAll } from "../utils/stopAll.js";
+import KeptPane from "./KeptPane.js";
 
 function useCoverWhile(hidden) {
   const outer = useCover();
@@ -28,9 +29,14 @@ export default function KeptView({ children }) {
   if (children && children !== kept) setKept(children);
 
   return (
-    <View aria-hidden={hidden} collapsable={false} style={[StyleSheet.absoluteFill, hidden && styles.hidden]}>
+    <KeptPane
+      hidden={hidden}
+      aria-hidden={hidden}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, hidden && styles.hidden]}
+    >
       <CoverContext value={cover}>{kept}</CoverContext>
-    </View>
+    </KeptPane>
   );
 }
 

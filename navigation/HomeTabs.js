@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { Platform } from "react-native";
+import { useNavigationState } from "@react-navigation/native";
+import { Platform, StyleSheet } from "react-native";
 
+import KeptPane from "../components/KeptPane.js";
 import { usePane } from "../hooks/usePane.js";
 import ClientsScreen from "../screens/clients/ClientsScreen.js";
 import MessagesScreen from "../screens/messages/MessagesScreen.js";
@@ -18,12 +20,23 @@ function screenOptions({ route, navigation }) {
   return { headerShown: false, sceneStyle: Platform.OS === "web" && routes[index].key !== route.key ? unseen : null };
 }
 
+function TabPane({ name, children }) {
+  const hidden = useNavigationState(({ routes, index }) => routes[index].name !== name);
+  return (
+    <KeptPane hidden={hidden} style={styles.tab}>
+      {children}
+    </KeptPane>
+  );
+}
+
+const inTabPane = (screen) => <TabPane name={screen.route.name}>{onceLoaded(screen)}</TabPane>;
+
 const BarUnlessDesk = (props) => !usePane().isDesk && <BottomBar {...props} />;
 const renderBar = (props) => <BarUnlessDesk {...props} />;
 
 export default function HomeTabs() {
   return (
-    <Tabs.Navigator screenOptions={screenOptions} screenLayout={onceLoaded} tabBar={renderBar}>
+    <Tabs.Navigator screenOptions={screenOptions} screenLayout={inTabPane} tabBar={renderBar}>
       <Tabs.Screen name="Schedule" component={ScheduleScreen} />
       <Tabs.Screen name="Clients" component={ClientsScreen} />
       <Tabs.Screen name="Messages" component={MessagesScreen} />
@@ -31,3 +44,7 @@ export default function HomeTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+});
