@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import ExportButton from "../../components/ExportButton.js";
 import IconButton from "../../components/IconButton.js";
 import Notice from "../../components/Notice.js";
+import OutOfSight from "../../components/OutOfSight.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import Text from "../../components/Text.js";
@@ -98,9 +99,11 @@ export default function TillScreen({ navigation }) {
         <>
           <Drawer key={date} report={report} names={names} onDirty={setDirty} />
           <TillMoves moves={report.moves} names={names} isToday={date === today} />
-          <TillTakings report={report} isToday={date === today} />
-          <Statement sections={[earlierCountsSection(report, business, names)]} />
-          <ExportButton kind="payments" period={{ unit: "day", from: date, to: date }} title="Export payments" />
+          <OutOfSight>
+            <TillTakings report={report} isToday={date === today} />
+            <Statement sections={[earlierCountsSection(report, business, names)]} />
+            <ExportButton kind="payments" period={{ unit: "day", from: date, to: date }} title="Export payments" />
+          </OutOfSight>
         </>
       ) : (
         <Awaited title="This day can't be shown" error={error} retry={retry} />
