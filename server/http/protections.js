@@ -1,4 +1,4 @@
-import helmet from "@fastify/helmet";
+import helmet from "helmet";
 
 import { limits } from "../../domain/core/limits.js";
 import { invalid } from "../../domain/core/refusal.js";
@@ -13,7 +13,8 @@ const isDeeperThan = (levels, value) =>
 export async function protect(app, services) {
   const { settings } = services;
   const secure = Boolean(settings.publicUrl?.startsWith("https:"));
-  await app.register(helmet, {
+  // Fastify's own plugin for it would work the headers out again for each request.
+  const setHeaders = helmet({
     hsts: secure,
     contentSecurityPolicy: {
       directives: {
@@ -28,6 +29,7 @@ export async function protect(app, services) {
       },
     },
   });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, done));
   app.addHook("preValidation", async ({ body }) => {
     if (isDeeperThan(limits.jsonDepth, body)) throw invalid(`JSON can be nested at most ${limits.jsonDepth} deep.`);
   });
