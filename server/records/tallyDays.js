@@ -55,20 +55,18 @@ export function tallyDays({ column, version, count }) {
           .where("days.clock", "=", clock),
       ),
   );
-  const kept = precompiled((db, { businessId, first, last }) =>
-    db
-      .selectFrom("days")
-      .select(["day", "clock", `${column} as tally`])
-      .where("businessId", "=", businessId)
-      .where("day", ">=", first)
-      .where("day", "<=", last),
-  );
 
   return async ({ db, records }, businessId, { from, to }) => {
     const business = await records.read(businessId, (reader) => reader.business());
     const parts = bookSpans(business, from, to).flatMap(partsByDay);
     if (!parts.length) return [];
-    const rows = await kept(db, { businessId, first: parts[0].day, last: parts.at(-1).day });
+    const rows = await db
+      .selectFrom("days")
+      .select(["day", "clock", `${column} as tally`])
+      .where("businessId", "=", businessId)
+      .where("day", ">=", parts[0].day)
+      .where("day", "<=", parts.at(-1).day)
+      .execute();
     const stored = new Map(rows.map((row) => [row.day, row]));
     const [tallies, fresh] = [[], []];
     const giveWay = givingWay();
