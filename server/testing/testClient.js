@@ -30,7 +30,15 @@ export function connectTo({ url, dataDir, now = Date.now }) {
   function outbox() {
     const folder = path.join(dataDir, "outbox");
     const names = existsSync(folder) ? readdirSync(folder).sort() : [];
-    return names.map((name) => JSON.parse(readFileSync(path.join(folder, name), "utf8")));
+    return names.flatMap((name) => {
+      try {
+        return JSON.parse(readFileSync(path.join(folder, name), "utf8"));
+      } catch (error) {
+        // An erasure has just removed it.
+        if (error.code === "ENOENT") return [];
+        throw error;
+      }
+    });
   }
 
   const lastCodeFor = (email) =>
