@@ -75,6 +75,28 @@ journey("a deposit comes off even offline, and payment in advance is kept on can
   );
 });
 
+journey("a practice card settles a sale in one go, and leaves its deposit unspent", async ({ server, open }) => {
+  const salon = await server.createSalon();
+  const { id: clientId } = await salon.addClient();
+  await sellUntaxed(salon, { kind: "deposit", unitCents: 3000 }, { clientId });
+  const app = await open({ as: salon.owner, path: `/app/Checkout?clientId=${clientId}` });
+
+  await tapAll(app, "Add Cut", "Manual card");
+  await app.see("Record $24.00");
+  await app.tap("Type card");
+  await app.type("Card number", "4242 4242 4242 4242");
+  await app.type("Expiry", `12/${(new Date().getFullYear() + 1) % 100}`);
+  await app.type("Security code", "123");
+  await tapAll(app, "Charge $54.00", "Done");
+
+  await app.goTo(`Checkout?clientId=${clientId}`);
+  await tapAll(app, "Add Cut", "Card reader", "Pair a reader", "Practice reader");
+  await app.see("80%");
+  await tapAll(app, "Back", "Charge $54.00");
+  await app.see("Paid in full");
+  assert.equal((await salon.owner.record("clients", clientId)).creditCents, 3000);
+});
+
 journey("another terminal takes four taps; a package, a fee and a top-up sell together", async ({ server, open }) => {
   const salon = await server.createSalon();
   const { owner, service } = salon;

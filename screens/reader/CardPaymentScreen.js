@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import Button from "../../components/Button.js";
 import Page from "../../components/Page.js";
-import { amountForCard, compareApproval } from "../../domain/checkout/payment/cardAmounts.js";
+import { amountForCard, cardCharge, compareApproval } from "../../domain/checkout/payment/cardAmounts.js";
 import { messageOf, useAction } from "../../hooks/useAction.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useReaderState } from "../../hooks/useCardReader.js";
@@ -33,10 +33,12 @@ function Payment({ navigation, params, details, view: ownView }) {
   const returnToSale = useReturnToSale(saleId);
   const [error, setError] = useState(null);
 
-  const amountCents = amountForCard(ownView?.attempt.amountCents ?? params.amountCents, details.dueCents);
-  const payable = details.sale.status === "open" && amountCents > 0;
   const elsewhere = details.pending && (!ownView || ownView.phase === "ended");
   const view = elsewhere ? { phase: "unresolved", attempt: attemptOfPayment(details.pending) } : ownView;
+  const practice = isPracticeReader(view ? view.attempt.readerId : paired?.id);
+  const askedCents = amountForCard(ownView?.attempt.amountCents ?? params.amountCents, details.dueCents);
+  const { amountCents, balance } = cardCharge(details, askedCents, isPracticeReader(paired?.id));
+  const payable = details.sale.status === "open" && amountCents > 0;
   const approved = view?.outcome?.status === "succeeded";
   const underWay = view && view.phase !== "ended";
 
@@ -84,12 +86,12 @@ function Payment({ navigation, params, details, view: ownView }) {
     <Page title={TITLE} footer={actions()}>
       <AttemptStage
         amount={money(view?.outcome?.amountCents ?? view?.attempt.amountCents ?? amountCents)}
-        practice={isPracticeReader(view ? view.attempt.readerId : paired?.id)}
+        practice={practice}
         {...(elsewhere ? ON_ANOTHER_PHONE : words)}
         stillDue={approved && payable && money(details.dueCents)}
       />
       <PairedReader onPress={underWay ? undefined : openPairing} />
-      <SaleBalance details={details} />
+      <SaleBalance details={balance} />
     </Page>
   );
 }

@@ -10,7 +10,7 @@ import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import Row from "../../components/Row.js";
 import { isPaidElsewhere } from "../../domain/checkout/cart/describeLine.js";
-import { amountForCard } from "../../domain/checkout/payment/cardAmounts.js";
+import { amountForCard, cardCharge } from "../../domain/checkout/payment/cardAmounts.js";
 import { clash } from "../../domain/core/refusal.js";
 import { useMoney } from "../../hooks/useBusiness.js";
 import { useCanPractise } from "../../hooks/useCardReader.js";
@@ -65,7 +65,9 @@ function ManualCard({ params, details }) {
   const [isPaying, setPaying] = useState(false);
   const paidElsewhere = useQuery(isPaidElsewhere, saleId);
   const [paymentId] = useState(phone.newId);
-  const [amountCents] = useState(() => amountForCard(params.amountCents, details.dueCents));
+  const [askedCents] = useState(() => amountForCard(params.amountCents, details.dueCents));
+  const isTyped = way === "typed";
+  const { amountCents, balance } = cardCharge(details, askedCents, isTyped);
 
   const onTerminal = useForm(emptyApproval, {
     parsers: optionalApprovalParsers,
@@ -89,7 +91,6 @@ function ManualCard({ params, details }) {
   );
   const leave = useLeaveGuard(onTerminal.dirty || typed.dirty);
   const amount = money(amountCents);
-  const isTyped = way === "typed";
 
   /** This screen's own payment changes the sale too, and must not read as another phone's. */
   function pay(take) {
@@ -103,7 +104,7 @@ function ManualCard({ params, details }) {
     );
   }
 
-  const notDue = !isPaying && whyNotDue(details, paidElsewhere, amountCents, money);
+  const notDue = !isPaying && whyNotDue(balance, paidElsewhere, amountCents, money);
   if (notDue) {
     return (
       <Page title={TITLE} footer={<Button title="Back to the sale" onPress={() => leave(returnToSale)} />}>
@@ -131,7 +132,7 @@ function ManualCard({ params, details }) {
         <Notice message={`Take ${amount} on your own card terminal, then record it here.`} />
       )}
       <Card>{isTyped ? <TypedCardFields form={typed} /> : <ApprovalFields optional form={onTerminal} />}</Card>
-      <SaleBalance details={details} />
+      <SaleBalance details={balance} />
     </FormPage>
   );
 }
