@@ -28,7 +28,7 @@ export default function ItemTax({ form }) {
             label="Its own rate (optional)"
             kind="decimal"
             suffix="%"
-            placeholder={`The usual ${taxRatePct}`}
+            placeholder={`Usually ${taxRatePct}`}
             {...form.field("taxRatePct")}
           />
         </View>

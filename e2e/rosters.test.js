@@ -19,7 +19,7 @@ journey(
     await salon.book("15:00");
     const app = await open({ as: owner, path: "/app/Rooms" });
 
-    await app.tap("Add a room");
+    await app.tap("New room");
     await app.type("Name", "Colour bar");
     for (const name of ["Colour", "Save"]) await app.tap(name);
     await app.see("Colour bar");

@@ -236,7 +236,7 @@ journey("a team of twelve: swipe, jump, filter, week, list, requests and statuse
   await app.see("Pending 0");
 
   await app.tap("Dana Reyes");
-  await app.see("Booked by the team");
+  await app.see("Booked directly");
   await app.screenshot("appointment");
   await app.tap("Mark complete");
   await app.see("Its time stays held");

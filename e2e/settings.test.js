@@ -32,7 +32,7 @@ journey("the owner edits the business, a service and the team, and sends feedbac
   await app.see("Mon, Tue, Wed, Thu, Fri, Sat");
 
   await app.tap("Services");
-  await app.tap("Add a service");
+  await app.tap("New service");
   await app.type("Service name", "Colour");
   await app.type("Price", "95");
   await app.type("Gap starts after", "30");
@@ -48,7 +48,7 @@ journey("the owner edits the business, a service and the team, and sends feedbac
   await app.tap("Back");
 
   await app.tap("Staff");
-  await app.tap("Add staff");
+  await app.tap("New staff member");
   await app.type("Name", "Ben");
   await app.type("Email", "ben@example.com");
   await app.type("Commission", "40");
@@ -113,12 +113,12 @@ journey("staff are offered no edit of tax, prices or compensation, and can leave
   assert.equal(await offers("Sales tax"), 0);
   await app.tap("Services");
   await app.see("$50.00");
-  assert.deepEqual([await offers("Cut"), await offers("Add a service")], [0, 0]);
+  assert.deepEqual([await offers("Cut"), await offers("New service")], [0, 0]);
   await app.tap("Back");
   await app.tap("Staff");
   await app.see("40% commission");
   assert.equal(await app.text("commission").count(), 1);
-  assert.deepEqual([await offers("Ben"), await offers("Ana"), await offers("Add staff")], [0, 0, 0]);
+  assert.deepEqual([await offers("Ben"), await offers("Ana"), await offers("New staff member")], [0, 0, 0]);
   await app.tap("Back");
 
   await app.tap("Leave this business");
@@ -200,7 +200,7 @@ journey("a passkey is added, signs in, and is removed", async ({ server, open })
   await app.see("That passkey was not accepted.");
 });
 
-journey("each area in More opens", async ({ server, open }) => {
+journey("each area in More opens, and what a team needs appears with the team", async ({ server, open }) => {
   const { owner } = await server.createSalon();
   const app = await open({ as: owner, path: "/app/More" });
   const areas =
@@ -211,4 +211,9 @@ journey("each area in More opens", async ({ server, open }) => {
     await app.tap("Back");
     await app.page.waitForURL("**/app/More");
   }
+
+  const forTeams = ["Team hours", "Waitlist"];
+  for (const area of forTeams) await app.seeNo(area);
+  await owner.change("staff.save", { id: newId(), name: "Ben" });
+  for (const area of forTeams) await app.see(area);
 });

@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 
+import { activeStaff } from "../domain/business/queries.js";
 import { formatMoney } from "../domain/money/currency.js";
 import { phone } from "../store/phone.js";
 import { suggestedRegion } from "../utils/locale.js";
@@ -21,6 +22,13 @@ export function useMe() {
   const [staffId] = useState(() => phone.state.getState().user.staffId);
   return useRecord("staff", staffId);
 }
+
+function* hasTeam(db) {
+  return (yield* activeStaff(db)).length > 1;
+}
+
+/** False for an owner who works alone, and is shown nothing about teams. */
+export const useHasTeam = () => useQuery(hasTeam);
 
 /** Gives `money(cents)`, which formats in the business's currency. */
 export function useMoney() {

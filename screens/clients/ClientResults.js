@@ -14,7 +14,7 @@ import { useQuery } from "../../hooks/useRecords.js";
 
 function summaryOf({ phone, phoneExtension, lastVisitAt }, business) {
   const visit = lastVisitAt ? `Last visit ${formatDay(lastVisitAt, business, "D MMM YYYY")}` : "No visits yet";
-  return phone ? `${formatPhoneNumber(phone, business, phoneExtension)}\n${visit}` : visit;
+  return phone ? `${visit}\n${formatPhoneNumber(phone, business, phoneExtension)}` : visit;
 }
 
 /** The clients that match `search`, by last visit. More are found as the list is scrolled. */

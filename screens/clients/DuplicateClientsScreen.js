@@ -8,7 +8,7 @@ import { useQuery } from "../../hooks/useRecords.js";
 
 export default function DuplicateClientsScreen({ navigation }) {
   return (
-    <Page title="Duplicates" scroll={false}>
+    <Page title="Duplicate clients" scroll={false}>
       <List
         items={useQuery(likelyDuplicates)}
         renderItem={({ clients: [first, second], reason }) => (

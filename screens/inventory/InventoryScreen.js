@@ -15,7 +15,7 @@ import { useGrowingLimit } from "../../hooks/useGrowingLimit.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import StockPill from "./StockPill.js";
 
-const SHELVES = { onSale: "All", low: "Low stock", offSale: "Not for sale" };
+const SHELVES = { onSale: "All", low: "Low stock", offSale: "Not on sale" };
 
 export default function InventoryScreen({ navigation }) {
   const money = useMoney();
@@ -43,7 +43,7 @@ export default function InventoryScreen({ navigation }) {
   );
   const footer = (
     <Row even>
-      <Button variant="secondary" icon="add" title="Add" onPress={() => navigation.navigate("ProductForm")} />
+      <Button variant="secondary" icon="add" title="New product" onPress={() => navigation.navigate("ProductForm")} />
       <Button icon="barcode-outline" title="Scan" onPress={() => navigation.navigate("ScanStock")} />
     </Row>
   );

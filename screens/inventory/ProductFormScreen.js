@@ -91,7 +91,7 @@ export default function ProductFormScreen({ route }) {
       {setsPrices && (
         <RowGroup>
           <ItemTax form={form} />
-          {product && <SwitchRow title="For sale" subtitle="Listed at checkout" {...form.field("active")} />}
+          {product && <SwitchRow title="On sale" subtitle="Listed at checkout" {...form.field("active")} />}
         </RowGroup>
       )}
       {adjusting && <AdjustStockSheet productId={id} onClose={() => setAdjusting(false)} />}

@@ -15,5 +15,5 @@ export const SEND_STATES = {
 
 export const SEND_CHANNELS = {
   email: { title: "Email", icon: "mail-outline" },
-  sms: { title: "SMS", icon: "chatbox-outline" },
+  sms: { title: "Text", icon: "chatbox-outline" },
 };

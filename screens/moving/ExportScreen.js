@@ -17,7 +17,7 @@ import { HAND_OVER } from "../../utils/files";
 const TABLES = [
   { value: "clients", title: "Clients", subtitle: "Contacts, notes, tags and consent" },
   { value: "appointments", title: "Appointments", subtitle: "Each with its client, member and price" },
-  { value: "services", title: "Services", subtitle: "Lengths and prices" },
+  { value: "services", title: "Services", subtitle: "Durations and prices" },
   { value: "products", title: "Products", subtitle: "Prices, costs, barcodes and stock" },
   { value: "sales", title: "Sales", subtitle: "Each line that was sold or refunded" },
   { value: "payments", title: "Payments", subtitle: "Each payment, refund, and cash paid in or out" },

@@ -3,7 +3,7 @@ import { countOf } from "../../domain/core/words.js";
 /** In the order that suits a move, since appointments and balances name clients and services. */
 export const IMPORT_KINDS = {
   clients: { noun: "client", icon: "people-outline", title: "Clients", subtitle: "A spreadsheet, or contact cards" },
-  services: { noun: "service", icon: "cut-outline", title: "Services", subtitle: "Names, lengths and prices" },
+  services: { noun: "service", icon: "cut-outline", title: "Services", subtitle: "Names, durations and prices" },
   products: { noun: "product", icon: "cube-outline", title: "Products", subtitle: "Prices, barcodes and stock" },
   appointments: {
     noun: "appointment",

@@ -29,7 +29,7 @@ export default function RoomsScreen({ navigation }) {
   return (
     <Page
       title="Rooms and equipment"
-      footer={<Button icon="add" title="Add a room" onPress={() => navigation.navigate("RoomForm")} />}
+      footer={<Button icon="add" title="New room" onPress={() => navigation.navigate("RoomForm")} />}
     >
       <ToMoveNotice />
       <RowGroup>{rooms.filter(({ active }) => active).map(rowOf)}</RowGroup>

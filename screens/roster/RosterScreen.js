@@ -10,16 +10,18 @@ import RowGroup from "../../components/RowGroup.js";
 import Text from "../../components/Text.js";
 import { describeWeek, isDate, weekAround, weeksAfter } from "../../domain/schedule/agenda/periods.js";
 import { closuresAhead, describeDates, rosterWeek } from "../../domain/schedule/rosterWeek.js";
-import { useBusiness } from "../../hooks/useBusiness.js";
+import { useBusiness, useHasTeam } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
 import ToMoveNotice from "../schedule/ToMoveNotice.js";
+import { rosterLink } from "../settings/destinations.js";
 import RosterGrid from "./RosterGrid.js";
 import ShiftSheet from "./ShiftSheet.js";
 
 export default function RosterScreen({ route: { params = {} }, navigation }) {
   const business = useBusiness();
+  const { title } = rosterLink(useHasTeam());
   const today = useToday();
   const mayEdit = useMay("manageBusiness");
   const [date, setDate] = useState(isDate(params.date) ? params.date : today);
@@ -36,7 +38,7 @@ export default function RosterScreen({ route: { params = {} }, navigation }) {
   return (
     <Page
       wide
-      title="Team hours"
+      title={title}
       footer={
         mayEdit && (
           <Button
@@ -49,16 +51,16 @@ export default function RosterScreen({ route: { params = {} }, navigation }) {
       }
     >
       <Row>
-        <IconButton plain icon="chevron-back" label="Previous week" onPress={() => setDate(weeksAfter(date, -1))} />
+        <IconButton icon="chevron-back" label="Previous week" onPress={() => setDate(weeksAfter(date, -1))} />
         <Text variant="rowTitle" center aria-live="polite" style={styles.week}>
           {describeWeek(dates, business)}
         </Text>
-        <IconButton plain icon="chevron-forward" label="Next week" onPress={() => setDate(weeksAfter(date, 1))} />
+        <IconButton icon="chevron-forward" label="Next week" onPress={() => setDate(weeksAfter(date, 1))} />
       </Row>
       <ToMoveNotice />
       <RosterGrid rows={rows} dates={dates} today={today} onPick={mayEdit ? setEditing : null} />
       <Text variant="caption" center>
-        {mayEdit ? "Tap a day to change it. " : ""}A star marks hours for that day only.
+        {mayEdit ? "Tap a day to change it. " : ""}A star marks one-off hours.
       </Text>
       <RowGroup title="Closed">
         {closures.map((closure) => (

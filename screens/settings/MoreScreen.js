@@ -7,23 +7,39 @@ import { countOf } from "../../domain/core/words.js";
 import { lowStockCount } from "../../domain/inventory/queries.js";
 import { stillWaiting } from "../../domain/schedule/waitlist.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { useBusiness, useHasTeam, useMe } from "../../hooks/useBusiness.js";
 import { useToday } from "../../hooks/useNow.js";
 import { useAttentionCount } from "../../hooks/usePhoneState.js";
 import { useQuery } from "../../hooks/useRecords.js";
-import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
+import { HELP, OFFERS, rosterLink, THIS_PHONE, WAITLIST } from "./destinations.js";
 import { askToSignOut } from "./exits.js";
 import LinkGroup from "./LinkGroup.js";
 
 const TAKINGS = [
-  { screen: "Sales", icon: "receipt-outline", title: "Sales" },
-  { screen: "Till", icon: "cash-outline", title: "Till", needs: "runTill" },
-  { screen: "Earnings", icon: "wallet-outline", title: "Earnings" },
-  { screen: "Books", icon: "book-outline", title: "Books", needs: "seeReports" },
-  { screen: "Analytics", icon: "bar-chart-outline", title: "Analytics", needs: "seeReports" },
+  { screen: "Sales", icon: "receipt-outline", title: "Sales", subtitle: "Receipts and open sales" },
+  {
+    screen: "Till",
+    icon: "cash-outline",
+    title: "Till",
+    subtitle: "Count the cash and close the day",
+    needs: "runTill",
+  },
+  { screen: "Earnings", icon: "wallet-outline", title: "Earnings", subtitle: "Commission and tips" },
+  {
+    screen: "Books",
+    icon: "book-outline",
+    title: "Books",
+    subtitle: "Totals and tax for your accountant",
+    needs: "seeReports",
+  },
+  {
+    screen: "Analytics",
+    icon: "bar-chart-outline",
+    title: "Analytics",
+    subtitle: "How the business is doing",
+    needs: "seeReports",
+  },
 ];
-const WAITLIST = { screen: "Waitlist", icon: "hourglass-outline", title: "Waitlist" };
-const ROSTER = { screen: "Roster", icon: "time-outline", title: "Team hours", subtitle: "Shifts and closed days" };
 const INVENTORY = { screen: "Inventory", icon: "cube-outline", title: "Inventory" };
 const GROWTH = [
   { screen: "Marketing", icon: "megaphone-outline", title: "Marketing", needs: "market" },
@@ -41,6 +57,7 @@ const flagged = (link, count, subtitle) => (count ? { ...link, tone: "warning", 
 export default function MoreScreen({ navigation }) {
   const business = useBusiness();
   const me = useMe();
+  const hasTeam = useHasTeam();
   const low = useQuery(lowStockCount);
   const waiting = useQuery(stillWaiting, useToday()).length;
   const refused = useAttentionCount();
@@ -55,15 +72,19 @@ export default function MoreScreen({ navigation }) {
         subtitle={`${me.name} · ${ROLE_NAMES[me.role]}\n${business.name}`}
         onPress={() => navigation.navigate("Settings")}
       />
+      {refused > 0 && <LinkGroup links={[flagged(ATTENTION, refused, `${countOf(refused, "change")} not saved`)]} />}
       <LinkGroup title="Takings" links={TAKINGS} />
-      <LinkGroup title="Diary" links={[{ ...WAITLIST, subtitle: waiting > 0 && `${waiting} waiting` }, ROSTER]} />
+      <LinkGroup
+        title="Schedule"
+        links={[
+          (hasTeam || waiting > 0) && { ...WAITLIST, subtitle: `${waiting || "Nobody"} waiting` },
+          hasTeam && rosterLink(hasTeam),
+        ].filter(Boolean)}
+      />
       <LinkGroup title="What you sell" links={[flagged(INVENTORY, low, `${low} low in stock`), ...OFFERS]} />
       <LinkGroup title="Finding clients" links={GROWTH} />
+      <LinkGroup title="This phone" links={refused ? THIS_PHONE : [...THIS_PHONE, ATTENTION]} />
       <LinkGroup title="Your data" links={DATA} />
-      <LinkGroup
-        title="This phone"
-        links={[...THIS_PHONE, flagged(ATTENTION, refused, `${countOf(refused, "change")} not saved`)]}
-      />
       <LinkGroup title="Help" links={HELP} />
       <Button variant="secondary" icon="log-out-outline" title="Sign out" busy={signingOut} onPress={signOut} />
     </Page>

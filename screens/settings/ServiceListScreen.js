@@ -34,7 +34,7 @@ export default function ServiceListScreen({ navigation }) {
     <Page
       title="Services"
       action={<ExportButton kind="services" />}
-      footer={mayEdit && <Button icon="add" title="Add a service" onPress={() => navigation.navigate("ServiceForm")} />}
+      footer={mayEdit && <Button icon="add" title="New service" onPress={() => navigation.navigate("ServiceForm")} />}
     >
       {byCategory(services.filter(({ active }) => active)).map(({ category, title, items }) => (
         <RowGroup key={category} title={title}>

@@ -3,9 +3,9 @@ import Page from "../../components/Page.js";
 import Text from "../../components/Text.js";
 import { describeWeek } from "../../domain/business/hours.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useBusiness, useMe } from "../../hooks/useBusiness.js";
+import { useBusiness, useHasTeam, useMe } from "../../hooks/useBusiness.js";
 import Invitations from "../auth/Invitations.js";
-import { HELP, OFFERS, THIS_PHONE } from "./destinations.js";
+import { HELP, OFFERS, rosterLink, THIS_PHONE, WAITLIST } from "./destinations.js";
 import { askToJoin, askToLeave } from "./exits.js";
 import LastBackup from "./LastBackup.js";
 import LinkGroup from "./LinkGroup.js";
@@ -26,9 +26,9 @@ const linksOf = (business) => [
   { screen: "Tax", icon: "calculator-outline", title: "Sales tax", subtitle: `${business.taxRatePct}%` },
 ];
 
-const TEAM = { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, compensation, hours" };
+const TEAM = { screen: "Team", icon: "people-outline", title: "Staff", subtitle: "Roles, commission, hours" };
 
-const BOOKING = [
+const bookingOptions = (hasTeam) => [
   {
     screen: "BookingPolicy",
     icon: "globe-outline",
@@ -36,12 +36,21 @@ const BOOKING = [
     subtitle: "Notice, cancelling, accepting",
     needs: "manageBusiness",
   },
-  { screen: "Rooms", icon: "bed-outline", title: "Rooms and equipment", needs: "manageBusiness" },
+  rosterLink(hasTeam),
+  { ...WAITLIST, subtitle: "Clients hoping for a time to free up" },
+  {
+    screen: "Rooms",
+    icon: "bed-outline",
+    title: "Rooms and equipment",
+    subtitle: "For services that need one free",
+    needs: "manageBusiness",
+  },
 ];
 
 export default function SettingsScreen() {
   const business = useBusiness();
   const me = useMe();
+  const hasTeam = useHasTeam();
   const [leave, leaving] = useAction(() => askToLeave(business));
 
   return (
@@ -51,8 +60,8 @@ export default function SettingsScreen() {
         title="Business"
         links={[...linksOf(business).map((link) => ({ ...link, needs: "manageBusiness", readable: true })), TEAM]}
       />
-      <LinkGroup title="Booking" links={BOOKING} />
       <LinkGroup title="What you sell" links={OFFERS} />
+      <LinkGroup title="Booking options" links={bookingOptions(hasTeam)} />
       <LinkGroup title="You and this phone" links={[...YOURS, ...THIS_PHONE]} />
       <LastBackup />
       <LinkGroup title="Help" links={HELP} />

@@ -106,7 +106,7 @@ export default function StaffFormScreen({ route }) {
       <RowGroup>
         <SwitchRow
           title="Takes appointments"
-          subtitle={bookable ? "Has a column in the diary, and can be booked" : "Cannot be booked, here or online"}
+          subtitle={bookable ? "Has a column in the schedule, and can be booked" : "Cannot be booked, here or online"}
           {...form.field("bookable")}
           value={bookable}
         />

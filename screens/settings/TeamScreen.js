@@ -15,7 +15,7 @@ import ToMoveNotice from "../schedule/ToMoveNotice.js";
 const summaryOf = ({ role, commissionPct, hours, rota, bookable }) =>
   dotted(
     ROLE_NAMES[role],
-    commissionPct !== undefined && `${commissionPct}% commission`,
+    commissionPct > 0 && `${commissionPct}% commission`,
     rota ? `${rota.weeks.length}-week rota` : hours && "own hours",
     !takesAppointments({ bookable }) && "no appointments",
   );
@@ -40,7 +40,9 @@ export default function TeamScreen({ navigation }) {
   return (
     <Page
       title="Staff"
-      footer={mayEdit && <Button icon="add" title="Add staff" onPress={() => navigation.navigate("StaffForm")} />}
+      footer={
+        mayEdit && <Button icon="add" title="New staff member" onPress={() => navigation.navigate("StaffForm")} />
+      }
     >
       <ToMoveNotice />
       <RowGroup>{team.filter(({ active }) => active).map(rowOf)}</RowGroup>

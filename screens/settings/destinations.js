@@ -5,6 +5,15 @@ export const OFFERS = [
   { screen: "Coupons", icon: "pricetag-outline", title: "Coupons", needs: "manageBusiness" },
 ];
 
+export const WAITLIST = { screen: "Waitlist", icon: "hourglass-outline", title: "Waitlist" };
+
+export const rosterLink = (hasTeam) => ({
+  screen: "Roster",
+  icon: "today-outline",
+  title: hasTeam ? "Team hours" : "Special hours",
+  subtitle: hasTeam ? "Shifts and closed days" : "One-off hours and closed days",
+});
+
 export const THIS_PHONE = [
   { screen: "CalendarSync", icon: "calendar-outline", title: "Calendar sync" },
   { screen: "ReaderPairing", icon: "bluetooth-outline", title: "Card reader" },

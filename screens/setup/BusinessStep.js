@@ -16,7 +16,7 @@ export default function BusinessStep({ form }) {
         suffix="%"
         {...form.field("taxRatePct")}
       />
-      <TaxInPrices form={form} currency={form.values.currency} />
+      {form.values.taxRatePct ? <TaxInPrices form={form} currency={form.values.currency} /> : null}
     </Card>
   );
 }

@@ -15,7 +15,7 @@ import { rangeOfDates } from "../../time/zone.js";
 // An entry is an appointment with the words that the schedule shows for it.
 
 export const SOURCE_NAMES = {
-  manual: "Booked by the team",
+  manual: "Booked directly",
   marketplace: "Marketplace",
   search: "Web search",
   social: "Social media",
@@ -44,7 +44,7 @@ function remarkOn({ saleId, refundedSaleId, status, source, repeatWeeks }, { blo
   if (blocked) return "To be moved";
   if (saleId) return "Paid";
   if (refundedSaleId) return "Refunded";
-  if (status === "completed") return "Not paid";
+  if (status === "completed") return "Unpaid";
   if (status === "requested") return SOURCE_NAMES[source];
   if (status !== "confirmed") return null;
   if (doubleBooked) return "Double-booked";
@@ -90,7 +90,7 @@ function* entriesOf(db, appointments) {
 function paymentOf(appointment) {
   if (appointment.saleId) return "paid";
   if (appointment.refundedSaleId) return "refunded";
-  return appointment.status === "completed" ? "not paid" : null;
+  return appointment.status === "completed" ? "unpaid" : null;
 }
 
 /** One appointment with the others of its visit, or null. */

@@ -29,7 +29,7 @@ export default function CreditNotice({ counter: { bill, awaited, set } }) {
       tone="success"
       icon="wallet-outline"
       message={`The ${money(cents)} ${name} comes off.`}
-      action="Save for later"
+      action="Not now"
       onPress={() => set({ credit: "none" })}
     />
   ) : (
