@@ -58,6 +58,8 @@ export async function createWordySalon(server) {
     paramsOf: {
       Schedule: { date },
       ...paramsFor({ appointment: { id, clientId, serviceId }, saleId, productId: product.id, staffId }),
+      // A time that is taken, so that saving it shows the conflict.
+      NewAppointment: { clientId, serviceId, staffId, start },
       CardPayment: unpaid,
       ManualCard: unpaid,
       CardRefund: { saleId: await refundToCard(salon) },
