@@ -78,7 +78,7 @@ journey("a deposit comes off even offline, and payment in advance is kept on can
 journey("a practice card settles a sale in one go, and leaves its deposit unspent", async ({ server, open }) => {
   const salon = await server.createSalon();
   const { id: clientId } = await salon.addClient();
-  await sellUntaxed(salon, { kind: "deposit", unitCents: 3000 }, { clientId });
+  await sellUntaxed(salon, { kind: "deposit", refId: clientId, unitCents: 3000 }, { clientId });
   const app = await open({ as: salon.owner, path: `/app/Checkout?clientId=${clientId}` });
 
   await tapAll(app, "Add Cut", "Manual card");
