@@ -4,6 +4,7 @@ import Button from "../../components/Button.js";
 import Notice from "../../components/Notice.js";
 import { telling } from "../../domain/schedule/booking/proposals.js";
 import { formatDuration } from "../../domain/time/format.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import Cautions from "./Cautions.js";
 import ConflictSheet from "./ConflictSheet.js";
 import Pencil from "./Pencil.js";
@@ -20,6 +21,8 @@ export default function ProposalFooter({ proposal, review, title, disabled, wayO
   const [asking, setAsking] = useState(false);
   const [tells, setTells] = useState(true);
   const [send, busy] = useSaveProposal(onSaved);
+  // In large text the whole summary could push the button off the screen.
+  const isCramped = useIsCramped();
   const clashes = review.clashes.length > 0;
 
   function save(settled) {
@@ -30,7 +33,12 @@ export default function ProposalFooter({ proposal, review, title, disabled, wayO
   return (
     <>
       {clashes && (
-        <Notice tone="warning" message={summarise(review)} action="Options" onPress={() => setAsking(true)} />
+        <Notice
+          tone="warning"
+          message={isCramped ? "This time clashes." : summarise(review)}
+          action="Options"
+          onPress={() => setAsking(true)}
+        />
       )}
       <Pencil placements={review.visit} />
       <Cautions review={review} />

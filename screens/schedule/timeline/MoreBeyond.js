@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   },
   above: { top: 2 },
   below: { bottom: space.card },
-  words: { fontFamily: fonts.semibold, lineHeight: 13 },
+  words: { fontFamily: fonts.semibold, lineHeight: 13, letterSpacing: -0.4 },
 });
