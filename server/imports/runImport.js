@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { inflateSync } from "node:zlib";
 
 import { layouts } from "./files/layouts.js";
 import { readApart } from "./files/readApart.js";
@@ -10,7 +11,7 @@ import { inSlices } from "./slices.js";
 import { fingerprintOf } from "./takeBack.js";
 
 function* unpacked(parts) {
-  while (parts.length) yield JSON.parse(parts.shift());
+  while (parts.length) yield JSON.parse(inflateSync(parts.shift()));
 }
 
 const fieldsOf = (kind) =>

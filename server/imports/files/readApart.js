@@ -40,7 +40,7 @@ const readInProcess = (bytes, options, signal) =>
 
 /**
  * Runs `readFile` in a process of its own, so that no file can stall the server or exhaust its memory. Gives
- * `{ outline, parts, refusal }`, where each part is some rows as JSON.
+ * `{ outline, parts, refusal }`, where each part is some rows as deflated JSON.
  */
 export const readApart = (bytes, options, signal) =>
   takeTurn(count++ % AT_ONCE, () => readInProcess(bytes, options, signal));
