@@ -1,5 +1,5 @@
 import { limits } from "../../../domain/core/limits.js";
-import { countMatches } from "./layouts.js";
+import { countMatches } from "./matchColumns.js";
 
 // A sheet is `{ name, rows }`. Each row is `{ row, cells }`: its number in a spreadsheet, and its text.
 

@@ -8,7 +8,8 @@ import { clip } from "../../../domain/core/words.js";
 import { readCsv } from "./csv.js";
 import { fileFault, tooManyRows, unreadableFile } from "./faults.js";
 import { bestTable, bodyOf } from "./findTable.js";
-import { layouts, likelierKind, matchColumns, missingField } from "./layouts.js";
+import { layouts } from "./layouts.js";
+import { likelierKind, matchColumns, missingField } from "./matchColumns.js";
 import { rowReader } from "./readRows.js";
 
 const ROWS_IN_A_PART = 250;
