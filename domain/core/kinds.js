@@ -1,3 +1,4 @@
+import { rangeOf } from "../time/ranges.js";
 import { may } from "./capabilities.js";
 import { codeKey } from "./codes.js";
 import { DAY } from "../time/units.js";
@@ -22,7 +23,6 @@ import { fold } from "./search.js";
 const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (record) => record[field]]));
 const nobody = () => [];
 const itsStaff = (record) => [record.staffId];
-const startToEnd = ({ start, end }) => [Date.parse(start), Date.parse(end)];
 // Plain dates are indexed as if they were UTC days, so that a change of zone moves nothing.
 const wholeDates = (first, last) => [Date.parse(first), Date.parse(last) + DAY];
 const timeOf = (field) => (record) => (record[field] ? Date.parse(record[field]) : null);
@@ -90,19 +90,19 @@ export const kinds = {
   },
   calendarBlocks: {
     label: "calendar block",
-    span: startToEnd,
+    span: rangeOf,
     viewers: itsStaff,
     overseer: "allSchedules",
     agesAt: timeOf("end"),
     large: true,
   },
-  timeOff: { label: "time off", span: startToEnd, viewers: itsStaff, overseer: "allSchedules", agesAt: timeOf("end") },
+  timeOff: { label: "time off", span: rangeOf, viewers: itsStaff, overseer: "allSchedules", agesAt: timeOf("end") },
   shifts: { label: "shift", span: ({ date }) => wholeDates(date, date), longest: DAY, agesAt: timeOf("date") },
   closures: { label: "closure", span: ({ from, to }) => wholeDates(from, to), agesAt: timeOf("to") },
   resources: { label: "room" },
   resourceHolds: {
     label: "room's booking",
-    span: startToEnd,
+    span: rangeOf,
     longest: 2 * DAY,
     wholeFor: "allSchedules",
     redact: (hold, actor) => (hold.staffId === actor.staffId ? hold : without(hold, "staffId", "appointmentId")),

@@ -1,7 +1,7 @@
 import { formatDayAndTime } from "../time/format.js";
+import { rangeOf, sharedTime } from "../time/ranges.js";
 import { MINUTE, toMs } from "../time/units.js";
 import { byStart, heldRanges, holdOf, holdsDuring, isOpen } from "./heldTime.js";
-import { rangeOf, sharedTime } from "./ranges.js";
 import { findRoom, roomRangeOf } from "./rooms.js";
 import { isWorkingTime, rosterAround } from "./workingHours.js";
 

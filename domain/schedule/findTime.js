@@ -2,6 +2,7 @@ import { activeServices, bookableStaff } from "../business/queries.js";
 import { limits } from "../core/limits.js";
 import { sum } from "../money/arithmetic.js";
 import { addDays, datesFrom, daysBetween, weekdayOf } from "../time/dates.js";
+import { rangeOf, sharedTime } from "../time/ranges.js";
 import { DAY, MINUTE, MINUTES_PER_DAY, toIso, toMs } from "../time/units.js";
 import { instantAt } from "../time/zone.js";
 import {
@@ -15,7 +16,6 @@ import {
 } from "./freeTime.js";
 import { holdsTime } from "./heldTime.js";
 import { placeService } from "./placements.js";
-import { rangeOf, sharedTime } from "./ranges.js";
 import { roomsFor } from "./rooms.js";
 import { performs } from "./workingHours.js";
 

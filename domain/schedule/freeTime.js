@@ -1,8 +1,8 @@
 import { addDays, datesFrom, daysBetween } from "../time/dates.js";
+import { commonRanges, gapsAround, mergeRanges, rangeOf } from "../time/ranges.js";
 import { MINUTE } from "../time/units.js";
 import { rangeOfDates } from "../time/zone.js";
 import { heldRanges, holdsDuring } from "./heldTime.js";
-import { commonRanges, gapsAround, mergeRanges, rangeOf } from "./ranges.js";
 import { firstFreeRoom, roomHoldsDuring, roomRangeOf } from "./rooms.js";
 import { hoursOn, readRoster, workingRanges } from "./workingHours.js";
 

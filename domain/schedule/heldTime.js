@@ -1,5 +1,5 @@
+import { rangeOf } from "../time/ranges.js";
 import { MINUTE, toMs } from "../time/units.js";
-import { rangeOf } from "./ranges.js";
 
 /** Later than any date that can be entered. */
 export const END_OF_TIME = Date.parse("2201-01-01");

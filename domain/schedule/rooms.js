@@ -1,9 +1,9 @@
 import { byName } from "../business/queries.js";
 import { deriveId } from "../core/ids.js";
 import { kinds } from "../core/kinds.js";
+import { rangeOf, sharedTime } from "../time/ranges.js";
 import { MINUTE, toIso } from "../time/units.js";
 import { holdsTime } from "./heldTime.js";
-import { rangeOf, sharedTime } from "./ranges.js";
 
 // A room is a `resources` record: anything that serves one appointment at a time.
 

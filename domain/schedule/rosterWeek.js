@@ -2,9 +2,9 @@ import { activeStaff } from "../business/queries.js";
 import { inSequence } from "../core/order.js";
 import { addDays, startOfWeek } from "../time/dates.js";
 import { formatDate } from "../time/format.js";
+import { liesWithin, mergeRanges, rangeOf } from "../time/ranges.js";
 import { rangeOfDates } from "../time/zone.js";
 import { END_OF_TIME } from "./heldTime.js";
-import { liesWithin, mergeRanges, rangeOf } from "./ranges.js";
 import { hoursOn, readRoster, rotaWeekOn, usualHoursOn, workingRanges } from "./workingHours.js";
 
 /** Each member's hours on some dates, as `{ member, days: [{ date, ranges, source, usual, onLeave }] }`. */

@@ -2,10 +2,10 @@ import { deriveId } from "../core/ids.js";
 import { kinds } from "../core/kinds.js";
 import { countOf } from "../core/words.js";
 import { notify } from "../notifications/notify.js";
+import { rangeOf, sharedTime } from "../time/ranges.js";
 import { toMs } from "../time/units.js";
 import { checkPlacement, hasConflict } from "./conflicts.js";
 import { byStart, END_OF_TIME, heldRanges, isExpected, isOpen, wasOverridden } from "./heldTime.js";
-import { rangeOf, sharedTime } from "./ranges.js";
 import { lacksRoom } from "./rooms.js";
 import { isWorkingTime, performs, rosterAround } from "./workingHours.js";
 

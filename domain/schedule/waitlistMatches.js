@@ -4,11 +4,11 @@ import { deriveId } from "../core/ids.js";
 import { kinds } from "../core/kinds.js";
 import { notify } from "../notifications/notify.js";
 import { formatDayAndTime } from "../time/format.js";
+import { sharedTime } from "../time/ranges.js";
 import { toMs } from "../time/units.js";
 import { dateOf, rangeOfDates } from "../time/zone.js";
 import { datesWished, prepareSearch, timesOn } from "./findTime.js";
 import { holdsTime } from "./heldTime.js";
-import { sharedTime } from "./ranges.js";
 import { endsWait, entriesFrom, isServed, servicesWaitedFor, wishOf } from "./waitlist.js";
 
 // By kind, the fields whose change can free some time.

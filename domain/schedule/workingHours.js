@@ -1,9 +1,9 @@
 import { minutesOfPeriod } from "../business/hours.js";
 import { takesAppointments } from "../business/queries.js";
 import { addDays, datesFrom, daysBetween, weekdayOf } from "../time/dates.js";
+import { liesWithin, mergeRanges, rangeOf } from "../time/ranges.js";
 import { DAY, MINUTES_PER_DAY } from "../time/units.js";
 import { dateOf, instantAt } from "../time/zone.js";
-import { liesWithin, mergeRanges, rangeOf } from "./ranges.js";
 
 export const performs = (member, serviceId) =>
   takesAppointments(member) && (!member.serviceIds || member.serviceIds.includes(serviceId));

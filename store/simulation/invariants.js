@@ -6,8 +6,8 @@ import { creditOf, heldFor } from "../../domain/checkout/sale/credit.js";
 import { kinds } from "../../domain/core/kinds.js";
 import { sum } from "../../domain/money/arithmetic.js";
 import { heldRanges, holdsTime } from "../../domain/schedule/heldTime.js";
-import { sharedTime } from "../../domain/schedule/ranges.js";
 import { roomHoldOf, roomRangeOf } from "../../domain/schedule/rooms.js";
+import { sharedTime } from "../../domain/time/ranges.js";
 import { everythingSeenBy } from "../../server/testing/busySalon.js";
 
 const byId = (records = []) => Object.fromEntries(records.map((record) => [record.id, record]));

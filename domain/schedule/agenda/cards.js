@@ -1,5 +1,5 @@
+import { rangeOf } from "../../time/ranges.js";
 import { gapOf, isOpen } from "../heldTime.js";
-import { rangeOf } from "../ranges.js";
 import { formatBareTime } from "../../time/format.js";
 import { inLanes } from "./lanes.js";
 import { overlap } from "./onGrid.js";

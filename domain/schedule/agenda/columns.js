@@ -1,5 +1,5 @@
+import { rangeOf } from "../../time/ranges.js";
 import { gapOf, isOpen } from "../heldTime.js";
-import { rangeOf } from "../ranges.js";
 import { formatHour, formatHoursBriefly } from "../../time/format.js";
 import { MINUTE } from "../../time/units.js";
 import { rangeOfDates } from "../../time/zone.js";

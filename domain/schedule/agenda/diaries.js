@@ -1,5 +1,5 @@
 import { activeStaff, takesAppointments } from "../../business/queries.js";
-import { commonRanges, gapsAround, mergeRanges, rangeOf } from "../ranges.js";
+import { commonRanges, gapsAround, mergeRanges, rangeOf } from "../../time/ranges.js";
 import { activeRooms, roomHoldsDuring } from "../rooms.js";
 import { blocksDuring } from "../stranded.js";
 import { readRoster, workingMinutes } from "../workingHours.js";

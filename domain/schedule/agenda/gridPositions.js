@@ -1,6 +1,6 @@
+import { rangeOf } from "../../time/ranges.js";
 import { isOpen } from "../heldTime.js";
 import { startingAt } from "../placements.js";
-import { rangeOf } from "../ranges.js";
 import { addDays, daysBetween } from "../../time/dates.js";
 import { addMinutes, MINUTES_PER_DAY, toIso } from "../../time/units.js";
 import { dateOf, instantAt, minutesOf } from "../../time/zone.js";

@@ -1,6 +1,6 @@
 import { sum } from "../../money/arithmetic.js";
+import { rangeOf } from "../../time/ranges.js";
 import { heldRanges, holdsTime } from "../heldTime.js";
-import { rangeOf } from "../ranges.js";
 import { diariesOn, isOff, timeAround } from "./diaries.js";
 import { hoursCovering } from "./gridPositions.js";
 import { gridOf } from "./onGrid.js";
