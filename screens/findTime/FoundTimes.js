@@ -27,7 +27,7 @@ export default function FoundTimes({ wish, onPick, onWait }) {
     <>
       {days.length > 0 && (
         <Text variant="caption" center>
-          <Icon name={SNUG_ICON} size={12} color={tones.success.text} /> leaves no dead gap in the diary
+          <Icon name={SNUG_ICON} size={12} color={tones.success.text} /> leaves no dead gap in the schedule
         </Text>
       )}
       {days.map((day) => (

@@ -38,7 +38,7 @@ export default function BookingPolicyScreen() {
   return (
     <FormPage title="Online booking" form={form}>
       <Card>
-        <Text variant="caption">These rules are for clients who book online. The team can book any time.</Text>
+        <Text variant="caption">These rules are for clients who book online. In the app, you can book any time.</Text>
         {CHOICES.map(({ name, label, values, describe }) => (
           <SelectField
             key={name}

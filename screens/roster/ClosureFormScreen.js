@@ -38,7 +38,7 @@ export default function ClosureFormScreen({ route: { params = {} } }) {
     <FormPage title="Closed days" form={form}>
       <Card>
         <DateRangeFields form={form} />
-        <Field label="Note" placeholder="For example, Holidays" hint="Only the team sees it" {...form.field("note")} />
+        <Field label="Note" placeholder="For example, Holidays" hint="Clients never see it." {...form.field("note")} />
       </Card>
       <Text variant="caption" center>
         Clients cannot book these days. Appointments already on them are kept, and listed for you to move.

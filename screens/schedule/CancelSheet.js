@@ -52,7 +52,7 @@ function CancelForm({ id, status, wording, tellsFirst, onClose }) {
       <ScopeChoice appointmentId={id} widest={wording.widest} {...form.field("reach")} />
       {wording.reasons && (
         <>
-          <Field label="Reason" placeholder="Optional, for the team only" {...form.field("cancelReason")} />
+          <Field label="Reason" placeholder="Optional, hidden from the client" {...form.field("cancelReason")} />
           <Row wrap>
             {wording.reasons.map((reason) => (
               <Chip key={reason} title={reason} onPress={() => form.set("cancelReason", reason)} />

@@ -62,7 +62,7 @@ export default function VisitForm({ booking, leave, onAddService, onSaved }) {
         <Card>
           <Field
             label="Note for this visit"
-            placeholder="Optional, for the team only"
+            placeholder="Optional, hidden from the client"
             value={draft.note ?? ""}
             onChange={(note) => change({ note })}
           />

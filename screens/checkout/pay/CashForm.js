@@ -40,7 +40,7 @@ export default function CashForm({ askedCents, onTake }) {
 
   return (
     <>
-      <Row even>
+      <Row wrap>
         {[askedCents, ...likelyCash(askedCents, currency)].map((cents) => (
           <Tile
             key={cents}
