@@ -16,7 +16,7 @@ export function useOtherWays(draft, leave) {
   return {
     findTime: <Button compact variant="plain" icon="search" title="Find a time" onPress={findTime} />,
     waitlist: draft.clientId && (
-      <Button compact variant="secondary" icon="hourglass-outline" title="Add to waitlist" onPress={wait} />
+      <Button variant="plain" icon="hourglass-outline" title="Add to waitlist" onPress={wait} />
     ),
   };
 }
