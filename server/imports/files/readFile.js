@@ -1,5 +1,5 @@
-import chardet from "chardet";
 import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 
 import { maskCardNumbers } from "../../../domain/core/cardNumbers.js";
 import { limits } from "../../../domain/core/limits.js";
@@ -14,6 +14,18 @@ import { rowReader } from "./readRows.js";
 
 const ROWS_IN_A_PART = 250;
 
+// What spreadsheets and phones save in. Among rarer encodings, a file with few accents is often guessed wrong.
+const DETECTION = {
+  maxBytes: limits.importBytes,
+  includeEncodings:
+    "utf-8 utf-16 utf-16le utf-16be cp1250 cp1251 cp1252 cp1253 cp1254 cp1255 cp1256 cp932 cp949 gb18030 big5".split(
+      " ",
+    ),
+};
+
+const otherFormat = () =>
+  unreadableFile("This is not a CSV, Excel, vCard or iCalendar file. Save the list as one of those.");
+
 function wrongKind(found, { kind }) {
   const message = `This looks like a file of ${layouts[found].noun}, not of ${layouts[kind].noun}.`;
   return Object.assign(fileFault("wrong_kind", message), { details: { kind: found } });
@@ -26,11 +38,11 @@ async function readSheets(bytes, options) {
   if (start === "\xd0\xcf\x11\xe0") {
     throw unreadableFile("This workbook has a password, or is in the old .xls format. Save it as .xlsx or CSV.");
   }
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  const { encoding } = chardet.detect(bytes, DETECTION);
+  if (!encoding) throw otherFormat();
+  const text = iconv.decode(bytes, encoding);
   const head = text.slice(0, 2000);
-  if (/^(%PDF|\x89PNG|\xff\xd8|GIF8|RIFF)/.test(start) || /^\s*(<[?!a-z]|\[?\s*\{)|\0[^]*\0[^]*\0/i.test(head)) {
-    throw unreadableFile("This is not a CSV, Excel, vCard or iCalendar file. Save the list as one of those.");
-  }
+  if (/^\s*(%PDF|<[?!a-z]|\[?\s*\{)/i.test(head)) throw otherFormat();
   const format = head.match(/^\s*BEGIN:(VCARD|VCALENDAR)/i)?.[1].toUpperCase();
   if (!format) return readCsv(text, options);
   const holds = format === "VCARD" ? "clients" : "appointments";

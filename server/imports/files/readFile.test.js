@@ -26,6 +26,16 @@ async function column(kind, fixed, header, field, cells, options) {
   return (await valuesIn(kind, file, options)).map((values) => values[field]);
 }
 
+test("a single accent is read rightly, however much plain text comes before it", async () => {
+  const plain = "Ann,she likes the chair in the corner and a coffee\n";
+  for (const rows of [1, 5000]) {
+    for (const encoding of ["utf-8", "windows-1252"]) {
+      const file = iconv.encode(`Name,Notes\n${plain.repeat(rows)}José,`, encoding);
+      assert.equal((await valuesIn("clients", file)).at(-1).name, "José", encoding);
+    }
+  }
+});
+
 test("a table gives the same rows however it is saved", async () => {
   const table = [
     ["Service", "Duration", "Price"],
