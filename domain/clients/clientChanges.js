@@ -53,7 +53,7 @@ export const clientChanges = {
     describe: ({ name }) => (name ? `Save client ${name}` : "Edit a client"),
     *apply(ctx, fields) {
       const before = yield* ctx.get("clients", fields.id);
-      const parsed = { ...fields, ...(yield* phoneFields(ctx, fields.phone)) };
+      const parsed = Object.assign({}, fields, yield* phoneFields(ctx, fields.phone));
       const client = yield* saveFields(ctx, "clients", parsed, { required: ["name"], defaults: newClientDefaults });
       yield* checkNewContact(ctx, before, client);
     },

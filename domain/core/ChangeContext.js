@@ -32,7 +32,8 @@ export class ChangeContext extends RecordReader {
 
   /** Stores a whole record. Read an existing one first, so that `before` is known. */
   put(kind, record) {
-    const after = { ...record, businessId: this.businessId, updatedAt: this.#latest(record.updatedAt) };
+    // V8 is slow to add fields to an object that starts with a spread.
+    const after = Object.assign({}, record, { businessId: this.businessId, updatedAt: this.#latest(record.updatedAt) });
     this.#write(kind, record.id, after);
     return after;
   }

@@ -9,7 +9,9 @@ export function* saveFields(ctx, kind, { id, ...fields }, { required = [], defau
   const existing = yield* ctx.get(kind, id);
   if (!existing) checkNewRecord(kind, id, fields, required);
 
-  const record = { ...(existing ?? { id, ...defaults, createdAt: ctx.at }), stamps: { ...existing?.stamps } };
+  const record = existing
+    ? { ...existing, stamps: { ...existing.stamps } }
+    : { id, ...defaults, createdAt: ctx.at, stamps: {} };
   const stamp = Date.parse(ctx.at);
   for (const [field, value] of Object.entries(fields)) {
     if (value === undefined || stamp < record.stamps[field]) continue;

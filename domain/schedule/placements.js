@@ -22,7 +22,7 @@ export function placeService(service, { start, end, ...rest }) {
   const until = end ?? addMinutes(start, termsOf(service, rest.staffId).durationMin);
   const { gapStartMin, gapMin, bufferMin } = service;
   const timing = { gapStartMin: gapStartMin ?? 0, gapMin: gapMin ?? 0, bufferMin: bufferMin ?? 0 };
-  return { ...rest, serviceId: service.id, start, end: until, ...timing };
+  return { start, end: until, ...rest, serviceId: service.id, ...timing };
 }
 
 /** In milliseconds. */

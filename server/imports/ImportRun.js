@@ -1,4 +1,7 @@
-import { deriveId } from "../../domain/core/ids.js";
+import { hash } from "node:crypto";
+
+import { v4 } from "uuid";
+
 import { fold } from "../../domain/core/search.js";
 import { pagesOf } from "../records/pagesOf.js";
 
@@ -47,6 +50,7 @@ export class ImportRun {
 
   /** A record's id follows from its row, so the same row finds it again, even after it is renamed, moved or merged. */
   idFor(kind, ...parts) {
-    return deriveId(this.business.id, "import", kind, JSON.stringify(parts));
+    // No phone derives these, so they can use Node's own hash, which is much cheaper than `deriveId`.
+    return v4({ random: hash("sha256", JSON.stringify([this.business.id, kind, parts]), "buffer") });
   }
 }

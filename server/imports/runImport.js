@@ -14,6 +14,18 @@ function* unpacked(parts) {
   while (parts.length) yield JSON.parse(inflateSync(parts.shift()));
 }
 
+/** A rule's writes are stored only once it ends, so until then the database need answer each look-up only once. */
+function* askingOnce(steps) {
+  const known = new Map();
+  let step = steps.next();
+  while (!step.done) {
+    const key = Object.values(step.value).join();
+    if (!known.has(key)) known.set(key, yield step.value);
+    step = steps.next(known.get(key));
+  }
+  return step.value;
+}
+
 const fieldsOf = (kind) =>
   Object.entries(layouts[kind].fields).map(([field, { label, many = false }]) => ({ field, label, many }));
 
@@ -42,9 +54,14 @@ export async function runImport(services, job, signal) {
   const isSheetGuessed = layout.sheets && !choices.sheet;
   const notices = isSheetGuessed ? [{ row: headerRow, reason: `Only the sheet "${layout.sheet}" was read.` }] : [];
 
-  async function record(trx, { counts, skipped, warnings }, added) {
+  function reportWith(counts) {
     const report = { ...job.report };
     for (const [name, count] of Object.entries(counts)) report[name] += count;
+    return report;
+  }
+
+  async function record(trx, { counts, skipped, warnings }, added) {
+    const report = reportWith(counts);
     if (!(await saveReport({ ...services, db: trx }, id, report))) job.stop();
     signal.throwIfAborted();
     await saveSlice(trx, id, report.done, {
@@ -57,6 +74,10 @@ export async function runImport(services, job, signal) {
   const rehearsal = new Rehearsal(services, actor);
   async function rehearse(rule, timed) {
     const outcome = await timed(() => rehearsal.run(rule));
+    signal.throwIfAborted();
+    // Counts alone are not worth a write to disk. The importer's pulse saves them.
+    if (![notices, outcome.skipped, outcome.warnings].some((reasons) => reasons.length))
+      return reportWith(outcome.counts);
     return db.transaction().execute((trx) => record(trx, outcome, null));
   }
 
@@ -75,7 +96,7 @@ export async function runImport(services, job, signal) {
 
   await inSlices(unpacked(parts), (rows, timed) =>
     job.inTurn(async () => {
-      job.report = await (preview ? rehearse : save)((ctx) => importRows(ctx, run, kind, rows), timed);
+      job.report = await (preview ? rehearse : save)((ctx) => askingOnce(importRows(ctx, run, kind, rows)), timed);
     }),
   );
   const found = preview && { samples: run.samples, unknown: [...run.unknown.values()], unnamed: [...run.unnamed] };

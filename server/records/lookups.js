@@ -84,7 +84,7 @@ function queryFor({ op, kind, key }) {
 /** Answers a RecordReader's look-ups from one business's rows. */
 export const answerFrom = (db, businessId) => async (lookup) => {
   const { op, kind, from } = lookup;
-  const values = { ...lookup, businessId, earliest: from - (kinds[kind].longest ?? LONG_SPAN) };
+  const values = { businessId, earliest: from - (kinds[kind].longest ?? LONG_SPAN), ...lookup };
   // PostgreSQL refuses a NUL in text, and no record has one in its id or keys.
   const possible = !`${businessId}${lookup.id}${lookup.value}`.includes("\0");
   const records = possible ? parsed(await queryFor(lookup)(db, values)) : [];

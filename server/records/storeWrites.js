@@ -24,7 +24,7 @@ export function* withReach(ctx, writes) {
     const { parent } = kinds[write.kind];
     const source = record && parent ? yield* ctx.get(parent.kind, record[parent.key]) : record;
     const reach = source ? reachOf(parent?.kind ?? write.kind, source) : { viewers: "", agesAt: null };
-    placed.push({ ...write, ...reach });
+    placed.push(Object.assign(reach, write));
   }
   return placed;
 }

@@ -55,6 +55,8 @@ export function readCalendar(text, { business, now }) {
   const parsed = ICAL.parse(lines.map((line) => line.trimEnd()).join("\r\n"));
   const parts = (typeof parsed[0] === "string" ? [parsed] : parsed).flatMap(([, , components]) => components);
   const named = (wanted) => parts.filter(([name]) => name === wanted).map((part) => new ICAL.Component(part));
+  // The library keeps zones for the whole process, and an earlier file's must not be taken for this one's.
+  ICAL.TimezoneService.reset();
   for (const zone of named("vtimezone")) {
     if (!isTimeZone(zone.getFirstPropertyValue("tzid"))) ICAL.TimezoneService.register(zone);
   }

@@ -41,16 +41,15 @@ function readRow({ row, cells, skip }, columns, { width, hasNotes, isExact }) {
   const read = { row, values: {}, warnings: [], asides: [] };
   const warn = (reason) => void read.warnings.push(reason);
   for (const column of columns) {
-    const { at, label, type, header } = column;
+    const { at, label, type, header, fault } = column;
     const text = textIn(cells[at], type, isExact);
     if (!text) continue;
-    const fault = `The ${label.toLowerCase()} could not be read.`;
     const setAside = (part, advice) => {
       read.asides.push(`${header || label}: ${maskCardNumbers(part)}`);
       warn([fault, advice, hasNotes && "What the file says is kept in the notes."].filter(Boolean).join(" "));
     };
     try {
-      const value = cellReaders[type](text, { ...column.context, warn, setAside });
+      const value = cellReaders[type](text, { warn, setAside, ...column.context });
       const name = /mobile|cell|iphone/i.test(cells[column.labelAt]) ? "mobile" : column.name;
       read.values[name] = column.many
         ? (read.values[name] ?? []).concat(column.prefix ? column.prefix + value : value)
@@ -75,12 +74,13 @@ export function rowReader({ headers, rows, isExact }, matched, options) {
   const { fields } = layouts[options.kind];
   const columns = matched.flatMap((name, at) => {
     if (!name) return [];
-    const [header, { type }] = [headers[at], fields[name]];
+    const [header, { type, label }] = [headers[at], fields[name]];
     return {
       ...fields[name],
       name,
       at,
       header,
+      fault: `The ${label.toLowerCase()} could not be read.`,
       labelAt: name === "phone" && matched[at - 1] === "phoneLabel" ? at - 1 : undefined,
       // A birthday that is put in the notes should say that it is one.
       prefix: type === "notes" && header && !/not[aei]|memo|comment|remark/i.test(header) ? `${header}: ` : "",

@@ -53,7 +53,11 @@ function tiesIn({ values: { ownId, source, visitRef, seriesRef, repeatWeeks, occ
 function* twinOf(db, { values, run }, appointment) {
   const start = toMs(appointment.start);
   const standsAlone = values.ownId || values.ref || !appointment.clientId;
-  return (yield* db.during("appointments", start, start + 1)).find(
+  // A client's own are read anyway, to count their visits.
+  const others = yield* appointment.clientId
+    ? db.find("appointments", "clientId", appointment.clientId)
+    : db.during("appointments", start, start + 1);
+  return others.find(
     (other) =>
       ["start", "clientId", "serviceId", "staffId"].every((field) => other[field] === appointment[field]) &&
       isCancelled(other) === isCancelled(appointment) &&
@@ -119,6 +123,8 @@ export const appointmentRule = {
     const status = statusOf(row, placement, ctx.now);
     const note = notesOf(row, row.title && !(client && row.values.service) ? [row.title] : []);
     const wanted = {
+      createdAt: ctx.at,
+      timeSetAt: ctx.at,
       ...newAppointmentDefaults,
       ...tiesIn(row),
       ...placement,
@@ -126,8 +132,6 @@ export const appointmentRule = {
       ...(status === "cancelled" && { cancelReason: values.cancelReason ?? null }),
       ...(status === "completed" && { completedAt: ctx.at }),
       status,
-      createdAt: ctx.at,
-      timeSetAt: ctx.at,
     };
     checkLength(wanted);
     const twin = yield* twinOf(ctx, row, wanted);

@@ -57,12 +57,12 @@ export const clientRule = {
     if (!person) throw invalid("It has no name, and no phone or email that can be read.");
     const { alert, tags, marketing, rebookAfterDays, archived } = row.values;
     const fields = {
-      ...person.fields,
       notes: notesOf(row, person.others),
       alert,
       tags: tags?.slice(0, limits.tagsPerClient),
       marketingOptIn: marketing?.every((answer) => answer === true),
       rebookAfterDays,
+      ...person.fields,
     };
 
     const found = yield* findClient(ctx, row, person);

@@ -45,14 +45,15 @@ export function* importRows(ctx, run, kind, rows) {
   const counts = { done: rows.length, added: 0, updated: 0, unchanged: 0, newClients: 0 };
   const [skipped, warnings, visits] = [[], [], new Map()];
 
-  function* importRow({ row, skip, ...read }) {
+  function* importRow(read) {
+    const { row, skip } = read;
     if (skip) throw invalid(skip);
     const said = [...new Set(read.warnings)].map((reason) => ({ row, reason }));
     const warn = (reason, about = row) => said.push({ row: about, reason });
     let visit;
     const addVisit = (appointment) => (visit = appointment);
     const { result: record, writes } = yield* allOrNothing(ctx, (draft) =>
-      apply(draft, { ...read, row, run, warn, addVisit }),
+      apply(draft, { run, warn, addVisit, ...read }),
     );
 
     if (visit) {

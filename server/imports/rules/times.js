@@ -12,7 +12,7 @@ export const instantOf = ({ date, minutes, offsetMin }, { timeZone }) =>
 
 /** A row's `{ start, end }`, however its columns share them out. It has no end if the file gives no length. */
 export function timesIn({ values: { date, start, end, durationMin }, run: { business } }) {
-  const from = { ...date, ...start };
+  const from = Object.assign({}, date, start);
   if (!from.date) throw invalid("It has no date.");
   if (from.minutes === undefined) throw invalid("It has no time of day. All-day events are not appointments.");
   const begins = instantOf(from, business);
