@@ -1,4 +1,4 @@
-import iconv from "iconv-lite";
+import { legacyHookDecode as toText } from "@exodus/bytes/encoding.js";
 import { chardet } from "jschardet";
 
 import { maskCardNumbers } from "../../../domain/core/cardNumbers.js";
@@ -17,10 +17,9 @@ const ROWS_IN_A_PART = 250;
 // What spreadsheets and phones save in. Among rarer encodings, a file with few accents is often guessed wrong.
 const DETECTION = {
   maxBytes: limits.importBytes,
-  includeEncodings:
-    "utf-8 utf-16 utf-16le utf-16be cp1250 cp1251 cp1252 cp1253 cp1254 cp1255 cp1256 cp932 cp949 gb18030 big5".split(
-      " ",
-    ),
+  includeEncodings: "utf-8 utf-16 cp1250 cp1251 cp1252 cp1253 cp1254 cp1255 cp1256 shift_jis euc-kr gb18030 big5".split(
+    " ",
+  ),
 };
 
 const otherFormat = () =>
@@ -40,7 +39,7 @@ async function readSheets(bytes, options) {
   }
   const { encoding } = chardet.detect(bytes, DETECTION);
   if (!encoding) throw otherFormat();
-  const text = iconv.decode(bytes, encoding);
+  const text = toText(bytes, encoding);
   const head = text.slice(0, 2000);
   if (/^\s*(%PDF|<[?!a-z]|\[?\s*\{)/i.test(head)) throw otherFormat();
   const format = head.match(/^\s*BEGIN:(VCARD|VCALENDAR)/i)?.[1].toUpperCase();

@@ -56,6 +56,7 @@ test("a table gives the same rows however it is saved", async () => {
     "a repeated header": csv({}, [table[0], table[1], table[0], table[2]]),
     "a byte-order mark": `\ufeff${clean}`,
     "UTF-16": iconv.encode(clean, "utf-16"),
+    "big-endian UTF-16": iconv.encode(`\ufeff${clean}`, "utf-16be"),
     "Windows-1252": iconv.encode(clean, "windows-1252"),
     "decomposed accents": clean.normalize("NFD"),
     "a second sheet": workbookOf({

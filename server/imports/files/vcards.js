@@ -1,5 +1,5 @@
 import ICAL from "ical.js";
-import iconv from "iconv-lite";
+import { legacyHookDecode as toText } from "@exodus/bytes/encoding.js";
 import { decode } from "libqp";
 
 import { limits } from "../../../domain/core/limits.js";
@@ -14,7 +14,7 @@ function modernLine(line) {
   const [, name, parameters = "", value] = line.match(WANTED) ?? [];
   if (!name || /fax|pager/i.test(parameters)) return [];
   const charset = parameters.match(/charset=([\w-]+)/i)?.[1] ?? "utf-8";
-  const text = /quoted-printable/i.test(parameters) ? iconv.decode(decode(value), charset) : value;
+  const text = /quoted-printable/i.test(parameters) ? toText(decode(value), charset) : value;
   return `${/cell|mobile|iphone/i.test(parameters) && /tel/i.test(name) ? "X-MOBILE" : name}:${text.replace(/\r?\n/g, "\\n")}`;
 }
 
