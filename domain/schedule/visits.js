@@ -31,14 +31,14 @@ export function* clientWithVisits(db, clientId) {
 }
 
 /** Moves a client's figures by the difference that `write` makes, since a phone holds only part of their history. */
-export function* countingVisits(ctx, clientId, write) {
+export function* countingVisits(ctx, clientId, write, figuresOf = visitFigures) {
   const before = yield* ctx.get("clients", clientId);
-  const was = before && (yield* visitFigures(ctx, before));
+  const was = before && (yield* figuresOf(ctx, before));
   const written = write(before);
   if (!before) return written;
 
   const client = yield* ctx.get("clients", clientId);
-  const is = yield* visitFigures(ctx, client);
+  const is = yield* figuresOf(ctx, client);
   const count = (field) => Math.max(0, (client[field] ?? was[field]) + is[field] - was[field]);
   const unseenVisit = client.lastVisitAt !== was.lastVisitAt && client.lastVisitAt <= ctx.now && client.lastVisitAt;
   ctx.put("clients", {

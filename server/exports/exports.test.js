@@ -53,7 +53,7 @@ async function assertMovesWhole(source, kinds) {
   for (const kind of kinds) {
     const [file, rows] = [await exportBytes(source, kind), await exportRows(source, kind)];
     assert.ok(rows.length > 0, kind);
-    const [moved, back] = await Promise.all([importFile(twin, kind, file), importFile(source, kind, file)]);
+    const [moved, back] = [await importFile(twin, kind, file), await importFile(source, kind, file)];
     assert.deepEqual(
       [moved.error, moved.skipped, moved.added, moved.newClients],
       [undefined, [], rows.length, 0],

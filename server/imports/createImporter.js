@@ -43,6 +43,11 @@ export function createImporter(services) {
       return id;
     },
 
+    /** Stops a dropped preview at once if it runs here, so that the next need not wait. Elsewhere its pulse does. */
+    drop(id) {
+      for (const job of running.keys()) if (job.id === id) job.stop();
+    },
+
     async stop() {
       for (const job of running.keys()) job.stop();
       await Promise.all(running.values());

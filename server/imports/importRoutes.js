@@ -72,6 +72,7 @@ export function importRoutes(app, services) {
     const { id: importId, kind, name, preview, startedAt, ...report } = await importOf(request);
     if (preview) {
       await dropPreviews(db, "id", "=", importId);
+      importer.drop(importId);
       return { removed: 0, kept: 0 };
     }
     if (report.state === "running")

@@ -8,7 +8,7 @@ import { spawnOnTestDatabase } from "../testing/spawnOnTestDatabase.js";
 import { startSalonOnClock } from "../testing/startSalonOnClock.js";
 import { startTestServer } from "../testing/startTestServer.js";
 import { newId } from "../testing/testClient.js";
-import { caseFile, importFile, reportWhen, sendFile, takeBackAs } from "./testing/importing.js";
+import { caseFile, importFile, reportWhen, sendFile, table, takeBackAs } from "./testing/importing.js";
 
 const NOW = toMs("2027-01-06T15:00:00Z");
 const server = await startTestServer({ now: () => NOW });
@@ -24,8 +24,6 @@ const rowsOf = (reasons) => reasons.map(({ row }) => row);
 /** `[added, updated, unchanged, skipped rows, warned rows]` */
 const countsOf = ({ added, updated, unchanged, skipped, warnings, error }) =>
   error ?? [added, updated, unchanged, rowsOf(skipped), rowsOf(warnings)];
-const table = async (user, kind, ...fields) =>
-  (await user.records(kind)).map((record) => fields.map((field) => record[field] ?? null)).sort();
 const named = async (user, kind, name) => (await user.records(kind)).find((record) => record.name === name);
 
 /** Previews a case, imports it, and imports it again. Gives the real import's report. */

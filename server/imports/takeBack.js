@@ -4,6 +4,7 @@ import { ANY_ID } from "../../domain/core/ids.js";
 import { countingVisits } from "../../domain/schedule/visits.js";
 import { givingWay } from "../giveWay.js";
 import { slicesOf } from "./importLog.js";
+import { countingVisitsOn } from "./rules/regulars.js";
 import { inSlices } from "./slices.js";
 
 // What names another record goes first, so that it does not count as a use of that one.
@@ -54,11 +55,16 @@ function* removeUnused(ctx, added, used) {
     const isKept = used.has(id) || fingerprintOf(kind, record) !== fingerprint;
     counts[isKept ? "kept" : "removed"] += 1;
     if (isKept) continue;
-    if (kind === "appointments") visits.set(record.clientId, [...(visits.get(record.clientId) ?? []), id]);
+    if (kind === "appointments") visits.set(record.clientId, [...(visits.get(record.clientId) ?? []), record]);
     else ctx.remove(kind, id);
   }
-  for (const [clientId, ids] of visits) {
-    yield* countingVisits(ctx, clientId, () => ids.forEach((id) => ctx.remove("appointments", id)));
+  for (const [clientId, theirs] of visits) {
+    const remove = () => theirs.forEach(({ id }) => ctx.remove("appointments", id));
+    const client = yield* ctx.get("clients", clientId);
+    // Only the whole history shows which visit came before the last.
+    const keepsLast =
+      client && theirs.every(({ status, start }) => status !== "completed" || start < client.lastVisitAt);
+    yield* keepsLast ? countingVisitsOn(ctx, client, theirs, remove) : countingVisits(ctx, clientId, remove);
   }
   return counts;
 }

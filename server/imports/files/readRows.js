@@ -83,7 +83,8 @@ export function rowReader({ headers, rows, isExact }, matched, options) {
       fault: `The ${label.toLowerCase()} could not be read.`,
       labelAt: name === "phone" && matched[at - 1] === "phoneLabel" ? at - 1 : undefined,
       // A birthday that is put in the notes should say that it is one.
-      prefix: type === "notes" && header && !/not[aei]|memo|comment|remark/i.test(header) ? `${header}: ` : "",
+      prefix:
+        type === "notes" && header && !/not[aei]|memo|comment|remark|description/i.test(header) ? `${header}: ` : "",
       context: { business: options.business, header, ...habitsOf(type, rows, at, options) },
     };
   });

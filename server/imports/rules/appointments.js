@@ -13,10 +13,15 @@ import { formatDay, formatTimeRange } from "../../../domain/time/format.js";
 import { minutesBetween, toMs } from "../../../domain/time/units.js";
 import { memberAndServiceFor, namesInTitle } from "./matching.js";
 import { notesOf } from "./notes.js";
-import { clientOf, personIn } from "./people.js";
+import { clientOf, hasContact, personIn } from "./people.js";
+import { isRegular } from "./regulars.js";
 import { timesIn } from "./times.js";
 
 const isCancelled = ({ status }) => status === "cancelled";
+
+/** Other products write this in place of a client's name. Our own export leaves it empty. */
+const isWalkIn = (person, { ownId }) =>
+  person && !ownId && !hasContact(person.contact) && /^walk ?in( client| customer)?$/.test(fold(person.fields.name));
 
 /** What has passed is history. Our own export already says just what happened. */
 function statusOf({ values: { status = "confirmed", ownId }, warn }, { start, end }, now) {
@@ -50,11 +55,11 @@ function tiesIn({ values: { ownId, source, visitRef, seriesRef, repeatWeeks, occ
 }
 
 /** The same booking, made by hand or from another file. Rows with ids of their own are never each other's twins. */
-function* twinOf(db, { values, run }, appointment) {
+function* twinOf(db, { values, run }, appointment, client) {
   const start = toMs(appointment.start);
   const standsAlone = values.ownId || values.ref || !appointment.clientId;
-  // A client's own are read anyway, to count their visits.
-  const others = yield* appointment.clientId
+  // A short history is read anyway, to count its visits.
+  const others = yield* client && !isRegular(client)
     ? db.find("appointments", "clientId", appointment.clientId)
     : db.during("appointments", start, start + 1);
   return others.find(
@@ -118,7 +123,8 @@ export const appointmentRule = {
     const row = yield* withTitle(ctx, read);
     const terms = { durationMin: times.end && minutesBetween(times.start, times.end), priceCents: values.priceCents };
     const { member, service } = yield* memberAndServiceFor(ctx, row, terms);
-    const client = yield* clientOf(ctx, row, { mayAdd: row.mayAdd, person: person ?? personIn(row) });
+    const named = person ?? personIn(row);
+    const client = isWalkIn(named, values) ? null : yield* clientOf(ctx, row, { mayAdd: row.mayAdd, person: named });
     const placement = placeService(service, { id, clientId: client?.id ?? null, staffId: member.id, ...times });
     const status = statusOf(row, placement, ctx.now);
     const note = notesOf(row, row.title && !(client && row.values.service) ? [row.title] : []);
@@ -134,7 +140,7 @@ export const appointmentRule = {
       status,
     };
     checkLength(wanted);
-    const twin = yield* twinOf(ctx, row, wanted);
+    const twin = yield* twinOf(ctx, row, wanted, client);
     if (twin) return twin;
 
     let appointment = yield* priced(ctx, row, wanted, service);

@@ -56,11 +56,12 @@ export const clientRule = {
     const person = personIn(row);
     if (!person) throw invalid("It has no name, and no phone or email that can be read.");
     const { alert, tags, marketing, rebookAfterDays, archived } = row.values;
+    const hasUnsubscribed = marketing?.includes("unsubscribed") || row.values.unsubscribed?.includes(true);
     const fields = {
       notes: notesOf(row, person.others),
       alert,
       tags: tags?.slice(0, limits.tagsPerClient),
-      marketingOptIn: marketing?.every((answer) => answer === true),
+      marketingOptIn: marketing?.every((answer) => answer === true && !hasUnsubscribed),
       rebookAfterDays,
       ...person.fields,
     };
@@ -74,7 +75,7 @@ export const clientRule = {
     if (lastVisitAt) ctx.put("clients", { ...client, lastVisitAt });
     // Consent that was given here may be newer than the file.
     const hasChosenHere = client.unsubscribedAt || (client.marketingOptIn && !row.run.addedIds.has(client.id));
-    if (marketing?.includes("unsubscribed") && !hasChosenHere) yield* setConsent(ctx, client.id, false);
+    if (hasUnsubscribed && !hasChosenHere) yield* setConsent(ctx, client.id, false);
     return yield* ctx.get("clients", client.id);
   },
 

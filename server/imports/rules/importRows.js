@@ -1,10 +1,10 @@
 import { ChangeContext } from "../../../domain/core/ChangeContext.js";
 import { invalid, Refusal } from "../../../domain/core/refusal.js";
-import { countingVisits } from "../../../domain/schedule/visits.js";
 import { appointmentRule } from "./appointments.js";
 import { giftCardRule, packageRule } from "./balances.js";
 import { productRule, serviceRule } from "./catalogue.js";
 import { clientRule } from "./clients.js";
+import { countingVisitsOn } from "./regulars.js";
 
 const SAMPLES = 3;
 
@@ -84,9 +84,10 @@ export function* importRows(ctx, run, kind, rows) {
       skipped.push({ row: row.row, reason: error.message });
     }
   }
-  // Counting reads a client's whole history, so it is done once for all of their rows.
+  // Counting reads a client's history, so it is done once for all of their rows.
   for (const [clientId, theirs] of visits) {
-    yield* countingVisits(ctx, clientId, () => theirs.forEach((visit) => ctx.put("appointments", visit)));
+    const client = yield* ctx.need("clients", clientId);
+    yield* countingVisitsOn(ctx, client, theirs, () => theirs.forEach((visit) => ctx.put("appointments", visit)));
   }
   return { counts, skipped, warnings };
 }

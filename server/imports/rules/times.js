@@ -11,18 +11,21 @@ export const instantOf = ({ date, minutes, offsetMin }, { timeZone }) =>
   );
 
 /** A row's `{ start, end }`, however its columns share them out. It has no end if the file gives no length. */
-export function timesIn({ values: { date, start, end, durationMin }, run: { business } }) {
-  const from = Object.assign({}, date, start);
+export function timesIn({ values, run: { business } }) {
+  const { date, start, endDate, durationMin } = values;
+  if (values.isAllDay) throw invalid("All-day events are not appointments.");
+  const [from, end] = [Object.assign({}, date, start), Object.assign({}, endDate, values.end)];
   if (!from.date) throw invalid("It has no date.");
   if (from.minutes === undefined) throw invalid("It has no time of day. All-day events are not appointments.");
   const begins = instantOf(from, business);
-  const until = { ...from, minutes: from.untilMinutes, ...(end?.date && { offsetMin: undefined }), ...end };
+  const offsetMin = values.end?.date || endDate?.minutes !== undefined ? undefined : from.offsetMin;
+  const until = { date: from.date, minutes: from.untilMinutes, offsetMin, ...end };
   if (until.minutes === undefined)
     return {
       start: begins,
       end: durationMin ? addMinutes(begins, Math.min(durationMin, 2 * MINUTES_PER_DAY)) : undefined,
     };
-  const isNextDay = !end?.date && until.minutes + MINUTES_PER_DAY - from.minutes <= LONGEST_OVERNIGHT;
+  const isNextDay = !end.date && until.minutes + MINUTES_PER_DAY - from.minutes <= LONGEST_OVERNIGHT;
   return {
     start: begins,
     end: instantOf({ ...until, minutes: until.minutes + (isNextDay ? MINUTES_PER_DAY : 0) }, business),

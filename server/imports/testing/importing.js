@@ -30,6 +30,10 @@ export async function importFile(user, ...request) {
   return reportWhen(user, body.id);
 }
 
+/** Some fields of each record of a kind, sorted. */
+export const table = async (user, kind, ...fields) =>
+  (await user.records(kind)).map((record) => fields.map((field) => record[field] ?? null)).sort();
+
 export const takeBackAs = (server, { token }, { id }) =>
   server.request("DELETE", `/imports/${id}`, undefined, { token });
 
