@@ -23,7 +23,7 @@ function takeProcess() {
   clearTimeout(timer);
   if (child?.connected) return child;
   return fork(new URL("./readingProcess.js", import.meta.url), {
-    execArgv: [`--max-old-space-size=${MOST_MEGABYTES}`, "--max-semi-space-size=4"],
+    execArgv: [`--max-old-space-size=${MOST_MEGABYTES}`, "--max-semi-space-size=4", "--heap-growing-percent=50"],
     serialization: "advanced",
     stdio: ["ignore", "ignore", "ignore", "ipc"],
   });
