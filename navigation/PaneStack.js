@@ -1,5 +1,5 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { Dimensions, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import EmptyState from "../components/EmptyState.js";
@@ -22,13 +22,15 @@ const MARGINS = {
 function Pane({ place, left, width, isDesk, isFirst, hidden, children }) {
   const isSide = place === "panel" || place === "detail";
   const pane = useMemo(() => ({ place, width, isDesk, isSide, isFirst }), [place, width, isDesk, isSide, isFirst]);
+  // A panel is drawn first, over the diary, which then narrows to make room.
+  const lagging = useDeferredValue(pane);
   return (
     <View
       aria-hidden={hidden}
       collapsable={false}
       style={[styles.pane, isSide && styles.divided, hidden && styles.hidden, { left, width }]}
     >
-      <PaneContext value={pane}>{children}</PaneContext>
+      <PaneContext value={place === "main" ? lagging : pane}>{children}</PaneContext>
     </View>
   );
 }

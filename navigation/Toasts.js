@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
@@ -26,7 +27,8 @@ const toastOptions = {
 export default function Toasts() {
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const overSchedule = useStore(shownDate, (shown) => shown.inView);
+  // A toast that changes place is mounted afresh, which can wait for the new screen.
+  const overSchedule = useDeferredValue(useStore(shownDate, (shown) => shown.inView));
   const foot = bottom + (width >= layout.deskFrom ? space.section : BOTTOM_BAR_HEIGHT);
   return (
     <Toaster

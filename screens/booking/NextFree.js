@@ -95,8 +95,7 @@ export default function NextFree({
       {children}
       {openings?.length ? (
         <ChipStrip {...strip.props} label="Free times">
-          {openings.slice(0, inSight).map(timeChip)}
-          <OutOfSight>{openings.slice(inSight).map(timeChip)}</OutOfSight>
+          <OutOfSight from={inSight}>{openings.map(timeChip)}</OutOfSight>
         </ChipStrip>
       ) : (
         <Text variant="caption" style={styles.none}>

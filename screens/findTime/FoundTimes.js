@@ -3,16 +3,20 @@ import { useState } from "react";
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import Icon from "../../components/Icon.js";
+import OutOfSight from "../../components/OutOfSight.js";
 import Text from "../../components/Text.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { tones } from "../../theme/index.js";
 import DayTimes, { SNUG_ICON } from "./DayTimes.js";
 import { useFoundDays } from "./useFoundDays.js";
 
 const DAYS_AT_ONCE = 4;
+const DAYS_ON_A_PHONE = 2;
 
 export default function FoundTimes({ wish, onPick, onWait }) {
   const [wanted, setWanted] = useState(DAYS_AT_ONCE);
   const { days, done, more } = useFoundDays(wish, wanted);
+  const inSight = useIsWide() ? DAYS_AT_ONCE : DAYS_ON_A_PHONE;
   const waitlist = onWait && { icon: "hourglass-outline", title: "Add to waitlist", onPress: onWait };
 
   if (done && !days.length) {
@@ -30,9 +34,11 @@ export default function FoundTimes({ wish, onPick, onWait }) {
           <Icon name={SNUG_ICON} size={12} color={tones.success.text} /> leaves no dead gap in the schedule
         </Text>
       )}
-      {days.map((day) => (
-        <DayTimes key={day.date} {...day} onPick={onPick} />
-      ))}
+      <OutOfSight from={inSight}>
+        {days.map((day) => (
+          <DayTimes key={day.date} {...day} onPick={onPick} />
+        ))}
+      </OutOfSight>
       {!done && (
         <Text variant="caption" center role="status">
           Looking…
