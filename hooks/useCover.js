@@ -1,4 +1,4 @@
-import { createContext, useContext, useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
 import { createStore } from "zustand/vanilla";
 
 /** Each screen gives a cover to what is inside it, and a view may give another. Outside any screen, nothing covers. */
@@ -15,6 +15,7 @@ export function useIsCovered() {
 /** A store that follows `value`, so that a cover built on it keeps its identity. */
 export function useFollowingStore(value) {
   const [store] = useState(() => createStore(() => value));
-  useLayoutEffect(() => store.setState(value, true), [store, value]);
+  // Not a layout effect: the queries beneath must have their new arguments first, or they would also run with the old.
+  useEffect(() => store.setState(value, true), [store, value]);
   return store;
 }

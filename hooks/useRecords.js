@@ -1,14 +1,27 @@
 import { useMemo, useSyncExternalStore } from "react";
+import { createStore } from "zustand/vanilla";
 
 import { phone } from "../store/phone.js";
 import { stopAll } from "../utils/stopAll.js";
 import { useCover } from "./useCover.js";
 
+const saves = createStore(() => 0);
+
+/** Screens keep what they show until `work` ends, so that a form which saves and closes is not first drawn again. */
+export async function drawnAfter(work) {
+  saves.setState((count) => count + 1);
+  try {
+    await work();
+  } finally {
+    saves.setState((count) => count - 1);
+  }
+}
+
 /** A screen that another covers keeps what it last showed, and catches up when it is in front again. */
 function watchWhileInFront(cover, query, args) {
   return {
-    getResult: phone.watch(query, args, cover.isCovered),
-    subscribe: (onChange) => stopAll([phone.state.subscribe(onChange), cover.subscribe(onChange)]),
+    getResult: phone.watch(query, args, () => saves.getState() > 0 || cover.isCovered()),
+    subscribe: (onChange) => stopAll([phone.state, cover, saves].map((source) => source.subscribe(onChange))),
   };
 }
 

@@ -6,7 +6,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useBusiness, useMe } from "../../hooks/useBusiness.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useMay } from "../../hooks/usePhoneState.js";
-import { useQuery } from "../../hooks/useRecords.js";
+import { drawnAfter, useQuery } from "../../hooks/useRecords.js";
 import { phone } from "../../store/phone.js";
 import { afterPaint } from "../../utils/afterPaint.js";
 
@@ -26,8 +26,10 @@ export function useSaveProposal(onSaved, send = dispatch) {
   const business = useBusiness();
   return useAction(async (proposal) => {
     const review = phone.read(reviewProposal, proposal, phone.now());
-    await send(proposal);
-    onSaved?.(review.lead);
+    await drawnAfter(async () => {
+      await send(proposal);
+      onSaved?.(review.lead);
+    });
     if (review.lead) afterPaint(() => toast.success(actOf(proposal, review).done(review, business)));
   });
 }
