@@ -17,10 +17,12 @@ const ROWS_IN_A_PART = 250;
 // What spreadsheets and phones save in. Among rarer encodings, a file with few accents is often guessed wrong.
 const DETECTION = {
   maxBytes: limits.importBytes,
-  includeEncodings: "utf-8 utf-16 cp1250 cp1251 cp1252 cp1253 cp1254 cp1255 cp1256 shift_jis euc-kr gb18030 big5".split(
-    " ",
-  ),
+  includeEncodings: [
+    ..."utf-8 utf-16 cp1250 cp1251 cp1252 cp1253 cp1254 cp1255 cp1256 shift_jis euc-kr gb18030 big5".split(" "),
+    ...["mac-roman", "utf-16-le", "utf-16-be"],
+  ],
 };
+const DECODER_NAMES = { MacRoman: "macintosh", "utf-16-le": "utf-16le", "utf-16-be": "utf-16be" };
 
 const otherFormat = () =>
   unreadableFile("This is not a CSV, Excel, vCard or iCalendar file. Save the list as one of those.");
@@ -39,7 +41,7 @@ async function readSheets(bytes, options) {
   }
   const { encoding } = chardet.detect(bytes, DETECTION);
   if (!encoding) throw otherFormat();
-  const text = toText(bytes, encoding);
+  const text = toText(bytes, DECODER_NAMES[encoding] ?? encoding);
   const head = text.slice(0, 2000);
   if (/^\s*(%PDF|<[?!a-z]|\[?\s*\{)/i.test(head)) throw otherFormat();
   const format = head.match(/^\s*BEGIN:(VCARD|VCALENDAR)/i)?.[1].toUpperCase();

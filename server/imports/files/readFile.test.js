@@ -58,6 +58,9 @@ test("a table gives the same rows however it is saved", async () => {
     "UTF-16": iconv.encode(clean, "utf-16"),
     "big-endian UTF-16": iconv.encode(`\ufeff${clean}`, "utf-16be"),
     "Windows-1252": iconv.encode(clean, "windows-1252"),
+    "UTF-16 with no mark": iconv.encode(clean, "utf-16le"),
+    "big-endian UTF-16 with no mark": iconv.encode(clean, "utf-16be"),
+    "Excel on a Mac": iconv.encode(clean, "macintosh"),
     "decomposed accents": clean.normalize("NFD"),
     "a second sheet": workbookOf({
       Empty: [],
