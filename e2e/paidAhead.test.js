@@ -94,6 +94,13 @@ journey("a practice card settles a sale in one go, and leaves its deposit unspen
   await app.see("80%");
   await tapAll(app, "Back", "Charge $54.00");
   await app.see("Paid in full");
+
+  const appointment = await bookTomorrow(salon, { clientId: (await salon.addClient({ name: "Kim" })).id });
+  await app.goTo(`Appointment?id=${appointment.id}`);
+  await tapAll(app, "Take a deposit", "In full", "Card reader");
+  await app.see("A practice payment cannot pay for a deposit");
+  assert.equal(await app.page.getByText("Try again").count(), 0);
+  await app.tap("Pay another way");
   assert.equal((await salon.owner.record("clients", clientId)).creditCents, 3000);
 });
 

@@ -31,7 +31,8 @@ function Payment({ navigation, params, details, view: ownView }) {
   const money = useMoney();
   const { paired } = useReaderState();
   const returnToSale = useReturnToSale(saleId);
-  const [error, setError] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const { error, code } = failure && failure.readerId === paired?.id ? failure : {};
 
   const elsewhere = details.pending && (!ownView || ownView.phase === "ended");
   const view = elsewhere ? { phase: "unresolved", attempt: attemptOfPayment(details.pending) } : ownView;
@@ -44,11 +45,11 @@ function Payment({ navigation, params, details, view: ownView }) {
 
   const [charge] = useAction(
     () => {
-      setError(null);
+      setFailure(null);
       cardDesk.dismiss(saleId);
       return cardDesk.charge({ saleId, amountCents });
     },
-    (problem) => setError(messageOf(problem)),
+    (problem) => setFailure({ error: messageOf(problem), code: problem.code, readerId: paired?.id }),
   );
 
   // Only arriving from Checkout starts a charge. The mark in the address stops a reload from starting another.
@@ -69,6 +70,8 @@ function Payment({ navigation, params, details, view: ownView }) {
   function actions() {
     if (underWay) return <AttemptActions view={view} />;
     if (approved || !payable) return <Button title={payable ? "Take the rest" : "Continue"} onPress={returnToSale} />;
+    // This reader would only be refused again.
+    if (code === "practice_mixed") return <Button title="Pay another way" onPress={returnToSale} />;
     return (
       <>
         {paired ? (
