@@ -229,3 +229,27 @@ journey(
     );
   },
 );
+
+journey("Undo brings back a double-booking, but not over a newer booking", async ({ server, open }) => {
+  const salon = await openTomorrow(server);
+  await salon.book("10:00");
+  const { id } = await salon.book("10:15", { override: true });
+  const app = await open({ as: salon.owner, path: `/app/Appointment?id=${id}` });
+  async function cancel() {
+    for (const name of ["Cancel", "Cancel appointment"]) await app.tap(name);
+    await appointmentsOnce(salon, ([, second]) => second.status === "cancelled");
+  }
+
+  await cancel();
+  await app.tap("Undo");
+  const [, restored] = await appointmentsOnce(salon, ([, second]) => second.status === "confirmed");
+  assert.equal(restored.override, true);
+
+  await cancel();
+  await salon.book("10:30", { override: true });
+  await salon.owner.change("appointment.save", { id, note: "Given away" });
+  await app.see("Given away");
+  await app.tap("Undo");
+  await app.see("Ana is already booked");
+  assert.equal((await salon.appointments())[1].status, "cancelled");
+});

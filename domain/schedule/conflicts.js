@@ -135,6 +135,12 @@ export function* isDoubleBooked(db, appointment) {
   return hasConflict(yield* findRoom(db, appointment, { onlyId: appointment.resourceId }));
 }
 
+/** The ids of the appointments that these already share their time with. */
+export function* doubleBookedWith(db, appointments, now) {
+  const conflicts = (yield* findConflicts(db, appointments, now)).flatMap((check) => check.conflicts);
+  return conflicts.filter(({ kind }) => kind === "appointments").map(({ record }) => record.id);
+}
+
 /** "Ana is already booked on Tue 12 January, 1:00 pm." */
 export const describeClash = ({ headline, placement }, business) =>
   `${headline} on ${formatDayAndTime(placement.start, business)}.`;
