@@ -22,15 +22,16 @@ const MARGINS = {
 function Pane({ place, left, width, isDesk, isFirst, hidden, children }) {
   const isSide = place === "panel" || place === "detail";
   const pane = useMemo(() => ({ place, width, isDesk, isSide, isFirst }), [place, width, isDesk, isSide, isFirst]);
-  // A panel is drawn first, over the diary, which then narrows to make room.
+  // A panel comes or goes first, and the diary then takes its new width.
   const lagging = useDeferredValue(pane);
+  const lags = place === "main" || (place === "whole" && lagging.place === "main");
   return (
     <View
       aria-hidden={hidden}
       collapsable={false}
       style={[styles.pane, isSide && styles.divided, hidden && styles.hidden, { left, width }]}
     >
-      <PaneContext value={place === "main" ? lagging : pane}>{children}</PaneContext>
+      <PaneContext value={lags ? lagging : pane}>{children}</PaneContext>
     </View>
   );
 }
