@@ -177,3 +177,23 @@ test("staff cannot give a refund by saying that the server lost it", async () =>
   await assertRefused(ben.attempt("refund.restore", { ...refund, kind: "items" }), 403);
   await assertRefused(ben.attempt("refund.restore", { ...refund, kind: "void" }), 409);
 });
+
+test("a gift card payment that was refused before a restore is not made after it", async () => {
+  const shop = await openShop(server);
+  const sale = await shop.open([shop.cut()]);
+  const phone = await phoneOf(shop.owner);
+  const data = byGiftCard({ id: newId(), saleId: sale.id, amountCents: 1000, status: "succeeded" });
+  await phone.dispatchWhenOnline([{ type: "payment.record", data }]);
+  await phone.sync();
+  const restore = await backUpInMemory(server);
+  await shop.sell([shop.giftCard(3000, { code: "GIFT1" })]);
+  await phone.sync();
+
+  await restore();
+  await phone.sync();
+  assert.equal(await balanceIn(shop), 3000);
+  assert.deepEqual(
+    phone.refused().map(({ change }) => change.data.id),
+    [data.id],
+  );
+});

@@ -69,7 +69,7 @@ export function createSyncer({
   }
 
   /** Gives false when the server asked for a fresh start. */
-  async function pull() {
+  async function pull(refusedBefore) {
     let unsavedSince = null;
     // The replica writes a sync at its end. A long one is also written on the way, so that it can resume.
     async function keepProgress() {
@@ -91,7 +91,7 @@ export function createSyncer({
         if ((page.protocol ?? 1) < PROTOCOL) throw serverTooOld();
         onServerTime(page.serverTime);
         if (page.reset) {
-          await returnWhatWasLost(api, replica, page.epoch);
+          await returnWhatWasLost(api, replica, page.epoch, refusedBefore);
           unsavedSince = null;
           await replica.startAfresh();
           onProgress({ more: false, records: {} });
@@ -114,8 +114,9 @@ export function createSyncer({
     clearTimeout(retryTimer);
     try {
       if (replica.damaged) await replica.startAfresh();
+      const refusedBefore = replica.queue.entries.filter(({ error }) => error).map(({ change }) => change.id);
       do await push();
-      while (!(await pull()));
+      while (!(await pull(refusedBefore)));
       if (await resumeReturns(replica)) await push();
       await pullSkipped();
       onMismatch(null);

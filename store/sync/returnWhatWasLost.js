@@ -5,6 +5,7 @@ import {
   kindsReturnedBy,
   stockToReturn,
 } from "../../domain/administration/returnedRecords.js";
+import { carriesMoney } from "../../domain/applyChange.js";
 import { changesToRebuild, moneyMoved, namedBySales, vouchesFor } from "../../domain/checkout/rebuildSales.js";
 import { deriveId } from "../../domain/core/ids.js";
 import { limits } from "../../domain/core/limits.js";
@@ -56,7 +57,7 @@ async function moneyChanges(api, replica, { clients, appointments, payments = []
 }
 
 /** Before a phone starts afresh, queues again the records and the money that it holds and the server has lost. */
-export async function returnWhatWasLost(api, replica, epoch) {
+export async function returnWhatWasLost(api, replica, epoch, refusedBefore) {
   const behind = await recordsBehind(api, replica);
   // Each rule does nothing for what is already there, so two phones may return the same things.
   const changes = [
@@ -67,7 +68,10 @@ export async function returnWhatWasLost(api, replica, epoch) {
     changes.map(({ about, ...change }) => ({ id: deriveId("rescue", epoch, replica.actor.userId, about), ...change })),
   );
   // The queue was sent before the loss was known, and may have been refused for want of these.
-  const stalled = replica.queue.entries.filter(({ error }) => error?.code === "not_found");
+  // An older refusal stands, since someone may have acted on it, unless it is of money already taken.
+  const stalled = replica.queue.entries.filter(
+    ({ change, error }) => error?.code === "not_found" && (carriesMoney(change) || !refusedBefore.includes(change.id)),
+  );
   if (changes.length && stalled.length) await replica.resend(stalled);
 }
 
