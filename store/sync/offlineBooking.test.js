@@ -161,16 +161,22 @@ test("an offline move and a colleague's later change of length both hold, and on
   assert.deepEqual(day.queue(), []);
 });
 
-test("a booking that was paid for offline, refused and put right is paid, and cannot be charged again", async () => {
-  const day = await bookedOffline();
-  const line = { id: newId(), kind: "service", refId: day.service.id, qty: 1, unitCents: 5000, appointmentId: day.id };
+/** Takes cash for `line` offline, while the booking loses its time. Gives the sale. */
+async function paidAndRefused(day, line, amountCents) {
   const sale = { id: newId(), clientId: day.clientId, staffId: day.ana, taxRatePct: 8, lines: [line] };
-  const payment = { id: newId(), saleId: sale.id, method: "cash", amountCents: 5400, status: "succeeded" };
+  const payment = { id: newId(), saleId: sale.id, method: "cash", amountCents, status: "succeeded" };
   await day.phone.dispatch("sale.save", { ...sale, alreadyTaken: true });
   await day.phone.dispatch("payment.record", { ...payment, alreadyTaken: true });
   await day.book("10:00");
   await day.reconnect();
   assertFields(await day.owner.record("sales", sale.id), { status: "paid", needsReview: true });
+  return sale;
+}
+
+test("a booking that was paid for offline, refused and put right is paid, and cannot be charged again", async () => {
+  const day = await bookedOffline();
+  const line = { id: newId(), kind: "service", refId: day.service.id, qty: 1, unitCents: 5000, appointmentId: day.id };
+  const sale = await paidAndRefused(day, line, 5400);
 
   await day.putRight();
   assertFields(await day.stored(), { status: "completed", saleId: sale.id });
@@ -181,13 +187,7 @@ test("a booking that was paid for offline, refused and put right is paid, and ca
 test("a deposit taken offline for a booking that is refused is held for it once it is put right", async () => {
   const day = await bookedOffline();
   const line = { id: newId(), kind: "deposit", refId: day.id, qty: 1, unitCents: 2000 };
-  const sale = { id: newId(), clientId: day.clientId, staffId: day.ana, taxRatePct: 8, lines: [line] };
-  const payment = { id: newId(), saleId: sale.id, method: "cash", amountCents: 2000, status: "succeeded" };
-  await day.phone.dispatch("sale.save", { ...sale, alreadyTaken: true });
-  await day.phone.dispatch("payment.record", { ...payment, alreadyTaken: true });
-  await day.book("10:00");
-  await day.reconnect();
-  assertFields(await day.owner.record("sales", sale.id), { status: "paid", needsReview: true });
+  const sale = await paidAndRefused(day, line, 2000);
 
   await day.putRight();
   assertFields(await day.stored(), { status: "confirmed", depositCents: 2000, depositSaleIds: [sale.id] });
