@@ -9,8 +9,9 @@ import { phone } from "../../store/phone.js";
 
 /** Undo puts a double-booking back as it was, but over nothing that is booked meanwhile. */
 function standingOverride(appointments) {
+  if (!may(phone.state.getState(), "doubleBook")) return {};
   const overrideIds = phone.read(doubleBookedWith, appointments, toIso(phone.now()));
-  return overrideIds.length > 0 && may(phone.state.getState(), "doubleBook") && { override: true, overrideIds };
+  return overrideIds.length ? { override: true, overrideIds } : {};
 }
 
 /** Cancels, completes or marks a no-show, and says so on a toast whose Undo brings back all that it changed. */
